@@ -1,0 +1,4 @@
+module.exports = {
+  displayName: 'contract',
+  transform: { '\\.ts$': '@swc/jest' },
+};

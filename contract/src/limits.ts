@@ -1,0 +1,20 @@
+/** Every stated limit, for the app and the server alike. */
+export const LIMITS = {
+  /** Unicode code points. */
+  messageCharacters: 2000,
+  /** Unicode code points. */
+  rejectReasonCharacters: 500,
+  photosPerMessage: 6,
+  photosPerCollageMin: 2,
+  photoBytes: 15 * 1024 * 1024,
+  /** Pixels along the long edge. */
+  photoEdge: 2048,
+  /** From 0 to 1. */
+  photoQuality: 0.8,
+  jsonBytes: 64 * 1024,
+  pageSize: 20,
+  passwordCharactersMin: 10,
+  /** bcrypt ignores what comes after, so longer passwords are refused. */
+  passwordBytes: 72,
+  familyCodeCharacters: 8,
+} as const;

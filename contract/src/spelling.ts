@@ -1,0 +1,53 @@
+// How people type a name when they cannot, or do not, type its accents.
+
+/** Letters that Unicode does not split into a base letter and a mark. */
+const PLAIN_LETTERS: Record<string, string> = {
+  ß: 'ss',
+  ø: 'o',
+  ł: 'l',
+  æ: 'ae',
+  œ: 'oe',
+  đ: 'd',
+  ð: 'd',
+  þ: 'th',
+  ħ: 'h',
+  ı: 'i',
+  ς: 'σ',
+  ة: 'ه',
+  ى: 'ي',
+  ی: 'ي',
+  ک: 'ك',
+};
+
+/** Accents that are commonly written out. */
+const SPELLED_OUT: Record<string, string> = {
+  ä: 'ae',
+  ö: 'oe',
+  ü: 'ue',
+  ø: 'oe',
+  å: 'aa',
+};
+
+const NOT_ASCII = /[^ -~]/g;
+const APOSTROPHES = /['’‘`´ʼʻ′]/g;
+/** Combining marks, and the Arabic stroke that only stretches a word. */
+const MARKS = /[\p{M}\u0640]/gu;
+const WORD = /[\p{L}\p{N}]+/gu;
+
+const swap = (text: string, table: Record<string, string>): string =>
+  text.replace(NOT_ASCII, letter => table[letter] ?? letter);
+
+/** The words of a text without case, accents, apostrophes or punctuation. */
+export function plainWords(text: string): string[] {
+  const bare = text
+    .replace(APOSTROPHES, '')
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(MARKS, '');
+  return swap(bare, PLAIN_LETTERS).match(WORD) ?? [];
+}
+
+/** Like `plainWords`, with ü as ue, ø as oe and so on. */
+export function spelledOutWords(text: string): string[] {
+  return plainWords(swap(text.normalize('NFC').toLowerCase(), SPELLED_OUT));
+}
