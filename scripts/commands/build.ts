@@ -1,0 +1,1 @@
+export { buildEverything as default } from '../support/builds';

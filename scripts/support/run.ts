@@ -1,0 +1,66 @@
+import { spawnSync } from 'node:child_process';
+import { readFileSync } from 'node:fs';
+import { createRequire } from 'node:module';
+import { dirname, join, resolve } from 'node:path';
+
+/** Node's own `require`, from the project's root, where every command runs. */
+export const requireFromRoot = createRequire(resolve('package.json'));
+
+export interface RunOptions {
+  cwd?: string;
+  /** Added to ours; `undefined` unsets a variable. */
+  env?: NodeJS.ProcessEnv;
+  /** Keeps our standard output free for a result. */
+  toStderr?: boolean;
+}
+
+/** Ends this command with a message that says what to do. */
+export function giveUp(message: string): never {
+  console.error(message);
+  process.exit(1);
+}
+
+/** Runs a JavaScript file to its end, with no shell. If it fails, so does this command. */
+export function runNode(args: string[], options: RunOptions = {}): void {
+  const { status, signal, error } = spawnSync(process.execPath, args, {
+    cwd: options.cwd,
+    env: { ...process.env, ...options.env },
+    stdio: ['inherit', options.toStderr ? 2 : 1, 2],
+  });
+  if (error) throw error;
+  if (signal) giveUp(`Stopped by ${signal}.`);
+  if (status !== 0) process.exit(status);
+}
+
+const TOOL_PACKAGES = {
+  eslint: 'eslint',
+  expo: 'expo',
+  jest: 'jest',
+  playwright: '@playwright/test',
+  prettier: 'prettier',
+  tsc: 'typescript',
+  tsx: 'tsx',
+};
+type Tool = keyof typeof TOOL_PACKAGES;
+
+/** The script behind a tool. The links in node_modules/.bin need a shell on Windows. */
+export function toolScript(tool: Tool): string {
+  const manifest = requireFromRoot.resolve(
+    `${TOOL_PACKAGES[tool]}/package.json`,
+  );
+  const { bin } = JSON.parse(readFileSync(manifest, 'utf8'));
+  return join(dirname(manifest), typeof bin === 'string' ? bin : bin[tool]);
+}
+
+export function runTool(
+  tool: Tool,
+  args: string[],
+  options?: RunOptions,
+): void {
+  runNode([toolScript(tool), ...args], options);
+}
+
+/** Starts a built program inside this process, so that signals reach it directly. */
+export function becomeProgram(name: 'main' | 'admin' | 'demo'): void {
+  requireFromRoot(`./server/dist/${name}.js`);
+}
