@@ -1,0 +1,19 @@
+import pLimit from 'p-limit';
+import { Refusal } from './refusal';
+
+interface QueueSize {
+  running: number;
+  waiting: number;
+}
+
+/** Runs few costly jobs at once, and refuses more when the line is long. */
+export function boundedQueue({ running, waiting }: QueueSize) {
+  const limit = pLimit(running);
+  return async <Result>(job: () => Promise<Result>): Promise<Result> => {
+    if (limit.pendingCount < waiting) return limit(job);
+    throw new Refusal('slow_down', {
+      message: 'The server is busy. Please try again shortly',
+      retryAfterSeconds: 5,
+    });
+  };
+}

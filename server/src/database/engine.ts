@@ -1,0 +1,22 @@
+import type { Kysely, RawBuilder } from 'kysely';
+import type { Tables } from './tables';
+
+/** Runs queries, inside a transaction or outside one. */
+export type Queries = Kysely<Tables>;
+
+export type Work<Result> = (tx: Queries) => Promise<Result>;
+
+/** All that differs between SQLite and PostgreSQL. */
+export interface Engine {
+  readonly name: 'sqlite' | 'postgres';
+  readonly queries: Queries;
+  /** The column type of text that is compared and sorted byte by byte. */
+  readonly keyType: RawBuilder<unknown>;
+  transact<Result>(work: Work<Result>, lock?: string): Promise<Result>;
+  /** For work of one statement, which is atomic by itself. */
+  runStatement<Result>(work: Work<Result>): Promise<Result>;
+  /** From now on this SQL is parsed and planned once per connection. */
+  keepPrepared(sql: string): void;
+  hasTable(name: string): Promise<boolean>;
+  close(): Promise<void>;
+}

@@ -1,0 +1,64 @@
+import Sqlite from 'better-sqlite3';
+import { Kysely, SqliteDialect, sql } from 'kysely';
+import { closeSync, existsSync, openSync } from 'node:fs';
+import { OWNER_ONLY } from '../config/data-dir';
+import type { Engine, Queries, Work } from './engine';
+import { SqliteWriter } from './sqlite-writer';
+import type { Tables } from './tables';
+
+export const IN_MEMORY = ':memory:';
+
+export class SqliteEngine implements Engine {
+  readonly name = 'sqlite';
+  readonly keyType = sql`text`;
+  readonly queries: Queries;
+  private readonly handle: Sqlite.Database;
+  private readonly writer: SqliteWriter;
+  private readonly statements = new Map<string, Sqlite.Statement>();
+
+  constructor(file: string) {
+    // SQLite gives its journal files the permissions of this one.
+    if (file !== IN_MEMORY && !existsSync(file))
+      closeSync(openSync(file, 'a', OWNER_ONLY.file));
+    const handle = new Sqlite(file);
+    handle.pragma('journal_mode = WAL');
+    handle.pragma('synchronous = FULL');
+    handle.pragma('foreign_keys = ON');
+    // Gives back the space that a long import makes the log take.
+    handle.pragma(`journal_size_limit = ${64 * 1024 * 1024}`);
+
+    this.handle = handle;
+    this.queries = new Kysely<Tables>({
+      dialect: new SqliteDialect({
+        database: {
+          prepare: text => this.statements.get(text) ?? handle.prepare(text),
+          close: () => handle.close(),
+        },
+      }),
+    });
+    this.writer = new SqliteWriter(handle, this.queries);
+  }
+
+  /** SQLite has one write lock, which stands for every named one. */
+  transact<Result>(work: Work<Result>): Promise<Result> {
+    return this.writer.enqueue(work);
+  }
+
+  runStatement<Result>(work: Work<Result>): Promise<Result> {
+    return this.writer.enqueue(work);
+  }
+
+  keepPrepared(text: string): void {
+    this.statements.set(text, this.handle.prepare(text));
+  }
+
+  async hasTable(name: string): Promise<boolean> {
+    const found = sql`select 1 from sqlite_schema where name = ${name}`;
+    return (await found.execute(this.queries)).rows.length > 0;
+  }
+
+  async close(): Promise<void> {
+    await this.writer.idle();
+    await this.queries.destroy();
+  }
+}

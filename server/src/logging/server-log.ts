@@ -1,0 +1,32 @@
+import pino from 'pino';
+import type { LogLevel } from '../config/server-config';
+
+type LogLine = (fields: object, message: string) => void;
+
+/** JSON lines. Give it no token, password, family code or message text. A class, so that Nest can inject it. */
+export abstract class ServerLog {
+  abstract info: LogLine;
+  abstract warn: LogLine;
+  abstract error: LogLine;
+}
+
+/** Leaves out an error's other fields: a database driver puts whole rows there. */
+function describeError({ code, message, stack }: NodeJS.ErrnoException) {
+  return { code, message, stack };
+}
+
+export function openServerLog(
+  level: LogLevel,
+  destination?: pino.DestinationStream,
+): ServerLog {
+  return pino(
+    {
+      level,
+      base: null,
+      timestamp: pino.stdTimeFunctions.isoTime,
+      formatters: { level: label => ({ level: label }) },
+      serializers: { error: describeError },
+    },
+    destination,
+  );
+}

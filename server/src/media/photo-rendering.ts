@@ -1,0 +1,72 @@
+import { LIMITS } from '@care/contract';
+import { open } from 'node:fs/promises';
+import sharp, { type Sharp } from 'sharp';
+import { invalidField, Refusal } from '../common/refusal';
+
+// Each photo is decoded once or twice and never again, and several decode side by side.
+sharp.cache(false);
+sharp.concurrency(1);
+
+const THUMBNAIL = { edge: 512, quality: 70 };
+const JPEG_START = Buffer.from([0xff, 0xd8, 0xff]);
+
+export interface RenderedPhoto {
+  full: Buffer;
+  thumb: Buffer;
+  width: number;
+  height: number;
+}
+
+/** Upright, within `edge`, and without metadata, which sharp drops unless told to keep it. */
+const asJpeg = (picture: Sharp, edge: number, quality: number): Sharp =>
+  picture
+    .autoOrient()
+    .resize(edge, edge, { fit: 'inside', withoutEnlargement: true })
+    .flatten({ background: 'white' })
+    .jpeg({ quality });
+
+/** Takes a picture of any size and format. Rejects if it is damaged or cut short. */
+export async function renderPicture(
+  source: string | Buffer,
+): Promise<RenderedPhoto> {
+  const { data: full, info } = await asJpeg(
+    sharp(source),
+    LIMITS.photoEdge,
+    LIMITS.photoQuality * 100,
+  ).toBuffer({ resolveWithObject: true });
+  const thumb = await asJpeg(
+    sharp(full),
+    THUMBNAIL.edge,
+    THUMBNAIL.quality,
+  ).toBuffer();
+  return { full, thumb, width: info.width, height: info.height };
+}
+
+async function startsLikeJpeg(file: string): Promise<boolean> {
+  const handle = await open(file);
+  try {
+    const { buffer } = await handle.read(Buffer.alloc(JPEG_START.length));
+    return buffer.equals(JPEG_START);
+  } finally {
+    await handle.close();
+  }
+}
+
+/** Takes only a whole JPEG within the size limit. No other format's decoder sees the file, and a large one is never decoded. */
+export async function renderUpload(file: string): Promise<RenderedPhoto> {
+  if (!(await startsLikeJpeg(file)))
+    throw invalidField('file', 'must be a JPEG image');
+  try {
+    const header = await sharp(file, { limitInputPixels: false }).metadata();
+    if (Math.max(header.width, header.height) > LIMITS.photoEdge)
+      throw invalidField(
+        'file',
+        `must be at most ${LIMITS.photoEdge} pixels wide and high`,
+      );
+    return await renderPicture(file);
+  } catch (error) {
+    throw error instanceof Refusal
+      ? error
+      : invalidField('file', 'is damaged or cut short');
+  }
+}

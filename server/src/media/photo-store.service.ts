@@ -1,0 +1,79 @@
+import type { UploadedPhoto } from '@care/contract';
+import { Injectable } from '@nestjs/common';
+import { createHash } from 'node:crypto';
+import { boundedQueue } from '../common/bounded-queue';
+import { timestamp } from '../common/time';
+import { Database } from '../database/database';
+import { PhotoFiles } from './photo-files';
+import {
+  renderPicture,
+  renderUpload,
+  type RenderedPhoto,
+} from './photo-rendering';
+
+interface PhotoOwner {
+  settingId: string;
+  /** Who may attach it to a message. A profile photo has nobody. */
+  userId?: string;
+}
+
+/** The same photo gets the same path in one setting, and an unrelated one in another. */
+function pathOf(settingId: string, jpeg: Buffer): string {
+  const hash = createHash('sha256').update(`${settingId}\0`).update(jpeg);
+  return `${hash.digest('hex').slice(0, 32)}.jpg`;
+}
+
+@Injectable()
+export class PhotoStoreService {
+  private readonly decoding = boundedQueue({ running: 2, waiting: 200 });
+
+  constructor(
+    private readonly database: Database,
+    private readonly files: PhotoFiles,
+  ) {}
+
+  /** For a file from the API, which must be a whole JPEG within the size limit. */
+  async addUpload(file: string, owner: PhotoOwner): Promise<UploadedPhoto> {
+    return this.keep(await this.decoding(() => renderUpload(file)), owner);
+  }
+
+  /** For the operator's picture, a file name or bytes: any format, shrunk to fit. Not for use inside a transaction. */
+  async addPicture(
+    source: string | Buffer,
+    owner: PhotoOwner,
+  ): Promise<UploadedPhoto> {
+    return this.keep(await this.decoding(() => renderPicture(source)), owner);
+  }
+
+  /** The row comes before the files: its fresh time keeps the sweep away, and a crash leaves no file that the sweep cannot find. */
+  private async keep(
+    rendered: RenderedPhoto,
+    { settingId, userId }: PhotoOwner,
+  ): Promise<UploadedPhoto> {
+    const { width, height } = rendered;
+    const path = pathOf(settingId, rendered.full);
+    const touchedAt = timestamp();
+    await this.database.writeStatement(tx =>
+      tx
+        .insertInto('photos')
+        .values({ path, settingId, width, height, ready: 0, touchedAt })
+        .onConflict(known => known.column('path').doUpdateSet({ touchedAt }))
+        .execute(),
+    );
+    await this.files.save(path, rendered);
+    await this.database.write(async tx => {
+      await tx
+        .updateTable('photos')
+        .set({ ready: 1 })
+        .where('path', '=', path)
+        .execute();
+      if (userId === undefined) return;
+      await tx
+        .insertInto('photoUploaders')
+        .values({ path, userId })
+        .onConflict(known => known.doNothing())
+        .execute();
+    });
+    return { path, width, height };
+  }
+}
