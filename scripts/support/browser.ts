@@ -10,14 +10,13 @@ const NAMES_ON_PATH = [
 ];
 
 function usualPlaces(): string[] {
-  const { PATH = '', PROGRAMFILES, LOCALAPPDATA } = process.env;
   return [
-    ...PATH.split(delimiter).flatMap(folder =>
-      NAMES_ON_PATH.map(name => join(folder, name)),
-    ),
+    ...(process.env.PATH ?? '')
+      .split(delimiter)
+      .flatMap(folder => NAMES_ON_PATH.map(name => join(folder, name))),
     '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome',
     '/Applications/Chromium.app/Contents/MacOS/Chromium',
-    ...[PROGRAMFILES, LOCALAPPDATA].flatMap(folder =>
+    ...[process.env.PROGRAMFILES, process.env.LOCALAPPDATA].flatMap(folder =>
       folder ? join(folder, 'Google/Chrome/Application/chrome.exe') : [],
     ),
   ];
