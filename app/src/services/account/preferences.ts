@@ -1,0 +1,35 @@
+import * as v from 'valibot';
+import { parseJson } from '../../utils/json';
+import { tolerate } from '../../utils/log';
+import type { KeyValueStore } from '../device/ports';
+import { DraftPurposeSchema } from '../outbox/item';
+
+const PreferencesSchema = v.object({
+  format: v.literal(1),
+  lastSettingId: v.optional(v.string()),
+  askedAboutBadge: v.optional(v.boolean()),
+  /** The draft for which the camera or gallery is open, in case the system ends the app meanwhile. */
+  pickingFor: v.optional(DraftPurposeSchema),
+});
+
+export type Preferences = v.InferOutput<typeof PreferencesSchema>;
+
+/** Small things that one user's app remembers. Failing to store one harms nothing. */
+export async function preferencesAt(store: KeyValueStore, owner: string) {
+  const key = `${owner}preferences`;
+  const stored = parseJson(await store.getItem(key).catch(() => null));
+  let current: Preferences = v.is(PreferencesSchema, stored)
+    ? stored
+    : { format: 1 };
+
+  return {
+    get: (): Preferences => current,
+    set(change: Partial<Preferences>): Promise<void> {
+      current = { ...current, ...change };
+      return tolerate(
+        'Storing preferences',
+        store.setItem(key, JSON.stringify(current)),
+      );
+    },
+  };
+}

@@ -1,0 +1,76 @@
+import { isErrorBody, SETTING_HEADER } from '@care/contract';
+import axios, { type AxiosResponse } from 'axios';
+import { parseJson } from '../../utils/json';
+import type { Device } from '../device/ports';
+import { Failure } from '../failure';
+
+export interface Call {
+  method: 'GET' | 'POST' | 'PATCH' | 'DELETE';
+  path: string;
+  query?: Record<string, string | undefined>;
+  body?: unknown;
+  settingId?: string;
+  /** The reply is a JPEG. */
+  binary?: boolean;
+  signal?: AbortSignal;
+  /** Tells our server's success from a Wi-Fi login page's. */
+  isOurs(reply: AxiosResponse): boolean;
+}
+
+export type Send = <Reply>(call: Call) => Promise<Reply>;
+
+const TIMEOUT = 15_000;
+const PHOTO_TIMEOUT = 120_000;
+
+/** A reply that is a JSON object with this field, and this value if one is given. */
+export const carries =
+  (field: string, value?: string): Call['isOurs'] =>
+  ({ data }) =>
+    typeof data === 'object' &&
+    data !== null &&
+    field in data &&
+    (value === undefined || data[field] === value);
+
+export const isEmptyReply: Call['isOurs'] = ({ status }) => status === 204;
+
+/** One request and its reply. It throws nothing but a `Failure`. */
+export async function exchange<Reply>(
+  { serverUrl, transport }: Pick<Device, 'serverUrl' | 'transport'>,
+  call: Call,
+  accessToken?: string,
+): Promise<Reply> {
+  const movesPhoto = call.binary || call.body instanceof FormData;
+  const reply = await axios
+    .request({
+      adapter: transport,
+      baseURL: serverUrl,
+      method: call.method,
+      url: call.path,
+      params: call.query,
+      data: call.body,
+      headers: {
+        Authorization: accessToken && `Bearer ${accessToken}`,
+        [SETTING_HEADER]: call.settingId,
+        // React Native adds the boundary. Left unset, axios would send its default type for forms, which Android refuses for multipart.
+        ...(call.body instanceof FormData && {
+          'Content-Type': 'multipart/form-data',
+        }),
+      },
+      responseType: call.binary ? 'arraybuffer' : undefined,
+      timeout: movesPhoto ? PHOTO_TIMEOUT : TIMEOUT,
+      signal: call.signal,
+      validateStatus: null,
+    })
+    .catch(() => {
+      throw new Failure(call.signal?.aborted ? 'cancelled' : 'unreachable');
+    });
+
+  if (reply.status < 300 && call.isOurs(reply)) return reply.data as Reply;
+  const body: unknown =
+    call.binary && reply.data
+      ? parseJson(new TextDecoder().decode(reply.data as ArrayBuffer))
+      : reply.data;
+  throw isErrorBody(reply.status, body)
+    ? new Failure(body.code, body.field)
+    : new Failure('unreachable');
+}

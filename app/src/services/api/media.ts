@@ -1,0 +1,35 @@
+import type { UploadedPhoto } from '@care/contract';
+import type { UploadPart } from '../device/ports';
+import { carries, type Send } from './exchange';
+
+export type PhotoSize = 'thumb' | 'full';
+
+export function mediaRoutes(send: Send) {
+  return {
+    upload(settingId: string, part: UploadPart, signal?: AbortSignal) {
+      const body = new FormData();
+      // React Native's FormData also takes a file reference, which the DOM's type does not know.
+      body.append('file', part as Blob);
+      return send<UploadedPhoto>({
+        method: 'POST',
+        path: '/media',
+        settingId,
+        body,
+        signal,
+        isOurs: carries('path'),
+      });
+    },
+
+    async download(settingId: string, photoUrl: string, size: PhotoSize) {
+      const bytes = await send<ArrayBuffer>({
+        method: 'GET',
+        path: photoUrl,
+        query: size === 'thumb' ? { size } : undefined,
+        settingId,
+        binary: true,
+        isOurs: ({ headers }) => headers['content-type'] === 'image/jpeg',
+      });
+      return new Uint8Array(bytes);
+    },
+  };
+}

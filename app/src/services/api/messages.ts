@@ -1,0 +1,79 @@
+import type {
+  MessageEdit,
+  MessageReceipt,
+  NewMessage,
+  Page,
+  StaffMessage,
+  Verdict,
+} from '@care/contract';
+import { carries, isEmptyReply, type Call, type Send } from './exchange';
+
+type Known = Pick<StaffMessage, 'id' | 'settingId'>;
+
+export function messageRoutes(send: Send) {
+  const one = (
+    method: Call['method'],
+    { id, settingId }: Known,
+    action = '',
+    body?: object,
+  ) =>
+    send<StaffMessage>({
+      method,
+      path: `/messages/${id}${action}`,
+      settingId,
+      body,
+      isOurs: carries('id', id),
+    });
+
+  const page = (settingId: string, path: string, query: Call['query']) =>
+    send<Page<StaffMessage>>({
+      method: 'GET',
+      path,
+      query,
+      settingId,
+      isOurs: carries('items'),
+    });
+
+  return {
+    submit: (message: NewMessage, signal: AbortSignal) =>
+      send<MessageReceipt>({
+        method: 'POST',
+        path: '/messages',
+        settingId: message.settingId,
+        body: message,
+        signal,
+        isOurs: carries('id', message.id),
+      }),
+    read: (message: Known) => one('GET', message),
+    edit: (message: Known, edit: MessageEdit) =>
+      one('PATCH', message, '', edit),
+    /** Sends the version of `message`, so that the verdict is on what was read. */
+    decide: (message: StaffMessage, verdict: Verdict, reason?: string) =>
+      verdict === 'remove'
+        ? one('DELETE', message)
+        : one('POST', message, `/${verdict}`, {
+            version: message.version,
+            reason,
+          }),
+    markRejectionSeen: ({ id, settingId }: Known) =>
+      send<void>({
+        method: 'POST',
+        path: `/messages/${id}/seen`,
+        settingId,
+        isOurs: isEmptyReply,
+      }),
+    awaitingReview: (settingId: string, after?: string) =>
+      page(settingId, '/messages', { view: 'review', after }),
+    mine: (settingId: string, before?: string) =>
+      page(settingId, '/messages', { view: 'mine', before }),
+    /** A family's wall, or without one the community wall. */
+    wall: (settingId: string, familyId?: string, before?: string) =>
+      page(
+        settingId,
+        familyId === undefined
+          ? '/walls/community'
+          : `/walls/family/${encodeURIComponent(familyId)}`,
+        { before },
+      ),
+  };
+}

@@ -1,0 +1,126 @@
+import * as v from 'valibot';
+import { parseJson } from '../../utils/json';
+import { logProblem, tolerate } from '../../utils/log';
+import { Turns } from '../../utils/turns';
+import type { Device } from '../device/ports';
+import { CACHE_AREA, keysUnder, removeKeys, safeName } from '../storage-layout';
+
+export const ROSTER_LIST = 'roster';
+
+/** Android cannot read back a value over about 2 MB, so a long list is stored in parts. */
+const ITEMS_PER_PART = 400;
+
+const HeadSchema = v.object({
+  format: v.literal(1),
+  savedAt: v.number(),
+  /** The keys of its parts, in order. */
+  parts: v.array(v.string()),
+});
+
+export interface SavedList<Item> {
+  items: Item[];
+  savedAt: number;
+}
+
+/** The last lists that the server sent one user: rosters, and first pages of walls and queues. */
+export class ListCache {
+  private readonly turns = new Turns();
+  private readonly prefix: string;
+  private closed = false;
+
+  constructor(
+    private readonly device: Device,
+    owner: string,
+  ) {
+    this.prefix = owner + CACHE_AREA;
+  }
+
+  read<Item>(settingId: string, name: string): Promise<SavedList<Item> | null> {
+    const { store } = this.device;
+    return this.turns.take(async () => {
+      const head = parseJson(await store.getItem(this.keyOf(settingId, name)));
+      if (!v.is(HeadSchema, head)) return null;
+      const parts = await Promise.all(
+        head.parts.map(async key => parseJson(await store.getItem(key))),
+      );
+      return parts.every(Array.isArray)
+        ? { items: parts.flat() as Item[], savedAt: head.savedAt }
+        : null;
+    });
+  }
+
+  /** Replaces a list whole or, returning false, leaves the earlier one. */
+  write(settingId: string, name: string, items: unknown[]): Promise<boolean> {
+    const headKey = this.keyOf(settingId, name);
+    return this.turns.take(async () => {
+      if (this.closed) return false;
+      if (await this.replace(headKey, items)) return true;
+      await tolerate(
+        'Making room',
+        this.remove('', key => !isRoster(key)),
+      );
+      return this.replace(headKey, items);
+    });
+  }
+
+  forget(settingId: string, name?: string): Promise<void> {
+    const scope = `${safeName(settingId)}/${name ? `${safeName(name)}/` : ''}`;
+    return this.turns.take(() => this.remove(scope));
+  }
+
+  forgetAllButRosters(): Promise<void> {
+    return this.turns.take(() => this.remove('', key => !isRoster(key)));
+  }
+
+  forgetAll(): Promise<void> {
+    return this.turns.take(() => this.remove(''));
+  }
+
+  /** Nothing is written afterwards. */
+  close(): Promise<void> {
+    this.closed = true;
+    return this.turns.idle();
+  }
+
+  private keyOf(settingId: string, name: string): string {
+    return `${this.prefix}${safeName(settingId)}/${safeName(name)}/`;
+  }
+
+  /** New parts go under new keys and the head is written last, so a failure part-way changes nothing. */
+  private async replace(headKey: string, items: unknown[]): Promise<boolean> {
+    const { store, clock, newUuid } = this.device;
+    const batch = headKey + newUuid();
+    const parts: string[] = [];
+    let written = false;
+    try {
+      for (let start = 0; start < items.length; start += ITEMS_PER_PART) {
+        const key = `${batch}/${start}`;
+        parts.push(key);
+        const part = items.slice(start, start + ITEMS_PER_PART);
+        await store.setItem(key, JSON.stringify(part));
+      }
+      const head = { format: 1, savedAt: clock.now(), parts };
+      await store.setItem(headKey, JSON.stringify(head));
+      written = true;
+    } catch (cause) {
+      logProblem('Caching a list', cause);
+    }
+    const isUnused = (key: string) =>
+      key !== headKey && key.startsWith(batch) !== written;
+    await tolerate(
+      'Tidying the cache',
+      this.remove(headKey.slice(this.prefix.length), isUnused),
+    );
+    return written;
+  }
+
+  private async remove(
+    scope: string,
+    matches: (key: string) => boolean = () => true,
+  ): Promise<void> {
+    const keys = await keysUnder(this.device.store, this.prefix + scope);
+    await removeKeys(this.device.store, keys.filter(matches));
+  }
+}
+
+const isRoster = (key: string): boolean => key.includes(`/${ROSTER_LIST}/`);

@@ -1,0 +1,77 @@
+// What the services need of a device. Tests hand them their own.
+import type { AxiosAdapter } from 'axios';
+
+export interface KeyValueStore {
+  getAllKeys(): Promise<readonly string[]>;
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  multiRemove(keys: readonly string[]): Promise<void>;
+}
+
+/** A file as `FormData` takes it: a Blob in a browser, a reference on a phone. */
+export type UploadPart = Blob | { uri: string; name: string; type: string };
+
+export interface FolderEntry {
+  name: string;
+  bytes: number;
+  modified: number;
+}
+
+/** JPEG files by name. Only names are stored, since iOS moves an app's folders when it updates. */
+export interface PhotoFolder {
+  /** Keeps a copy of the image at `uri`, or these bytes. */
+  put(name: string, source: string | Uint8Array<ArrayBuffer>): Promise<void>;
+  /** An address to show, or null when the file is gone. */
+  uri(name: string): Promise<string | null>;
+  /** Null when the file is gone. */
+  uploadPart(name: string): Promise<UploadPart | null>;
+  list(): Promise<FolderEntry[]>;
+  remove(names: readonly string[]): Promise<void>;
+  /** Removes the folder with all below it. */
+  clear(): Promise<void>;
+}
+
+/** Each call may throw, as on a locked phone. */
+export interface SecretStore {
+  read(): Promise<string | null>;
+  write(secret: string): Promise<void>;
+  clear(): Promise<void>;
+}
+
+export type Connection = 'wifi' | 'mobile' | 'none';
+
+export interface NetworkWatch {
+  /** Asks the system afresh. */
+  current(): Promise<Connection>;
+  /** May repeat a value, and misses changes while the app is suspended. */
+  listen(listener: (connection: Connection) => void): () => void;
+}
+
+export interface Clock {
+  /** The wall clock, which the user can change. */
+  now(): number;
+  /** Counts elapsed time whatever the wall clock does. Returns the function that cancels. */
+  after(milliseconds: number, action: () => void): () => void;
+}
+
+export interface Device {
+  serverUrl: string;
+  /** How axios reaches the network. */
+  transport: 'xhr' | 'http' | AxiosAdapter;
+  store: KeyValueStore;
+  secrets: SecretStore;
+  /** Stays until the app removes it. */
+  keptPhotos(folder: string): PhotoFolder;
+  /** The system may empty it. */
+  cachedPhotos(folder: string): PhotoFolder;
+  network: NetworkWatch;
+  clock: Clock;
+  newUuid(): string;
+}
+
+/** An image at a temporary address. */
+export interface LocalImage {
+  uri: string;
+  width: number;
+  height: number;
+}

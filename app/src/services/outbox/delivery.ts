@@ -1,0 +1,78 @@
+import type { MediaChoice, MessageReceipt } from '@care/contract';
+import type { StaffApi } from '../api';
+import { Failure, failureCode } from '../failure';
+import type { OutboxItem } from './item';
+import type { Shelf } from './shelf';
+
+export interface DeliveryRoute {
+  shelf: Shelf;
+  api: Pick<StaffApi, 'media' | 'messages'>;
+  signal: AbortSignal;
+  /** Throws `cancelled` unless the present connection may carry this item. */
+  checkConnection(): Promise<void>;
+}
+
+/** One try at handing an item to the server. Repeating it is safe at any point. */
+export async function deliver(
+  item: OutboxItem,
+  route: DeliveryRoute,
+): Promise<MessageReceipt> {
+  try {
+    return await uploadAndSubmit(item, route);
+  } catch (error) {
+    if (failureCode(error) !== 'media_missing') throw error;
+    const photos = item.photos.map(photo => ({ ...photo, path: null }));
+    const reset = await store(item, route, { photos, mayHaveArrived: false });
+    return uploadAndSubmit(reset, route);
+  }
+}
+
+async function uploadAndSubmit(
+  item: OutboxItem,
+  route: DeliveryRoute,
+): Promise<MessageReceipt> {
+  const { shelf, api, signal } = route;
+  const photos = [...item.photos];
+  const media: MediaChoice[] = [];
+
+  for (const [index, photo] of item.photos.entries()) {
+    let { path } = photo;
+    if (path === null) {
+      const part = await shelf.photos.uploadPart(photo.file);
+      if (!part) throw new Failure('photo_lost');
+      await route.checkConnection();
+      ({ path } = await api.media.upload(item.settingId, part, signal));
+      photos[index] = { ...photo, path };
+      await store(item, route, { photos: [...photos] });
+    }
+    media.push({ path, isCollage: photo.isCollage });
+  }
+
+  await shelf.dropReplaced(item);
+  await store(item, route, { mayHaveArrived: true });
+  await route.checkConnection();
+  const { id, settingId, authorId, addressee, text, createdAt } = item;
+  return api.messages.submit(
+    {
+      id,
+      settingId,
+      authorId,
+      kind: addressee ? 'personal' : 'all',
+      familyId: addressee?.familyId,
+      text,
+      media,
+      createdAt,
+    },
+    signal,
+  );
+}
+
+async function store(
+  { id }: OutboxItem,
+  { shelf }: DeliveryRoute,
+  patch: Partial<OutboxItem>,
+): Promise<OutboxItem> {
+  const stored = await shelf.update(id, patch);
+  if (!stored) throw new Failure('cancelled');
+  return stored;
+}

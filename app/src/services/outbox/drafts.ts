@@ -1,0 +1,127 @@
+import { photoUrlOf, type StaffMessage, type StaffUser } from '@care/contract';
+import type { StaffApi } from '../api';
+import type { Device } from '../device/ports';
+import { Failure } from '../failure';
+import { Draft } from './draft';
+import { isDraft, type DraftPurpose, type OutboxItem } from './item';
+import type { Shelf } from './shelf';
+
+const keyOf = ({ settingId, addressee, resendOf }: DraftPurpose): string =>
+  JSON.stringify(resendOf ?? [settingId, addressee?.familyId]);
+
+/** One user's drafts. */
+export class Drafts {
+  private readonly inUse = new Map<string, Draft>();
+
+  constructor(
+    private readonly device: Device,
+    private readonly shelf: Shelf,
+    private readonly media: StaffApi['media'],
+    private readonly author: Pick<StaffUser, 'id' | 'displayName'>,
+  ) {}
+
+  /** The draft for this purpose as it was left, or an empty one. */
+  open(purpose: DraftPurpose): Draft {
+    return this.find(purpose) ?? this.hold(this.blank(purpose));
+  }
+
+  /** A draft to replace an item that the server refused. Both show the same photo files. */
+  resendRefused(refused: OutboxItem): Draft {
+    const purpose = { ...refused, resendOf: refused.id };
+    const photos = refused.photos.map(photo => ({ ...photo, path: null }));
+    return (
+      this.find(purpose) ??
+      this.hold({ ...this.blank(purpose), text: refused.text, photos })
+    );
+  }
+
+  /** A draft to replace a message that an administrator rejected, with copies of its photos. */
+  async resendRejected(
+    { id, settingId, familyId, recipient, kind, text, media }: StaffMessage,
+    settingName: string,
+  ): Promise<Draft> {
+    const addressee =
+      familyId && recipient
+        ? {
+            familyId,
+            residentId: recipient.id,
+            name: recipient.name,
+            room: recipient.room,
+          }
+        : null;
+    if (kind === 'personal' && !addressee) throw new Failure('not_found');
+
+    const purpose = { settingId, settingName, addressee, resendOf: id };
+    const copies = this.find(purpose)
+      ? []
+      : await Promise.all(
+          media.map(async ({ path, ...photo }) => ({
+            ...photo,
+            source: await this.media.download(
+              settingId,
+              photoUrlOf(path),
+              'full',
+            ),
+          })),
+        );
+    const begun = this.find(purpose);
+    if (begun) return begun;
+
+    const draft = this.hold({ ...this.blank(purpose), text });
+    try {
+      for (const copy of copies) await draft.addPhoto(copy);
+    } catch (error) {
+      await draft.discard();
+      throw error;
+    }
+    return draft;
+  }
+
+  /** Discards the draft that was to replace this message, if there is one. */
+  async discardResendOf(item: OutboxItem): Promise<void> {
+    await this.find({ ...item, resendOf: item.id })?.discard();
+  }
+
+  async settled(): Promise<void> {
+    await Promise.all([...this.inUse.values()].map(draft => draft.settled()));
+  }
+
+  /** The draft for this purpose, if one was begun. */
+  find(purpose: DraftPurpose): Draft | undefined {
+    const key = keyOf(purpose);
+    const held = this.inUse.get(key);
+    if (held && !held.frozen) return held;
+    const stored = this.shelf.items.find(
+      item => isDraft(item) && item.id !== held?.item.id && keyOf(item) === key,
+    );
+    return stored && this.hold(stored);
+  }
+
+  private hold(item: OutboxItem): Draft {
+    const draft = new Draft(item, this.shelf, this.device.clock);
+    this.inUse.set(keyOf(item), draft);
+    return draft;
+  }
+
+  private blank(purpose: DraftPurpose): OutboxItem {
+    return {
+      format: 1,
+      id: this.device.newUuid().toLowerCase(),
+      status: 'draft_local',
+      settingId: purpose.settingId,
+      settingName: purpose.settingName,
+      authorId: this.author.id,
+      authorName: this.author.displayName,
+      addressee: purpose.addressee,
+      text: '',
+      photos: [],
+      resendOf: purpose.resendOf,
+      createdAt: new Date(this.device.clock.now()).toISOString(),
+      position: 0,
+      attempts: 0,
+      lastError: null,
+      nextTryAt: null,
+      mayHaveArrived: false,
+    };
+  }
+}
