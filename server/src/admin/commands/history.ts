@@ -1,0 +1,32 @@
+import { SetupError } from '../../config/setup-error';
+import {
+  MessageHistoryService,
+  type HistoryEntry,
+} from '../../messages/message-history.service';
+import { withInstallation } from '../installation';
+import { quoted } from '../problems';
+import { printColumns } from '../terminal';
+
+const PAST_TENSE: Record<HistoryEntry['action'], string> = {
+  submit: 'submitted',
+  edit: 'edited',
+  approve: 'approved',
+  reject: 'rejected',
+  remove: 'removed',
+};
+
+export async function printHistory(messageId: string): Promise<void> {
+  const entries = await withInstallation(({ database }) =>
+    new MessageHistoryService(database).entriesOf(messageId),
+  );
+  if (!entries)
+    throw new SetupError(`There is no message ${quoted(messageId)}.`);
+  printColumns(
+    entries.map(({ at, action, actorName, actorId, textBefore }) => [
+      at,
+      PAST_TENSE[action],
+      `${actorName} (${actorId})`,
+      textBefore === null ? '' : `text before: ${JSON.stringify(textBefore)}`,
+    ]),
+  );
+}

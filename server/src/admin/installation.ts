@@ -1,0 +1,34 @@
+import { existsSync } from 'node:fs';
+import { dataPaths } from '../config/data-dir';
+import { readServerConfig } from '../config/server-config';
+import { SetupError } from '../config/setup-error';
+import type { Database } from '../database/database';
+import { openDatabase } from '../database/open-database';
+
+export interface Installation {
+  database: Database;
+  dataDir: string;
+}
+
+/** Catches a mistyped or forgotten DATA_DIR before it becomes a second, empty installation. */
+export function requireSqliteFile(dataDir: string): void {
+  if (existsSync(dataPaths(dataDir).sqliteFile)) return;
+  throw new SetupError(
+    `There is no database in ${dataDir}. Use the server's DATA_DIR or DATABASE_URL, or begin with "setting add".`,
+  );
+}
+
+/** Opens the data that the environment names, for the time of one command. */
+export async function withInstallation<Result>(
+  work: (installation: Installation) => Promise<Result>,
+  { mayBeNew = false } = {},
+): Promise<Result> {
+  const config = readServerConfig();
+  if (!mayBeNew && !config.databaseUrl) requireSqliteFile(config.dataDir);
+  const database = await openDatabase(config);
+  try {
+    return await work({ database, dataDir: config.dataDir });
+  } finally {
+    await database.close();
+  }
+}

@@ -1,0 +1,246 @@
+// The commands and their flags. Each action loads its own module, so that a command waits only for the libraries it uses.
+import { RESIDENT_STATUSES, ROLES } from '@care/contract';
+import { normalizeEncoding } from '@exodus/bytes/encoding.js';
+import { Command, InvalidArgumentError, Option } from 'commander';
+import { typedPath } from './input-file';
+import { DATE_ORDERS } from './roster/birth-dates';
+
+const SETTING = ['--setting <id>', "the care setting's id"] as const;
+const EMAIL = [
+  '--email <address>',
+  'the address the user signs in with',
+] as const;
+
+const choice = (
+  flags: string,
+  description: string,
+  choices: readonly string[],
+): Option => new Option(flags, description).choices(choices);
+
+const withPhoto = (command: Command): Command =>
+  command
+    .option('--photo <file>', 'a picture for the profile', typedPath)
+    .option('--no-photo', 'take the picture away');
+
+function knownEncoding(label: string): string {
+  const encoding = normalizeEncoding(label);
+  if (encoding && encoding !== 'replacement') return encoding;
+  throw new InvalidArgumentError(
+    'Use a name such as windows-1252, windows-1250, macintosh or utf-16le.',
+  );
+}
+
+/** A command that changes a record, and so needs a flag besides those that name the record. */
+function setCommand(group: Command, description: string): Command {
+  return group
+    .command('set')
+    .description(description)
+    .hook('preAction', command => {
+      const naming = command.options.filter(option => option.mandatory);
+      if (Object.keys(command.opts()).length === naming.length)
+        command.error('error: give at least one thing to change');
+    });
+}
+
+function defineSetting(program: Command): void {
+  const actions = () => import('./commands/setting');
+  const group = program
+    .command('setting')
+    .description('add or change a care setting');
+  const add = group
+    .command('add')
+    .description('add a care setting')
+    .requiredOption('--id <id>', 'a short id of your choice, such as linden')
+    .requiredOption('--name <name>', 'the name that staff and families see')
+    .action(async flags => (await actions()).addSetting(flags));
+  const set = setCommand(group, 'change a care setting')
+    .requiredOption('--id <id>', "the care setting's id")
+    .option('--name <name>', 'a new name')
+    .action(async flags => (await actions()).changeSetting(flags));
+  for (const command of [add, set])
+    withPhoto(command)
+      .option('--description <text>', 'for the community profile')
+      .option('--visiting-hours <text>', 'for the community profile')
+      .option('--family-contact <text>', 'for the community profile')
+      .addOption(
+        choice(
+          '--contributor-sees-codes <answer>',
+          'whether contributors see family codes; yes at first',
+          ['yes', 'no'],
+        ),
+      );
+}
+
+function defineUser(program: Command): void {
+  const actions = () => import('./commands/user');
+  const group = program
+    .command('user')
+    .description("add or change a staff member's account");
+  group
+    .command('add')
+    .description('add an account; asks for its password')
+    .requiredOption(...EMAIL)
+    .requiredOption('--name <name>', 'the name shown on their messages')
+    .option('--id <id>', 'an id of your choice; random otherwise')
+    .option(
+      '--no-password',
+      'let the user choose one through "Forgot password"',
+    )
+    .action(async flags => (await actions()).addUser(flags));
+  setCommand(group, 'change an account')
+    .requiredOption(...EMAIL)
+    .option('--new-email <address>', 'a new address')
+    .option('--name <name>', 'a new name')
+    .option('--new-password', 'ask for a new password, and sign the user out')
+    .option('--sign-out', 'sign the user out on every device')
+    .action(async flags => (await actions()).changeUser(flags));
+
+  const members = program
+    .command('member')
+    .description("set a user's role in a care setting");
+  setCommand(members, 'begin, change or end a membership')
+    .requiredOption(...EMAIL)
+    .requiredOption(...SETTING)
+    .addOption(choice('--role <role>', 'what the user may do there', ROLES))
+    .addOption(
+      choice('--status <status>', 'deactivated ends their access', [
+        'active',
+        'deactivated',
+      ]),
+    )
+    .action(async flags => (await actions()).setMember(flags));
+}
+
+function defineResident(program: Command): void {
+  const actions = () => import('./commands/resident');
+  const group = program
+    .command('resident')
+    .description('add or change one resident');
+  const add = group
+    .command('add')
+    .description('add a resident, with a family and a family code')
+    .requiredOption(...SETTING)
+    .requiredOption('--first-name <name>', 'their first name')
+    .requiredOption('--last-name <name>', 'their last name')
+    .option('--id <id>', 'an id of your choice; random otherwise')
+    .option(
+      '--family-code <code>',
+      'the code that the family has; random otherwise',
+    )
+    .action(async flags => (await actions()).addResident(flags));
+  const set = setCommand(group, 'change a resident')
+    .requiredOption('--id <id>', 'as "residents list" shows it')
+    .option('--first-name <name>', 'a new first name')
+    .option('--last-name <name>', 'a new last name')
+    .option('--new-code', 'replace the family code; the old one stops working')
+    .action(async flags => (await actions()).changeResident(flags));
+  for (const command of [add, set])
+    withPhoto(command)
+      .option('--room <room>', 'their room; "" for none')
+      .option('--birth-date <YYYY-MM-DD>', 'their birth date; "" for none')
+      .option('--family-members <names>', 'names separated by ; or |')
+      .addOption(
+        choice(
+          '--status <status>',
+          'deactivated stops personal messages',
+          RESIDENT_STATUSES,
+        ),
+      );
+
+  const roster = program
+    .command('residents')
+    .description("import or list a care setting's residents");
+  roster
+    .command('import')
+    .description('add and update residents from a spreadsheet, all or nothing')
+    .argument('<file.csv>', 'the roster', typedPath)
+    .requiredOption(...SETTING)
+    .option('--dry-run', 'list what would change, and change nothing')
+    .addOption(
+      choice(
+        '--date-order <order>',
+        'day or month first, in dates such as 01/02/1938',
+        DATE_ORDERS,
+      ),
+    )
+    .option(
+      '--encoding <name>',
+      'for a file that is not Unicode, such as windows-1252',
+      knownEncoding,
+    )
+    .action(async (file, flags) =>
+      (await import('./commands/import-roster')).importRoster(file, flags),
+    );
+  roster
+    .command('list')
+    .description('list residents with their ids and family codes')
+    .requiredOption(...SETTING)
+    .option('--json', 'print an array of Residents')
+    .action(async flags => (await actions()).listResidents(flags));
+}
+
+function defineFeedKey(program: Command): void {
+  const actions = () => import('./commands/feed-key');
+  const group = program
+    .command('feed-key')
+    .description('let the family product read the walls');
+  group
+    .command('create')
+    .description('print a new key; it cannot be shown again')
+    .requiredOption(...SETTING)
+    .action(async flags => (await actions()).createFeedKey(flags));
+  group
+    .command('revoke')
+    .description("end all of a care setting's keys")
+    .requiredOption(...SETTING)
+    .action(async flags => (await actions()).revokeFeedKeys(flags));
+}
+
+function defineData(program: Command): void {
+  program
+    .command('messages')
+    .description('look into a message')
+    .command('history')
+    .description(
+      'who submitted, edited, approved, rejected or removed it, and when',
+    )
+    .argument('<id>', "the message's id")
+    .action(async id => (await import('./commands/history')).printHistory(id));
+  program
+    .command('import')
+    .description("load or update the platform's records, all or nothing")
+    .argument('<file.json>', 'see docs/command-line.md', typedPath)
+    .action(async file =>
+      (await import('./commands/import-records')).importRecords(file),
+    );
+  program
+    .command('backup')
+    .description('copy SQLite and the photos, also while the server runs')
+    .argument('<folder>', 'a new or empty folder', typedPath)
+    .action(async folder => (await import('./commands/backup')).backUp(folder));
+  program
+    .command('restore')
+    .description('fill a new or empty DATA_DIR from a backup')
+    .argument('<folder>', 'made by "backup"', typedPath)
+    .option('--allow-missing-photos', 'restore a backup that has lost photos')
+    .action(async (folder, flags) =>
+      (await import('./commands/backup')).restore(folder, flags),
+    );
+}
+
+export function operatorProgram(): Command {
+  const program = new Command('npm run -s admin --')
+    .description(
+      'Manages care settings, staff and residents. Give it the same DATA_DIR and DATABASE_URL as the server.',
+    )
+    .showHelpAfterError('Add --help to see the flags.');
+  for (const define of [
+    defineSetting,
+    defineUser,
+    defineResident,
+    defineFeedKey,
+    defineData,
+  ])
+    define(program);
+  return program;
+}

@@ -1,0 +1,184 @@
+// What records must be in relation to each other and to those already stored.
+import type { Queries } from '../../database/engine';
+import { Problems, quoted } from '../problems';
+import { selectByKeys } from './batches';
+import type { CheckedRecords, RecordKind } from './check-records';
+
+type Report = (
+  kind: RecordKind,
+  index: number,
+  field: string,
+  cause: string,
+) => void;
+
+async function checkSettingsExist(
+  tx: Queries,
+  records: CheckedRecords,
+  report: Report,
+): Promise<void> {
+  const stored = await tx.selectFrom('careSettings').select('id').execute();
+  const known = new Set([...stored, ...records.settings].map(({ id }) => id));
+  const unknown = (id: string): string => `there is no setting ${quoted(id)}.`;
+  for (const kind of ['residents', 'messages'] as const)
+    records[kind].forEach(({ settingId }, index) => {
+      if (!known.has(settingId))
+        report(kind, index, 'settingId', unknown(settingId));
+    });
+  records.users.forEach(({ memberships }, index) => {
+    for (const { settingId } of memberships)
+      if (!known.has(settingId))
+        report('users', index, 'memberships', unknown(settingId));
+  });
+}
+
+async function checkEmailsUnique(
+  tx: Queries,
+  { users }: CheckedRecords,
+  report: Report,
+): Promise<void> {
+  const stored = await selectByKeys(
+    users.map(user => user.email),
+    emails =>
+      tx
+        .selectFrom('users')
+        .select(['id', 'email'])
+        .where('email', 'in', emails),
+  );
+  const owners = new Map(stored.map(({ id, email }) => [email, id]));
+  users.forEach(({ id, email }, index) => {
+    const owner = owners.get(email) ?? id;
+    owners.set(email, owner);
+    if (owner !== id)
+      report(
+        'users',
+        index,
+        'email',
+        `${email} already belongs to the user ${quoted(owner)}.`,
+      );
+  });
+}
+
+/** A code cannot pass straight from one resident to another: the family that has it would read the other's wall. */
+async function checkCodesUnique(
+  tx: Queries,
+  { residents }: CheckedRecords,
+  report: Report,
+): Promise<void> {
+  const stored = await selectByKeys(
+    residents.map(resident => resident.settingId),
+    ids =>
+      tx
+        .selectFrom('residents')
+        .select(['id', 'settingId', 'familyCode'])
+        .where('settingId', 'in', ids),
+  );
+  const owners = new Map(
+    stored.map(row => [`${row.settingId} ${row.familyCode}`, row.id]),
+  );
+  residents.forEach(({ id, settingId, familyCode }, index) => {
+    if (!familyCode) return;
+    const key = `${settingId} ${familyCode}`;
+    const owner = owners.get(key) ?? id;
+    owners.set(key, owner);
+    if (owner !== id)
+      report(
+        'residents',
+        index,
+        'familyCode',
+        `the resident ${quoted(owner)} already has this code.`,
+      );
+  });
+}
+
+/** Each family stays with its resident and each resident in their setting, so no wall ever changes readers. */
+async function checkFamilies(
+  tx: Queries,
+  { residents, families, messages }: CheckedRecords,
+  report: Report,
+): Promise<void> {
+  const storedFamilies = await selectByKeys(
+    [
+      ...families.map(({ id }) => id),
+      ...[...residents, ...messages].map(({ familyId }) => familyId),
+    ],
+    ids =>
+      tx
+        .selectFrom('families')
+        .select(['id', 'residentId'])
+        .where('id', 'in', ids),
+  );
+  // In both maps, what is stored comes last and so wins.
+  const residentOf = new Map(
+    [...families, ...storedFamilies].map(row => [row.id, row.residentId]),
+  );
+  const storedResidents = await selectByKeys(
+    [...residents.map(({ id }) => id), ...residentOf.values()],
+    ids =>
+      tx
+        .selectFrom('residents')
+        .select(['id', 'settingId'])
+        .where('id', 'in', ids),
+  );
+  const settingOf = new Map(
+    [...residents, ...storedResidents].map(row => [row.id, row.settingId]),
+  );
+
+  families.forEach(({ id, residentId }, index) => {
+    if (residentOf.get(id) !== residentId)
+      report(
+        'families',
+        index,
+        'residentId',
+        `the family ${quoted(id)} belongs to another resident, and a family never changes its resident.`,
+      );
+    else if (!settingOf.has(residentId))
+      report(
+        'families',
+        index,
+        'residentId',
+        `there is no resident ${quoted(residentId)}.`,
+      );
+  });
+  residents.forEach(({ id, settingId, familyId }, index) => {
+    if (settingOf.get(id) !== settingId)
+      report(
+        'residents',
+        index,
+        'id',
+        `${quoted(id)} is a resident of another setting, and a resident never changes their setting. Use a new id.`,
+      );
+    if (familyId && residentOf.get(familyId) !== id)
+      report(
+        'residents',
+        index,
+        'familyId',
+        `there is no family ${quoted(familyId)} whose residentId is ${quoted(id)}.`,
+      );
+  });
+  messages.forEach(({ settingId, familyId }, index) => {
+    if (familyId && settingOf.get(residentOf.get(familyId) ?? '') !== settingId)
+      report(
+        'messages',
+        index,
+        'familyId',
+        `there is no family ${quoted(familyId)} in the setting ${quoted(settingId)}.`,
+      );
+  });
+}
+
+export async function checkLinks(
+  tx: Queries,
+  records: CheckedRecords,
+): Promise<void> {
+  const problems = new Problems();
+  const report: Report = (kind, index, field, cause) =>
+    problems.add(records.locate(kind, index, field), cause);
+  for (const check of [
+    checkSettingsExist,
+    checkEmailsUnique,
+    checkCodesUnique,
+    checkFamilies,
+  ])
+    await check(tx, records, report);
+  problems.refuseIfAny();
+}

@@ -1,0 +1,186 @@
+// What makes each record valid by itself, wherever it comes from.
+import {
+  contentProblem,
+  LIMITS,
+  MESSAGE_KINDS,
+  MESSAGE_STATUSES,
+  RESIDENT_STATUSES,
+  ROLES,
+} from '@care/contract';
+import * as v from 'valibot';
+import { Problems, quoted } from '../problems';
+import { progressOf } from '../terminal';
+import * as is from './fields';
+
+const PROFILE_CHARACTERS = 5000;
+
+/** A field that the API shows and a file may therefore carry, but that is not read. */
+const unread = v.optional(v.unknown());
+
+const setting = is.fields({
+  id: is.id,
+  name: is.name,
+  description: v.optional(is.paragraphs(PROFILE_CHARACTERS), ''),
+  visitingHours: v.optional(is.paragraphs(PROFILE_CHARACTERS), ''),
+  familyContact: v.optional(is.paragraphs(PROFILE_CHARACTERS), ''),
+  contributorSeesCodes: v.optional(is.flag, true),
+  photoUrl: unread,
+});
+
+const user = is.fields({
+  id: is.id,
+  email: is.email,
+  displayName: is.name,
+  password: v.nullish(is.password),
+  memberships: v.pipe(
+    is.listOf(
+      is.fields({
+        settingId: is.id,
+        role: is.oneOf(ROLES),
+        active: v.optional(is.flag, true),
+        userId: unread,
+      }),
+    ),
+    v.check(
+      list => new Set(list.map(entry => entry.settingId)).size === list.length,
+      'must name each setting once.',
+    ),
+  ),
+});
+
+const resident = is.fields({
+  id: is.id,
+  settingId: is.id,
+  firstName: is.name,
+  lastName: is.name,
+  room: v.nullish(is.line),
+  birthDate: v.nullish(is.birthDate),
+  status: is.oneOf(RESIDENT_STATUSES),
+  /** Without one, a resident keeps theirs or gets a random one. */
+  familyCode: v.nullish(is.familyCode),
+  familyId: v.nullish(is.id),
+  photoUrl: unread,
+  memberNames: unread,
+});
+
+const family = is.fields({
+  id: is.id,
+  residentId: is.id,
+  memberNames: is.listOf(is.name),
+});
+
+const message = v.pipe(
+  is.fields({
+    id: is.uuid,
+    settingId: is.id,
+    authorId: is.id,
+    authorName: is.name,
+    kind: is.oneOf(MESSAGE_KINDS),
+    familyId: v.nullish(is.id),
+    text: v.pipe(
+      is.storableText,
+      v.check(
+        text => contentProblem(text, 0) === null,
+        `must have 1 to ${LIMITS.messageCharacters} characters.`,
+      ),
+    ),
+    media: v.optional(
+      v.pipe(
+        is.listOf(v.unknown()),
+        v.empty('must be empty: history comes without photos.'),
+      ),
+    ),
+    status: is.oneOf(MESSAGE_STATUSES),
+    rejectReason: v.nullish(is.paragraphs(LIMITS.rejectReasonCharacters)),
+    createdAt: is.time,
+    submittedAt: v.nullish(is.time),
+    publishedAt: v.nullish(is.time),
+    editedBy: v.nullish(is.id),
+    editedAt: v.nullish(is.time),
+  }),
+  v.check(
+    ({ kind, familyId }) => (kind === 'personal') === Boolean(familyId),
+    'a personal message must have a familyId, and a message to all must have none.',
+  ),
+  v.check(
+    ({ status, publishedAt }) => status !== 'published' || Boolean(publishedAt),
+    'a published message must have a publishedAt.',
+  ),
+);
+
+const SCHEMAS = {
+  settings: setting,
+  users: user,
+  residents: resident,
+  families: family,
+  messages: message,
+};
+
+export type RecordKind = keyof typeof SCHEMAS;
+export const RECORD_KINDS = Object.keys(SCHEMAS) as RecordKind[];
+
+export type Draft<Kind extends RecordKind> = v.InferInput<
+  (typeof SCHEMAS)[Kind]
+>;
+export type Checked<Kind extends RecordKind> = v.InferOutput<
+  (typeof SCHEMAS)[Kind]
+>;
+
+/** Names a record, or one of its fields, as the operator knows it: a row, a flag or a place in a file. */
+export type Locator = (
+  kind: RecordKind,
+  index: number,
+  field?: string,
+) => string;
+
+export type CheckedRecords = { [Kind in RecordKind]: Checked<Kind>[] } & {
+  locate: Locator;
+};
+
+/** Returns the records in their stored spelling, or refuses with all that is wrong, `problems` included. */
+export function checkRecords(
+  drafts: Partial<Record<RecordKind, unknown[]>>,
+  locate: Locator,
+  problems = new Problems(),
+): CheckedRecords {
+  function checkAll<Kind extends RecordKind>(kind: Kind): Checked<Kind>[] {
+    const list = drafts[kind] ?? [];
+    const advance = progressOf(`Checking ${kind}`, list.length);
+    const checked: Checked<Kind>[] = [];
+    const firstWithId = new Map<string, number>();
+    for (const [index, draft] of list.entries()) {
+      advance(1);
+      const result = v.safeParse(SCHEMAS[kind], draft, {
+        abortPipeEarly: true,
+      });
+      if (!result.success) {
+        for (const issue of result.issues)
+          problems.add(
+            locate(kind, index, v.getDotPath(issue) ?? undefined),
+            issue.message,
+          );
+        continue;
+      }
+      const { id } = result.output;
+      const first = firstWithId.get(id);
+      if (first === undefined) firstWithId.set(id, index);
+      else
+        problems.add(
+          locate(kind, index, 'id'),
+          `${quoted(id)} is also the id of ${locate(kind, first)}.`,
+        );
+      checked.push(result.output);
+    }
+    return checked;
+  }
+
+  const records = {
+    settings: checkAll('settings'),
+    users: checkAll('users'),
+    residents: checkAll('residents'),
+    families: checkAll('families'),
+    messages: checkAll('messages'),
+  };
+  problems.refuseIfAny();
+  return { ...records, locate };
+}

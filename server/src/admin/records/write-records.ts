@@ -1,0 +1,236 @@
+// The one way by which the operator's records reach the database.
+import { sql, type Insertable } from 'kysely';
+import { timestamp } from '../../common/time';
+import type { Database } from '../../database/database';
+import type { Queries, Work } from '../../database/engine';
+import type { Flag, MessageRow, Tables } from '../../database/tables';
+import { progressOf, warn } from '../terminal';
+import { batchesOf, selectByKeys } from './batches';
+import { checkLinks } from './check-links';
+import type { Checked, CheckedRecords } from './check-records';
+import { randomFamilyCode } from './family-code';
+
+const asFlag = (value: boolean): Flag => (value ? 1 : 0);
+
+/** Inserts rows or replaces them by id. Columns that the rows lack, photos and passwords, stay. */
+async function upsert<
+  Table extends 'careSettings' | 'users' | 'families' | 'residents',
+>(tx: Queries, table: Table, rows: Insertable<Tables[Table]>[]): Promise<void> {
+  const advance = progressOf(`Writing ${table}`, rows.length);
+  const replaced = Object.keys(rows[0] ?? {})
+    .filter(column => column !== 'id')
+    .map(column => [column, sql.ref(`excluded.${column}`)]);
+  for (const batch of batchesOf(rows)) {
+    await tx
+      .insertInto(table)
+      .values(batch)
+      .onConflict(known =>
+        known.column('id').doUpdateSet(Object.fromEntries(replaced)),
+      )
+      .execute();
+    advance(batch.length);
+  }
+}
+
+async function writeSettings(
+  tx: Queries,
+  settings: Checked<'settings'>[],
+): Promise<void> {
+  const rows = settings.map(setting => ({
+    id: setting.id,
+    name: setting.name,
+    description: setting.description,
+    visitingHours: setting.visitingHours,
+    familyContact: setting.familyContact,
+    contributorSeesCodes: asFlag(setting.contributorSeesCodes),
+  }));
+  await upsert(tx, 'careSettings', rows);
+}
+
+async function writeUsers(
+  tx: Queries,
+  users: Checked<'users'>[],
+): Promise<void> {
+  for (const batch of batchesOf(users)) {
+    const ids = batch.map(({ id }) => id);
+    // A reset link dies with the address that it was sent to.
+    const readdressed = tx
+      .selectFrom('users')
+      .select('id')
+      .where('id', 'in', ids)
+      .where(
+        'email',
+        'not in',
+        batch.map(({ email }) => email),
+      );
+    await tx
+      .deleteFrom('resetLinks')
+      .where('userId', 'in', readdressed)
+      .execute();
+    await tx.deleteFrom('memberships').where('userId', 'in', ids).execute();
+  }
+  await upsert(
+    tx,
+    'users',
+    users.map(({ id, email, displayName }) => ({ id, email, displayName })),
+  );
+  const memberships = users.flatMap(user =>
+    user.memberships.map(({ settingId, role, active }) => ({
+      userId: user.id,
+      settingId,
+      role,
+      active: asFlag(active),
+    })),
+  );
+  for (const batch of batchesOf(memberships))
+    await tx.insertInto('memberships').values(batch).execute();
+}
+
+async function writeFamilies(
+  tx: Queries,
+  families: Checked<'families'>[],
+): Promise<void> {
+  const rows = families.map(family => ({
+    ...family,
+    memberNames: JSON.stringify(family.memberNames),
+  }));
+  await upsert(tx, 'families', rows);
+}
+
+async function writeResidents(
+  tx: Queries,
+  residents: Checked<'residents'>[],
+): Promise<void> {
+  const stored = await selectByKeys(
+    residents.map(({ id }) => id),
+    ids =>
+      tx
+        .selectFrom('residents')
+        .select(['id', 'familyCode', 'deactivatedAt'])
+        .where('id', 'in', ids),
+  );
+  const earlier = new Map(stored.map(row => [row.id, row]));
+  const now = timestamp();
+  const rows = residents.map(resident => {
+    const before = earlier.get(resident.id);
+    return {
+      id: resident.id,
+      settingId: resident.settingId,
+      firstName: resident.firstName,
+      lastName: resident.lastName,
+      room: resident.room || null,
+      birthDate: resident.birthDate ?? null,
+      status: resident.status,
+      deactivatedAt:
+        resident.status === 'active' ? null : (before?.deactivatedAt ?? now),
+      familyCode:
+        resident.familyCode ?? before?.familyCode ?? randomFamilyCode(),
+      familyId: resident.familyId ?? null,
+    };
+  });
+  await upsert(tx, 'residents', rows);
+}
+
+const messageRow = (message: Checked<'messages'>): MessageRow => ({
+  id: message.id,
+  settingId: message.settingId,
+  authorId: message.authorId,
+  authorName: message.authorName,
+  kind: message.kind,
+  familyId: message.familyId ?? null,
+  text: message.text,
+  media: '[]',
+  status: message.status,
+  rejectReason: message.rejectReason ?? null,
+  version: 1,
+  createdAt: message.createdAt,
+  submittedAt: message.submittedAt ?? message.createdAt,
+  publishedAt: message.publishedAt ?? null,
+  editedBy: message.editedBy ?? null,
+  editedAt: message.editedAt ?? null,
+  handledBy: null,
+  // An earlier system's rejections are no news to their authors.
+  rejectionSeen: asFlag(message.status === 'rejected'),
+});
+
+/** Returns how many were new. The others stay as they are. */
+async function addMessages(
+  tx: Queries,
+  messages: Checked<'messages'>[],
+): Promise<number> {
+  const advance = progressOf('Writing messages', messages.length);
+  let added = 0;
+  for (const batch of batchesOf(messages)) {
+    const { numInsertedOrUpdatedRows } = await tx
+      .insertInto('messages')
+      .values(batch.map(messageRow))
+      .onConflict(known => known.column('id').doNothing())
+      .executeTakeFirstOrThrow();
+    added += Number(numInsertedOrUpdatedRows);
+    advance(batch.length);
+  }
+  return added;
+}
+
+export async function writeRecords(
+  tx: Queries,
+  records: CheckedRecords,
+): Promise<{ newMessages: number }> {
+  await checkLinks(tx, records);
+  await writeSettings(tx, records.settings);
+  await writeUsers(tx, records.users);
+  await writeFamilies(tx, records.families);
+  await writeResidents(tx, records.residents);
+  return { newMessages: await addMessages(tx, records.messages) };
+}
+
+async function settingsWithAdministrator(tx: Queries): Promise<Set<string>> {
+  const rows = await tx
+    .selectFrom('memberships')
+    .select('settingId')
+    .distinct()
+    .where('role', '=', 'admin')
+    .where('active', '=', 1)
+    .execute();
+  return new Set(rows.map(row => row.settingId));
+}
+
+/** Runs a change whole or not at all, and one operator's at a time, so that what it has read still holds when it writes. */
+export async function commitChange<Result>(
+  database: Database,
+  change: Work<Result>,
+): Promise<Result> {
+  const { result, abandoned } = await database.writeLocked(
+    'operator',
+    async tx => {
+      const before = await settingsWithAdministrator(tx);
+      const result = await change(tx);
+      const after = await settingsWithAdministrator(tx);
+      return { result, abandoned: [...before].filter(id => !after.has(id)) };
+    },
+  );
+  for (const id of abandoned)
+    warn(
+      `the setting ${id} has no administrator now, so nobody can approve its messages. Name one with "member set".`,
+    );
+  return result;
+}
+
+class Rehearsed<Result> extends Error {
+  constructor(readonly result: Result) {
+    super();
+  }
+}
+
+/** Runs a change with all its checks, and takes it back. */
+export function rehearseChange<Result>(
+  database: Database,
+  change: Work<Result>,
+): Promise<Result> {
+  return commitChange(database, async tx => {
+    throw new Rehearsed(await change(tx));
+  }).catch((outcome: unknown) => {
+    if (outcome instanceof Rehearsed) return outcome.result as Result;
+    throw outcome;
+  });
+}
