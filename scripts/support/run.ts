@@ -60,7 +60,9 @@ export function runTool(
   runNode([toolScript(tool), ...args], options);
 }
 
-/** Starts a built program inside this process, so that signals reach it directly. */
-export function becomeProgram(name: 'main' | 'admin' | 'demo'): void {
-  requireFromRoot(`./server/dist/${name}.js`);
+/** Starts a built program inside this process, so that signals reach it directly. Returns its exports. */
+export function becomeProgram<Exports>(
+  name: 'main' | 'admin' | 'demo',
+): Exports {
+  return requireFromRoot(`./server/dist/${name}.js`);
 }
