@@ -8,14 +8,16 @@ class Slot {
 
 const SLOTS = new Proxy({}, { get: (_, name: string) => new Slot(name) });
 
-export type PreparedQuery<Args, Row> = (
+/** Gets placeholders for `args`: it may hand them to the query as values, but not compute with them. */
+export type QueryTemplate<Args, Row> = (
+  db: Queries,
   args: Args,
-  tx?: Queries,
-) => Promise<Row[]>;
+) => Compilable<Row>;
 
 export class Database {
   /** For reading. Writes go through `write`, and never use this inside it: on SQLite it would wait for ever. */
   readonly read: Queries;
+  private readonly compiled = new WeakMap<object, CompiledQuery>();
 
   constructor(private readonly engine: Engine) {
     this.read = engine.queries;
@@ -40,25 +42,23 @@ export class Database {
     return this.engine.runStatement(work);
   }
 
-  /**
-   * Builds, compiles and plans a busy query once, at its first use.
-   * `build` gets placeholders for `args`: it may pass them to the query as values, but not compute with them.
-   */
-  prepare<Args extends object, Row>(
-    build: (db: Queries, args: Args) => Compilable<Row>,
-  ): PreparedQuery<Args, Row> {
-    let compiled: CompiledQuery<Row> | undefined;
-    return async (args, tx = this.read) => {
-      if (!compiled) {
-        const query = build(this.read, SLOTS as Args).compile();
-        this.engine.keepPrepared(query.sql);
-        compiled = query;
-      }
-      const parameters = compiled.parameters.map(value =>
-        value instanceof Slot ? args[value.name as keyof Args] : value,
-      );
-      return (await tx.executeQuery<Row>({ ...compiled, parameters })).rows;
-    };
+  /** For busy queries. Each template, a module-level constant, is built, compiled and planned once. */
+  async runPrepared<Args extends object, Row>(
+    template: QueryTemplate<Args, Row>,
+    args: NoInfer<Args>,
+    tx = this.read,
+  ): Promise<Row[]> {
+    let query = this.compiled.get(template);
+    if (!query) {
+      query = template(this.read, SLOTS as Args).compile();
+      this.engine.keepPrepared(query.sql);
+      this.compiled.set(template, query);
+    }
+    const parameters = query.parameters.map(value =>
+      value instanceof Slot ? args[value.name as keyof Args] : value,
+    );
+    const { rows } = await tx.executeQuery({ ...query, parameters });
+    return rows as Row[];
   }
 
   close(): Promise<void> {

@@ -15,9 +15,15 @@ function describeError({ code, message, stack }: NodeJS.ErrnoException) {
   return { code, message, stack };
 }
 
+/** When its disk is full, lines are dropped and the server carries on. */
+function standardOutput(): pino.DestinationStream {
+  const output = pino.destination({ sync: true, maxLength: 1024 * 1024 });
+  return output.on('error', () => {});
+}
+
 export function openServerLog(
   level: LogLevel,
-  destination?: pino.DestinationStream,
+  destination = standardOutput(),
 ): ServerLog {
   return pino(
     {

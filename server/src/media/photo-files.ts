@@ -4,6 +4,7 @@ import {
   mkdir,
   open,
   readdir,
+  readFile,
   rename,
   rm,
   stat,
@@ -41,6 +42,10 @@ export class PhotoFiles {
   locate(path: string, size: PhotoSize): string {
     const name = size === 'full' ? path : `thumb-${path}`;
     return join(this.folders.photos, path.slice(0, 2), name);
+  }
+
+  read(path: string, size: PhotoSize = 'full'): Promise<Buffer> {
+    return readFile(this.locate(path, size));
   }
 
   /** Lends out a temporary name, and removes whatever is left under it. */

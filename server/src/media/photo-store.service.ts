@@ -1,6 +1,7 @@
 import type { UploadedPhoto } from '@care/contract';
 import { Injectable } from '@nestjs/common';
 import { createHash } from 'node:crypto';
+import type { IncomingMessage } from 'node:http';
 import { boundedQueue } from '../common/bounded-queue';
 import { timestamp } from '../common/time';
 import { Database } from '../database/database';
@@ -10,6 +11,7 @@ import {
   renderUpload,
   type RenderedPhoto,
 } from './photo-rendering';
+import { receiveUpload } from './receive-upload';
 
 interface PhotoOwner {
   settingId: string;
@@ -32,9 +34,16 @@ export class PhotoStoreService {
     private readonly files: PhotoFiles,
   ) {}
 
-  /** For a file from the API, which must be a whole JPEG within the size limit. */
-  async addUpload(file: string, owner: PhotoOwner): Promise<UploadedPhoto> {
-    return this.keep(await this.decoding(() => renderUpload(file)), owner);
+  /** For a multipart request, whose file must be a whole JPEG within the size limit. */
+  async addUpload(
+    request: IncomingMessage,
+    owner: PhotoOwner,
+  ): Promise<UploadedPhoto> {
+    const rendered = await this.files.withTemporaryFile(async file => {
+      await receiveUpload(request, file);
+      return this.decoding(() => renderUpload(file));
+    });
+    return this.keep(rendered, owner);
   }
 
   /** For the operator's picture, a file name or bytes: any format, shrunk to fit. Not for use inside a transaction. */

@@ -13,6 +13,10 @@ const ALLOWANCE: Record<StrikeKind, { count: number; within: number }> = {
   reset_request: { count: 5, within: HOUR },
 };
 
+/** Held while an attempt is judged, so that attempts made at once count one after the other. */
+export const strikeLock = (email: string): string =>
+  `strikes ${digestOf(email)}`;
+
 /** Throws `slow_down` while the address has used up its allowance. */
 export async function refuseIfPaused(
   db: Queries,

@@ -1,0 +1,13 @@
+import { Module } from '@nestjs/common';
+import { MediaModule } from '../media/media.module';
+import { FamilyFeedController } from './family-feed.controller';
+import { FamilyFeedService } from './family-feed.service';
+import { FeedKeyService } from './feed-key.service';
+
+@Module({
+  imports: [MediaModule],
+  controllers: [FamilyFeedController],
+  providers: [FamilyFeedService, FeedKeyService],
+  exports: [FeedKeyService],
+})
+export class FamilyFeedModule {}

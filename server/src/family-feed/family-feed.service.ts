@@ -1,0 +1,87 @@
+import type { Page } from '@care/contract';
+import { Injectable } from '@nestjs/common';
+import { Refusal } from '../common/refusal';
+import { Database } from '../database/database';
+import type { MessageRow } from '../database/tables';
+import { PhotoFiles, type PhotoSize } from '../media/photo-files';
+import { toStaffMessage } from '../messages/message-view';
+import { NEWEST, startAt, toPage } from '../messages/paging';
+import { listCommunityWall, listFamilyWall } from '../walls/wall-queries';
+import { FEED_FIELDS, type FeedPostDto } from './dto/feed.dto';
+
+export interface FamilyPass {
+  settingId: string;
+  familyCode: string;
+}
+
+function toFeedPost(row: MessageRow): FeedPostDto {
+  const message = toStaffMessage(row);
+  const shown = FEED_FIELDS.map(field => [field, message[field]]);
+  return Object.fromEntries(shown) as FeedPostDto;
+}
+
+const newestFirst = (a: MessageRow, b: MessageRow): number =>
+  `${a.publishedAt} ${a.id}` < `${b.publishedAt} ${b.id}` ? 1 : -1;
+
+@Injectable()
+export class FamilyFeedService {
+  constructor(
+    private readonly database: Database,
+    private readonly files: PhotoFiles,
+  ) {}
+
+  /** The community wall and the family's own, as one list. */
+  async wall(pass: FamilyPass, before?: string): Promise<Page<FeedPostDto>> {
+    const { settingId, familyId, until } = await this.scopeOf(pass);
+    const wanted = startAt(before, NEWEST);
+    const start = wanted.time < until ? wanted : { time: until, id: '' };
+    const rows = await this.database.runPrepared(listCommunityWall, {
+      ...start,
+      settingId,
+    });
+    if (familyId !== null)
+      rows.push(
+        ...(await this.database.runPrepared(listFamilyWall, {
+          ...start,
+          familyId,
+        })),
+      );
+    const { items, next } = toPage(rows.sort(newestFirst), 'publishedAt');
+    return { items: items.map(toFeedPost), next };
+  }
+
+  async photo(
+    pass: FamilyPass,
+    path: string,
+    size?: PhotoSize,
+  ): Promise<Buffer> {
+    const { settingId, familyId, until } = await this.scopeOf(pass);
+    const shown = await this.database.read
+      .selectFrom('messagePhotos')
+      .innerJoin('messages', 'messages.id', 'messageId')
+      .select('path')
+      .where('path', '=', path)
+      .where('settingId', '=', settingId)
+      .where('status', '=', 'published')
+      .where('publishedAt', '<', until)
+      .where(eb => eb('kind', '=', 'all').or('familyId', '=', familyId))
+      .limit(1)
+      .executeTakeFirst();
+    if (!shown) throw new Refusal('not_found');
+    return this.files.read(shown.path, size);
+  }
+
+  /** Whose posts the code opens, and the time from which it opens none. */
+  private async scopeOf({ settingId, familyCode }: FamilyPass) {
+    const resident = await this.database.read
+      .selectFrom('residents')
+      .select(['familyId', 'deactivatedAt'])
+      .where('settingId', '=', settingId)
+      .where('familyCode', '=', familyCode)
+      .executeTakeFirst();
+    if (!resident)
+      throw new Refusal('not_found', { message: 'Unknown family code' });
+    const until = resident.deactivatedAt ?? NEWEST.time;
+    return { settingId, familyId: resident.familyId, until };
+  }
+}

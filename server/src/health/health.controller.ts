@@ -1,0 +1,17 @@
+import { Controller, Get } from '@nestjs/common';
+import { OpenTo } from '../access/open-to';
+import { Replies } from '../http/replies';
+import { LivenessDto } from './dto/liveness.dto';
+import { HealthService } from './health.service';
+
+@Controller('health')
+export class HealthController {
+  constructor(private readonly health: HealthService) {}
+
+  @Get()
+  @OpenTo('anyone')
+  @Replies('200 while the database answers, else 503', LivenessDto)
+  check() {
+    return this.health.check();
+  }
+}

@@ -1,0 +1,20 @@
+import { Injectable } from '@nestjs/common';
+import { Refusal } from '../common/refusal';
+import { Database } from '../database/database';
+import type { LivenessDto } from './dto/liveness.dto';
+
+@Injectable()
+export class HealthService {
+  constructor(private readonly database: Database) {}
+
+  async check(): Promise<LivenessDto> {
+    try {
+      await this.database.read.selectFrom('migrations').selectAll().execute();
+      return { status: 'ok' };
+    } catch (cause) {
+      throw cause instanceof Refusal
+        ? cause
+        : new Refusal('unavailable', { cause });
+    }
+  }
+}

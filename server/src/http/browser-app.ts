@@ -1,0 +1,27 @@
+import { Router } from 'express';
+import expressStaticGzip from 'express-static-gzip';
+import type { ServerResponse } from 'node:http';
+
+/** The names of these files change with their content. */
+const HASHED = /^\/(_expo|assets)\//;
+
+function setCaching(response: ServerResponse): void {
+  response.setHeader(
+    'Cache-Control',
+    HASHED.test(response.req.url ?? '')
+      ? 'public, max-age=31536000, immutable'
+      : 'no-cache',
+  );
+}
+
+/** Serves the built app under /app/, using the .br and .gz files beside its own. */
+export function browserApp(folder: string): Router {
+  const files = expressStaticGzip(folder, {
+    enableBrotli: true,
+    orderPreference: ['br'],
+    serveStatic: { acceptRanges: false, setHeaders: setCaching },
+  });
+  return Router()
+    .get('/', (_, response) => response.redirect('/app/'))
+    .use('/app', files);
+}

@@ -1,0 +1,5 @@
+import { KeyField } from './fields';
+
+export class IdParamDto {
+  @KeyField() id!: string;
+}

@@ -1,0 +1,43 @@
+import { Controller, Get, Param, Post, Query, Req } from '@nestjs/common';
+import { ApiBody, ApiConsumes } from '@nestjs/swagger';
+import type { Request } from 'express';
+import type { SettingMember } from '../access/callers';
+import { Caller, OpenTo } from '../access/open-to';
+import { Replies } from '../http/replies';
+import {
+  PhotoParamDto,
+  PhotoQueryDto,
+  PhotoUploadDto,
+} from './dto/photo-requests.dto';
+import { UploadedPhotoDto } from './dto/photo.dto';
+import { jpegReply, RepliesWithJpeg } from './jpeg-reply';
+import { PhotoReadingService } from './photo-reading.service';
+import { PhotoStoreService } from './photo-store.service';
+
+@Controller('media')
+export class MediaController {
+  constructor(
+    private readonly store: PhotoStoreService,
+    private readonly reading: PhotoReadingService,
+  ) {}
+
+  @Post()
+  @OpenTo('take_part')
+  @ApiConsumes('multipart/form-data')
+  @ApiBody({ type: PhotoUploadDto })
+  @Replies('Upload a JPEG for a message', UploadedPhotoDto, 201)
+  upload(@Caller() member: SettingMember, @Req() request: Request) {
+    return this.store.addUpload(request, member);
+  }
+
+  @Get(':path')
+  @OpenTo('take_part')
+  @RepliesWithJpeg('A photo or its thumbnail')
+  async photo(
+    @Caller() member: SettingMember,
+    @Param() { path }: PhotoParamDto,
+    @Query() { size }: PhotoQueryDto,
+  ) {
+    return jpegReply(await this.reading.read(member, path, size));
+  }
+}

@@ -1,0 +1,23 @@
+import { Module } from '@nestjs/common';
+import { ServerConfig } from '../config/server-config';
+import { MediaController } from './media.controller';
+import { PhotoFiles } from './photo-files';
+import { PhotoReadingService } from './photo-reading.service';
+import { PhotoStoreService } from './photo-store.service';
+import { PhotoSweepService } from './photo-sweep.service';
+
+@Module({
+  controllers: [MediaController],
+  providers: [
+    PhotoStoreService,
+    PhotoReadingService,
+    PhotoSweepService,
+    {
+      provide: PhotoFiles,
+      inject: [ServerConfig],
+      useFactory: ({ dataDir }: ServerConfig) => new PhotoFiles(dataDir),
+    },
+  ],
+  exports: [PhotoFiles, PhotoSweepService],
+})
+export class MediaModule {}

@@ -1,0 +1,62 @@
+import type { MediaChoice, MediaRef } from '@care/contract';
+import type { SettingMember } from '../access/callers';
+import { Refusal } from '../common/refusal';
+import { timestamp } from '../common/time';
+import type { Queries } from '../database/engine';
+import { messagesShowingIt, wasUploadedBy } from './photo-uses';
+
+const pathsOf = (photos: MediaChoice[]): string[] => [
+  ...new Set(photos.map(photo => photo.path)),
+];
+
+/**
+ * Checks that each photo is the member's own upload or already in the message, and gives its size.
+ * It renews the photos' time in the same statement, so the sweep either came first or leaves them alone.
+ */
+export async function claimPhotos(
+  tx: Queries,
+  { settingId, userId }: SettingMember,
+  messageId: string,
+  choices: MediaChoice[],
+): Promise<MediaRef[]> {
+  if (choices.length === 0) return [];
+  const usable = await tx
+    .updateTable('photos')
+    .set({ touchedAt: timestamp() })
+    .where('path', 'in', pathsOf(choices))
+    .where('settingId', '=', settingId)
+    .where('ready', '=', 1)
+    .where(eb =>
+      eb.or([
+        wasUploadedBy(eb, userId),
+        eb.exists(messagesShowingIt(eb).where('messageId', '=', messageId)),
+      ]),
+    )
+    .returning(['path', 'width', 'height'])
+    .execute();
+  return choices.map(({ path, isCollage }) => {
+    const photo = usable.find(found => found.path === path);
+    if (!photo) throw new Refusal('media_missing');
+    return { ...photo, isCollage: isCollage === true };
+  });
+}
+
+/** Records which photos a stored message shows, in place of those it showed before. */
+export async function linkPhotos(
+  tx: Queries,
+  messageId: string,
+  photos: MediaRef[],
+  before: MediaRef[] = [],
+): Promise<void> {
+  if (before.length > 0)
+    await tx
+      .deleteFrom('messagePhotos')
+      .where('path', 'in', pathsOf(before))
+      .where('messageId', '=', messageId)
+      .execute();
+  if (photos.length > 0)
+    await tx
+      .insertInto('messagePhotos')
+      .values(pathsOf(photos).map(path => ({ path, messageId })))
+      .execute();
+}

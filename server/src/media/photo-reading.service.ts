@@ -1,0 +1,57 @@
+import { can } from '@care/contract';
+import { Injectable } from '@nestjs/common';
+import { sql } from 'kysely';
+import type { SettingMember } from '../access/callers';
+import { Refusal } from '../common/refusal';
+import { Database } from '../database/database';
+import type { Queries } from '../database/engine';
+import { PhotoFiles, type PhotoSize } from './photo-files';
+import { isProfilePhoto, messagesShowingIt, wasUploadedBy } from './photo-uses';
+
+interface Wanted {
+  path: string;
+  settingId: string;
+  userId: string;
+}
+
+const findInSetting = (db: Queries, { path, settingId }: Wanted) =>
+  db
+    .selectFrom('photos')
+    .select('path')
+    .where('path', '=', path)
+    .where('settingId', '=', settingId)
+    .where('ready', '=', sql.lit(1));
+
+const findIfShown = (db: Queries, wanted: Wanted) =>
+  findInSetting(db, wanted).where(eb =>
+    eb.or([
+      eb.exists(
+        messagesShowingIt(eb).where(message =>
+          message.or({ status: 'published', authorId: wanted.userId }),
+        ),
+      ),
+      wasUploadedBy(eb, wanted.userId),
+      isProfilePhoto(eb),
+    ]),
+  );
+
+@Injectable()
+export class PhotoReadingService {
+  constructor(
+    private readonly database: Database,
+    private readonly files: PhotoFiles,
+  ) {}
+
+  async read(
+    { settingId, userId, role }: SettingMember,
+    path: string,
+    size?: PhotoSize,
+  ): Promise<Buffer> {
+    const [photo] = await this.database.runPrepared(
+      can(role, 'moderate') ? findInSetting : findIfShown,
+      { path, settingId, userId },
+    );
+    if (!photo) throw new Refusal('not_found');
+    return this.files.read(photo.path, size);
+  }
+}

@@ -1,0 +1,79 @@
+import { Injectable } from '@nestjs/common';
+import type { ExpressionBuilder } from 'kysely';
+import { setImmediate } from 'node:timers/promises';
+import { DAY, timestamp } from '../common/time';
+import { Database } from '../database/database';
+import type { Tables } from '../database/tables';
+import { PhotoFiles } from './photo-files';
+import { isProfilePhoto, messagesShowingIt } from './photo-uses';
+
+const KEPT_UNUSED = 30 * DAY;
+/** Few enough that requests get their turn between two batches. */
+const BATCH = 500;
+
+const isAbandoned = (eb: ExpressionBuilder<Tables, 'photos'>) =>
+  eb.and([
+    eb('touchedAt', '<', timestamp(-KEPT_UNUSED)),
+    eb.not(eb.exists(messagesShowingIt(eb))),
+    eb.not(isProfilePhoto(eb)),
+  ]);
+
+/** Removes uploads that nothing shows. */
+@Injectable()
+export class PhotoSweepService {
+  constructor(
+    private readonly database: Database,
+    private readonly files: PhotoFiles,
+  ) {}
+
+  /** Returns how many photos it removed. */
+  async sweep(stopping?: AbortSignal): Promise<number> {
+    await this.files.removeLeftovers(DAY);
+    let removed = 0;
+    let after: string | undefined = '';
+    while (after !== undefined && !stopping?.aborted) {
+      const batch = await this.batchAfter(after);
+      for (const { path, abandoned } of batch)
+        if (abandoned && (await this.removeIfAbandoned(path))) removed += 1;
+      after = batch.at(-1)?.path;
+      await setImmediate();
+    }
+    return removed;
+  }
+
+  private batchAfter(path: string) {
+    return this.database.read
+      .selectFrom('photos')
+      .select(eb => ['path', isAbandoned(eb).as('abandoned')])
+      .where('path', '>', path)
+      .orderBy('path')
+      .limit(BATCH)
+      .execute();
+  }
+
+  /**
+   * First no message may take the photo any more, so a crash later on leaves none that has lost its files.
+   * Then the files go while the row is locked, so a new upload of the same photo writes its files afterwards.
+   */
+  private async removeIfAbandoned(path: string): Promise<boolean> {
+    await this.database.writeStatement(tx =>
+      tx
+        .updateTable('photos')
+        .set({ ready: 0 })
+        .where('path', '=', path)
+        .where(isAbandoned)
+        .execute(),
+    );
+    return this.database.write(async tx => {
+      const gone = await tx
+        .deleteFrom('photos')
+        .where('path', '=', path)
+        .where('ready', '=', 0)
+        .where(isAbandoned)
+        .returning('path')
+        .executeTakeFirst();
+      if (gone) this.files.remove(path);
+      return gone !== undefined;
+    });
+  }
+}

@@ -1,0 +1,44 @@
+import {
+  MESSAGE_KINDS,
+  MESSAGE_STATUSES,
+  RESIDENT_STATUSES,
+  type MessageKind,
+  type MessageStatus,
+  type Recipient,
+  type ResidentStatus,
+  type StaffMessage,
+} from '@care/contract';
+import { ApiProperty } from '@nestjs/swagger';
+import { OneOf, PageOf, TextOrNull } from '../../http/reply-fields';
+import { MediaRefDto } from '../../media/dto/photo.dto';
+
+class RecipientDto implements Recipient {
+  @ApiProperty() id!: string;
+  @ApiProperty() name!: string;
+  @TextOrNull() room!: string | null;
+  @OneOf(RESIDENT_STATUSES) status!: ResidentStatus;
+}
+
+export class StaffMessageDto implements StaffMessage {
+  @ApiProperty({ format: 'uuid' }) id!: string;
+  @ApiProperty() settingId!: string;
+  @ApiProperty() authorId!: string;
+  @ApiProperty() authorName!: string;
+  @OneOf(MESSAGE_KINDS) kind!: MessageKind;
+  @TextOrNull() familyId!: string | null;
+  @ApiProperty({ required: false }) recipient?: RecipientDto;
+  @ApiProperty() text!: string;
+  @ApiProperty({ type: [MediaRefDto] }) media!: MediaRefDto[];
+  @OneOf(MESSAGE_STATUSES) status!: MessageStatus;
+  @TextOrNull() rejectReason!: string | null;
+  @ApiProperty() version!: number;
+  @ApiProperty({ format: 'date-time' }) createdAt!: string;
+  @ApiProperty({ format: 'date-time' }) submittedAt!: string;
+  @TextOrNull('date-time') publishedAt!: string | null;
+  @TextOrNull() editedBy!: string | null;
+  @TextOrNull('date-time') editedAt!: string | null;
+  @TextOrNull() handledBy!: string | null;
+  @ApiProperty() rejectionSeen!: boolean;
+}
+
+export class MessagePageDto extends PageOf(StaffMessageDto) {}

@@ -1,0 +1,58 @@
+// Lists are paged by the (time, id) of the last row, so rows that come or go between pages cause no repeat and no gap.
+
+import { LIMITS, type Page } from '@care/contract';
+import { sql, type SelectQueryBuilder, type SqlBool } from 'kysely';
+import type { MessageRow, Tables } from '../database/tables';
+
+export interface Position {
+  time: string;
+  id: string;
+}
+
+/** Positions beyond every message, from which a first page starts. */
+export const NEWEST: Position = { time: '~', id: '' };
+export const OLDEST: Position = { time: '', id: '' };
+
+type TimeColumn = 'publishedAt' | 'submittedAt';
+
+const CURSOR_TEXT = /^(\d{4}-\d\d-\d\dT[\d:.]{12}Z) ([\da-f-]{36})$/;
+
+/** Null for anything that is not a cursor of ours. */
+export function positionOf(cursor: string): Position | null {
+  const text = Buffer.from(cursor, 'base64url').toString();
+  const [, time, id] = CURSOR_TEXT.exec(text) ?? [];
+  return time && id ? { time, id } : null;
+}
+
+/** Where a page starts, from a cursor that its DTO has checked. */
+export const startAt = (
+  cursor: string | undefined,
+  first: Position,
+): Position => (cursor && positionOf(cursor)) || first;
+
+/** Selects a page and one row more, which tells whether another page follows. */
+export const pageFrom = <Row>(
+  messages: SelectQueryBuilder<Tables, 'messages', Row>,
+  column: TimeColumn,
+  direction: 'asc' | 'desc',
+  { time, id }: Position,
+) =>
+  messages
+    .where(
+      sql<SqlBool>`(${sql.ref(column)}, id) ${direction === 'asc' ? sql`>` : sql`<`} (${time}, ${id})`,
+    )
+    .orderBy(column, direction)
+    .orderBy('id', direction)
+    .limit(sql.lit(LIMITS.pageSize + 1));
+
+export function toPage<Row extends Pick<MessageRow, 'id' | TimeColumn>>(
+  rows: Row[],
+  column: TimeColumn,
+): Page<Row> {
+  const items = rows.slice(0, LIMITS.pageSize);
+  const last = rows.length > items.length && items.at(-1);
+  const next = last
+    ? Buffer.from(`${last[column]} ${last.id}`).toString('base64url')
+    : null;
+  return { items, next };
+}

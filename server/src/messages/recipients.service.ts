@@ -1,0 +1,93 @@
+import {
+  fullName,
+  recipientProblem,
+  type Recipient,
+  type StaffMessage,
+} from '@care/contract';
+import { Injectable } from '@nestjs/common';
+import { Refusal } from '../common/refusal';
+import { Database } from '../database/database';
+import type { Queries } from '../database/engine';
+import type { MessageRow, ResidentRow } from '../database/tables';
+import { toStaffMessage } from './message-view';
+
+const residentsOfFamilies = (db: Queries) =>
+  db
+    .selectFrom('families')
+    .innerJoin('residents', 'residents.id', 'residentId')
+    .select(['residents.id', 'firstName', 'lastName', 'room', 'status']);
+
+const findResident = (
+  db: Queries,
+  args: { settingId: string; familyId: string },
+) =>
+  residentsOfFamilies(db)
+    .select('familyId')
+    .where('families.id', '=', args.familyId)
+    .where('settingId', '=', args.settingId);
+
+const toRecipient = (
+  row: Pick<ResidentRow, 'id' | 'firstName' | 'lastName' | 'room' | 'status'>,
+): Recipient => ({
+  id: row.id,
+  name: fullName(row),
+  room: row.room,
+  status: row.status,
+});
+
+/** Finds the resident behind a family id. */
+@Injectable()
+export class RecipientsService {
+  constructor(private readonly database: Database) {}
+
+  /** Refuses a family that is not in the setting. */
+  async of(settingId: string, familyId: string): Promise<Recipient> {
+    return toRecipient(await this.resident(settingId, familyId));
+  }
+
+  /** Also refuses a family that may not get new messages. */
+  async reachable(
+    settingId: string,
+    familyId: string,
+    tx?: Queries,
+  ): Promise<Recipient> {
+    const resident = await this.resident(settingId, familyId, tx);
+    if (recipientProblem(resident) === 'deactivated')
+      throw new Refusal('resident_deactivated');
+    if (resident.familyId !== familyId)
+      throw new Refusal('not_found', {
+        message: 'This family is no longer linked to the resident',
+      });
+    return toRecipient(resident);
+  }
+
+  async presentOne(row: MessageRow): Promise<StaffMessage> {
+    const { settingId, familyId } = row;
+    const recipient =
+      familyId === null ? undefined : await this.of(settingId, familyId);
+    return toStaffMessage(row, recipient);
+  }
+
+  /** One query, however many rows. */
+  async present(rows: MessageRow[]): Promise<StaffMessage[]> {
+    const familyIds = new Set(rows.flatMap(row => row.familyId ?? []));
+    const residents =
+      familyIds.size === 0
+        ? []
+        : await residentsOfFamilies(this.database.read)
+            .select('families.id as family')
+            .where('families.id', 'in', [...familyIds])
+            .execute();
+    const byFamily = new Map<string | null, Recipient>(
+      residents.map(resident => [resident.family, toRecipient(resident)]),
+    );
+    return rows.map(row => toStaffMessage(row, byFamily.get(row.familyId)));
+  }
+
+  private async resident(settingId: string, familyId: string, tx?: Queries) {
+    const args = { settingId, familyId };
+    const [resident] = await this.database.runPrepared(findResident, args, tx);
+    if (resident) return resident;
+    throw new Refusal('not_found', { message: 'Family not found' });
+  }
+}

@@ -1,0 +1,11 @@
+import { RESIDENT_STATUSES, type ResidentStatus } from '@care/contract';
+import { ChoiceField, TextField } from '../../http/fields';
+
+export class RosterQueryDto {
+  /** An empty value, as in `?status=&q=`, counts as none. */
+  @ChoiceField([...RESIDENT_STATUSES, ''], { optional: true })
+  status?: ResidentStatus | '';
+
+  @TextField(200, { optional: true, description: 'Words of a name or room' })
+  q?: string;
+}

@@ -1,0 +1,62 @@
+import {
+  photoUrlOf,
+  residentFinder,
+  seesFamilyCodes,
+  type Resident,
+} from '@care/contract';
+import { Injectable } from '@nestjs/common';
+import type { SettingMember } from '../access/callers';
+import { Refusal } from '../common/refusal';
+import { Database } from '../database/database';
+import type { RosterQueryDto } from './dto/roster-query.dto';
+
+type Viewer = Pick<SettingMember, 'settingId' | 'role'>;
+
+@Injectable()
+export class ResidentsService {
+  constructor(private readonly database: Database) {}
+
+  /** The whole roster or all matches, in the order of the app's own search. */
+  async search(
+    viewer: Viewer,
+    { status, q }: RosterQueryDto,
+  ): Promise<Resident[]> {
+    const residents = await this.load(viewer, status ? { status } : {});
+    return residentFinder(residents)(q ?? '');
+  }
+
+  async profile(viewer: Viewer, id: string): Promise<Resident> {
+    const [resident] = await this.load(viewer, { 'residents.id': id });
+    if (!resident) throw new Refusal('not_found');
+    return resident;
+  }
+
+  private async load(
+    { settingId, role }: Viewer,
+    filter: { status?: Resident['status']; 'residents.id'?: string },
+  ): Promise<Resident[]> {
+    const rows = await this.database.read
+      .selectFrom('residents')
+      .innerJoin('careSettings', 'careSettings.id', 'settingId')
+      .leftJoin('families', 'families.id', 'familyId')
+      .selectAll('residents')
+      .select(['memberNames', 'contributorSeesCodes'])
+      .where(eb => eb.and({ settingId, ...filter }))
+      .execute();
+    return rows.map(row => ({
+      id: row.id,
+      settingId,
+      firstName: row.firstName,
+      lastName: row.lastName,
+      room: row.room,
+      birthDate: row.birthDate,
+      photoUrl: row.photoPath && photoUrlOf(row.photoPath),
+      status: row.status,
+      familyCode: seesFamilyCodes(role, row.contributorSeesCodes === 1)
+        ? row.familyCode
+        : undefined,
+      familyId: row.familyId,
+      memberNames: JSON.parse(row.memberNames ?? '[]') as string[],
+    }));
+  }
+}

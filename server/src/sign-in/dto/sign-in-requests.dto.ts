@@ -1,0 +1,28 @@
+import { LIMITS, passwordProblem } from '@care/contract';
+import { KeyField, Rule, TextField } from '../../http/fields';
+
+/** Far past what a password may have, so that the answer to a longer guess is the usual one. */
+const TYPED_PASSWORD = 1000;
+
+export class EmailDto {
+  @KeyField() email!: string;
+}
+
+export class EmailAndPasswordDto extends EmailDto {
+  @TextField(TYPED_PASSWORD) password!: string;
+}
+
+export class RefreshTokenBodyDto {
+  @KeyField() refreshToken!: string;
+}
+
+export class NewPasswordDto {
+  @KeyField({ description: 'From the reset link' }) token!: string;
+
+  @Rule(
+    `must have at least ${LIMITS.passwordCharactersMin} characters and at most ${LIMITS.passwordBytes} bytes`,
+    value => passwordProblem(String(value)) === null,
+  )
+  @TextField(TYPED_PASSWORD)
+  password!: string;
+}

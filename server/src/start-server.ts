@@ -1,0 +1,85 @@
+import { NestFactory } from '@nestjs/core';
+import type { NestExpressApplication } from '@nestjs/platform-express';
+import compression from 'compression';
+import type { Server } from 'node:http';
+import { join } from 'node:path';
+import { SECOND } from './common/time';
+import type { ServerConfig } from './config/server-config';
+import { SetupError } from './config/setup-error';
+import { serveApiDocs } from './http/api-docs';
+import { browserApp } from './http/browser-app';
+import { DtoPipe } from './http/dto.pipe';
+import { jsonBody } from './http/json-body';
+import { listeningUrl } from './http/listening-url';
+import { RefusalFilter } from './http/refusal.filter';
+import { securityHeaders } from './http/security-headers';
+import { requestLog } from './logging/request-log';
+import { ServerModule, type Surroundings } from './server.module';
+
+/** The same from server/src and from server/dist. */
+const BUILT_APP = join(__dirname, '..', '..', 'app', 'dist');
+/** How long a stop waits for requests that are under way. */
+const STOP_PATIENCE = 8 * SECOND;
+
+export interface RunningServer {
+  url: string;
+  app: NestExpressApplication;
+  /** Finishes the requests under way. The database stays open. */
+  stop(): Promise<void>;
+}
+
+async function assemble(
+  surroundings: Surroundings,
+): Promise<NestExpressApplication> {
+  const { config, log } = surroundings;
+  const app = await NestFactory.create<NestExpressApplication>(
+    ServerModule.within(surroundings),
+    { bodyParser: false, logger: false, abortOnError: false },
+  );
+  app.disable('etag').disable('x-powered-by');
+  app.use(requestLog(log), securityHeaders, jsonBody);
+  // A roster is the one reply that can be large.
+  app.use('/residents', compression({ threshold: '8kb' }));
+  app.use(browserApp(config.appDir ?? BUILT_APP));
+  app.useGlobalPipes(new DtoPipe()).useGlobalFilters(new RefusalFilter(log));
+  serveApiDocs(app);
+  // Longer than a reverse proxy's usual 60 s, so that it never sends on a connection that is closing.
+  app.getHttpServer().keepAliveTimeout = 65 * SECOND;
+  return app.init();
+}
+
+function explain(error: unknown, { host, port }: ServerConfig): SetupError {
+  const { code, message } = error as NodeJS.ErrnoException;
+  return new SetupError(
+    code === 'EADDRINUSE'
+      ? `Port ${port} is already in use on ${host}. Stop the other program, or set PORT to a free port.`
+      : `Cannot listen on HOST ${host}, PORT ${port}: ${message}`,
+  );
+}
+
+async function closeGently(app: NestExpressApplication): Promise<void> {
+  const server: Server = app.getHttpServer();
+  server.prependListener('request', (_, response) =>
+    response.setHeader('Connection', 'close'),
+  );
+  const idle = setInterval(() => server.closeIdleConnections(), 50);
+  const late = setTimeout(() => server.closeAllConnections(), STOP_PATIENCE);
+  await app.close();
+  clearInterval(idle);
+  clearTimeout(late);
+}
+
+export async function startServer(
+  surroundings: Surroundings,
+): Promise<RunningServer> {
+  const { config } = surroundings;
+  const app = await assemble(surroundings);
+  try {
+    await app.listen(config.port, config.host);
+  } catch (error) {
+    await app.close();
+    throw explain(error, config);
+  }
+  const url = listeningUrl(app.getHttpServer());
+  return { url, app, stop: () => closeGently(app) };
+}
