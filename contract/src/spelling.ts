@@ -32,6 +32,8 @@ const NOT_ASCII = /[^ -~]/g;
 const APOSTROPHES = /['’‘`´ʼʻ′]/g;
 /** Combining marks, and the Arabic stroke that only stretches a word. */
 const MARKS = /[\p{M}\u0640]/gu;
+/** Both Arabic sets of digits. The last four bits of each are its value. */
+const ARABIC_DIGITS = /[٠-٩۰-۹]/g;
 const WORD = /[\p{L}\p{N}]+/gu;
 
 const swap = (text: string, table: Record<string, string>): string =>
@@ -43,7 +45,8 @@ export function plainWords(text: string): string[] {
     .replace(APOSTROPHES, '')
     .normalize('NFKD')
     .toLowerCase()
-    .replace(MARKS, '');
+    .replace(MARKS, '')
+    .replace(ARABIC_DIGITS, digit => String(digit.charCodeAt(0) % 16));
   return swap(bare, PLAIN_LETTERS).match(WORD) ?? [];
 }
 
