@@ -20,10 +20,13 @@ export async function beginShift(device: Device, user: StaffUser) {
   const lists = new ListCache(device, owner);
   const photos = new PhotoCache(device, owner, api.media);
 
-  const roomMakers = [
-    () => Promise.all([photos.forgetAll(), lists.forgetAllButRosters()]),
-    () => lists.forgetAll(),
-  ];
+  const sparingRosters = () =>
+    Promise.all([photos.forgetAll(), lists.forgetAllButRosters()]);
+  const roomMakers = {
+    // Photos are kept apart from the lists, so losing the rosters would not help one.
+    forPhoto: [sparingRosters],
+    forRecord: [sparingRosters, () => lists.forgetAll()],
+  };
   const preferences = await preferencesAt(device.store, owner);
   const outbox = await Outbox.open({
     device,

@@ -22,14 +22,13 @@ export type Send = <Reply>(call: Call) => Promise<Reply>;
 const TIMEOUT = 15_000;
 const PHOTO_TIMEOUT = 120_000;
 
-/** A reply that is a JSON object with this field, and this value if one is given. */
+/** A reply that is a JSON object with these fields. */
 export const carries =
-  (field: string, value?: string): Call['isOurs'] =>
+  (...fields: string[]): Call['isOurs'] =>
   ({ data }) =>
     typeof data === 'object' &&
     data !== null &&
-    field in data &&
-    (value === undefined || data[field] === value);
+    fields.every(field => field in data);
 
 export const isEmptyReply: Call['isOurs'] = ({ status }) => status === 204;
 
@@ -44,6 +43,7 @@ export async function exchange<Reply>(
     .request({
       adapter: transport,
       baseURL: serverUrl,
+      allowAbsoluteUrls: false,
       method: call.method,
       url: call.path,
       params: call.query,
@@ -51,10 +51,6 @@ export async function exchange<Reply>(
       headers: {
         Authorization: accessToken && `Bearer ${accessToken}`,
         [SETTING_HEADER]: call.settingId,
-        // React Native adds the boundary. Left unset, axios would send its default type for forms, which Android refuses for multipart.
-        ...(call.body instanceof FormData && {
-          'Content-Type': 'multipart/form-data',
-        }),
       },
       responseType: call.binary ? 'arraybuffer' : undefined,
       timeout: movesPhoto ? PHOTO_TIMEOUT : TIMEOUT,

@@ -16,7 +16,7 @@ export function mediaRoutes(send: Send) {
         settingId,
         body,
         signal,
-        isOurs: carries('path'),
+        isOurs: carries('path', 'width', 'height'),
       });
     },
 

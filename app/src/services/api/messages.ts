@@ -10,6 +10,12 @@ import { carries, isEmptyReply, type Call, type Send } from './exchange';
 
 type Known = Pick<StaffMessage, 'id' | 'settingId'>;
 
+/** An echo of the request has the id too, but only our server adds a status. */
+const isAbout =
+  (id: string): Call['isOurs'] =>
+  reply =>
+    carries('id', 'status')(reply) && reply.data.id === id;
+
 export function messageRoutes(send: Send) {
   const one = (
     method: Call['method'],
@@ -22,7 +28,7 @@ export function messageRoutes(send: Send) {
       path: `/messages/${id}${action}`,
       settingId,
       body,
-      isOurs: carries('id', id),
+      isOurs: isAbout(id),
     });
 
   const page = (settingId: string, path: string, query: Call['query']) =>
@@ -42,7 +48,7 @@ export function messageRoutes(send: Send) {
         settingId: message.settingId,
         body: message,
         signal,
-        isOurs: carries('id', message.id),
+        isOurs: isAbout(message.id),
       }),
     read: (message: Known) => one('GET', message),
     edit: (message: Known, edit: MessageEdit) =>

@@ -35,14 +35,14 @@ export class ListCache {
     this.prefix = owner + CACHE_AREA;
   }
 
+  /** Null when there is none, or it cannot be read whole. */
   read<Item>(settingId: string, name: string): Promise<SavedList<Item> | null> {
-    const { store } = this.device;
+    const readJson = (key: string) =>
+      this.device.store.getItem(key).then(parseJson, () => undefined);
     return this.turns.take(async () => {
-      const head = parseJson(await store.getItem(this.keyOf(settingId, name)));
+      const head = await readJson(this.keyOf(settingId, name));
       if (!v.is(HeadSchema, head)) return null;
-      const parts = await Promise.all(
-        head.parts.map(async key => parseJson(await store.getItem(key))),
-      );
+      const parts = await Promise.all(head.parts.map(readJson));
       return parts.every(Array.isArray)
         ? { items: parts.flat() as Item[], savedAt: head.savedAt }
         : null;

@@ -1,3 +1,4 @@
+import { tolerate } from '../../utils/log';
 import { Turns } from '../../utils/turns';
 import type { StaffApi } from '../api';
 import type { PhotoSize } from '../api/media';
@@ -38,10 +39,10 @@ export class PhotoCache {
       const grown =
         (this.untrimmed.get(settingId) ?? TRIM_EVERY) + bytes.length;
       if (grown > TRIM_EVERY) await trim(folder);
-      this.untrimmed.set(settingId, grown > TRIM_EVERY ? 0 : grown);
+      this.untrimmed.set(settingId, grown > TRIM_EVERY ? bytes.length : grown);
       await folder.put(name, bytes).catch(async () => {
         await folder.clear();
-        await folder.put(name, bytes);
+        await tolerate('Caching a photo', folder.put(name, bytes));
       });
     });
     const uri = await folder.uri(name);

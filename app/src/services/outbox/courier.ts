@@ -27,6 +27,7 @@ export class Courier {
   private readonly resting = new Map<string, () => void>();
   /** The items whose next try the user allowed on mobile data. */
   private readonly allowedOnMobile = new Set<string>();
+  private readonly beingDeleted = new Set<string>();
   private running: Promise<void> | null = null;
   private runAgain = false;
   private stopped = false;
@@ -62,11 +63,18 @@ export class Courier {
     return this.run();
   }
 
-  /** Gives up the try at an item that is being deleted. */
-  abandon(id: string): void {
-    this.endWait(id);
+  /** Deletes an item. No request for it leaves once this is called, unless the deletion fails. */
+  async withdraw(id: string): Promise<void> {
+    this.beingDeleted.add(id);
     this.allowedOnMobile.delete(id);
     if (this.underWay?.id === id) this.underWay.abort.abort();
+    try {
+      await this.shelf.remove(id);
+      this.endWait(id);
+    } finally {
+      this.beingDeleted.delete(id);
+      void this.run();
+    }
   }
 
   async stop(): Promise<void> {
@@ -85,9 +93,9 @@ export class Courier {
   }
 
   private observe(next: Connection): void {
+    if (next === 'none') this.allowedOnMobile.clear();
     if (next === this.connection) return;
     this.connection = next;
-    if (next === 'none') this.allowedOnMobile.clear();
     if (this.underWay && !this.mayUseConnection(this.underWay.id))
       this.underWay.abort.abort();
     this.changed.emit();
@@ -117,6 +125,7 @@ export class Courier {
         ({ id, status }) =>
           status === 'queued' &&
           !this.resting.has(id) &&
+          !this.beingDeleted.has(id) &&
           this.mayUseConnection(id),
       );
       if (!item) return;

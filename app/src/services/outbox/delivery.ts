@@ -17,6 +17,7 @@ export async function deliver(
   item: OutboxItem,
   route: DeliveryRoute,
 ): Promise<MessageReceipt> {
+  await route.shelf.dropReplaced(item);
   try {
     return await uploadAndSubmit(item, route);
   } catch (error) {
@@ -48,7 +49,6 @@ async function uploadAndSubmit(
     media.push({ path, isCollage: photo.isCollage });
   }
 
-  await shelf.dropReplaced(item);
   await store(item, route, { mayHaveArrived: true });
   await route.checkConnection();
   const { id, settingId, authorId, addressee, text, createdAt } = item;

@@ -4,7 +4,12 @@ import { tolerate } from '../../utils/log';
 import { Turns } from '../../utils/turns';
 import type { Clock } from '../device/ports';
 import { Failure } from '../failure';
-import type { Addressee, OutboxItem, OutboxPhoto } from './item';
+import {
+  filesOf,
+  type Addressee,
+  type OutboxItem,
+  type OutboxPhoto,
+} from './item';
 import type { Shelf } from './shelf';
 
 export interface NewPhoto extends Omit<OutboxPhoto, 'file' | 'path'> {
@@ -85,7 +90,7 @@ export class Draft {
   async discard(): Promise<void> {
     if (this.frozen) return;
     await this.finish(() => this.shelf.remove(this.item.id));
-    await this.shelf.releasePhotos(this.item.photos.map(photo => photo.file));
+    await this.shelf.releasePhotos(filesOf(this.item));
   }
 
   /** Resolves once the changes so far are stored, or have failed to be. */

@@ -11,6 +11,7 @@ const keyOf = ({ settingId, addressee, resendOf }: DraftPurpose): string =>
 
 /** One user's drafts. */
 export class Drafts {
+  /** By id. Two objects for one record could write a draft over the message it became. */
   private readonly inUse = new Map<string, Draft>();
 
   constructor(
@@ -89,17 +90,19 @@ export class Drafts {
   /** The draft for this purpose, if one was begun. */
   find(purpose: DraftPurpose): Draft | undefined {
     const key = keyOf(purpose);
-    const held = this.inUse.get(key);
-    if (held && !held.frozen) return held;
+    const held = [...this.inUse.values()].find(
+      draft => !draft.frozen && keyOf(draft.item) === key,
+    );
+    if (held) return held;
     const stored = this.shelf.items.find(
-      item => isDraft(item) && item.id !== held?.item.id && keyOf(item) === key,
+      item => isDraft(item) && !this.inUse.has(item.id) && keyOf(item) === key,
     );
     return stored && this.hold(stored);
   }
 
   private hold(item: OutboxItem): Draft {
     const draft = new Draft(item, this.shelf, this.device.clock);
-    this.inUse.set(keyOf(item), draft);
+    this.inUse.set(item.id, draft);
     return draft;
   }
 

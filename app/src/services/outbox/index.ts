@@ -108,9 +108,8 @@ export class Outbox {
   /** Also takes the id of an unreadable entry. */
   async delete(id: string): Promise<void> {
     const item = this.shelf.get(id);
-    if (item) await this.drafts.discardResendOf(item);
-    await this.shelf.remove(id);
-    this.courier.abandon(id);
+    if (item?.status === 'rejected') await this.drafts.discardResendOf(item);
+    await this.courier.withdraw(id);
   }
 
   /** Stops sending and awaits every write. With `erase`, the drafts and messages go too. */

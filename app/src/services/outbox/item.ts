@@ -67,5 +67,8 @@ export function parseItem(stored: string | null): OutboxItem | null {
 export const isDraft = (item: OutboxItem): boolean =>
   item.status === 'draft_local';
 
+export const filesOf = (item?: OutboxItem): string[] =>
+  item?.photos.map(photo => photo.file) ?? [];
+
 export const purposeOf = (item: OutboxItem): DraftPurpose =>
   v.parse(DraftPurposeSchema, item);

@@ -4,10 +4,12 @@ import { Turns } from '../../utils/turns';
 import type { Device, PhotoFolder } from '../device/ports';
 import { Failure } from '../failure';
 import { keysUnder, OUTBOX_AREA, removeKeys } from '../storage-layout';
-import { isDraft, parseItem, type OutboxItem } from './item';
+import { filesOf, isDraft, parseItem, type OutboxItem } from './item';
 
-/** Ways to free space, mildest first. */
-export type RoomMakers = readonly (() => Promise<unknown>)[];
+type RoomMaker = () => Promise<unknown>;
+
+/** Ways to free space for each kind of write, mildest first. */
+export type RoomMakers = Record<'forRecord' | 'forPhoto', readonly RoomMaker[]>;
 
 /**
  * One user's drafts and unsent messages on disk: a key for each, and their photo files.
@@ -19,6 +21,8 @@ export class Shelf {
 
   private readonly byId = new Map<string, OutboxItem>();
   private readonly damaged = new Set<string>();
+  /** Items whose latest note the disk did not take. */
+  private readonly notedOnly = new Set<string>();
   private readonly turns = new Turns();
   private readonly prefix: string;
   private ordered: OutboxItem[] | null = null;
@@ -33,11 +37,16 @@ export class Shelf {
     this.photos = device.keptPhotos(owner);
   }
 
-  /** In queue order. */
+  /** In queue order, without those whose replacement is already queued. */
   get items(): readonly OutboxItem[] {
-    return (this.ordered ??= [...this.byId.values()].sort(
-      (a, b) => a.position - b.position,
-    ));
+    if (!this.ordered) {
+      const all = [...this.byId.values()];
+      const replaced = new Set(all.map(replacedId));
+      this.ordered = all
+        .filter(({ id }) => !replaced.has(id))
+        .sort((a, b) => a.position - b.position);
+    }
+    return this.ordered;
   }
 
   /** Entries that cannot be read. They stay on disk untouched. */
@@ -64,7 +73,14 @@ export class Shelf {
   }
 
   put(item: OutboxItem): Promise<void> {
-    return this.change(() => this.write(item));
+    return this.change(async () => {
+      // Otherwise a refused message would be queued again after a restart, beside its replacement.
+      for (const noted of this.items)
+        if (this.notedOnly.has(noted.id)) await this.write(noted);
+      const earlierFiles = filesOf(this.byId.get(item.id));
+      await this.write(item);
+      await this.removeUnused(earlierFiles);
+    });
   }
 
   /** Stores a change. An item that was removed meanwhile stays removed, and the result is undefined. */
@@ -84,6 +100,7 @@ export class Shelf {
     return this.turns.take(async () => {
       const item = this.byId.get(id);
       if (!item || this.closed) return;
+      this.notedOnly.add(id);
       this.show({ ...item, ...patch });
       await tolerate('Noting a failure', this.write({ ...item, ...patch }));
     });
@@ -95,9 +112,10 @@ export class Shelf {
       await removeKeys(this.device.store, [this.prefix + id]).catch(() => {
         throw new Failure('device_storage');
       });
-      const files = this.byId.get(id)?.photos.map(photo => photo.file) ?? [];
+      const files = filesOf(this.byId.get(id));
       this.byId.delete(id);
       this.damaged.delete(id);
+      this.notedOnly.delete(id);
       this.announce();
       await this.removeUnused(files);
     });
@@ -105,15 +123,18 @@ export class Shelf {
 
   /** Once a message is queued in place of a refused one, that one must not be sent again. */
   async dropReplaced(item: OutboxItem): Promise<void> {
-    if (!isDraft(item) && item.resendOf && this.byId.has(item.resendOf))
-      await this.remove(item.resendOf);
+    const id = replacedId(item);
+    if (id && (this.byId.has(id) || this.damaged.has(id)))
+      await this.remove(id);
   }
 
   /** Copies an image into the user's folder and returns its name there. */
   keepPhoto(source: string | Uint8Array<ArrayBuffer>): Promise<string> {
     const file = `${this.device.newUuid()}.jpg`;
     return this.change(async () => {
-      await this.withRoom(() => this.photos.put(file, source));
+      await withRoom(this.roomMakers.forPhoto, () =>
+        this.photos.put(file, source),
+      );
       return file;
     });
   }
@@ -160,9 +181,10 @@ export class Shelf {
 
   private async write(item: OutboxItem): Promise<void> {
     const stored = JSON.stringify(item);
-    await this.withRoom(() =>
+    await withRoom(this.roomMakers.forRecord, () =>
       this.device.store.setItem(this.prefix + item.id, stored),
     );
+    this.notedOnly.delete(item.id);
     this.show(item);
   }
 
@@ -174,18 +196,6 @@ export class Shelf {
   private announce(): void {
     this.ordered = null;
     this.changed.emit();
-  }
-
-  private async withRoom(write: () => Promise<void>): Promise<void> {
-    for (const makeRoom of [null, ...this.roomMakers]) {
-      if (makeRoom) await tolerate('Making room', makeRoom());
-      try {
-        return await write();
-      } catch (cause) {
-        logProblem('Writing to the outbox', cause);
-      }
-    }
-    throw new Failure('device_storage');
   }
 
   private async sweepPhotos(): Promise<void> {
@@ -202,4 +212,22 @@ export class Shelf {
     if (unused.size > 0)
       await tolerate('Removing photos', this.photos.remove([...unused]));
   }
+}
+
+const replacedId = (item: OutboxItem): string | null =>
+  isDraft(item) ? null : item.resendOf;
+
+async function withRoom(
+  roomMakers: readonly RoomMaker[],
+  write: () => Promise<void>,
+): Promise<void> {
+  for (const makeRoom of [null, ...roomMakers]) {
+    if (makeRoom) await tolerate('Making room', makeRoom());
+    try {
+      return await write();
+    } catch (cause) {
+      logProblem('Writing to the outbox', cause);
+    }
+  }
+  throw new Failure('device_storage');
 }
