@@ -1,0 +1,60 @@
+import {
+  installAppForEachTest,
+  postPhoto,
+  server,
+  signIn,
+} from '../support/installed-app';
+import { File } from 'expo-file-system';
+import { desk } from '../../../src/services/desk';
+import { nativeHttp } from '../support/native-http';
+
+installAppForEachTest();
+beforeEach(signIn);
+
+const download = (photoUrl = '/media/a.jpg') =>
+  desk.shift.photos.uri('maple', photoUrl, 'thumb');
+
+test('a photo goes as a file part, and the native side is left to set the multipart type', async () => {
+  const [{ file }] = (await postPhoto('tulips')).photos;
+  const [, upload, submission] = server.requests;
+
+  expect(upload.headers).toEqual({
+    accept: expect.any(String),
+    authorization: 'Bearer access',
+    'x-setting-id': 'maple',
+  });
+  expect(upload.parts).toEqual([
+    {
+      content: 'tulips',
+      headers: {
+        'content-disposition': `form-data; name="file"; filename="${file}"`,
+        'content-type': 'image/jpeg',
+      },
+    },
+  ]);
+  expect(submission.headers['content-type']).toBe('application/json');
+  expect(submission.body.id).toMatch(/^[\da-f]{8}-[\da-f]{4}-4[\da-f-]{21}$/);
+});
+
+test('a fetched photo is stored byte for byte', async () => {
+  const body = Uint8Array.from({ length: 256 }, (_, byte) => byte);
+  nativeHttp.serve = () => ({ status: 200, type: 'image/jpeg', body });
+  expect(new File(await download()).bytesSync()).toEqual(body);
+});
+
+test.each([
+  ['our refusal', 'not_found', 404, { code: 'not_found', message: 'Föto' }],
+  ['a login page', 'unreachable', 200, '<html>', 'text/html'],
+  ['an empty reply', 'unreachable', 502, '', 'text/plain'],
+])('%s in place of a photo is %s', async (...row) => {
+  const [, code, status, body, type] = row;
+  nativeHttp.serve = () => ({ status, body, type });
+  await expect(download()).rejects.toThrow(code);
+});
+
+test('a photo’s address cannot take the token to another host', async () => {
+  nativeHttp.serve = jest.fn(() => ({ status: 502, body: {} }));
+  await expect(download('https://other.example/a.jpg')).rejects.toThrow();
+  for (const [{ url }] of nativeHttp.serve.mock.calls)
+    expect(new URL(url).host).toBe('care.example');
+});

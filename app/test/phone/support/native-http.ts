@@ -1,0 +1,59 @@
+// React Native's own XMLHttpRequest and FormData, over a native side that never opens a socket.
+// Import it before axios, which looks for both when it loads.
+import { File } from 'expo-file-system';
+import { DeviceEventEmitter, NativeModules, Platform } from 'react-native';
+import FormData from 'react-native/Libraries/Network/FormData';
+import XMLHttpRequest from 'react-native/Libraries/Network/XMLHttpRequest';
+
+Object.assign(globalThis, { FormData, XMLHttpRequest });
+
+export const nativeHttp = {
+  /** Gets each request, and resolves to `{ status, body, type? }`. */
+  serve: null,
+};
+
+const lowerCased = headers =>
+  Object.fromEntries(
+    (Array.isArray(headers) ? headers : Object.entries(headers)).map(
+      ([name, value]) => [name.toLowerCase(), value],
+    ),
+  );
+
+async function answer(id, { method, url, headers, data, responseType }) {
+  const emit = (event, ...details) =>
+    DeviceEventEmitter.emit(event, [id, ...details]);
+  try {
+    const reply = await nativeHttp.serve({
+      method,
+      url,
+      headers: lowerCased(headers),
+      body: data.string && JSON.parse(data.string),
+      parts: data.formData?.map(part => ({
+        headers: lowerCased(part.headers),
+        content: new File(part.uri).textSync(),
+      })),
+    });
+    const { status, body, type = 'application/json' } = reply;
+    const bytes = Buffer.from(reply.type ? body : JSON.stringify(body));
+    emit('didReceiveNetworkResponse', status, { 'Content-Type': type }, url);
+    emit(
+      'didReceiveNetworkData',
+      bytes.toString(responseType === 'base64' ? 'base64' : 'utf8'),
+    );
+    emit('didCompleteNetworkResponse', '', false);
+  } catch (error) {
+    emit('didCompleteNetworkResponse', error.message, false);
+  }
+}
+
+let lastId = 0;
+NativeModules.Networking.sendRequest.mockImplementation(
+  Platform.select({
+    ios(request, onId) {
+      onId(++lastId);
+      void answer(lastId, request);
+    },
+    android: (method, url, id, headers, data, responseType) =>
+      void answer(id, { method, url, headers, data, responseType }),
+  }),
+);

@@ -1,0 +1,218 @@
+import { ROSTER_LIST } from '../../src/services/cache/lists';
+import { careHome } from '../support/care-home';
+import { emailOf } from '../support/cast';
+import { SECOND } from '../support/fake-clock';
+import { MISHAPS } from '../support/fake-network';
+import { StaffPhone } from '../support/staff-phone';
+
+const home = careHome();
+
+/** Bo's phone, offline, with a message, a draft, and caches of both settings. */
+async function busyPhone() {
+  const phone = await StaffPhone.of(home, 'bo');
+  const { lists, photos, api } = phone.shift;
+  for (const setting of ['maple', 'willow']) {
+    const { id } = await phone.post({ to: setting, photos: [9] });
+    const { media } = await api.messages.read({ id, settingId: setting });
+    await photos.uri(setting, `/media/${media[0].path}`, 'thumb');
+    await lists.write(setting, ROSTER_LIST, [{}]);
+  }
+  await phone.join('none');
+  await phone.post({ to: 'anna', text: 'Unsent', photos: [10] });
+  await phone.write({ to: 'bert', text: 'Unfinished', photos: [11] });
+  return phone;
+}
+
+const contentsOf = ({ disk, keychain }: StaffPhone) => ({
+  outbox: disk.keysWith('/outbox/').length,
+  outboxPhotos: disk.pathsUnder('kept/').length,
+  cache: disk.keysWith('/cache/').length + disk.pathsUnder('cached/').length,
+  account: disk.keysWith('/account').length,
+  tokens: keychain.secret,
+});
+const CLEARED = { cache: 0, account: 0, tokens: null };
+const KEPT = { ...CLEARED, outbox: 2, outboxPhotos: 2 };
+const ERASED = { ...CLEARED, outbox: 0, outboxPhotos: 0 };
+const BO_LEFT_ONE = [{ authorId: 'bo', authorName: 'Bo Example', count: 1 }];
+
+test('a wrong password stores nothing', async () => {
+  const phone = new StaffPhone(home.url);
+  await phone.restart();
+  const signingIn = phone.desk.signIn(emailOf('bo'), 'not the password');
+  await expect(signingIn).rejects.toThrow('bad_credentials');
+  expect(contentsOf(phone)).toEqual(ERASED);
+});
+
+test('the app opens with no network', async () => {
+  const phone = await busyPhone();
+  const requests = phone.network.requests.length;
+  await phone.restart();
+  expect(phone.desk.presence.user.displayName).toBe('Bo Example');
+  expect(phone.items).toHaveLength(2);
+  expect(await phone.shift.lists.read('maple', ROSTER_LIST)).not.toBeNull();
+  expect(phone.network.requests).toHaveLength(requests);
+});
+
+describe('leaving', () => {
+  test('an expired sign-in keeps the outbox, which sends after the next one', async () => {
+    const phone = await busyPhone();
+    await home.server.endSignIns('bo');
+    await phone.join('wifi');
+    expect(contentsOf(phone)).toEqual(KEPT);
+    expect(phone.desk.presence).toEqual({
+      phase: 'signed_out',
+      expired: true,
+      leftBehind: BO_LEFT_ONE,
+    });
+
+    await phone.signIn('bo');
+    expect(phone.items).toMatchObject([{ text: 'Unfinished' }]);
+    expect((await home.messages()).at(-1).text).toBe('Unsent');
+  });
+
+  test('Switch user keeps the outbox, and the next user reads and sends none of it', async () => {
+    const phone = await busyPhone();
+    await phone.desk.leave('switch_user');
+    expect(contentsOf(phone)).toEqual(KEPT);
+    expect(phone.desk.presence.leftBehind).toEqual(BO_LEFT_ONE);
+
+    await phone.join('wifi');
+    await phone.signIn('ada');
+    await phone.outbox.wake();
+    expect(phone.items).toEqual([]);
+    expect(await home.messages()).toHaveLength(2);
+  });
+
+  test('Sign out erases that user’s outbox and nobody else’s', async () => {
+    const phone = await busyPhone();
+    await phone.desk.leave('switch_user');
+    await phone.join('wifi');
+    await phone.signIn('ada');
+    await phone.write({ photos: [12] });
+    await phone.desk.leave('sign_out');
+    expect(contentsOf(phone)).toEqual(KEPT);
+
+    await phone.signIn('bo');
+    await phone.desk.leave('sign_out');
+    expect(contentsOf(phone)).toEqual(ERASED);
+  });
+
+  test.each(['switch_user', 'sign_out'])(
+    '%s ends the sign-in on the server too',
+    async how => {
+      const phone = await StaffPhone.of(home, 'bo');
+      const copy = await StaffPhone.of(home, 'bo');
+      copy.keychain.secret = phone.keychain.secret;
+      await copy.restart();
+      await phone.desk.leave(how);
+      await phone.steps.quiet();
+      await expect(copy.desk.refreshUser()).rejects.toThrow('signed_out');
+    },
+  );
+
+  test('an ended membership clears that setting’s caches alone', async () => {
+    const phone = await busyPhone();
+    await home.server.setRole('bo', 'maple', null);
+    await phone.join('wifi');
+
+    const { disk, desk } = phone;
+    expect(desk.presence.user.memberships).toMatchObject([
+      { settingId: 'willow' },
+    ]);
+    expect(disk.keysWith('/cache/maple/')).toEqual([]);
+    expect(disk.keysWith('/cache/willow/')).not.toEqual([]);
+    expect(disk.pathsUnder('cached/')).toEqual([
+      expect.stringContaining('/willow/'),
+    ]);
+    expect(contentsOf(phone)).toMatchObject({ outbox: 2, outboxPhotos: 2 });
+  });
+
+  test('a changed role clears what was cached under the old one', async () => {
+    const phone = await busyPhone();
+    await home.server.setRole('bo', 'maple', 'contributor');
+    await phone.join('mobile');
+    await phone.desk.refreshUser();
+    expect(phone.disk.keysWith('/cache/maple/')).toEqual([]);
+  });
+
+  test('a reply that is under way reaches nobody, and nothing is cached afterwards', async () => {
+    const phone = await StaffPhone.of(home, 'bo');
+    const { api, lists } = phone.shift;
+    phone.hold('GET /residents');
+    const reading = api.directory.residents('maple').catch(({ code }) => code);
+    await phone.steps.quiet();
+    await phone.steps.advance();
+    await phone.desk.leave('switch_user');
+
+    expect(await reading).toBe('cancelled');
+    expect(await lists.write('maple', ROSTER_LIST, [{}])).toBe(false);
+    await expect(api.directory.me()).rejects.toThrow('cancelled');
+  });
+
+  test.each([
+    ['switch_user', KEPT],
+    ['sign_out', ERASED],
+  ])('a crash during %s leaves the user in, or wholly out', async (...row) => {
+    const [how, wholly] = row;
+    const phases = new Set();
+    for (let halves = 0, finished = false; !finished; halves++) {
+      await home.server.reset();
+      const phone = await busyPhone();
+      phone.steps.holdIf = label => label.startsWith('remove');
+      void phone.desk.leave(how);
+      await phone.steps.quiet();
+      for (let n = 0; n < halves; n++) await phone.steps.advance();
+      finished = phone.steps.held.length === 0;
+      await phone.restart();
+
+      phases.add(phone.desk.presence.phase);
+      if (phone.shift) expect(phone.keychain.secret).not.toBeNull();
+      else expect(contentsOf(phone)).toEqual(wholly);
+    }
+    expect([...phases]).toEqual(['signed_in', 'signed_out']);
+  });
+});
+
+test('another server sees neither the account nor the outbox', async () => {
+  const phone = await busyPhone();
+  phone.serverUrl = 'https://other.example';
+  await phone.restart();
+  expect(phone.desk.presence.leftBehind).toEqual([]);
+  await phone.join('wifi');
+  await phone.signIn('bo');
+  expect(phone.items).toEqual([]);
+});
+
+describe('an expired access token', () => {
+  async function withExpiredToken() {
+    const phone = await StaffPhone.of(home, 'bo');
+    home.server.expireAccessTokens();
+    return phone;
+  }
+
+  test('is renewed once for all the calls that it failed', async () => {
+    const phone = await withExpiredToken();
+    const { directory } = phone.shift.api;
+    phone.hold('POST /auth/refresh');
+    const reading = Promise.all(
+      ['maple', 'willow', 'maple'].map(directory.residents),
+    );
+    await phone.steps.letGo();
+
+    expect((await reading).map(roster => roster.length)).toEqual([4, 1, 4]);
+    expect(phone.network.sent('POST /auth/refresh')).toHaveLength(1);
+  });
+
+  test.each(Object.keys(MISHAPS))(
+    'whose renewal meets a %s signs nobody out',
+    async mishap => {
+      const phone = await withExpiredToken();
+      phone.network.spoilNext('POST /auth/refresh', mishap);
+      const { outcome } = await phone.post();
+      expect(outcome).toBe('waiting');
+
+      await phone.wait(30 * SECOND);
+      expect(await home.messages()).toHaveLength(1);
+    },
+  );
+});

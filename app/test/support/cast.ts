@@ -1,0 +1,31 @@
+// The stand-in's fictional people, by id.
+import * as fixtures from '../../../server/test/support/fixtures';
+
+export const { PASSWORD, SETTINGS } = fixtures;
+
+const byId = people =>
+  Object.fromEntries(Object.values(people).map(one => [one.id, one]));
+
+export const STAFF = byId(fixtures.STAFF);
+const RESIDENTS = byId(fixtures.RESIDENTS);
+
+export const emailOf = (userId: string) => STAFF[userId].email;
+export const familyOf = (residentId: string) => RESIDENTS[residentId].familyId;
+
+/** What a draft is for. `to` is a resident, or a setting for a message to all. */
+export function purposeFor(to: string) {
+  const resident = RESIDENTS[to];
+  const settingId = resident?.settingId ?? to;
+  const addressee = resident && {
+    residentId: to,
+    familyId: resident.familyId,
+    name: `${resident.firstName} ${resident.lastName}`,
+    room: resident.room,
+  };
+  return {
+    settingId,
+    settingName: SETTINGS[settingId].name,
+    addressee: addressee ?? null,
+    resendOf: null,
+  };
+}

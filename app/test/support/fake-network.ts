@@ -1,0 +1,119 @@
+import axios from 'axios';
+import { Agent } from 'node:http';
+
+const http = axios.getAdapter('http');
+const httpAgent = new Agent({ keepAlive: true });
+
+const page = status => () => ({
+  status,
+  headers: { 'content-type': 'text/html' },
+  data: '<html><h1>Guest Wi-Fi</h1>Please accept the terms.</html>',
+});
+const json = (status, body) => ({
+  status,
+  headers: { 'content-type': 'application/json' },
+  data: JSON.stringify(body),
+});
+const serverError = (status, code) => () =>
+  json(status, { code, message: 'Try later' });
+
+/** What a Wi-Fi login page may answer in place of our server. */
+export const PORTALS = {
+  'portal page': page(200),
+  'portal redirect': page(302),
+  'portal 401': page(401),
+  'portal 403': page(403),
+  'portal JSON 401': () => json(401, { code: 'login', message: 'Log in' }),
+  'portal echo': ({ body }) => json(200, { ...body, path: '/login' }),
+};
+
+/** Everything that can become of a request, short of a refusal. `forward` takes it to the server. */
+export const MISHAPS = {
+  ...PORTALS,
+  'lost request': () => Promise.reject(new Error('Timed out')),
+  'lost reply': async (_request, forward) => {
+    await forward();
+    throw new Error('Timed out');
+  },
+  'gateway error after delivery': (_request, forward) =>
+    forward().then(page(504)),
+  'proxy 408': page(408),
+  'server 429': serverError(429, 'slow_down'),
+  'server 500': serverError(500, 'internal'),
+  'server 507': serverError(507, 'storage_full'),
+};
+
+/** The phone's connection, and all that lies between it and the stand-in. */
+export class FakeNetwork {
+  connection = 'wifi';
+  listeners = new Set();
+  /** Every request that left the phone, with the server's reply once there is one. */
+  readonly requests = [];
+  /** Names what becomes of a request, if it is not to get through. */
+  mishap = (_request): string | undefined => undefined;
+
+  constructor(private readonly standInUrl: () => string) {}
+
+  change(connection, { announced = true } = {}) {
+    this.connection = connection;
+    if (announced) for (const listener of this.listeners) listener(connection);
+  }
+
+  /** The next request to this route meets this mishap. */
+  spoilNext(route: string, mishap: string) {
+    this.mishap = request => {
+      if (request.route !== route) return undefined;
+      this.mishap = () => undefined;
+      return mishap;
+    };
+  }
+
+  sent(route: string) {
+    return this.requests.filter(request => request.route === route);
+  }
+
+  watch(perform) {
+    return {
+      current: () => perform('read', () => this.connection),
+      listen: listener => {
+        this.listeners.add(listener);
+        listener(this.connection);
+        return () => this.listeners.delete(listener);
+      },
+    };
+  }
+
+  /** An axios adapter. Whatever address the app asks for, it reaches the stand-in alone. */
+  transport(perform) {
+    return config => {
+      const { method, url, data, signal } = config;
+      const request = {
+        route: `${method.toUpperCase()} ${url}`,
+        connection: this.connection,
+        body: typeof data === 'string' ? JSON.parse(data) : undefined,
+        file: data?.get?.('file').name,
+      };
+      this.requests.push(request);
+      const forward = () => this.forward(request, config);
+      const travel = () => {
+        if (this.connection === 'none') throw new Error('No network');
+        const mishap = this.mishap(request);
+        return mishap ? MISHAPS[mishap](request, forward) : forward();
+      };
+      return perform(request.route, travel, signal);
+    };
+  }
+
+  private async forward(request, config) {
+    request.reply = await http({
+      ...config,
+      baseURL: this.standInUrl(),
+      allowAbsoluteUrls: false,
+      proxy: false,
+      maxRedirects: 0,
+      signal: undefined,
+      httpAgent,
+    });
+    return { ...request.reply };
+  }
+}

@@ -1,0 +1,85 @@
+import { FrontDesk } from '../../src/services/account/front-desk';
+import { FakeClock } from './fake-clock';
+import { FakeDisk } from './fake-disk';
+import { FakeNetwork } from './fake-network';
+import { Steps } from './steps';
+
+/** A phone that runs the app's real services, and can end them at any moment. */
+export class FakePhone {
+  readonly disk = new FakeDisk();
+  readonly clock = new FakeClock();
+  readonly keychain = { secret: null, locked: false };
+  readonly network: FakeNetwork;
+  serverUrl = 'https://care.example';
+  steps = new Steps();
+  desk: FrontDesk;
+
+  private uuids = 0;
+
+  constructor(standInUrl?: () => string) {
+    this.network = new FakeNetwork(standInUrl);
+  }
+
+  get shift() {
+    return this.desk.shift;
+  }
+
+  get outbox() {
+    return this.shift.outbox;
+  }
+
+  get items() {
+    return this.outbox.view().items;
+  }
+
+  /** Kills the app if it runs, and starts it without restoring anything yet. */
+  boot() {
+    this.steps.kill();
+    this.clock.timers = [];
+    this.network.listeners = new Set();
+    this.steps = new Steps();
+    this.desk = new FrontDesk(this.device());
+  }
+
+  async restart() {
+    this.boot();
+    await this.desk.restore();
+    await this.steps.quiet();
+  }
+
+  async join(connection) {
+    this.network.change(connection);
+    await this.steps.quiet();
+  }
+
+  wait(milliseconds: number) {
+    return this.clock.pass(milliseconds, () => this.steps.quiet());
+  }
+
+  /** The phone as this run of the app sees it. */
+  device() {
+    const perform = this.steps.perform.bind(this.steps);
+    const { disk, network, keychain } = this;
+    const unlocked = (label, effect) =>
+      perform(label, () => {
+        if (keychain.locked) throw new Error('The phone is locked');
+        return effect();
+      });
+    return {
+      serverUrl: this.serverUrl,
+      transport: network.transport(perform),
+      store: disk.store(perform),
+      secrets: {
+        read: () => unlocked('read', () => keychain.secret),
+        write: text => unlocked('set secret', () => (keychain.secret = text)),
+        clear: () => unlocked('remove secret', () => (keychain.secret = null)),
+      },
+      keptPhotos: path => disk.folder(`kept/${path}`, perform),
+      cachedPhotos: path => disk.folder(`cached/${path}`, perform),
+      network: network.watch(perform),
+      clock: this.clock,
+      newUuid: () =>
+        `00000000-0000-4000-8000-${String(++this.uuids).padStart(12, '0')}`,
+    };
+  }
+}

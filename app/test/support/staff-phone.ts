@@ -1,0 +1,49 @@
+import { emailOf, PASSWORD, purposeFor } from './cast';
+import { FakePhone } from './fake-phone';
+import { picture } from './pictures';
+
+/** A fake phone with the things that people do on it. Each resolves once the app has come to rest. */
+export class StaffPhone extends FakePhone {
+  static async of(home, userId: string, connection = 'wifi') {
+    const phone = new StaffPhone(home.url);
+    await phone.restart();
+    await phone.signIn(userId);
+    await phone.join(connection);
+    return phone;
+  }
+
+  async signIn(userId: string) {
+    await this.desk.signIn(emailOf(userId), PASSWORD);
+    await this.steps.quiet();
+  }
+
+  async handTo(userId: string) {
+    await this.desk.leave('switch_user');
+    await this.signIn(userId);
+  }
+
+  draftFor(to: string) {
+    return this.outbox.drafts.open(purposeFor(to));
+  }
+
+  /** `photos` lists the width of each. */
+  async write({ to = 'maple', text = 'Tea in the garden', photos = [] } = {}) {
+    const draft = this.draftFor(to);
+    await draft.setText(text);
+    for (const width of photos) await draft.addPhoto(await picture(width));
+    return draft;
+  }
+
+  /** Writes and publishes. Returns the message's id and what the toast would say. */
+  async post(message = {}) {
+    const draft = await this.write(message);
+    const result = await this.outbox.publish(draft);
+    await this.steps.quiet();
+    return { id: draft.item.id, ...result };
+  }
+
+  /** Holds each step whose label starts like this, until `steps.letGo`. */
+  hold(start: string) {
+    this.steps.holdIf = label => label.startsWith(start);
+  }
+}
