@@ -8,6 +8,10 @@ const PreferencesSchema = v.object({
   format: v.literal(1),
   lastSettingId: v.optional(v.string()),
   askedAboutBadge: v.optional(v.boolean()),
+  /** It stays on the device, since there is no push vendor to give it to. */
+  deviceToken: v.optional(
+    v.object({ token: v.string(), platform: v.picklist(['ios', 'android']) }),
+  ),
   /** The draft for which the camera or gallery is open, in case the system ends the app meanwhile. */
   pickingFor: v.optional(DraftPurposeSchema),
 });
