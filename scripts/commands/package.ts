@@ -11,8 +11,7 @@ const COPIED = [
   'server/dist/main.js',
   'server/dist/admin.js',
   'app/dist',
-  'docs/operator.md',
-  'docs/command-line.md',
+  'docs',
   // npm keeps the locked versions and drops the packages that the release does not use.
   'package-lock.json',
   '.npmrc',

@@ -14,7 +14,7 @@ import { quoted } from '../problems';
 const LINE_CHARACTERS = 200;
 const EARLIEST_BIRTH = '1900-01-01';
 const ISO_TIME =
-  /^\d{4}-\d\d-\d\dT([01]\d|2[0-3]):[0-5]\d(:[0-5]\d(\.\d+)?)?(Z|[+-]\d\d:?\d\d)$/;
+  /^\d{4}-\d\d-\d\d[T ]([01]\d|2[0-3]):[0-5]\d(:[0-5]\d(\.\d+)?)?(Z|[+-]\d\d:?\d\d)$/;
 
 /** What a wrong encoding makes of a name. */
 const GARBLED = [
