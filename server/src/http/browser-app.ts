@@ -5,6 +5,11 @@ import type { ServerResponse } from 'node:http';
 /** The names of these files change with their content. */
 const HASHED = /^\/(_expo|assets)\//;
 
+const FILE_HEADERS = ['Content-Encoding', 'Content-Type', 'ETag'];
+
+const isClientFault = (error: unknown): boolean =>
+  ((error as { status?: number } | undefined)?.status ?? 500) < 500;
+
 function setCaching(response: ServerResponse): void {
   response.setHeader(
     'Cache-Control',
@@ -23,5 +28,12 @@ export function browserApp(folder: string): Router {
   });
   return Router()
     .get('/', (_, response) => response.redirect('/app/'))
-    .use('/app', files);
+    .use('/app', (request, response, next) =>
+      files(request, response, (error?: unknown) => {
+        // No file is coming, so its headers must not describe the refusal.
+        for (const name of FILE_HEADERS) response.removeHeader(name);
+        response.setHeader('Cache-Control', 'no-store');
+        next(isClientFault(error) ? undefined : error);
+      }),
+    );
 }
