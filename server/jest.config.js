@@ -6,6 +6,7 @@ module.exports = {
   displayName: 'server',
   testMatch: ['<rootDir>/test/**/*.test.ts'],
   testPathIgnorePatterns: [`\\.${otherDatabase}\\.test\\.ts$`],
+  globalSetup: '<rootDir>/test/support/build-programs.js',
   setupFilesAfterEnv: ['<rootDir>/test/support/time-limit.ts'],
   transform: {
     '\\.ts$': [

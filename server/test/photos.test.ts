@@ -1,0 +1,283 @@
+import { LIMITS } from '@care/contract';
+import { once } from 'node:events';
+import { request } from 'node:http';
+import sharp from 'sharp';
+import { dataPaths } from '../src/config/data-dir';
+import { PhotoStoreService } from '../src/media/photo-store.service';
+import { HttpCaller, photoForm } from './support/caller';
+import { STAFF } from './support/fixtures';
+import { noisyJpeg, plainJpeg, plainPicture } from './support/pictures';
+import {
+  atOnce,
+  filesIn,
+  homeForEachTest,
+  invalid,
+  refused,
+} from './support/suite';
+import { eventually } from './support/waiting';
+
+const home = homeForEachTest();
+const upload = (bytes: Buffer | string) =>
+  home.regular.post('/media', photoForm(bytes));
+const download = async (path: string, caller = home.regular) =>
+  (await caller.get(`/media/${path}`)).body;
+const storedFiles = () =>
+  filesIn(dataPaths(home.standIn.storage.dataDir).photos);
+const padded = (jpeg: Buffer, bytes: number) => Buffer.concat([jpeg], bytes);
+
+/** An upload that the test writes piece by piece. */
+function openUpload(headers = {}) {
+  const sending = request(`${home.standIn.url}/media`, {
+    method: 'POST',
+    headers: {
+      ...home.regular.headers,
+      'Content-Type': 'multipart/form-data; boundary=edge',
+      ...headers,
+    },
+  }).on('error', () => {});
+  sending.write(
+    '--edge\r\nContent-Disposition: form-data; name="file"; filename="a.jpg"\r\n\r\n',
+  );
+  return sending;
+}
+
+describe('an upload', () => {
+  test('comes back as a JPEG, with a thumbnail that is never enlarged', async () => {
+    for (const [size, thumb] of [
+      [
+        [2048, 1536],
+        [512, 384],
+      ],
+      [
+        [30, 40],
+        [30, 40],
+      ],
+    ]) {
+      const { status, body } = await upload(await plainJpeg(...size));
+      expect([status, body]).toEqual([
+        201,
+        {
+          path: expect.stringMatching(/^[\w.]+$/),
+          width: size[0],
+          height: size[1],
+        },
+      ]);
+      for (const [query, [width, height]] of [
+        ['', size],
+        ['?size=thumb', thumb],
+      ]) {
+        const reply = await home.regular.get(`/media/${body.path}${query}`);
+        expect(reply.headers.get('content-type')).toBe('image/jpeg');
+        expect(await sharp(reply.body).metadata()).toMatchObject({
+          format: 'jpeg',
+          width,
+          height,
+        });
+      }
+    }
+  });
+
+  test('reaches the wall upright, without its location or anything else that was hidden in it', async () => {
+    const tagged = await plainPicture(60, 40)
+      .withExif({
+        IFD0: { Artist: 'hidden-name' },
+        IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '51/1 30/1 3230/100' },
+      })
+      .withMetadata({ orientation: 6 })
+      .withXmp('<x:xmpmeta xmlns:x="adobe:ns:meta/">hidden-place</x:xmpmeta>')
+      .jpeg()
+      .toBuffer();
+    expect(
+      tagged.includes('hidden-name') && tagged.includes('hidden-place'),
+    ).toBe(true);
+    const photo = await home.admin.upload(
+      Buffer.concat([tagged, Buffer.from('hidden-tail')]),
+    );
+    await home.admin.send({ media: [photo] });
+
+    expect(photo).toMatchObject({ width: 40, height: 60 });
+    for (const query of ['', '?size=thumb']) {
+      const jpeg = await download(photo.path + query);
+      const { exif, xmp, icc, width } = await sharp(jpeg).metadata();
+      expect({ exif, xmp, icc, width }).toEqual({ width: 40 });
+      expect(jpeg.includes('hidden')).toBe(false);
+    }
+  });
+
+  test('has one path however often it is sent, and another in another setting', async () => {
+    const jpeg = await plainJpeg();
+    const paths = new Set(
+      (await atOnce(6, () => home.inBoth.upload(jpeg))).map(
+        photo => photo.path,
+      ),
+    );
+    expect(paths.size).toBe(1);
+    expect(storedFiles()).toHaveLength(2);
+
+    const inWillow = await home.standIn.signIn(STAFF.inBoth, 'willow');
+    expect(paths).not.toContain((await inWillow.upload(jpeg)).path);
+    const colleagues = await home.regular.upload(jpeg);
+    expect(
+      (await home.regular.send({ media: [colleagues] })).media,
+    ).toMatchObject([{ path: [...paths][0] }]);
+  });
+
+  test('may have exactly 15 MB', async () => {
+    const jpeg = await plainJpeg();
+    expect((await upload(padded(jpeg, LIMITS.photoBytes))).status).toBe(201);
+    expect(await upload(padded(jpeg, LIMITS.photoBytes + 1))).toMatchObject(
+      refused('too_large'),
+    );
+  });
+});
+
+describe('a refused upload leaves no file', () => {
+  afterEach(() => expect(storedFiles()).toEqual([]));
+
+  async function claiming(edge: number): Promise<Buffer> {
+    const jpeg = await plainJpeg();
+    const frameHeader = jpeg.indexOf(Buffer.from([0xff, 0xc0]));
+    jpeg.writeUInt16BE(edge, frameHeader + 5);
+    jpeg.writeUInt16BE(edge, frameHeader + 7);
+    return jpeg;
+  }
+
+  test.each([
+    ['nothing', async () => '', 'JPEG'],
+    ['text', async () => 'no picture', 'JPEG'],
+    ['a PNG', () => plainPicture().png().toBuffer(), 'JPEG'],
+    [
+      'an SVG',
+      async () =>
+        '<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>',
+      'JPEG',
+    ],
+    [
+      'half a JPEG',
+      async () => (await noisyJpeg(400, 400)).subarray(0, 30_000),
+      'cut short',
+    ],
+    [
+      'only the start of a JPEG',
+      async () => (await plainJpeg()).subarray(0, 20),
+      'cut short',
+    ],
+    ['2,049 pixels', () => plainJpeg(8, 2049), '2048 pixels'],
+    // Decoding it would end in "cut short".
+    [
+      'a claim of 65,000 pixels each way',
+      () => claiming(65_000),
+      '2048 pixels',
+    ],
+  ])('%s', async (_, bytes, reason) => {
+    const reply = await upload(await bytes());
+    expect(reply).toMatchObject(invalid('file'));
+    expect(reply.body.message).toContain(reason);
+  });
+
+  test('anything but a form with one file', async () => {
+    const jpeg = await plainJpeg();
+    const twoFiles = photoForm(jpeg);
+    twoFiles.append('file', new Blob([jpeg]));
+    const onlyText = new FormData();
+    onlyText.append('file', '[object Object]');
+    for (const body of [photoForm(jpeg, 'picture'), twoFiles, onlyText, {}])
+      expect(await home.regular.post('/media', body)).toMatchObject(
+        invalid('file'),
+      );
+
+    for (const type of [
+      'multipart/form-data',
+      'multipart/form-data; boundary=edge',
+    ]) {
+      const caller = new HttpCaller(home.standIn.url, {
+        ...home.regular.headers,
+        'Content-Type': type,
+      });
+      expect(await caller.post('/media', '--edge\r\nbroken')).toMatchObject(
+        invalid('file'),
+      );
+    }
+  });
+
+  test.each([
+    ['says that it is too large', { 'Content-Length': 100_000_000 }, 0],
+    ['turns out too large', {}, LIMITS.photoBytes + 100],
+  ])('one that %s is refused before it ends', async (_, headers, bytes) => {
+    const sending = openUpload(headers);
+    sending.write(Buffer.alloc(bytes));
+    const [response] = await once(sending, 'response');
+    sending.destroy();
+    expect(response.statusCode).toBe(413);
+  });
+
+  test('one that breaks off', async () => {
+    const sending = openUpload();
+    sending.write(await plainJpeg());
+    await eventually(() => storedFiles().length === 1);
+    sending.destroy();
+    await eventually(() => storedFiles().length === 0);
+    expect(home.standIn.logLines.join()).not.toContain('"error"');
+  });
+});
+
+describe('who may read a photo', () => {
+  async function readersOf(path: string): Promise<string[]> {
+    const readers = [];
+    for (const name of ['admin', 'regular', 'contributor'])
+      if (Buffer.isBuffer(await download(path, home[name]))) readers.push(name);
+    return readers;
+  }
+  const EVERYONE = ['admin', 'regular', 'contributor'];
+
+  test('colleagues only while it is published', async () => {
+    const photo = await home.regular.upload();
+    expect(await readersOf(photo.path)).toEqual(['admin', 'regular']);
+    const { id } = await home.regular.send({ media: [photo] });
+    expect(await readersOf(photo.path)).toEqual(['admin', 'regular']);
+    await home.admin.approve(id);
+    expect(await readersOf(photo.path)).toEqual(EVERYONE);
+    await home.admin.remove(id);
+    expect(await readersOf(photo.path)).toEqual(['admin', 'regular']);
+  });
+
+  test.each([
+    ['residents', 'anna', '/residents/anna'],
+    ['careSettings', 'maple', '/settings/maple'],
+  ] as const)(
+    'every member while a profile in %s shows it',
+    async (table, id, profile) => {
+      const picture = await plainPicture(3000, 1500).png().toBuffer();
+      const store = home.standIn.app.get(PhotoStoreService);
+      const { path, width } = await store.addPicture(picture, {
+        settingId: 'maple',
+      });
+      expect(width).toBe(2048);
+      expect(await readersOf(path)).toEqual(['admin']);
+
+      await home.standIn.database.write(tx =>
+        tx
+          .updateTable(table)
+          .set({ photoPath: path })
+          .where('id', '=', id)
+          .execute(),
+      );
+      expect((await home.admin.get(profile)).body.photoUrl).toBe(
+        `/media/${path}`,
+      );
+      expect(await readersOf(path)).toEqual(EVERYONE);
+    },
+  );
+
+  test('nobody reads a file by a path of their own making', async () => {
+    const { path } = await home.admin.upload();
+    for (const made of [
+      `thumb-${path}`,
+      `..%2F${path.slice(0, 2)}%2F${path}`,
+      '..%2Fcare-home.sqlite',
+    ])
+      expect(await home.admin.get(`/media/${made}`)).toMatchObject(
+        refused('not_found'),
+      );
+  });
+});
