@@ -28,7 +28,7 @@ export const ANNAS_FAMILY = {
 };
 
 export const OLD_MESSAGE = {
-  id: '3d0f6c1a-8b52-4e7d-a914-5c2e7f90b6d3',
+  id: '3d0f6c1a-8b52-0e7d-1914-5c2e7f90b6d3',
   settingId: 'maple',
   authorId: 'ada',
   authorName: 'Ada Example',

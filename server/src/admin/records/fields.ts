@@ -85,7 +85,9 @@ export const id = v.pipe(
 export const uuid = v.pipe(
   text,
   v.toLowerCase(),
-  must('be a UUID', value => v.UUID_REGEX.test(value)),
+  must('be a UUID', value =>
+    /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/.test(value),
+  ),
 );
 
 export const email = v.pipe(
@@ -137,7 +139,8 @@ function isCalendarDay(day: string): boolean {
 }
 
 /** A day's grace allows for time zones and clocks that differ. */
-const isPast = (time: string): boolean => time <= timestamp(DAY);
+const TOMORROW = timestamp(DAY);
+const isPast = (time: string): boolean => time <= TOMORROW;
 
 export const birthDate = v.pipe(
   text,
