@@ -1,8 +1,8 @@
 import Constants from 'expo-constants';
-import { CONFIGURED_SERVER_URL } from '../../config/server';
 
+const configured = process.env.EXPO_PUBLIC_API_URL?.replace(/\/+$/, '');
 const developmentHost = Constants.expoConfig?.hostUri?.replace(/:\d+$/, '');
 
-/** Without a configured address: the machine that runs Expo's development server. */
-export const serverUrl =
-  CONFIGURED_SERVER_URL ?? `http://${developmentHost ?? 'localhost'}:3000`;
+/** Set when the app is bundled. Otherwise, the machine that runs Expo's development server. */
+export const serverUrl: string =
+  configured || `http://${developmentHost ?? 'localhost'}:3000`;

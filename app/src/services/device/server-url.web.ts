@@ -1,3 +1,2 @@
-import { CONFIGURED_SERVER_URL } from '../../config/server';
-
-export const serverUrl = CONFIGURED_SERVER_URL ?? window.location.origin;
+/** The server that sent the page. It allows no other origin. */
+export const serverUrl = window.location.origin;

@@ -1,0 +1,69 @@
+import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+} from 'react-native-safe-area-context';
+import { SafetyNet } from './src/components/layout/SafetyNet';
+import { QuestionDialog } from './src/components/overlays/QuestionDialog';
+import { ToastStrip } from './src/components/overlays/ToastStrip';
+import { RootFlow } from './src/navigation/RootFlow';
+import { desk } from './src/services/desk';
+import {
+  localPushGateway,
+  type PushGateway,
+} from './src/services/push-gateway';
+import { hideToast, useOverlayStore } from './src/stores/overlays';
+import { startUp, wireStores } from './src/stores/wiring';
+import { colors, sizes } from './src/theme';
+
+const LOCAL_PUSH = localPushGateway(desk);
+
+interface CareAppProps {
+  push?: PushGateway;
+}
+
+export function CareApp({ push = LOCAL_PUSH }: CareAppProps) {
+  useEffect(() => {
+    const unwire = wireStores(push);
+    void startUp();
+    return unwire;
+  }, [push]);
+
+  return (
+    <SafeAreaProvider
+      initialMetrics={initialWindowMetrics}
+      style={styles.window}
+    >
+      <StatusBar style="dark" />
+      <View role="main" style={styles.column}>
+        <SafetyNet>
+          <RootFlow />
+        </SafetyNet>
+        <Overlays />
+      </View>
+    </SafeAreaProvider>
+  );
+}
+
+function Overlays() {
+  const { toast, dialog } = useOverlayStore();
+  return (
+    <>
+      <ToastStrip toast={toast} onDone={hideToast} />
+      {dialog && <QuestionDialog key={dialog.question.title} {...dialog} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  window: { backgroundColor: colors.hairline },
+  column: {
+    flex: 1,
+    width: '100%',
+    maxWidth: sizes.column,
+    alignSelf: 'center',
+    overflow: 'hidden',
+  },
+});

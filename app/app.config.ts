@@ -1,0 +1,70 @@
+import type { ExpoConfig } from 'expo/config';
+import { withEntitlementsPlist } from 'expo/config-plugins';
+import english from './locales/en.json';
+import { version } from './package.json';
+
+const BRAND = '#0D4C92';
+const APP_ID = 'org.carehomemessaging.staff';
+
+const config: ExpoConfig = {
+  name: 'Care Home Messaging',
+  slug: 'care-home-messaging',
+  version,
+  platforms: ['ios', 'android', 'web'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'light',
+  icon: './src/assets/icon.png',
+  updates: { enabled: false },
+  locales: { en: './locales/en.json', de: './locales/de.json' },
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+    infoPlist: { CFBundleAllowMixedLocalizations: true },
+  },
+  android: {
+    package: APP_ID,
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './src/assets/mark.png',
+      backgroundColor: BRAND,
+    },
+    // The template or a library declares these. The system's photo picker needs no permission.
+    blockedPermissions: [
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.USE_BIOMETRIC',
+      'android.permission.USE_FINGERPRINT',
+      'com.google.android.c2dm.permission.RECEIVE',
+    ],
+  },
+  web: { output: 'single', favicon: './src/assets/icon.png' },
+  // The server shows the browser app below this path.
+  experiments: { baseUrl: process.env.BROWSER_APP_PATH },
+  plugins: [
+    [
+      'expo-image-picker',
+      {
+        cameraPermission: english.ios.NSCameraUsageDescription,
+        photosPermission: english.ios.NSPhotoLibraryUsageDescription,
+        microphonePermission: false,
+      },
+    ],
+    ['expo-secure-store', { faceIDPermission: false }],
+    ['expo-localization', { supportedLocales: ['en', 'de'] }],
+    [
+      'expo-splash-screen',
+      {
+        image: './src/assets/mark.png',
+        imageWidth: 200,
+        backgroundColor: BRAND,
+      },
+    ],
+    'expo-background-task',
+  ],
+};
+
+// expo-notifications asks for remote push, though the app uses it for the icon badge only.
+export default withEntitlementsPlist(config, entitlements => {
+  delete entitlements.modResults['aps-environment'];
+  return entitlements;
+});

@@ -1,0 +1,34 @@
+import { StyleSheet, View } from 'react-native';
+import { colors, moods, radii, textLength } from '../../theme';
+import { Words } from './Words';
+
+interface CountDotProps {
+  count: number;
+}
+
+/** Sits on the corner of an icon. The control's own name says what it counts. */
+export function CountDot({ count }: CountDotProps) {
+  if (count === 0) return null;
+  return (
+    <View style={styles.dot} aria-hidden>
+      <Words face="small" color={colors.onDark} centered numberOfLines={1}>
+        {count > 99 ? '99+' : count}
+      </Words>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  dot: {
+    position: 'absolute',
+    top: -6,
+    right: -10,
+    minWidth: textLength(23),
+    paddingHorizontal: 4,
+    paddingVertical: 1,
+    borderRadius: radii.round,
+    borderWidth: 2,
+    borderColor: colors.card,
+    backgroundColor: moods.bad.text,
+  },
+});

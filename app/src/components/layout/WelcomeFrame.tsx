@@ -1,0 +1,58 @@
+import type { PropsWithChildren } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colors, shadows } from '../../theme';
+import { Glyph } from '../basics/Glyph';
+import { Words } from '../basics/Words';
+import { Backdrop } from './Backdrop';
+import { Scroller } from './Scroller';
+
+interface WelcomeFrameProps extends PropsWithChildren {
+  title: string;
+  subtitle: string;
+}
+
+/** The screens before sign-in: the mark, a title and a form. */
+export function WelcomeFrame({ title, subtitle, children }: WelcomeFrameProps) {
+  return (
+    <Backdrop tinted>
+      <Scroller contentContainerStyle={styles.page}>
+        <View style={styles.mark}>
+          <Glyph name="home-heart" size={64} color={colors.onDark} />
+        </View>
+        <View style={styles.column}>
+          <View style={styles.titles}>
+            <Words face="welcome" color={colors.brand} role="heading" centered>
+              {title}
+            </Words>
+            <Words color={colors.secondary} centered>
+              {subtitle}
+            </Words>
+          </View>
+          {children}
+        </View>
+      </Scroller>
+    </Backdrop>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    alignItems: 'center',
+    gap: 20,
+    paddingHorizontal: 0,
+    paddingTop: 24,
+  },
+  mark: {
+    width: 96,
+    height: 96,
+    borderRadius: 28,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.brand,
+    boxShadow: shadows.floating,
+  },
+  column: { width: '85%', gap: 14 },
+  titles: { gap: 8, marginBottom: 10 },
+});

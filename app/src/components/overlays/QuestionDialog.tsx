@@ -1,0 +1,81 @@
+import { countCharacters } from '@care/contract';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, Modal, StyleSheet } from 'react-native';
+import { colors, sizes } from '../../theme';
+import type { Question } from '../../types/overlays';
+import { ActionButton } from '../basics/ActionButton';
+import { ButtonRow } from '../basics/ButtonRow';
+import { LabelledField } from '../basics/LabelledField';
+import { Panel } from '../basics/Panel';
+import { Words } from '../basics/Words';
+import { Scroller } from '../layout/Scroller';
+
+interface QuestionDialogProps {
+  question: Question;
+  answer(value: string | null): void;
+}
+
+export function QuestionDialog({ question, answer }: QuestionDialogProps) {
+  const { t } = useTranslation();
+  const { title, body, action, decline, harmless, field } = question;
+  const [typed, setTyped] = useState(field?.initial ?? '');
+  const excess = field ? countCharacters(typed) - field.maxCharacters : 0;
+
+  return (
+    <Modal transparent aria-label={title} onRequestClose={() => answer(null)}>
+      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+        <Scroller tabIndex={-1} contentContainerStyle={styles.centre}>
+          <Panel style={styles.dialog}>
+            <Words face="heading" role="heading">
+              {title}
+            </Words>
+            {!!body && <Words color={colors.secondary}>{body}</Words>}
+            {field && (
+              <LabelledField
+                label={field.label}
+                value={typed}
+                onChangeText={setTyped}
+                multiline
+                textAlignVertical="top"
+                style={styles.field}
+                problem={
+                  excess > 0
+                    ? t('composer.tooLong', { count: excess })
+                    : undefined
+                }
+              />
+            )}
+            <ButtonRow>
+              <ActionButton
+                grow
+                look="soft"
+                label={decline ?? t('common.cancel')}
+                onPress={() => answer(null)}
+              />
+              <ActionButton
+                grow
+                look={harmless ? 'filled' : 'danger'}
+                label={action}
+                disabled={excess > 0}
+                onPress={() => answer(typed)}
+              />
+            </ButtonRow>
+          </Panel>
+        </Scroller>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1, backgroundColor: colors.scrim },
+  centre: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    alignItems: 'center',
+    paddingVertical: 48,
+  },
+  dialog: { width: '100%', maxWidth: 400, padding: sizes.edge + 4, gap: 14 },
+  field: { height: 96 },
+});

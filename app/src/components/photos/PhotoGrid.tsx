@@ -1,0 +1,86 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { colors, radii } from '../../theme';
+import type { ShownPhoto } from '../../types/photos';
+import { Tappable } from '../basics/Tappable';
+import { PhotoViewer } from './PhotoViewer';
+import { Picture } from './Picture';
+
+interface PhotoGridProps {
+  photos: readonly ShownPhoto[];
+  /** Three to a row however few there are. */
+  small?: boolean;
+  /** Drawn over a photo's corner. */
+  corner?(index: number): ReactNode;
+  /** Cells that follow the photos. */
+  trailing?: ReactNode[];
+}
+
+/** A message's photos as thumbnails. A tap opens the full photo. */
+export function PhotoGrid({
+  photos,
+  small,
+  corner,
+  trailing = [],
+}: PhotoGridProps) {
+  const { t } = useTranslation();
+  const [open, setOpen] = useState<{ key?: string; index: number } | null>(
+    null,
+  );
+  const count = photos.length + trailing.length;
+  if (count === 0) return null;
+
+  const columns = small ? 3 : count === 4 ? 2 : Math.min(count, 3);
+  // Rounded down, so that the last cell of a row never wraps.
+  const width = `${Math.floor(10_000 / columns) / 100}%` as const;
+  const show = (index: number | null) =>
+    setOpen(index === null ? null : { key: photos[index]?.key, index });
+
+  return (
+    <View style={styles.grid}>
+      {photos.map((photo, index) => {
+        const label = t(
+          photo.isCollage ? 'message.collagePhoto' : 'message.photo',
+          { number: index + 1 },
+        );
+        const shape = Math.min(2, Math.max(1, photo.width / photo.height));
+        return (
+          <View key={index} style={[styles.cell, { width }]}>
+            <Tappable aria-label={label} onPress={() => show(index)}>
+              <Picture
+                source={photo.source}
+                label={label}
+                style={[
+                  styles.picture,
+                  columns === 1 && { aspectRatio: shape },
+                ]}
+              />
+            </Tappable>
+            {corner?.(index)}
+          </View>
+        );
+      })}
+      {trailing.map((content, index) => (
+        <View key={`trailing-${index}`} style={[styles.cell, { width }]}>
+          <View style={[styles.picture, styles.centre]}>{content}</View>
+        </View>
+      ))}
+      {/* A list reuses this grid for other messages, whose photos must not open by themselves. */}
+      {open && open.key === photos[open.index]?.key && (
+        <PhotoViewer photos={photos} index={open.index} onIndex={show} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -3 },
+  cell: { padding: 3 },
+  picture: { aspectRatio: 1, borderRadius: radii.field },
+  centre: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.field,
+  },
+});

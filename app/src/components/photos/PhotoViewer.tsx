@@ -1,0 +1,73 @@
+import { useTranslation } from 'react-i18next';
+import { Modal, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, sizes } from '../../theme';
+import type { ShownPhoto } from '../../types/photos';
+import { RoundButton } from '../basics/RoundButton';
+import { Words } from '../basics/Words';
+import { Picture } from './Picture';
+
+interface PhotoViewerProps {
+  photos: readonly ShownPhoto[];
+  index: number;
+  /** Null closes the viewer. */
+  onIndex(index: number | null): void;
+}
+
+export function PhotoViewer({ photos, index, onIndex }: PhotoViewerProps) {
+  const { t } = useTranslation();
+  const { top, bottom } = useSafeAreaInsets();
+  const photo = photos[index];
+  if (!photo) return null;
+
+  const total = photos.length;
+  const label = t('message.photoOf', { number: index + 1, total });
+  const step = (by: number) => onIndex((index + by + total) % total);
+  return (
+    <Modal aria-label={label} onRequestClose={() => onIndex(null)}>
+      <View style={[styles.viewer, { paddingTop: top, paddingBottom: bottom }]}>
+        <View style={styles.bar}>
+          <Words face="label" color={colors.onDark} style={styles.fill}>
+            {label}
+          </Words>
+          <RoundButton
+            icon="close"
+            label={t('common.close')}
+            onPress={() => onIndex(null)}
+          />
+        </View>
+        <Picture
+          source={photo.source}
+          size="full"
+          label={label}
+          style={styles.fill}
+        />
+        {total > 1 && (
+          <View style={styles.bar}>
+            <RoundButton
+              icon="chevron-left"
+              label={t('message.previousPhoto')}
+              onPress={() => step(-1)}
+            />
+            <RoundButton
+              icon="chevron-right"
+              label={t('message.nextPhoto')}
+              onPress={() => step(1)}
+            />
+          </View>
+        )}
+      </View>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  viewer: { flex: 1, backgroundColor: colors.viewer },
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    padding: sizes.edge,
+  },
+  fill: { flex: 1 },
+});

@@ -1,0 +1,30 @@
+import { useQuery } from '@tanstack/react-query';
+import type { Shift } from '../services/account/shift';
+import type { PhotoSize } from '../services/api/media';
+import type { PhotoSource } from '../types/photos';
+import { useShift } from './useSignedIn';
+
+/** A local address for a photo, or null when its file is gone. */
+export async function photoUri(
+  { photos, outbox }: Shift,
+  source: PhotoSource,
+  size: PhotoSize,
+): Promise<string | null> {
+  if ('uri' in source) return source.uri;
+  return 'file' in source
+    ? outbox.photoUri(source.file)
+    : photos.uri(source.settingId, source.url, size);
+}
+
+/** Undefined while the photo loads, null when it cannot be had. */
+export function usePhotoUri(
+  source: PhotoSource,
+  size: PhotoSize,
+): string | null | undefined {
+  const shift = useShift();
+  const { data, isError } = useQuery({
+    queryKey: ['photo', source, size],
+    queryFn: () => photoUri(shift, source, size),
+  });
+  return data ?? (isError ? null : data);
+}

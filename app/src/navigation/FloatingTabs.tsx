@@ -1,0 +1,82 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { StyleSheet, View } from 'react-native';
+import { CountDot } from '../components/basics/CountDot';
+import { Glyph } from '../components/basics/Glyph';
+import { Tappable } from '../components/basics/Tappable';
+import { Words } from '../components/basics/Words';
+import { colors, radii, shadows } from '../theme';
+import type { IconName } from '../theme/icons';
+
+export interface TabLook {
+  label: string;
+  icon: IconName;
+  count: number;
+}
+
+interface FloatingTabsProps extends BottomTabBarProps {
+  looks: Record<string, TabLook>;
+}
+
+export function FloatingTabs({ state, navigation, looks }: FloatingTabsProps) {
+  return (
+    <View role="tablist" style={styles.bar}>
+      {state.routes.map(({ key, name }, index) => {
+        const look = looks[name];
+        if (!look) return null;
+        const selected = index === state.index;
+        const ink = selected ? colors.brand : colors.secondary;
+        return (
+          <Tappable
+            key={key}
+            role="tab"
+            aria-selected={selected}
+            aria-label={
+              look.count ? `${look.label}, ${look.count}` : look.label
+            }
+            onPress={() => navigation.navigate(name)}
+            style={[styles.tab, selected && styles.selected]}
+          >
+            <View style={styles.icon}>
+              <Glyph name={look.icon} color={ink} />
+              <CountDot count={look.count} />
+            </View>
+            <Words
+              face="small"
+              color={ink}
+              centered
+              numberOfLines={2}
+              style={styles.label}
+            >
+              {look.label}
+            </Words>
+          </Tappable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    minHeight: 60,
+    flexDirection: 'row',
+    margin: 10,
+    marginTop: 4,
+    padding: 4,
+    borderRadius: radii.bar,
+    backgroundColor: colors.card,
+    boxShadow: shadows.floating,
+  },
+  tab: {
+    flexGrow: 1,
+    flexShrink: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: 4,
+    paddingTop: 7,
+    borderRadius: radii.bar - 4,
+  },
+  selected: { backgroundColor: colors.accentWash },
+  icon: { paddingHorizontal: 6 },
+  label: { maxWidth: '100%' },
+});

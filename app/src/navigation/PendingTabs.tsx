@@ -1,0 +1,59 @@
+import { can } from '@care/contract';
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useTranslation } from 'react-i18next';
+import { ScreenFrame } from '../components/layout/ScreenFrame';
+import { useChosenMembership } from '../hooks/useSignedIn';
+import { useReviewCount, useUnsentCounts } from '../hooks/useCounts';
+import { refreshCounts, useWhileShown } from '../hooks/useWhileShown';
+import { AwaitingConnection } from '../screens/Pending/AwaitingConnection';
+import { MyMessages } from '../screens/Pending/MyMessages';
+import { PendingReview } from '../screens/Pending/PendingReview';
+import { FloatingTabs, type TabLook } from './FloatingTabs';
+import { NO_HEADER } from './FlowContainer';
+import type { PendingRoutes } from './routes';
+
+const { Navigator, Screen } = createBottomTabNavigator<PendingRoutes>();
+
+export function PendingTabs() {
+  const { t } = useTranslation();
+  const membership = useChosenMembership();
+  const { unsent, refused } = useUnsentCounts();
+  const reviewCount = useReviewCount(membership?.settingId);
+  const moderates = !!membership && can(membership.role, 'moderate');
+  useWhileShown(refreshCounts, true);
+
+  const looks: Record<keyof PendingRoutes, TabLook> = {
+    Outbox: {
+      label: t('pending.outbox'),
+      icon: 'cloud-upload-outline',
+      count: unsent + refused,
+    },
+    Review: {
+      label: t('pending.review'),
+      icon: 'clipboard-check-outline',
+      count: reviewCount,
+    },
+    Mine: {
+      label: t('pending.mine'),
+      icon: 'message-text-outline',
+      count: membership?.unseenRejections ?? 0,
+    },
+  };
+
+  return (
+    <ScreenFrame title={t('pending.title')}>
+      <Navigator
+        initialRouteName={
+          moderates && unsent + refused === 0 ? 'Review' : 'Outbox'
+        }
+        backBehavior="none"
+        screenOptions={NO_HEADER}
+        tabBar={props => <FloatingTabs {...props} looks={looks} />}
+      >
+        <Screen name="Outbox" component={AwaitingConnection} />
+        {moderates && <Screen name="Review" component={PendingReview} />}
+        {membership && <Screen name="Mine" component={MyMessages} />}
+      </Navigator>
+    </ScreenFrame>
+  );
+}

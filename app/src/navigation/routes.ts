@@ -1,0 +1,40 @@
+import type { Recipient, StaffMessage } from '@care/contract';
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { DraftPurpose } from '../services/outbox/item';
+
+export type EntranceRoutes = {
+  SignIn: undefined;
+  AskForReset: { email: string };
+};
+
+export type PendingRoutes = {
+  Outbox: undefined;
+  Review: undefined;
+  Mine: undefined;
+};
+
+export type StaffRoutes = {
+  Dashboard: undefined;
+  SettingPicker: undefined;
+  /** With `resend`, it changes that draft's recipient and goes back. */
+  RecipientPicker: { resend: DraftPurpose } | undefined;
+  /** `recovering`: the system ended the app while the camera or gallery was open. */
+  Composer: { purpose: DraftPurpose; recovering?: boolean };
+  EditMessage: { message: StaffMessage };
+  Pending: NavigatorScreenParams<PendingRoutes> | undefined;
+  /** Without a resident, the community wall. */
+  Wall: { familyId: string; recipient: Recipient } | undefined;
+  Residents: undefined;
+  ResidentProfile: { residentId: string };
+  CommunityProfile: undefined;
+  Preferences: undefined;
+};
+
+export type EntranceScreenProps<Name extends keyof EntranceRoutes> =
+  NativeStackScreenProps<EntranceRoutes, Name>;
+
+export type StaffScreenProps<Name extends keyof StaffRoutes> =
+  NativeStackScreenProps<StaffRoutes, Name>;
+
+export type StaffNavigation = StaffScreenProps<keyof StaffRoutes>['navigation'];

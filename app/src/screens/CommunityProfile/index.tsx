@@ -1,0 +1,73 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Words } from '../../components/basics/Words';
+import { Freshness } from '../../components/layout/Freshness';
+import { GroupRow } from '../../components/layout/GroupRow';
+import { RowGroup } from '../../components/layout/RowGroup';
+import { ScreenFrame } from '../../components/layout/ScreenFrame';
+import { Scroller } from '../../components/layout/Scroller';
+import { Picture } from '../../components/photos/Picture';
+import { useServerList } from '../../hooks/useServerList';
+import { useActiveMembership, useShift } from '../../hooks/useSignedIn';
+import { radii } from '../../theme';
+
+export function CommunityProfile() {
+  const { t } = useTranslation();
+  const { api } = useShift();
+  const { settingId } = useActiveMembership();
+  const list = useServerList({
+    settingId,
+    name: 'profile',
+    fetchPage: async () => ({
+      items: [await api.directory.careSetting(settingId)],
+      next: null,
+    }),
+  });
+  const setting = list.items?.[0];
+  const notSet = t('community.notSet');
+
+  return (
+    <ScreenFrame title={t('community.title')}>
+      <Scroller>
+        {setting && (
+          <>
+            {!!setting.photoUrl && (
+              <Picture
+                source={{ settingId, url: setting.photoUrl }}
+                label={setting.name}
+                style={styles.photo}
+              />
+            )}
+            <Words face="heading" role="heading" aria-level={2}>
+              {setting.name}
+            </Words>
+            <RowGroup title={t('community.hint')}>
+              <GroupRow
+                icon="information-outline"
+                label={t('community.about')}
+                detail={setting.description || notSet}
+              />
+              <GroupRow
+                icon="clock-outline"
+                mood="waiting"
+                label={t('community.visitingHours')}
+                detail={setting.visitingHours || notSet}
+              />
+              <GroupRow
+                icon="phone-outline"
+                mood="good"
+                label={t('community.contact')}
+                detail={setting.familyContact || notSet}
+              />
+            </RowGroup>
+          </>
+        )}
+        <Freshness list={list} />
+      </Scroller>
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  photo: { aspectRatio: 16 / 9, borderRadius: radii.card },
+});

@@ -1,0 +1,121 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import {
+  Gesture,
+  GestureDetector,
+  GestureHandlerRootView,
+} from 'react-native-gesture-handler';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+} from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import { Picture } from '../../../components/photos/Picture';
+import { arrange } from '../../../services/photos/collage-layouts';
+import type { Box } from '../../../services/photos/geometry';
+import type { ShownPhoto } from '../../../types/photos';
+import type { CollageState } from './useCollage';
+
+interface DragBoardProps {
+  collage: CollageState;
+}
+
+/** The collage as it will be. A photo dropped on another swaps places with it. */
+export default function DragBoard({ collage }: DragBoardProps) {
+  const [edge, setEdge] = useState(0);
+  const cells = arrange(collage.pieces, collage.layout, edge);
+
+  function dropAt(from: number, x: number, y: number) {
+    const to = cells.findIndex(
+      ({ box }) =>
+        x >= box.left &&
+        x < box.left + box.width &&
+        y >= box.top &&
+        y < box.top + box.height,
+    );
+    if (to >= 0) collage.swap(from, to);
+  }
+
+  return (
+    <GestureHandlerRootView style={styles.board}>
+      <Animated.View
+        testID="collage-board"
+        style={StyleSheet.absoluteFill}
+        onLayout={event => setEdge(event.nativeEvent.layout.width)}
+      >
+        {cells.map(({ item, box }, index) => (
+          <DragCell
+            key={item.key}
+            piece={item}
+            index={index}
+            box={box}
+            onDrop={dropAt}
+          />
+        ))}
+      </Animated.View>
+    </GestureHandlerRootView>
+  );
+}
+
+interface DragCellProps {
+  piece: ShownPhoto;
+  index: number;
+  box: Box;
+  onDrop(index: number, x: number, y: number): void;
+}
+
+function DragCell({ piece, index, box, onDrop }: DragCellProps) {
+  const { t } = useTranslation();
+  const grip = useSharedValue({ x: 0, y: 0, absoluteX: 0, absoluteY: 0 });
+  const shift = useSharedValue<{ x: number; y: number } | null>(null);
+
+  // The gesture's own translation starts only once it has been recognised, so it lags the finger.
+  const drag = Gesture.Pan()
+    .withTestId(`collage-cell-${index}`)
+    .minDistance(4)
+    .onBegin(({ x, y, absoluteX, absoluteY }) =>
+      grip.set({ x, y, absoluteX, absoluteY }),
+    )
+    .onUpdate(({ absoluteX, absoluteY }) =>
+      shift.set({
+        x: absoluteX - grip.get().absoluteX,
+        y: absoluteY - grip.get().absoluteY,
+      }),
+    )
+    .onEnd(({ absoluteX, absoluteY }, completed) => {
+      const from = grip.get();
+      const x = box.left + from.x + absoluteX - from.absoluteX;
+      const y = box.top + from.y + absoluteY - from.absoluteY;
+      if (completed) scheduleOnRN(onDrop, index, x, y);
+    })
+    .onFinalize(() => shift.set(null));
+
+  const lifted = useAnimatedStyle(() => {
+    const moved = shift.get();
+    return {
+      zIndex: moved ? 1 : 0,
+      opacity: moved ? 0.85 : 1,
+      transform: [{ translateX: moved?.x ?? 0 }, { translateY: moved?.y ?? 0 }],
+    };
+  });
+
+  return (
+    <GestureDetector gesture={drag}>
+      <Animated.View style={[styles.cell, box, lifted]}>
+        <Picture
+          source={piece.source}
+          label={t('message.photo', { number: index + 1 })}
+          style={styles.picture}
+        />
+      </Animated.View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  board: { flex: 1 },
+  cell: { position: 'absolute' },
+  // A browser would start dragging the image itself.
+  picture: { flex: 1, pointerEvents: 'none' },
+});

@@ -1,0 +1,42 @@
+import { useEffect, useMemo, useState, useSyncExternalStore } from 'react';
+import { outboxPhotos } from '../../components/photos/shown-photos';
+import { useShift } from '../../hooks/useSignedIn';
+import { purposeOf, type DraftPurpose } from '../../services/outbox/item';
+import { tolerate } from '../../utils/log';
+import type { Composition } from './types';
+
+/** The draft for a purpose, as something that the form can edit. */
+export function useDraft(purpose: DraftPurpose) {
+  const { outbox, preferences } = useShift();
+  const [draft] = useState(() => outbox.drafts.open(purpose));
+  const { item, unsaved } = useSyncExternalStore(
+    draft.changed.listen,
+    draft.state,
+  );
+
+  const photos = useMemo(() => outboxPhotos(item.photos), [item.photos]);
+
+  const composition: Composition = {
+    text: item.text,
+    photos,
+    setText: text => void draft.setText(text),
+    addPhoto: ({ uri, width, height }, isCollage, replacing) =>
+      draft.addPhoto({ source: uri, width, height, isCollage }, replacing),
+    removePhoto: file =>
+      void tolerate('Removing a photo', draft.removePhoto(file)),
+    async notePicking(open) {
+      // A resend that has not been changed yet is in memory only.
+      if (open) await draft.setText(draft.item.text);
+      await preferences.set({
+        pickingFor: open ? purposeOf(draft.item) : undefined,
+      });
+    },
+  };
+
+  useEffect(
+    () => () => void preferences.set({ pickingFor: undefined }),
+    [preferences],
+  );
+
+  return { draft, item, unsaved, composition };
+}

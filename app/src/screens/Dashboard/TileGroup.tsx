@@ -1,0 +1,35 @@
+import type { PropsWithChildren } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Words } from '../../components/basics/Words';
+import { colors } from '../../theme';
+
+interface TileGroupProps extends PropsWithChildren {
+  title: string;
+}
+
+export function TileGroup({ title, children }: TileGroupProps) {
+  return (
+    <View style={styles.group}>
+      <View style={styles.heading}>
+        <View style={styles.rule} />
+        <Words
+          face="label"
+          color={colors.secondary}
+          role="heading"
+          aria-level={2}
+        >
+          {title}
+        </Words>
+        <View style={styles.rule} />
+      </View>
+      <View style={styles.tiles}>{children}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: { gap: 8 },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  rule: { flex: 1, height: 1, backgroundColor: colors.hairline },
+  tiles: { flexDirection: 'row', flexWrap: 'wrap' },
+});

@@ -1,0 +1,57 @@
+import type { Resident } from '@care/contract';
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActionButton } from '../../components/basics/ActionButton';
+import { ScreenFrame } from '../../components/layout/ScreenFrame';
+import { ResidentSearch } from '../../components/residents/ResidentSearch';
+import { useDraftFamilyIds } from '../../hooks/useCounts';
+import { useChosenMembership, useShift } from '../../hooks/useSignedIn';
+import type { StaffScreenProps } from '../../navigation/routes';
+import { addresseeOf, purposeFor } from '../../services/recipients';
+
+export function RecipientPicker({
+  navigation,
+  route,
+}: StaffScreenProps<'RecipientPicker'>) {
+  const { t } = useTranslation();
+  const { outbox } = useShift();
+  const membership = useChosenMembership();
+  const resend = route.params?.resend;
+  const settingId = resend?.settingId ?? membership?.settingId ?? '';
+  const draftFamilyIds = useDraftFamilyIds(settingId);
+
+  const choose = useCallback(
+    (resident?: Resident) => {
+      if (resend) {
+        void outbox.drafts
+          .find(resend)
+          ?.readdress(resident ? addresseeOf(resident) : null);
+        navigation.goBack();
+      } else if (membership)
+        navigation.navigate('Composer', {
+          purpose: purposeFor(membership, resident),
+        });
+    },
+    [membership, navigation, outbox, resend],
+  );
+
+  return (
+    <ScreenFrame title={t('residents.pickTitle')}>
+      <ResidentSearch
+        settingId={settingId}
+        status="active"
+        draftFamilyIds={draftFamilyIds}
+        onPress={choose}
+      >
+        {resend && (
+          <ActionButton
+            look="soft"
+            icon="bullhorn-outline"
+            label={t('message.allFamilies', { setting: resend.settingName })}
+            onPress={choose}
+          />
+        )}
+      </ResidentSearch>
+    </ScreenFrame>
+  );
+}

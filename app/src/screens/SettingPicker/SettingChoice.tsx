@@ -1,0 +1,58 @@
+import type { Membership } from '@care/contract';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { ButtonRow } from '../../components/basics/ButtonRow';
+import { Glyph } from '../../components/basics/Glyph';
+import { panelStyles } from '../../components/basics/Panel';
+import { Pill } from '../../components/basics/Pill';
+import { Tappable } from '../../components/basics/Tappable';
+import { Words } from '../../components/basics/Words';
+import { Portrait } from '../../components/photos/Portrait';
+import { useUnsentCounts } from '../../hooks/useCounts';
+import { colors } from '../../theme';
+
+interface SettingChoiceProps {
+  membership: Membership;
+  note?: string;
+  onPress(): void;
+}
+
+export function SettingChoice({
+  membership,
+  note,
+  onPress,
+}: SettingChoiceProps) {
+  const { t } = useTranslation();
+  const { settingId, settingName, role, pendingCount, unseenRejections } =
+    membership;
+  const { unsent, refused } = useUnsentCounts(settingId);
+  const count = pendingCount + unsent + refused;
+  return (
+    <Tappable onPress={onPress} style={[panelStyles.panel, styles.choice]}>
+      <Portrait name={settingName} icon="home-heart" />
+      <View style={styles.text}>
+        <Words face="label">{settingName}</Words>
+        <Words face="detail">{t(`roles.${role}`)}</Words>
+        <ButtonRow>
+          <Pill
+            mood={count ? 'waiting' : 'quiet'}
+            label={t('settingPicker.pending', { count })}
+          />
+          {unseenRejections > 0 && (
+            <Pill
+              mood="bad"
+              label={t('dashboard.notDelivered', { count: unseenRejections })}
+            />
+          )}
+          {!!note && <Pill mood="info" label={note} />}
+        </ButtonRow>
+      </View>
+      <Glyph name="chevron-right" color={colors.outline} />
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  choice: { flexDirection: 'row', alignItems: 'center' },
+  text: { flex: 1, gap: 3 },
+});

@@ -1,0 +1,65 @@
+import { LIMITS } from '@care/contract';
+import { File } from 'expo-file-system';
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { logProblem } from '../../utils/log';
+import {
+  fitWithinLimit,
+  type Extent,
+  type JpegOptions,
+} from '../photos/geometry';
+import type { LocalImage, UploadPart } from './ports';
+
+/**
+ * An upright JPEG within the size limit, without metadata.
+ * The manipulator cannot fill transparency, which Android would turn black: `putOnWhite` does.
+ */
+export async function toJpeg(
+  uri: string,
+  { putOnWhite, exactly }: JpegOptions,
+): Promise<LocalImage> {
+  if (!putOnWhite) return shrink(uri, SaveFormat.JPEG, exactly);
+  const clear = await shrink(uri, SaveFormat.PNG);
+  const filled = await putOnWhite(clear).finally(() => releaseImage(clear.uri));
+  return shrink(filled, SaveFormat.JPEG, clear).finally(() =>
+    releaseImage(filled),
+  );
+}
+
+async function shrink(
+  uri: string,
+  format: SaveFormat,
+  exactly?: Extent,
+): Promise<LocalImage> {
+  const context = ImageManipulator.manipulate(uri);
+  // A decoded photo can hold 200 MB, which the garbage collector does not see.
+  const held: { release(): void }[] = [context];
+  try {
+    let image = await context.renderAsync();
+    held.push(image);
+    const size = fitWithinLimit(exactly ?? image);
+    if (size.width !== image.width || size.height !== image.height) {
+      image = await context.resize(size).renderAsync();
+      held.push(image);
+    }
+    const saved = await image.saveAsync({
+      format,
+      compress: LIMITS.photoQuality,
+    });
+    return { uri: saved.uri, width: saved.width, height: saved.height };
+  } finally {
+    for (const object of held) object.release();
+  }
+}
+
+/** Deletes a temporary image. A picker's copy still has its location data, and the phone is shared. */
+export function releaseImage(uri: string): void {
+  try {
+    new File(uri).delete();
+  } catch (cause) {
+    logProblem('Deleting a temporary image', cause);
+  }
+}
+
+export async function uploadPartOf(uri: string): Promise<UploadPart> {
+  return { uri, name: 'photo.jpg', type: 'image/jpeg' };
+}

@@ -1,0 +1,26 @@
+import { RESET_LINK_PREFIX } from '@care/contract';
+import type { LinkingOptions } from '@react-navigation/native';
+
+export function markPageLanguage(language: string): void {
+  document.documentElement.lang = language;
+}
+
+/** Reports the token of a password-reset link, and takes it out of the address bar and the history. */
+export function onResetLink(listener: (token: string) => void): void {
+  const marker = RESET_LINK_PREFIX.slice(RESET_LINK_PREFIX.indexOf('#'));
+  const look = () => {
+    const { hash, pathname } = window.location;
+    if (!hash.startsWith(marker)) return;
+    window.history.replaceState(null, '', pathname);
+    listener(hash.slice(marker.length));
+  };
+  look();
+  window.addEventListener('hashchange', look);
+}
+
+/** Makes the browser's Back button go back a screen, while the address stays the same and names nobody. */
+export const browserHistory: LinkingOptions<object> | undefined = {
+  prefixes: [],
+  getPathFromState: () => window.location.pathname,
+  getStateFromPath: () => undefined,
+};

@@ -1,0 +1,16 @@
+import { setStringAsync } from 'expo-clipboard';
+import { Share } from 'react-native';
+
+export const copyText = (text: string): Promise<boolean> =>
+  setStringAsync(text).catch(() => false);
+
+/** Opens the share sheet. False where there is none, as in most desktop browsers. */
+export async function shareText(message: string): Promise<boolean> {
+  try {
+    await Share.share({ message });
+    return true;
+  } catch (error) {
+    // A browser reports a closed sheet as an error.
+    return (error as Partial<Error> | null)?.name === 'AbortError';
+  }
+}

@@ -1,0 +1,8 @@
+import { PixelRatio } from 'react-native';
+
+/** A font size or line height. Phones apply the user's text size to these themselves. */
+export const textSize = (points: number): number => points;
+
+/** A length that grows with the user's text size. */
+export const textLength = (points: number): number =>
+  points * PixelRatio.getFontScale();

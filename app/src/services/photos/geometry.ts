@@ -1,0 +1,47 @@
+import { LIMITS } from '@care/contract';
+import type { LocalImage } from '../device/ports';
+
+export interface Extent {
+  width: number;
+  height: number;
+}
+
+export interface Box extends Extent {
+  left: number;
+  top: number;
+}
+
+/** Draws an image over white, and returns the temporary address of the result. */
+export type PutOnWhite = (image: LocalImage) => Promise<string>;
+
+export interface JpegOptions {
+  /** For an image that may be transparent. */
+  putOnWhite?: PutOnWhite;
+  /** For a capture, which the screen's density can leave a few pixels off. */
+  exactly?: Extent;
+}
+
+/** The size with the same shape whose long edge is within the limit. It never enlarges. */
+export function fitWithinLimit({ width, height }: Extent): Extent {
+  const scale = Math.min(1, LIMITS.photoEdge / Math.max(width, height));
+  return {
+    width: Math.max(1, Math.round(width * scale)),
+    height: Math.max(1, Math.round(height * scale)),
+  };
+}
+
+/** Where an image lies, relative to a frame, when it is centred and cropped to fill it. */
+export function coverBox(image: Extent, frame: Extent): Box {
+  const scale = Math.max(
+    frame.width / image.width,
+    frame.height / image.height,
+  );
+  const width = image.width * scale;
+  const height = image.height * scale;
+  return {
+    left: (frame.width - width) / 2,
+    top: (frame.height - height) / 2,
+    width,
+    height,
+  };
+}

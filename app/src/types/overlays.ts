@@ -1,0 +1,18 @@
+import type { Mood } from '../theme';
+
+export interface ToastNote {
+  text: string;
+  mood: Mood;
+}
+
+export interface Question {
+  title: string;
+  body?: string;
+  /** The label of the button that agrees. */
+  action: string;
+  /** The label of the button that declines, if not "Cancel". */
+  decline?: string;
+  /** Agreeing destroys nothing. */
+  harmless?: boolean;
+  field?: { label: string; initial: string; maxCharacters: number };
+}
