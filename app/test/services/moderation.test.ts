@@ -89,6 +89,15 @@ test('an edit never overwrites a colleague’s', async () => {
   });
 });
 
+test('an edit never overwrites a colleague’s that lies under a later one of one’s own', async () => {
+  const { message } = await edit(ben, 'By a colleague');
+  await ada.shift.moderation.edit(message, 'Built on it', message.media);
+  expect(await edit(ada, 'From the stale card')).toMatchObject({
+    outcome: 'changed',
+    message: { text: 'Built on it' },
+  });
+});
+
 test('a demoted administrator is refused, and the app learns the new role', async () => {
   await home.server.setRole('ben', 'maple', 'regular');
   await expect(decide(ben, 'approve')).rejects.toThrow('forbidden');

@@ -101,18 +101,36 @@ describe('resending a refused message', () => {
     expect(await home.messages()).toMatchObject([{ text: 'Second thoughts' }]);
   });
 
-  test('is not offered twice while the old message cannot be removed', async () => {
-    const phone = await withRefusedMessage();
-    await phone.join('none');
-    const draft = resendOf(phone);
-    phone.hold('remove');
-    void phone.outbox.publish(draft);
-    await phone.steps.quiet();
-    phone.disk.condition = 'failing';
-    await phone.steps.letGo();
+  describe('while the old message cannot be removed', () => {
+    let phone: StaffPhone;
+    let oldKey: string;
+    beforeEach(async () => {
+      phone = await withRefusedMessage();
+      [oldKey] = phone.disk.keysWith('/outbox/');
+      await home.server.setResidentStatus('anna', 'active');
+      await phone.join('none');
+      phone.hold('remove');
+      void phone.outbox.publish(resendOf(phone));
+      await phone.steps.quiet();
+      phone.disk.condition = 'failing';
+      await phone.steps.letGo();
+      phone.disk.condition = 'sound';
+    });
 
-    expect(phone.disk.keysWith('/outbox/')).toHaveLength(2);
-    expect(phone.items).toMatchObject([{ id: draft.item.id }]);
+    test('it is not offered again, before or after the new one has gone', async () => {
+      expect(phone.disk.values.has(oldKey)).toBe(true);
+      expect(phone.items).toMatchObject([{ status: 'queued' }]);
+      await phone.join('wifi');
+      expect(phone.items).toEqual([]);
+    });
+
+    test('it does not come back from having been unreadable', async () => {
+      phone.disk.unreadableKeys.add(oldKey);
+      await phone.restart();
+      await phone.join('wifi');
+      expect(phone.disk.keysWith('/outbox/')).toEqual([]);
+      expect(await home.messages()).toHaveLength(1);
+    });
   });
 });
 

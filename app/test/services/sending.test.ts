@@ -243,6 +243,20 @@ describe('on mobile data', () => {
     expect(await texts()).toEqual([]);
   });
 
+  test('a request that a renewed token repeats does not leave if Wi-Fi went meanwhile', async () => {
+    const phone = await StaffPhone.of(home, 'ada', 'none');
+    await phone.post({ photos: [10] });
+    home.server.expireAccessTokens();
+    phone.hold('POST /auth/refresh');
+    await phone.join('wifi');
+    phone.network.change('mobile', { announced: false });
+    await phone.steps.letGo();
+
+    expect(phone.network.sent('POST /media')).toMatchObject([
+      { connection: 'wifi' },
+    ]);
+  });
+
   test.each([true, false])(
     'losing Wi-Fi between two photos stops the rest (announced: %s)',
     async announced => {
@@ -319,6 +333,19 @@ describe('deleting', () => {
     void phone.outbox.delete(id);
     while (phone.steps.held.length > 0) await phone.steps.advance();
     expect(phone.network.sent('POST /messages')).toEqual([]);
+    expect(phone.disk.keysWith('/outbox/')).toEqual([]);
+  });
+
+  test('during an upload stops it, and starts no other', async () => {
+    const phone = await StaffPhone.of(home, 'ada', 'none');
+    const { id } = await phone.post({ photos: [10, 11] });
+    phone.steps.holdIf = label => /^(POST|remove) /.test(label);
+    await phone.join('wifi');
+    void phone.outbox.delete(id);
+    await phone.steps.quiet();
+    await phone.steps.letGo();
+
+    expect(phone.network.sent('POST /media')).toHaveLength(1);
     expect(phone.disk.keysWith('/outbox/')).toEqual([]);
   });
 

@@ -183,6 +183,26 @@ test('another server sees neither the account nor the outbox', async () => {
   expect(phone.items).toEqual([]);
 });
 
+test('tokens of another user are never used', async () => {
+  const phone = await busyPhone();
+  phone.keychain.secret = (await StaffPhone.of(home, 'ada')).keychain.secret;
+  await phone.restart();
+  expect(contentsOf(phone)).toEqual(KEPT);
+});
+
+test('a slow reply about the account does not undo a newer one', async () => {
+  const phone = await StaffPhone.of(home, 'ada');
+  phone.hold('GET /me');
+  void phone.desk.refreshUser();
+  await phone.steps.quiet();
+  await phone.steps.advance();
+  phone.hold('nothing else');
+  await home.server.setRole('ada', 'maple', 'regular');
+  await phone.desk.refreshUser();
+  await phone.steps.letGo();
+  expect(phone.desk.presence.user.memberships[0].role).toBe('regular');
+});
+
 describe('an expired access token', () => {
   async function withExpiredToken() {
     const phone = await StaffPhone.of(home, 'bo');
@@ -201,6 +221,14 @@ describe('an expired access token', () => {
 
     expect((await reading).map(roster => roster.length)).toEqual([4, 1, 4]);
     expect(phone.network.sent('POST /auth/refresh')).toHaveLength(1);
+  });
+
+  test('whose renewal is refused as malformed does not fail the message', async () => {
+    const phone = await withExpiredToken();
+    const fault = { kind: 'refusal', code: 'invalid' };
+    home.server.faults.next('POST /auth/refresh', fault);
+    await phone.post();
+    expect(phone.items).toMatchObject([{ status: 'queued' }]);
   });
 
   test.each(Object.keys(MISHAPS))(

@@ -143,12 +143,8 @@ export class World {
   }
 
   connect({ connection, silently }) {
-    // A request that is already under way cannot be called back without an event.
-    const { network, steps } = this.phone;
-    const announced =
-      !silently || steps.held.some(({ label }) => label.startsWith('POST'));
-    this.missedChange = !announced;
-    network.change(connection, { announced });
+    this.missedChange = silently;
+    this.phone.network.change(connection, { announced: !silently });
   }
 
   spoilRequests({ after, mishaps }) {

@@ -4,7 +4,14 @@ import { parseJson } from '../../utils/json';
 import type { Device } from '../device/ports';
 import { Failure } from '../failure';
 
-export interface Call {
+/** How a caller keeps a call from leaving. */
+export interface CallControl {
+  signal?: AbortSignal;
+  /** Awaited just before the request leaves, and again if a renewed token repeats it. It may throw. */
+  beforeLeaving?(): Promise<void>;
+}
+
+export interface Call extends CallControl {
   method: 'GET' | 'POST' | 'PATCH' | 'DELETE';
   path: string;
   query?: Record<string, string | undefined>;
@@ -12,7 +19,6 @@ export interface Call {
   settingId?: string;
   /** The reply is a JPEG. */
   binary?: boolean;
-  signal?: AbortSignal;
   /** Tells our server's success from a Wi-Fi login page's. */
   isOurs(reply: AxiosResponse): boolean;
 }
@@ -38,6 +44,7 @@ export async function exchange<Reply>(
   call: Call,
   accessToken?: string,
 ): Promise<Reply> {
+  await call.beforeLeaving?.();
   const movesPhoto = call.binary || call.body instanceof FormData;
   const reply = await axios
     .request({

@@ -1,12 +1,12 @@
 import type { UploadedPhoto } from '@care/contract';
 import type { UploadPart } from '../device/ports';
-import { carries, type Send } from './exchange';
+import { carries, type CallControl, type Send } from './exchange';
 
 export type PhotoSize = 'thumb' | 'full';
 
 export function mediaRoutes(send: Send) {
   return {
-    upload(settingId: string, part: UploadPart, signal?: AbortSignal) {
+    upload(settingId: string, part: UploadPart, control?: CallControl) {
       const body = new FormData();
       // React Native's FormData also takes a file reference, which the DOM's type does not know.
       body.append('file', part as Blob);
@@ -15,7 +15,7 @@ export function mediaRoutes(send: Send) {
         path: '/media',
         settingId,
         body,
-        signal,
+        ...control,
         isOurs: carries('path', 'width', 'height'),
       });
     },

@@ -6,7 +6,13 @@ import type {
   StaffMessage,
   Verdict,
 } from '@care/contract';
-import { carries, isEmptyReply, type Call, type Send } from './exchange';
+import {
+  carries,
+  isEmptyReply,
+  type Call,
+  type CallControl,
+  type Send,
+} from './exchange';
 
 type Known = Pick<StaffMessage, 'id' | 'settingId'>;
 
@@ -41,13 +47,13 @@ export function messageRoutes(send: Send) {
     });
 
   return {
-    submit: (message: NewMessage, signal: AbortSignal) =>
+    submit: (message: NewMessage, control: CallControl) =>
       send<MessageReceipt>({
         method: 'POST',
         path: '/messages',
         settingId: message.settingId,
         body: message,
-        signal,
+        ...control,
         isOurs: isAbout(message.id),
       }),
     read: (message: Known) => one('GET', message),

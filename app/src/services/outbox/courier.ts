@@ -2,7 +2,7 @@ import type { MessageStatus } from '@care/contract';
 import { Channel } from '../../utils/channel';
 import { tolerate } from '../../utils/log';
 import type { Connection, Device } from '../device/ports';
-import { Failure, failureCode, isRefusal, type FailureCode } from '../failure';
+import { failureCode, isRefusal, type FailureCode } from '../failure';
 import { deliver, type DeliveryRoute } from './delivery';
 import type { OutboxItem } from './item';
 import type { Shelf } from './shelf';
@@ -31,14 +31,14 @@ export class Courier {
   private running: Promise<void> | null = null;
   private runAgain = false;
   private stopped = false;
-  private readonly stopListening: () => void;
+  private readonly unwatch: () => void;
 
   constructor(
     private readonly device: Pick<Device, 'network' | 'clock'>,
     private readonly shelf: Shelf,
     private readonly api: DeliveryRoute['api'],
   ) {
-    this.stopListening = device.network.listen(next => this.observe(next));
+    this.unwatch = device.network.listen(next => this.observe(next));
   }
 
   get sendingId(): string | null {
@@ -79,7 +79,7 @@ export class Courier {
 
   async stop(): Promise<void> {
     this.stopped = true;
-    this.stopListening();
+    this.unwatch();
     this.underWay?.abort.abort();
     await this.running;
     this.endWaits();
@@ -142,10 +142,10 @@ export class Courier {
       const { status } = await deliver(item, {
         shelf: this.shelf,
         api: this.api,
-        signal: abort.signal,
-        checkConnection: async () => {
-          await this.checkConnection();
-          if (abort.signal.aborted) throw new Failure('cancelled');
+        control: {
+          signal: abort.signal,
+          // A connection that may not carry the item aborts the signal.
+          beforeLeaving: async () => void (await this.checkConnection()),
         },
       });
       await this.shelf.remove(id);

@@ -1,5 +1,6 @@
 import type { MediaChoice, MessageReceipt } from '@care/contract';
 import type { StaffApi } from '../api';
+import type { CallControl } from '../api/exchange';
 import { Failure, failureCode } from '../failure';
 import type { OutboxItem } from './item';
 import type { Shelf } from './shelf';
@@ -7,9 +8,8 @@ import type { Shelf } from './shelf';
 export interface DeliveryRoute {
   shelf: Shelf;
   api: Pick<StaffApi, 'media' | 'messages'>;
-  signal: AbortSignal;
-  /** Throws `cancelled` unless the present connection may carry this item. */
-  checkConnection(): Promise<void>;
+  /** Cancels a request unless the present connection may carry this item. */
+  control: CallControl;
 }
 
 /** One try at handing an item to the server. Repeating it is safe at any point. */
@@ -32,7 +32,7 @@ async function uploadAndSubmit(
   item: OutboxItem,
   route: DeliveryRoute,
 ): Promise<MessageReceipt> {
-  const { shelf, api, signal } = route;
+  const { shelf, api, control } = route;
   const photos = [...item.photos];
   const media: MediaChoice[] = [];
 
@@ -41,8 +41,7 @@ async function uploadAndSubmit(
     if (path === null) {
       const part = await shelf.photos.uploadPart(photo.file);
       if (!part) throw new Failure('photo_lost');
-      await route.checkConnection();
-      ({ path } = await api.media.upload(item.settingId, part, signal));
+      ({ path } = await api.media.upload(item.settingId, part, control));
       photos[index] = { ...photo, path };
       await store(item, route, { photos: [...photos] });
     }
@@ -50,7 +49,6 @@ async function uploadAndSubmit(
   }
 
   await store(item, route, { mayHaveArrived: true });
-  await route.checkConnection();
   const { id, settingId, authorId, addressee, text, createdAt } = item;
   return api.messages.submit(
     {
@@ -63,7 +61,7 @@ async function uploadAndSubmit(
       media,
       createdAt,
     },
-    signal,
+    control,
   );
 }
 

@@ -78,7 +78,7 @@ export class Outbox {
     let settle: (result: TryResult) => void;
     const answer = new Promise<TryResult>(resolve => (settle = resolve));
     const giveUp = () => settle({ outcome: 'waiting' });
-    const stopListening = this.onTried(({ id, result }) => {
+    const unwatch = this.onTried(({ id, result }) => {
       if (id === draft.item.id) settle(result);
     });
     try {
@@ -87,7 +87,7 @@ export class Outbox {
       void this.courier.run().then(giveUp);
       return await answer.finally(cancelTimer);
     } finally {
-      stopListening();
+      unwatch();
     }
   }
 
