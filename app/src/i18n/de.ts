@@ -268,7 +268,6 @@ export const de: Strings = {
     title: 'Bewohner',
     pickTitle: 'Wessen Familie?',
     search: 'Bewohner suchen',
-    searchHint: 'Name oder Zimmer',
     clearSearch: 'Suche leeren',
     active: 'Aktiv',
     deactivated: 'Deaktiviert',

@@ -255,7 +255,6 @@ export const en = {
     title: 'Residents',
     pickTitle: 'Whose family?',
     search: 'Search residents',
-    searchHint: 'Name or room',
     clearSearch: 'Clear search',
     active: 'Active',
     deactivated: 'Deactivated',

@@ -1,5 +1,7 @@
 import { can } from '@care/contract';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useNavigationState } from '@react-navigation/native';
+import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScreenFrame } from '../components/layout/ScreenFrame';
 import { useChosenMembership } from '../hooks/useSignedIn';
@@ -48,6 +50,9 @@ export function PendingTabs() {
         }
         backBehavior="none"
         screenOptions={NO_HEADER}
+        screenLayout={({ route, children }) => (
+          <WhileChosen tabKey={route.key}>{children}</WhileChosen>
+        )}
         tabBar={props => <FloatingTabs {...props} looks={looks} />}
       >
         <Screen name="Outbox" component={AwaitingConnection} />
@@ -56,4 +61,15 @@ export function PendingTabs() {
       </Navigator>
     </ScreenFrame>
   );
+}
+
+/** In a browser a tab that is left would stay behind the chosen one, where a keyboard can still press Approve. */
+function WhileChosen({
+  tabKey,
+  children,
+}: PropsWithChildren<{ tabKey: string }>) {
+  const isChosen = useNavigationState(
+    ({ routes, index }) => routes[index]?.key === tabKey,
+  );
+  return isChosen ? children : null;
 }

@@ -15,7 +15,7 @@ export function SearchBox({ value, onChange }: SearchBoxProps) {
     <View style={styles.box}>
       <TextInput
         aria-label={t('residents.search')}
-        placeholder={t('residents.searchHint')}
+        placeholder={t('residents.search')}
         placeholderTextColor={colors.secondary}
         value={value}
         onChangeText={onChange}

@@ -1,0 +1,167 @@
+import type {
+  BrowserContext,
+  BrowserContextOptions,
+  Locator,
+  Page,
+} from '@playwright/test';
+
+export const LAUNCH_OPTIONS = {
+  executablePath: process.env.CHROMIUM_PATH,
+  args: ['--disable-background-networking', '--disable-component-update'],
+};
+
+export const PHONE_SCREEN: BrowserContextOptions = {
+  viewport: { width: 390, height: 844 },
+  locale: 'en-GB',
+};
+
+export type Network = 'wifi' | 'cellular' | 'none';
+
+export interface PhotoFile {
+  name: string;
+  mimeType: string;
+  buffer: Buffer;
+}
+
+/** A desktop browser reports no connection type, so the page gets one that outlives a reload. */
+export const FAKE_CONNECTION = `
+  const connection = Object.assign(new EventTarget(), { effectiveType: '4g', saveData: false });
+  Object.defineProperty(connection, 'type', { get: () => localStorage.getItem('test-network') ?? 'wifi' });
+  Object.defineProperty(navigator, 'connection', { value: connection });`;
+
+const startingWith = (label: string) =>
+  new RegExp(`^${label.replace(/[^\w ]/g, '\\$&')}`);
+
+/** The app in one browser, worked the way a carer would: by what the controls are called. */
+export class Phone {
+  constructor(
+    readonly context: BrowserContext,
+    public page: Page,
+    readonly serverUrl: string,
+  ) {}
+
+  static async open(
+    context: BrowserContext,
+    serverUrl: string,
+  ): Promise<Phone> {
+    await context.addInitScript(FAKE_CONNECTION);
+    const phone = new Phone(context, await context.newPage(), serverUrl);
+    await phone.page.goto(serverUrl);
+    return phone;
+  }
+
+  /** Closes the page and opens the app in a new one. */
+  async reopen(): Promise<void> {
+    await this.page.close();
+    this.page = await this.context.newPage();
+    await this.page.goto(`${this.serverUrl}/app/`);
+  }
+
+  /** Resolves once the app's own files and the roster are kept for working offline. */
+  async installed(): Promise<void> {
+    await this.page.waitForFunction(
+      `navigator.serviceWorker.controller && Object.keys(localStorage).some(key => key.endsWith('/roster/'))`,
+    );
+  }
+
+  async setNetwork(type: Network): Promise<void> {
+    await this.context.setOffline(type === 'none');
+    await this.page.evaluate(`
+      localStorage.setItem('test-network', '${type}');
+      navigator.connection.dispatchEvent(new Event('change'));`);
+  }
+
+  button(label: string, within: Page | Locator = this.page): Locator {
+    return within.getByRole('button', { name: label, exact: true });
+  }
+
+  /** A tile or row, whose name goes on after its label. */
+  entry(label: string): Locator {
+    return this.page.getByRole('button', { name: startingWith(label) });
+  }
+
+  tab(label: string): Locator {
+    return this.page.getByRole('tab', { name: startingWith(label) });
+  }
+
+  field(label: string): Locator {
+    return this.page.getByRole('textbox', { name: label, exact: true });
+  }
+
+  /** Covered screens stay in the page, so only what shows counts. */
+  text(text: string | RegExp): Locator {
+    return this.page.getByText(text).filter({ visible: true });
+  }
+
+  card(hasText?: string): Locator {
+    return this.page.getByRole('article').filter({ hasText });
+  }
+
+  get toast(): Locator {
+    return this.page.getByRole('status');
+  }
+
+  get dialog(): Locator {
+    return this.page.getByRole('dialog');
+  }
+
+  tap(label: string, within?: Locator): Promise<void> {
+    return this.button(label, within).click();
+  }
+
+  /** Opens these tiles or rows, one after the other. */
+  async go(...labels: string[]): Promise<void> {
+    for (const label of labels) await this.entry(label).click();
+  }
+
+  async back(times = 1): Promise<void> {
+    for (let step = 0; step < times; step++) await this.tap('Back');
+  }
+
+  async openPending(tab: string): Promise<void> {
+    await this.go('Pending');
+    await this.tab(tab).click();
+  }
+
+  async switchSetting(name: string): Promise<void> {
+    await this.page
+      .getByRole('button', { name: 'Switch care setting' })
+      .click();
+    await this.go(name);
+  }
+
+  async signIn(email: string, password: string): Promise<void> {
+    await this.field('E-mail').fill(email);
+    await this.field('Password').fill(password);
+    await this.tap('Sign in');
+  }
+
+  async pick(button: string, files: PhotoFile[]): Promise<void> {
+    const chooser = this.page.waitForEvent('filechooser');
+    await this.tap(button);
+    await (await chooser).setFiles(files);
+  }
+
+  get sendButton(): Locator {
+    return this.page.getByRole('button', {
+      name: /^(Publish|Submit for approval)$/,
+    });
+  }
+
+  /** From the dashboard into the composer: to one resident's family, or to all. */
+  async write(
+    text: string,
+    { to, photos }: { to?: string; photos?: PhotoFile[] } = {},
+  ): Promise<void> {
+    await (to ? this.go('Personal message', to) : this.go('Message to all'));
+    await this.field('Message').fill(text);
+    if (photos) await this.pick('Gallery', photos);
+  }
+
+  /** Writes, sends, and is back on the dashboard. */
+  async send(...message: Parameters<Phone['write']>): Promise<void> {
+    await this.write(...message);
+    await this.sendButton.click();
+    await this.entry('Message to all').waitFor();
+  }
+}

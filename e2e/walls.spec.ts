@@ -1,0 +1,52 @@
+import { expect, STAFF, test } from './support/test';
+
+test('a wall pages to its end, and holds only the posts near the screen', async ({
+  home,
+  phoneOf,
+}) => {
+  const api = await home.api(STAFF.admin);
+  for (let number = 1; number <= 65; number++)
+    await api.send({ text: `Post ${number}.` });
+  const phone = await phoneOf(STAFF.regular);
+  await phone.go('Community wall');
+  await expect(phone.card('Post 65.')).toBeInViewport();
+  await expect(phone.button('More actions')).toHaveCount(0);
+
+  await phone.page.mouse.move(200, 500);
+  await expect(async () => {
+    await phone.page.mouse.wheel(0, 1500);
+    await expect(phone.card('Post 1.')).toBeInViewport({ timeout: 200 });
+  }).toPass({ intervals: [50] });
+  expect(await phone.card().count()).toBeLessThan(30);
+});
+
+test('offline, a wall shows its last page with photos and says how old it is', async ({
+  home,
+  phoneOf,
+}) => {
+  const api = await home.api(STAFF.admin);
+  await api.send({ text: 'From this morning', media: [await api.upload()] });
+  const phone = await phoneOf(STAFF.admin);
+  await phone.go('Community wall');
+  await expect(
+    phone.card().getByRole('img', { name: 'Photo 1' }),
+  ).toBeAttached();
+  await phone.installed();
+  await phone.setNetwork('none');
+  await phone.reopen();
+
+  await phone.go('Community wall');
+  await expect(
+    phone.card('From this morning').getByRole('img', { name: 'Photo 1' }),
+  ).toBeAttached();
+  await expect(phone.text('Last updated')).toBeVisible();
+  await phone.tap('More actions');
+  await expect(phone.text('Connect to moderate')).toBeVisible();
+  await expect(phone.button('Remove')).toBeDisabled();
+
+  await phone.back();
+  await phone.go('Residents', 'Anna Sample', 'Family wall');
+  await expect(phone.text('This could not be loaded')).toBeVisible();
+  await phone.setNetwork('wifi');
+  await expect(phone.text('No messages yet')).toBeVisible();
+});
