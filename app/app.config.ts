@@ -1,5 +1,10 @@
 import type { ExpoConfig } from 'expo/config';
-import { withEntitlementsPlist } from 'expo/config-plugins';
+import {
+  withAndroidManifest,
+  withEntitlementsPlist,
+  withPlugins,
+  type ConfigPlugin,
+} from 'expo/config-plugins';
 import english from './locales/en.json';
 import { version } from './package.json';
 
@@ -34,7 +39,10 @@ const config: ExpoConfig = {
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.USE_BIOMETRIC',
       'android.permission.USE_FINGERPRINT',
+      'android.permission.ACCESS_WIFI_STATE',
+      'android.permission.FOREGROUND_SERVICE',
       'com.google.android.c2dm.permission.RECEIVE',
+      'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
     ],
   },
   web: { output: 'single', favicon: './src/assets/icon.png' },
@@ -63,8 +71,23 @@ const config: ExpoConfig = {
   ],
 };
 
-// expo-notifications asks for remote push, though the app uses it for the icon badge only.
-export default withEntitlementsPlist(config, entitlements => {
-  delete entitlements.modResults['aps-environment'];
-  return entitlements;
-});
+/** expo-notifications asks for remote push, though the app uses it for the icon badge only. */
+const withoutRemotePush: ConfigPlugin = base =>
+  withEntitlementsPlist(base, entitlements => {
+    delete entitlements.modResults['aps-environment'];
+    return entitlements;
+  });
+
+/** The picker's camera insists on this permission up to Android 9. The template declares it up to 12. */
+const withStorageForOldCamerasOnly: ConfigPlugin = base =>
+  withAndroidManifest(base, android => {
+    for (const { $ } of android.modResults.manifest['uses-permission'] ?? [])
+      if ($['android:name'] === 'android.permission.WRITE_EXTERNAL_STORAGE')
+        Object.assign($, { 'android:maxSdkVersion': '28' });
+    return android;
+  });
+
+export default withPlugins(config, [
+  withoutRemotePush,
+  withStorageForOldCamerasOnly,
+]);

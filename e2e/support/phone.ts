@@ -60,7 +60,9 @@ export class Phone {
   /** Resolves once the app's own files and the roster are kept for working offline. */
   async installed(): Promise<void> {
     await this.page.waitForFunction(
-      `navigator.serviceWorker.controller && Object.keys(localStorage).some(key => key.endsWith('/roster/'))`,
+      () =>
+        navigator.serviceWorker.controller &&
+        Object.keys(localStorage).some(key => key.endsWith('/roster/')),
     );
   }
 

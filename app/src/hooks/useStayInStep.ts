@@ -1,10 +1,13 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
+import { desk } from '../services/desk';
 import { useOutboxStore } from '../stores/outbox';
 import { tolerate } from '../utils/log';
 import { useShift } from './useSignedIn';
 import { refreshCounts } from './useWhileShown';
+
+const PROBE_INTERVAL = 4000;
 
 /** Sends and reads again when the app comes to the front, the network changes or a message arrives. */
 export function useStayInStep(): void {
@@ -37,4 +40,27 @@ export function useStayInStep(): void {
     ];
     return () => stops.forEach(stop => stop());
   }, [client, outbox]);
+
+  // One lost reply on patchy Wi-Fi must not leave the app offline, so keep asking until the server answers.
+  const isCutOff = useOutboxStore(
+    ({ connection, reachable }) => connection !== 'none' && !reachable,
+  );
+  useEffect(() => {
+    if (!isCutOff) return undefined;
+    let isAsking = false;
+    const timer = setInterval(() => {
+      if (isAsking || AppState.currentState !== 'active') return;
+      isAsking = true;
+      desk
+        .refreshUser()
+        .then(() =>
+          client.invalidateQueries({
+            predicate: query => query.state.status === 'error',
+          }),
+        )
+        .catch(() => undefined)
+        .finally(() => (isAsking = false));
+    }, PROBE_INTERVAL);
+    return () => clearInterval(timer);
+  }, [client, isCutOff]);
 }

@@ -15,7 +15,7 @@ export const de: Strings = {
     refresh: 'Aktualisieren',
     loading: 'Wird geladen',
     loadMore: 'Mehr anzeigen',
-    lastUpdated: 'Zuletzt aktualisiert: {{time}}',
+    lastUpdated: 'Stand: {{time}}',
     offline:
       'Sie sind offline. Nachrichten werden gespeichert und im WLAN gesendet.',
     unreachable:
@@ -31,7 +31,7 @@ export const de: Strings = {
     daysAgo_other: 'vor {{count}} Tagen',
   },
   roles: {
-    admin: 'Administration',
+    admin: 'Admin',
     regular: 'Teammitglied',
     contributor: 'Mitwirkende Person',
   },
@@ -105,7 +105,7 @@ export const de: Strings = {
     title: 'Einrichtungen',
     none: 'Mit diesem Konto ist keine Einrichtung verknüpft',
     noneHint:
-      'Bitten Sie die Administration, Sie hinzuzufügen, und aktualisieren Sie dann.',
+      'Bitten Sie Ihren Admin, Sie hinzuzufügen, und aktualisieren Sie dann.',
     pending: '{{count}} ausstehend',
     current: 'Aktuell',
     lastUsed: 'Zuletzt verwendet',

@@ -41,6 +41,7 @@ export function FloatingTabs({ state, navigation, looks }: FloatingTabsProps) {
               <CountDot count={look.count} />
             </View>
             <Words
+              inBar
               face="small"
               color={ink}
               centered

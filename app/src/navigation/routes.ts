@@ -19,8 +19,13 @@ export type StaffRoutes = {
   SettingPicker: undefined;
   /** With `resend`, it changes that draft's recipient and goes back. */
   RecipientPicker: { resend: DraftPurpose } | undefined;
-  /** `recovering`: the system ended the app while the camera or gallery was open. */
-  Composer: { purpose: DraftPurpose; recovering?: boolean };
+  Composer: {
+    purpose: DraftPurpose;
+    /** The system ended the app while the camera or gallery was open. */
+    recovering?: boolean;
+    /** The draft is a copy made just now, which goes again if it is left unchanged. */
+    copied?: boolean;
+  };
   EditMessage: { message: StaffMessage };
   Pending: NavigatorScreenParams<PendingRoutes> | undefined;
   /** Without a resident, the community wall. */

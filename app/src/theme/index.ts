@@ -4,32 +4,39 @@ import { textSize } from '../services/device/text-scale';
 export { colors, moods, type Mood } from './colors';
 export { textLength } from '../services/device/text-scale';
 
-const face = (
-  size: number,
-  lineHeight: number,
-  fontWeight: TextStyle['fontWeight'],
-) => ({
-  fontSize: textSize(size),
-  lineHeight: textSize(lineHeight),
-  fontWeight,
-});
+/** Title bars, tabs and badges do not scroll, so their text grows at most this many times. */
+export const BAR_TEXT_CAP = 1.3;
 
-export const typefaces = {
-  title: face(26, 32, '700'),
-  welcome: face(26, 32, '600'),
-  heading: face(18, 24, '600'),
-  label: face(16, 22, '600'),
-  body: face(16, 23, '400'),
-  link: face(14, 20, '600'),
-  detail: face(14, 20, '400'),
-  small: face(13, 17, '600'),
-  group: {
-    ...face(13, 17, '700'),
-    letterSpacing: 0.5,
-    textTransform: 'uppercase',
-  },
-  code: { ...face(28, 36, '700'), letterSpacing: 3 },
-} satisfies Record<string, TextStyle>;
+function faces(cap?: number) {
+  const face = (
+    size: number,
+    lineHeight: number,
+    fontWeight: TextStyle['fontWeight'],
+  ) => ({
+    fontSize: textSize(size, cap),
+    lineHeight: textSize(lineHeight, cap),
+    fontWeight,
+  });
+  return {
+    title: face(26, 32, '700'),
+    welcome: face(26, 32, '600'),
+    heading: face(18, 24, '600'),
+    label: face(16, 22, '600'),
+    body: face(16, 23, '400'),
+    link: face(14, 20, '600'),
+    detail: face(14, 20, '400'),
+    small: face(13, 17, '600'),
+    group: {
+      ...face(13, 17, '700'),
+      letterSpacing: 0.5,
+      textTransform: 'uppercase',
+    },
+    code: { ...face(28, 36, '700'), letterSpacing: 3 },
+  } satisfies Record<string, TextStyle>;
+}
+
+export const typefaces = faces();
+export const barTypefaces = faces(BAR_TEXT_CAP);
 
 export const radii = {
   input: 8,

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { colors, moods, radii, textLength } from '../../theme';
+import { colors, moods, radii } from '../../theme';
 import { Words } from './Words';
 
 interface CountDotProps {
@@ -11,7 +11,13 @@ export function CountDot({ count }: CountDotProps) {
   if (count === 0) return null;
   return (
     <View style={styles.dot} aria-hidden>
-      <Words face="small" color={colors.onDark} centered numberOfLines={1}>
+      <Words
+        inBar
+        face="small"
+        color={colors.onDark}
+        centered
+        numberOfLines={1}
+      >
         {count > 99 ? '99+' : count}
       </Words>
     </View>
@@ -23,7 +29,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     top: -6,
     right: -10,
-    minWidth: textLength(23),
+    minWidth: 23,
     paddingHorizontal: 4,
     paddingVertical: 1,
     borderRadius: radii.round,

@@ -11,7 +11,8 @@ export function Spinner({ label }: SpinnerProps) {
   return (
     <ActivityIndicator
       color={colors.accent}
-      aria-label={label ?? t('common.loading')}
+      accessible
+      accessibilityLabel={label ?? t('common.loading')}
     />
   );
 }

@@ -1,10 +1,12 @@
 import { Text, type TextProps } from 'react-native';
-import { colors, typefaces } from '../../theme';
+import { BAR_TEXT_CAP, barTypefaces, colors, typefaces } from '../../theme';
 
 interface WordsProps extends TextProps {
   face?: keyof typeof typefaces;
   color?: string;
   centered?: boolean;
+  /** In a title bar, tab or badge. */
+  inBar?: boolean;
 }
 
 export function Words({
@@ -13,17 +15,19 @@ export function Words({
     ? colors.secondary
     : colors.text,
   centered,
+  inBar,
   style,
   ...rest
 }: WordsProps) {
   return (
     <Text
       style={[
-        typefaces[face],
+        (inBar ? barTypefaces : typefaces)[face],
         { color },
         centered && { textAlign: 'center' },
         style,
       ]}
+      maxFontSizeMultiplier={inBar ? BAR_TEXT_CAP : undefined}
       {...rest}
     />
   );

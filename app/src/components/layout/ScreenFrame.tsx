@@ -40,6 +40,7 @@ export function ScreenFrame({
           />
         )}
         <Words
+          inBar
           face={compact || width < ROOMY ? 'heading' : 'title'}
           role="heading"
           numberOfLines={2}
@@ -62,5 +63,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: sizes.edge,
     paddingVertical: 10,
   },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
 });

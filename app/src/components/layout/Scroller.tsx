@@ -1,7 +1,12 @@
+import type { Ref } from 'react';
 import { ScrollView, StyleSheet, type ScrollViewProps } from 'react-native';
 import { sizes } from '../../theme';
 
-export function Scroller({ contentContainerStyle, ...rest }: ScrollViewProps) {
+interface ScrollerProps extends ScrollViewProps {
+  ref?: Ref<ScrollView>;
+}
+
+export function Scroller({ contentContainerStyle, ...rest }: ScrollerProps) {
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"

@@ -31,7 +31,7 @@ export function ToastStrip({ toast, onDone }: ToastStripProps) {
       {toast && (
         <View style={styles.toast}>
           <Glyph name={MOOD_ICONS[toast.mood]} color={moods[toast.mood].icon} />
-          <Words face="label" color={colors.onDark} style={styles.text}>
+          <Words inBar face="label" color={colors.onDark} style={styles.text}>
             {toast.text}
           </Words>
         </View>

@@ -1,3 +1,4 @@
+import { StatusBar } from 'expo-status-bar';
 import { useTranslation } from 'react-i18next';
 import { Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -25,6 +26,7 @@ export function PhotoViewer({ photos, index, onIndex }: PhotoViewerProps) {
   const step = (by: number) => onIndex((index + by + total) % total);
   return (
     <Modal aria-label={label} onRequestClose={() => onIndex(null)}>
+      <StatusBar style="light" />
       <View style={[styles.viewer, { paddingTop: top, paddingBottom: bottom }]}>
         <View style={styles.bar}>
           <Words face="label" color={colors.onDark} style={styles.fill}>

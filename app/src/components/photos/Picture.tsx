@@ -38,7 +38,7 @@ export function Picture({
   const isFull = size === 'full';
   return (
     <View style={[styles.frame, !isFull && styles.ground, style]}>
-      {uri === undefined && isFull && <Spinner />}
+      {uri === undefined && <Spinner />}
       {uri === null && (
         <View accessible role="img" aria-label={t('message.photoMissing')}>
           <Glyph name="image-off-outline" size={28} color={colors.outline} />
@@ -49,6 +49,7 @@ export function Picture({
           // A reused row must never show the photo of the message that it held before.
           key={uri}
           source={{ uri }}
+          accessible={!!label}
           accessibilityLabel={label}
           resizeMode={isFull ? 'contain' : 'cover'}
           style={StyleSheet.absoluteFill}

@@ -1,5 +1,8 @@
 import { contentProblem, LIMITS } from '@care/contract';
 import {
+  lazy,
+  Suspense,
+  useRef,
   useEffect,
   useEffectEvent,
   useState,
@@ -7,15 +10,16 @@ import {
   type ReactNode,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ScrollView } from 'react-native';
 import { ActionButton } from '../../components/basics/ActionButton';
 import { ButtonRow } from '../../components/basics/ButtonRow';
+import { Backdrop } from '../../components/layout/Backdrop';
 import { ScreenFrame } from '../../components/layout/ScreenFrame';
 import { Scroller } from '../../components/layout/Scroller';
 import { releaseImage } from '../../services/device/jpeg';
+import { hideToast } from '../../stores/overlays';
 import { ActionDock } from './ActionDock';
 import { Attachments } from './Attachments';
-import { CollageEditor } from './Collage';
 import { useCollage } from './Collage/useCollage';
 import { IntakeNotices } from './IntakeNotices';
 import { MessageField } from './MessageField';
@@ -24,6 +28,9 @@ import type { Composition } from './types';
 import { useLeaveGuard } from './useLeaveGuard';
 import { usePhotoIntake, type PhotoTarget } from './usePhotoIntake';
 import { useStage } from './useStage';
+
+// The gesture and animation libraries are a third of the app, and only the collage needs them.
+const CollageEditor = lazy(() => import('./Collage'));
 
 interface ComposerFormProps extends PropsWithChildren {
   title: string;
@@ -71,6 +78,15 @@ export function ComposerForm(props: ComposerFormProps) {
     if (props.recovering) void recover();
   }, [props.recovering]);
 
+  // The last message's "Published" would cover this one's recipient, and seem to be about it.
+  useEffect(hideToast, []);
+
+  // Whatever stopped the action is said at the top.
+  const scroller = useRef<ScrollView>(null);
+  useEffect(() => {
+    if (action.busy) scroller.current?.scrollTo({ y: 0 });
+  }, [action.busy]);
+
   const unsavedQuestion = props.hasUnsavedChanges
     ? t('composer.leaveQuestion')
     : null;
@@ -85,10 +101,13 @@ export function ComposerForm(props: ComposerFormProps) {
     <View style={styles.fill}>
       {stage}
       {collage.isOpen ? (
-        <CollageEditor collage={collage} intake={intake} />
+        <Suspense fallback={<Backdrop />}>
+          <CollageEditor collage={collage} intake={intake} />
+        </Suspense>
       ) : (
         <ScreenFrame compact title={props.title} actions={props.titleActions}>
           <Scroller
+            ref={scroller}
             style={styles.fill}
             onLayout={event => setSpace(event.nativeEvent.layout.height)}
           >

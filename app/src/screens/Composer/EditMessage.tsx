@@ -7,7 +7,6 @@ import { serverPhotos } from '../../components/photos/shown-photos';
 import { useOnline } from '../../hooks/useOnline';
 import { useActiveMembership } from '../../hooks/useSignedIn';
 import { useSubmission } from '../../hooks/useSubmission';
-import { refreshCounts, useWhileShown } from '../../hooks/useWhileShown';
 import { describeFailure } from '../../i18n';
 import type { StaffScreenProps } from '../../navigation/routes';
 import { showToast } from '../../stores/overlays';
@@ -25,8 +24,6 @@ export function EditMessage({
     route.params.message,
   );
   const { busy, error, submit } = useSubmission();
-  // Notices when the server is back.
-  useWhileShown(refreshCounts, true);
 
   return (
     <ComposerForm

@@ -34,7 +34,7 @@ export function Composer(props: StaffScreenProps<'Composer'>) {
 function DraftComposer({ navigation, route }: StaffScreenProps<'Composer'>) {
   const { t } = useTranslation();
   const { user, shift } = useSignedIn();
-  const { draft, item, unsaved, composition } = useDraft(route.params.purpose);
+  const { draft, item, unsaved, composition } = useDraft(route.params);
   const membership = useMembershipOf(item.settingId);
   const isElsewhere = useChosenMembership()?.settingId !== item.settingId;
   const { busy, error, submit } = useSubmission();

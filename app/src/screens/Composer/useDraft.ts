@@ -1,12 +1,13 @@
 import { useEffect, useMemo, useState, useSyncExternalStore } from 'react';
 import { outboxPhotos } from '../../components/photos/shown-photos';
 import { useShift } from '../../hooks/useSignedIn';
-import { purposeOf, type DraftPurpose } from '../../services/outbox/item';
+import type { StaffRoutes } from '../../navigation/routes';
+import { purposeOf } from '../../services/outbox/item';
 import { tolerate } from '../../utils/log';
 import type { Composition } from './types';
 
 /** The draft for a purpose, as something that the form can edit. */
-export function useDraft(purpose: DraftPurpose) {
+export function useDraft({ purpose, copied }: StaffRoutes['Composer']) {
   const { outbox, preferences } = useShift();
   const [draft] = useState(() => outbox.drafts.open(purpose));
   const { item, unsaved } = useSyncExternalStore(
@@ -37,6 +38,14 @@ export function useDraft(purpose: DraftPurpose) {
     () => () => void preferences.set({ pickingFor: undefined }),
     [preferences],
   );
+
+  useEffect(() => {
+    const opened = draft.item;
+    return () => {
+      if (copied && draft.item === opened)
+        void tolerate('Dropping a copy', draft.discard());
+    };
+  }, [copied, draft]);
 
   return { draft, item, unsaved, composition };
 }

@@ -17,7 +17,7 @@ import { useActiveMembership, useShift } from '../../hooks/useSignedIn';
 import { describeFailure } from '../../i18n';
 import { formatAgo } from '../../i18n/dates';
 import type { StaffNavigation } from '../../navigation/routes';
-import { purposeOf } from '../../services/outbox/item';
+import { isDraft, purposeOf } from '../../services/outbox/item';
 import { showToast } from '../../stores/overlays';
 import type { Mood } from '../../theme';
 import { useSeenRejections } from './useSeenRejections';
@@ -47,8 +47,14 @@ export function MyMessages() {
   async function resend(message: StaffMessage) {
     setCopyingId(message.id);
     try {
+      const copied = !outbox
+        .view()
+        .items.some(item => isDraft(item) && item.resendOf === message.id);
       const draft = await outbox.drafts.resendRejected(message, settingName);
-      navigation.navigate('Composer', { purpose: purposeOf(draft.item) });
+      navigation.navigate('Composer', {
+        purpose: purposeOf(draft.item),
+        copied,
+      });
     } catch (error) {
       showToast(describeFailure(error), 'bad');
     }

@@ -53,6 +53,8 @@ async function shrink(
 
 /** Deletes a temporary image. A picker's copy still has its location data, and the phone is shared. */
 export function releaseImage(uri: string): void {
+  // For a file of unknown type, Android's picker hands over the user's original.
+  if (uri.startsWith('content:')) return;
   try {
     new File(uri).delete();
   } catch (cause) {

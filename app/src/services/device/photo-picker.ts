@@ -8,6 +8,7 @@ import {
   type ImagePickerOptions,
   type ImagePickerResult,
 } from 'expo-image-picker';
+import { Platform } from 'react-native';
 import type { PhotoOrigin, PickedFile } from '../photos/picked';
 
 /** At full quality both systems hand the file over without decoding it. */
@@ -17,6 +18,9 @@ const UNTOUCHED: ImagePickerOptions = {
   preferredAssetRepresentationMode:
     UIImagePickerPreferredAssetRepresentationMode.Current,
 };
+
+/** iOS encodes a camera shot itself, and at full quality a detailed one can pass our size limit. */
+const CAMERA = { ...UNTOUCHED, quality: Platform.OS === 'ios' ? 0.9 : 1 };
 
 function filesOf({ assets }: Pick<ImagePickerResult, 'assets'>): PickedFile[] {
   return (assets ?? []).map(({ uri, fileName }) => {
@@ -46,7 +50,7 @@ export async function pickPhotos(
         }),
       );
     if (!(await requestCameraPermissionsAsync()).granted) return 'denied';
-    return filesOf(await launchCameraAsync(UNTOUCHED));
+    return filesOf(await launchCameraAsync(CAMERA));
   } catch (error) {
     const { code = '' } = error as { code?: string };
     if (code.includes('PERMISSION')) return 'denied';

@@ -1,7 +1,7 @@
 import { PixelRatio } from 'react-native';
 
-/** A font size or line height. Phones apply the user's text size to these themselves. */
-export const textSize = (points: number): number => points;
+/** A font size or line height. Phones apply the user's text size to these themselves, and `Words` tells them the cap. */
+export const textSize = (points: number, _cap?: number): number => points;
 
 /** A length that grows with the user's text size. */
 export const textLength = (points: number): number =>

@@ -1,5 +1,7 @@
-/** In rem, which follows the browser's text size. React Native's types know only numbers. */
-export const textSize = (points: number): number =>
-  `${points / 16}rem` as unknown as number;
+/** In rem, which follows the browser's text size, up to `cap` times. React Native's types know only numbers. */
+export function textSize(points: number, cap?: number): number {
+  const size = `${points / 16}rem`;
+  return (cap ? `min(${size}, ${points * cap}px)` : size) as unknown as number;
+}
 
-export const textLength = textSize;
+export const textLength = (points: number): number => textSize(points);

@@ -1,11 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import {
-  Gesture,
-  GestureDetector,
-  GestureHandlerRootView,
-} from 'react-native-gesture-handler';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -22,7 +18,7 @@ interface DragBoardProps {
 }
 
 /** The collage as it will be. A photo dropped on another swaps places with it. */
-export default function DragBoard({ collage }: DragBoardProps) {
+export function DragBoard({ collage }: DragBoardProps) {
   const [edge, setEdge] = useState(0);
   const cells = arrange(collage.pieces, collage.layout, edge);
 
@@ -38,23 +34,21 @@ export default function DragBoard({ collage }: DragBoardProps) {
   }
 
   return (
-    <GestureHandlerRootView style={styles.board}>
-      <Animated.View
-        testID="collage-board"
-        style={StyleSheet.absoluteFill}
-        onLayout={event => setEdge(event.nativeEvent.layout.width)}
-      >
-        {cells.map(({ item, box }, index) => (
-          <DragCell
-            key={item.key}
-            piece={item}
-            index={index}
-            box={box}
-            onDrop={dropAt}
-          />
-        ))}
-      </Animated.View>
-    </GestureHandlerRootView>
+    <Animated.View
+      testID="collage-board"
+      style={StyleSheet.absoluteFill}
+      onLayout={event => setEdge(event.nativeEvent.layout.width)}
+    >
+      {cells.map(({ item, box }, index) => (
+        <DragCell
+          key={item.key}
+          piece={item}
+          index={index}
+          box={box}
+          onDrop={dropAt}
+        />
+      ))}
+    </Animated.View>
   );
 }
 
@@ -114,7 +108,6 @@ function DragCell({ piece, index, box, onDrop }: DragCellProps) {
 }
 
 const styles = StyleSheet.create({
-  board: { flex: 1 },
   cell: { position: 'absolute' },
   // A browser would start dragging the image itself.
   picture: { flex: 1, pointerEvents: 'none' },

@@ -1,7 +1,7 @@
 import { LIMITS } from '@care/contract';
-import { lazy, Suspense } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { ActionButton } from '../../../components/basics/ActionButton';
 import { Notice } from '../../../components/basics/Notice';
 import { Spinner } from '../../../components/basics/Spinner';
@@ -15,12 +15,10 @@ import { colors } from '../../../theme';
 import { ActionDock } from '../ActionDock';
 import { IntakeNotices } from '../IntakeNotices';
 import type { PhotoIntake } from '../usePhotoIntake';
+import { DragBoard } from './DragBoard';
 import { LayoutChoice } from './LayoutChoice';
 import { PieceRow } from './PieceRow';
 import type { CollageState } from './useCollage';
-
-// The gesture and animation libraries are a third of the app, and only this board needs them.
-const DragBoard = lazy(() => import('./DragBoard'));
 
 const RANGE = { min: LIMITS.photosPerCollageMin, max: LIMITS.photosPerMessage };
 
@@ -29,7 +27,7 @@ interface CollageEditorProps {
   intake: PhotoIntake;
 }
 
-export function CollageEditor({ collage, intake }: CollageEditorProps) {
+export default function CollageEditor({ collage, intake }: CollageEditorProps) {
   const { t } = useTranslation();
   const { pieces, busy, error } = collage;
   const isPreparing = intake.preparing > 0;
@@ -41,55 +39,56 @@ export function CollageEditor({ collage, intake }: CollageEditorProps) {
       title={t('composer.collage')}
       actions={isPreparing && <Spinner label={t('composer.preparing')} />}
     >
-      <Scroller>
-        <IntakeNotices intake={intake} />
-        {!!error && <Notice mood="bad" text={describeFailure(error)} />}
-        {!collage.fits && (
-          <Notice mood="bad" text={t('composer.full', RANGE)} />
-        )}
-        <View style={styles.board}>
-          <Suspense>
+      {/* Above the scroller, which on Android would otherwise take an upward drag for itself. */}
+      <GestureHandlerRootView style={styles.fill}>
+        <Scroller>
+          <IntakeNotices intake={intake} />
+          {!!error && <Notice mood="bad" text={describeFailure(error)} />}
+          {!collage.fits && (
+            <Notice mood="bad" text={t('composer.full', RANGE)} />
+          )}
+          <View style={styles.board}>
             <DragBoard collage={collage} />
-          </Suspense>
-        </View>
-        <Words face="detail" centered>
-          {hasEnough || isPreparing
-            ? t('collage.hint')
-            : t('collage.needMore', RANGE)}
-        </Words>
-        <View
-          role="radiogroup"
-          aria-label={t('collage.layout')}
-          style={styles.layouts}
-        >
-          {COLLAGE_LAYOUTS.map(layout => (
-            <LayoutChoice
-              key={layout}
-              layout={layout}
-              pieces={pieces}
-              chosen={layout === collage.layout}
-              onPress={() => collage.setLayout(layout)}
-            />
-          ))}
-        </View>
-        <ActionButton
-          look="soft"
-          icon="image-outline"
-          label={t('collage.add')}
-          disabled={busy || isPreparing || pieces.length >= RANGE.max}
-          onPress={collage.addFromGallery}
-        />
-        <RowGroup title={t('collage.order')}>
-          {pieces.map((piece, index) => (
-            <PieceRow
-              key={piece.key}
-              piece={piece}
-              index={index}
-              collage={collage}
-            />
-          ))}
-        </RowGroup>
-      </Scroller>
+          </View>
+          <Words face="detail" centered>
+            {hasEnough || isPreparing
+              ? t('collage.hint')
+              : t('collage.needMore', RANGE)}
+          </Words>
+          <View
+            role="radiogroup"
+            aria-label={t('collage.layout')}
+            style={styles.layouts}
+          >
+            {COLLAGE_LAYOUTS.map(layout => (
+              <LayoutChoice
+                key={layout}
+                layout={layout}
+                pieces={pieces}
+                chosen={layout === collage.layout}
+                onPress={() => collage.setLayout(layout)}
+              />
+            ))}
+          </View>
+          <ActionButton
+            look="soft"
+            icon="image-outline"
+            label={t('collage.add')}
+            disabled={busy || isPreparing || pieces.length >= RANGE.max}
+            onPress={collage.addFromGallery}
+          />
+          <RowGroup title={t('collage.order')}>
+            {pieces.map((piece, index) => (
+              <PieceRow
+                key={piece.key}
+                piece={piece}
+                index={index}
+                collage={collage}
+              />
+            ))}
+          </RowGroup>
+        </Scroller>
+      </GestureHandlerRootView>
       <ActionDock>
         <ActionButton
           label={t('collage.use')}
@@ -103,6 +102,7 @@ export function CollageEditor({ collage, intake }: CollageEditorProps) {
 }
 
 const styles = StyleSheet.create({
+  fill: { flex: 1 },
   // Narrower than the screen, which leaves an edge to scroll by.
   board: {
     width: '88%',
