@@ -7,6 +7,9 @@ import { giveUp, runNode } from '../support/run';
 
 const RELEASE = 'release';
 
+/** In place of npm's shell, Node gets the signals that npm passes on. */
+const NODE = process.platform === 'win32' ? 'node' : 'exec node';
+
 const COPIED = [
   'server/dist/main.js',
   'server/dist/admin.js',
@@ -41,8 +44,8 @@ export default function makeRelease(): void {
     workspaces: ['server'],
     devDependencies: undefined,
     scripts: {
-      serve: 'node server/dist/main.js',
-      admin: 'node server/dist/admin.js',
+      serve: `${NODE} server/dist/main.js`,
+      admin: `${NODE} server/dist/admin.js`,
     },
   });
   runNode([npm, 'install', '--omit=dev', '--no-audit', '--no-fund'], {

@@ -60,9 +60,20 @@ export function runTool(
   runNode([toolScript(tool), ...args], options);
 }
 
+/** npm passes SIGTERM to its shell, and dash then ends without passing it on. */
+function stopWithParent(): void {
+  const parent = process.ppid;
+  const watch = setInterval(() => {
+    if (process.ppid === parent) return;
+    clearInterval(watch);
+    process.kill(process.pid, 'SIGTERM');
+  }, 200).unref();
+}
+
 /** Starts a built program inside this process, so that signals reach it directly. Returns its exports. */
 export function becomeProgram<Exports>(
   name: 'main' | 'admin' | 'demo',
 ): Exports {
+  if (process.env.npm_lifecycle_event) stopWithParent();
   return requireFromRoot(`./server/dist/${name}.js`);
 }
