@@ -2,7 +2,6 @@ import type { ExpoConfig } from 'expo/config';
 import {
   withAndroidManifest,
   withEntitlementsPlist,
-  withPlugins,
   type ConfigPlugin,
 } from 'expo/config-plugins';
 import english from './locales/en.json';
@@ -24,7 +23,14 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APP_ID,
     supportsTablet: true,
-    infoPlist: { CFBundleAllowMixedLocalizations: true },
+    infoPlist: {
+      CFBundleAllowMixedLocalizations: true,
+      // Plain http is for the development server alone.
+      NSAppTransportSecurity: {
+        NSAllowsArbitraryLoads: false,
+        NSAllowsLocalNetworking: true,
+      },
+    },
   },
   android: {
     package: APP_ID,
@@ -87,7 +93,4 @@ const withStorageForOldCamerasOnly: ConfigPlugin = base =>
     return android;
   });
 
-export default withPlugins(config, [
-  withoutRemotePush,
-  withStorageForOldCamerasOnly,
-]);
+export default withoutRemotePush(withStorageForOldCamerasOnly(config));
