@@ -1,0 +1,107 @@
+import {
+  killAndReopenApp,
+  openAppAs,
+  runAppForEachTest,
+} from './support/running-app';
+import { act, screen, waitFor, within } from '@testing-library/react-native';
+import { notificationAsync } from 'expo-haptics';
+import {
+  requestPermissionsAsync,
+  setBadgeCountAsync,
+} from 'expo-notifications';
+import { Modal } from 'react-native';
+import { Channel } from '../../../src/utils/channel';
+import { nativeHttp } from '../support/native-http';
+import { realServer } from './support/real-server';
+import { control, fill, see, tap } from './support/user';
+
+runAppForEachTest();
+
+const iconShows = (count: number) =>
+  waitFor(() => expect(setBadgeCountAsync).toHaveBeenLastCalledWith(count));
+
+describe('a message that awaits review', () => {
+  beforeEach(async () => {
+    await realServer.send('cody', 'Bingo on Friday');
+    await openAppAs('ada');
+    await iconShows(1);
+    await tap('Pending, 1 to review');
+  });
+
+  test('is approved with a buzz, and leaves the icon’s badge', async () => {
+    await tap('Approve');
+    await see('Published');
+    expect(notificationAsync.mock.calls).toEqual([['success']]);
+    await iconShows(0);
+  });
+
+  test('is rejected with its reason and another buzz', async () => {
+    await tap('Reject');
+    await fill('Reason (optional)', 'It is on Saturday');
+    const dialog = within(screen.UNSAFE_getByType(Modal));
+    await tap('Reject', dialog);
+    await see('Rejected');
+    expect(notificationAsync.mock.calls).toEqual([['warning']]);
+    expect(await realServer.messages()).toMatchObject([
+      { status: 'rejected', rejectReason: 'It is on Saturday' },
+    ]);
+  });
+
+  test('gives no buzz when the approval fails', async () => {
+    await control('Approve');
+    nativeHttp.serve = () => Promise.reject(new Error('No route'));
+    await tap('Approve');
+    await see('Connect to moderate');
+    expect(notificationAsync).not.toHaveBeenCalled();
+  });
+});
+
+describe('the review badge', () => {
+  const notices = new Channel();
+  const push = { register: async () => {}, onNotification: notices.listen };
+  const notify = (settingId: string, reviewCount: number) =>
+    act(() => notices.emit({ settingId, reviewCount }));
+
+  test('follows the gateway on the tile and the icon, for the user’s own settings', async () => {
+    await openAppAs('ada', { push });
+    notify('maple', 3);
+    notify('willow', 5);
+    expect(await control('Pending, 3 to review')).toBeVisible();
+    await iconShows(3);
+
+    notify('maple', 0);
+    expect(await control('Pending')).toBeVisible();
+    await iconShows(0);
+  });
+
+  test('is asked about once, and a refusal leaves the tile’s badge working', async () => {
+    requestPermissionsAsync.mockResolvedValueOnce({ granted: false });
+    await openAppAs('ada', { push });
+    await iconShows(0);
+    await killAndReopenApp({ push });
+    await control('Pending');
+
+    notify('maple', 2);
+    expect(await control('Pending, 2 to review')).toBeVisible();
+    await iconShows(2);
+    expect(requestPermissionsAsync.mock.calls).toEqual([
+      [{ ios: { allowBadge: true } }],
+    ]);
+  });
+
+  test('is never asked about of someone who does not review', async () => {
+    await openAppAs('rita', { push });
+    await iconShows(0);
+    expect(requestPermissionsAsync).not.toHaveBeenCalled();
+  });
+
+  test('leaves the icon when the next person takes the phone', async () => {
+    await openAppAs('ada', { push });
+    notify('maple', 4);
+    await iconShows(4);
+    await tap('Settings');
+    await tap(/^Switch user/);
+    expect(await control('Sign in')).toBeVisible();
+    await iconShows(0);
+  });
+});
