@@ -12,7 +12,7 @@ import { buzz } from '../services/device/haptics';
 import { ask, showToast } from '../stores/overlays';
 import type { Question } from '../types/overlays';
 import type { LoadedPages } from './useServerList';
-import { useShift } from './useSignedIn';
+import { useSignedIn } from './useSignedIn';
 import { refreshCounts } from './useWhileShown';
 
 /** Returns the function that shows a message's new state in every open list, and then reads them again. */
@@ -68,7 +68,9 @@ function questionFor(
 
 /** Approves, rejects and removes, one message at a time. Reject and Remove ask first. */
 export function useModeration() {
-  const { moderation } = useShift();
+  const { shift, user } = useSignedIn();
+  const { moderation } = shift;
+  const userId = user.id;
   const showCurrent = useShowCurrent();
   const [busyId, setBusyId] = useState<string | null>(null);
   const isBusy = useRef(false);
@@ -95,7 +97,12 @@ export function useModeration() {
         if (result.outcome === 'done') {
           buzz(verdict === 'approve' ? 'Success' : 'Warning');
           showToast(i18next.t(`sent.${TRANSITIONS[verdict].to}`));
-        } else showToast(i18next.t(`errors.${result.outcome}`), 'waiting');
+        } else if (
+          result.outcome === 'changed' &&
+          result.message.editedBy === userId
+        )
+          showToast(i18next.t('review.changedByYou'), 'waiting');
+        else showToast(i18next.t(`errors.${result.outcome}`), 'waiting');
       } catch (error) {
         showToast(describeFailure(error), 'bad');
       } finally {
@@ -103,7 +110,7 @@ export function useModeration() {
         setBusyId(null);
       }
     },
-    [moderation, showCurrent],
+    [moderation, showCurrent, userId],
   );
 
   return { decide, busyId };

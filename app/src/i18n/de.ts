@@ -242,6 +242,8 @@ export const de: Strings = {
     reject: 'Ablehnen',
     remove: 'Entfernen',
     more: 'Weitere Aktionen',
+    changedByYou:
+      'Ihre eigene Änderung wurde gespeichert. Bitte noch einmal lesen',
     connect: 'Zum Moderieren bitte verbinden',
     rejectQuestion: 'Diese Nachricht ablehnen?',
     rejectBody: 'Keine Familie wird sie sehen. {{name}} sieht Ihre Begründung.',

@@ -229,6 +229,7 @@ export const en = {
     reject: 'Reject',
     remove: 'Remove',
     more: 'More actions',
+    changedByYou: 'Your own edit was saved. Please read it again',
     connect: 'Connect to moderate',
     rejectQuestion: 'Reject this message?',
     rejectBody: 'No family will see it. {{name}} sees your reason.',

@@ -56,7 +56,14 @@ export function EditMessage({
         <Notice mood="bad" text={t('errors.already_handled')} />
       )}
       {outcome === 'changed' && (
-        <Notice mood="bad" text={t('errors.changed')}>
+        <Notice
+          mood="bad"
+          text={t(
+            base.editedBy === membership.userId
+              ? 'review.changedByYou'
+              : 'errors.changed',
+          )}
+        >
           <Words face="detail">{t('composer.newerText')}</Words>
           <MessageBody
             text={base.text}
