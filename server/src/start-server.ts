@@ -10,6 +10,7 @@ import { serveApiDocs } from './http/api-docs';
 import { browserApp } from './http/browser-app';
 import { DtoPipe } from './http/dto.pipe';
 import { jsonBody } from './http/json-body';
+import { LeanExpressAdapter } from './http/lean-express-adapter';
 import { listeningUrl } from './http/listening-url';
 import { RefusalFilter } from './http/refusal.filter';
 import { securityHeaders } from './http/security-headers';
@@ -34,6 +35,7 @@ async function assemble(
   const { config, log } = surroundings;
   const app = await NestFactory.create<NestExpressApplication>(
     ServerModule.within(surroundings),
+    new LeanExpressAdapter(),
     { bodyParser: false, logger: false, abortOnError: false },
   );
   app.disable('etag').disable('x-powered-by');
@@ -43,8 +45,6 @@ async function assemble(
   app.use(browserApp(config.appDir ?? BUILT_APP));
   app.useGlobalPipes(new DtoPipe()).useGlobalFilters(new RefusalFilter(log));
   serveApiDocs(app);
-  // Longer than a reverse proxy's usual 60 s, so that it never sends on a connection that is closing.
-  app.getHttpServer().keepAliveTimeout = 65 * SECOND;
   return app.init();
 }
 

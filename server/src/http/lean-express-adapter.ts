@@ -1,0 +1,44 @@
+import { StreamableFile } from '@nestjs/common';
+import { ExpressAdapter } from '@nestjs/platform-express';
+import type { Express, Response } from 'express';
+import { createServer, IncomingMessage, ServerResponse } from 'node:http';
+import { SECOND } from '../common/time';
+
+/** Express as Nest sets it up, without the two things that cost most on every request. */
+export class LeanExpressAdapter extends ExpressAdapter {
+  /**
+   * Express swaps the prototype of each request and response, which throws all code that touches them off V8's fast path.
+   * Here they are born with that prototype, so the swap changes nothing.
+   */
+  override initHttpServer(): void {
+    const express = this.getInstance<Express>();
+    class BornRequest extends IncomingMessage {}
+    class BornResponse extends ServerResponse<BornRequest> {}
+    express.request = Object.setPrototypeOf(
+      BornRequest.prototype,
+      express.request,
+    );
+    express.response = Object.setPrototypeOf(
+      BornResponse.prototype,
+      express.response,
+    );
+    this.httpServer = createServer(
+      {
+        IncomingMessage: BornRequest,
+        ServerResponse: BornResponse as typeof ServerResponse<BornRequest>,
+        // Longer than a reverse proxy's usual 60 s, so that it never sends on a connection that is closing.
+        keepAliveTimeout: 65 * SECOND,
+      },
+      express,
+    );
+  }
+
+  /** No reply of the API is cached, so JSON needs none of Express's work on validators and charsets. */
+  override reply(response: Response, body: unknown, status?: number): unknown {
+    if (body === undefined || body instanceof StreamableFile)
+      return super.reply(response, body, status);
+    if (status) response.statusCode = status;
+    response.setHeader('Content-Type', 'application/json; charset=utf-8');
+    return response.end(JSON.stringify(body));
+  }
+}
