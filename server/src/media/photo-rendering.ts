@@ -1,13 +1,23 @@
 import { LIMITS } from '@care/contract';
 import { open } from 'node:fs/promises';
-import sharp, { type Sharp } from 'sharp';
+import sharp, { type JpegOptions, type Sharp } from 'sharp';
 import { invalidField, Refusal } from '../common/refusal';
 
-// Each photo is decoded once or twice and never again, and several decode side by side.
+// No photo is decoded again later, and every further thread keeps memory of its own.
 sharp.cache(false);
 sharp.concurrency(1);
 
-const THUMBNAIL = { edge: 512, quality: 70 };
+interface Output extends JpegOptions {
+  edge: number;
+}
+
+const FULL: Output = {
+  edge: LIMITS.photoEdge,
+  quality: LIMITS.photoQuality * 100,
+  // It would save a few percent, but holds the whole picture in memory and takes twice the time.
+  optimiseCoding: false,
+};
+const THUMBNAIL: Output = { edge: 512, quality: 70 };
 const JPEG_START = Buffer.from([0xff, 0xd8, 0xff]);
 
 export interface RenderedPhoto {
@@ -18,27 +28,21 @@ export interface RenderedPhoto {
 }
 
 /** Upright, within `edge`, and without metadata, which sharp drops unless told to keep it. */
-const asJpeg = (picture: Sharp, edge: number, quality: number): Sharp =>
+const asJpeg = (picture: Sharp, { edge, ...options }: Output): Sharp =>
   picture
     .autoOrient()
     .resize(edge, edge, { fit: 'inside', withoutEnlargement: true })
     .flatten({ background: 'white' })
-    .jpeg({ quality });
+    .jpeg(options);
 
 /** Takes a picture of any size and format. Rejects if it is damaged or cut short. */
 export async function renderPicture(
   source: string | Buffer,
 ): Promise<RenderedPhoto> {
-  const { data: full, info } = await asJpeg(
-    sharp(source),
-    LIMITS.photoEdge,
-    LIMITS.photoQuality * 100,
-  ).toBuffer({ resolveWithObject: true });
-  const thumb = await asJpeg(
-    sharp(full),
-    THUMBNAIL.edge,
-    THUMBNAIL.quality,
-  ).toBuffer();
+  const { data: full, info } = await asJpeg(sharp(source), FULL).toBuffer({
+    resolveWithObject: true,
+  });
+  const thumb = await asJpeg(sharp(full), THUMBNAIL).toBuffer();
   return { full, thumb, width: info.width, height: info.height };
 }
 

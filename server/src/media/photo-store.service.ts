@@ -27,7 +27,8 @@ function pathOf(settingId: string, jpeg: Buffer): string {
 
 @Injectable()
 export class PhotoStoreService {
-  private readonly decoding = boundedQueue({ running: 2, waiting: 200 });
+  /** One at a time: a second would add some 50 MB at the peak, and a photo takes only tens of milliseconds. */
+  private readonly decoding = boundedQueue({ running: 1, waiting: 200 });
 
   constructor(
     private readonly database: Database,
