@@ -1,5 +1,7 @@
 import Sqlite from 'better-sqlite3';
 import { sql } from 'kysely';
+import { once } from 'node:events';
+import { Worker } from 'node:worker_threads';
 import { dataPaths } from '../src/config/data-dir';
 import { openDatabase } from '../src/database/open-database';
 import { signInAt } from './support/caller';
@@ -93,6 +95,29 @@ describe('in a file', () => {
       { journal_mode: 'wal', synchronous: FULL },
     ]);
     await database.close();
+  });
+
+  test('a new file that another process is still setting up is waited for', async () => {
+    const rival = new Worker(
+      `const { parentPort, workerData } = require('node:worker_threads');
+      const handle = new (require(workerData.driver))(workerData.file).exec('begin immediate');
+      parentPort.postMessage('locked');
+      setTimeout(() => handle.exec('commit').close(), 300);`,
+      {
+        eval: true,
+        workerData: {
+          driver: require.resolve('better-sqlite3'),
+          file: dataPaths(storage.dataDir).sqliteFile,
+        },
+      },
+    );
+    const rivalEnded = once(rival, 'exit');
+    await once(rival, 'message');
+    const database = await openDatabase(storage);
+    expect(
+      await database.read.selectFrom('users').selectAll().execute(),
+    ).toEqual([]);
+    await Promise.all([database.close(), rivalEnded]);
   });
 
   test('while another process holds the write lock, reads go on and writes wait', async () => {

@@ -3,10 +3,22 @@ import { Kysely, SqliteDialect, sql } from 'kysely';
 import { closeSync, existsSync, openSync } from 'node:fs';
 import { OWNER_ONLY } from '../config/data-dir';
 import type { Engine, Queries, Work } from './engine';
-import { SqliteWriter } from './sqlite-writer';
+import { isLockedOut, SqliteWriter } from './sqlite-writer';
 import type { Tables } from './tables';
 
 export const IN_MEMORY = ':memory:';
+
+/** When two processes switch a new file at once, SQLite fails one of them without waiting. */
+function enterWalMode(handle: Sqlite.Database, triesLeft = 5): void {
+  try {
+    handle.pragma('journal_mode = WAL');
+  } catch (error) {
+    if (!isLockedOut(error) || triesLeft === 0) throw error;
+    // This waits for the other process, as far as the busy timeout allows.
+    handle.exec('begin immediate; commit');
+    enterWalMode(handle, triesLeft - 1);
+  }
+}
 
 export class SqliteEngine implements Engine {
   readonly name = 'sqlite';
@@ -21,7 +33,7 @@ export class SqliteEngine implements Engine {
     if (file !== IN_MEMORY && !existsSync(file))
       closeSync(openSync(file, 'a', OWNER_ONLY.file));
     const handle = new Sqlite(file);
-    handle.pragma('journal_mode = WAL');
+    enterWalMode(handle);
     handle.pragma('synchronous = FULL');
     handle.pragma('foreign_keys = ON');
     // Gives back the space that a long import makes the log take.

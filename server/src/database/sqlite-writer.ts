@@ -10,6 +10,9 @@ const RETRY_MS = 5;
 /** A read meets a lock only while another process opens or closes the file. */
 const READ_PATIENCE = 5 * SECOND;
 
+export const isLockedOut = (error: unknown): boolean =>
+  (error as { code?: string }).code?.startsWith('SQLITE_BUSY') ?? false;
+
 interface WaitingWrite {
   work: Work<unknown>;
   giveUpAt: number;
@@ -84,8 +87,7 @@ export class SqliteWriter {
       this.handle.exec('pragma busy_timeout = 0; begin immediate');
       return true;
     } catch (error) {
-      if ((error as { code?: string }).code?.startsWith('SQLITE_BUSY'))
-        return false;
+      if (isLockedOut(error)) return false;
       throw error;
     } finally {
       this.handle.exec(`pragma busy_timeout = ${READ_PATIENCE}`);
