@@ -1,4 +1,6 @@
 import { LIMITS } from '@care/contract';
+import { once } from 'node:events';
+import { request } from 'node:http';
 import { HttpCaller } from './support/caller';
 import { PASSWORD } from './support/fixtures';
 import { homeForEachTest, invalid, refused } from './support/suite';
@@ -133,6 +135,28 @@ test('a JSON body may have 64 KB', async () => {
   expect(
     await home.admin.post('/messages', ofSize(LIMITS.jsonBytes + 1)),
   ).toMatchObject(refused('too_large'));
+});
+
+test.each([
+  [
+    'says that it is too large is refused before it is sent',
+    { 'Content-Length': 100_000_000 },
+    'write',
+  ],
+  [
+    'does not say its size is refused all the same',
+    { 'Transfer-Encoding': 'chunked' },
+    'end',
+  ],
+])('a JSON body that %s', async (_, headers, send) => {
+  const sending = request(`${home.standIn.url}/auth/sign-in`, {
+    method: 'POST',
+    headers,
+  });
+  sending[send](' '.repeat(LIMITS.jsonBytes + 1));
+  const [response] = await once(sending, 'response');
+  sending.destroy();
+  expect(response.statusCode).toBe(413);
 });
 
 test('a body is never ignored for its Content-Type', async () => {

@@ -3,20 +3,25 @@ import { json, type RequestHandler } from 'express';
 import { invalidField, Refusal } from '../common/refusal';
 
 // Whatever its Content-Type: an ignored body would approve a message without the version that it names.
-const parse = json({
-  limit: LIMITS.jsonBytes,
-  type: ({ headers }) => !headers['content-type']?.startsWith('multipart/'),
-});
+const parse = json({ limit: LIMITS.jsonBytes, type: () => true });
 
-function asRefusal(error: unknown): Refusal {
-  if ((error as { status?: number }).status !== 413)
-    return invalidField('body', 'must be a JSON object in UTF-8');
-  return new Refusal('too_large', {
+const tooLarge = () =>
+  new Refusal('too_large', {
     message: `A JSON body may have at most ${LIMITS.jsonBytes / 1024} KB`,
   });
-}
 
-export const jsonBody: RequestHandler = (request, response, next) =>
+const asRefusal = (error: unknown): Refusal =>
+  (error as { status?: number }).status === 413
+    ? tooLarge()
+    : invalidField('body', 'must be a JSON object in UTF-8');
+
+/** Reads every body but an upload. */
+export const jsonBody: RequestHandler = (request, response, next) => {
+  const { 'content-type': type, 'content-length': length } = request.headers;
+  if (type?.toLowerCase().startsWith('multipart/')) return next();
+  // The parser would answer only once it had read and dropped all of it.
+  if (Number(length) > LIMITS.jsonBytes) return next(tooLarge());
   parse(request, response, (error?: unknown) =>
     next(error ? asRefusal(error) : undefined),
   );
+};
