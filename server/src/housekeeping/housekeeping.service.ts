@@ -4,15 +4,12 @@ import {
   type OnModuleDestroy,
 } from '@nestjs/common';
 import { BackgroundWork } from '../common/background-work';
-import { HOUR, MINUTE, timestamp } from '../common/time';
+import { HOUR, timestamp } from '../common/time';
 import { Database } from '../database/database';
 import { ServerLog } from '../logging/server-log';
 import { PhotoSweepService } from '../media/photo-sweep.service';
 
-const FIRST_ROUND_AFTER = 15 * MINUTE;
-const BETWEEN_ROUNDS = 12 * HOUR;
-
-/** Clears away what has expired. Several servers may do so at once. */
+/** Clears away what has expired, every hour. Several servers may do so at once. */
 @Injectable()
 export class HousekeepingService
   implements OnApplicationBootstrap, OnModuleDestroy
@@ -27,11 +24,15 @@ export class HousekeepingService
   ) {}
 
   onApplicationBootstrap(): void {
-    this.schedule(FIRST_ROUND_AFTER);
+    this.timer = setInterval(
+      () =>
+        this.background.start('Housekeeping', stopping => this.tidy(stopping)),
+      HOUR,
+    );
   }
 
   onModuleDestroy(): void {
-    clearTimeout(this.timer);
+    clearInterval(this.timer);
   }
 
   async tidy(stopping?: AbortSignal): Promise<void> {
@@ -41,12 +42,5 @@ export class HousekeepingService
       );
     const removedPhotos = await this.photos.sweep(stopping);
     this.log.info({ removedPhotos }, 'Housekeeping done');
-  }
-
-  private schedule(delay: number): void {
-    this.timer = setTimeout(() => {
-      this.background.start('Housekeeping', stopping => this.tidy(stopping));
-      this.schedule(BETWEEN_ROUNDS);
-    }, delay);
   }
 }

@@ -47,7 +47,7 @@ export class PasswordResetService {
     this.background.start('Sending a reset e-mail', () => this.sendLink(email));
   }
 
-  async reset(token: string, password: string): Promise<void> {
+  async redeemLink(token: string, password: string): Promise<void> {
     const { email } = await ownerOfLink(this.database.read, token);
     const hash = await passwordHashOf(password);
     await this.database.writeLocked(strikeLock(email), async tx => {

@@ -50,6 +50,6 @@ export class SignInController {
   @OpenTo('anyone')
   @Replies("Set a new password and end the user's sign-ins")
   setNewPassword(@Body() { token, password }: NewPasswordDto) {
-    return this.resets.reset(token, password);
+    return this.resets.redeemLink(token, password);
   }
 }
