@@ -7,6 +7,10 @@ const child = fork(require.resolve('./server-child'), {
   serialization: 'advanced',
   execArgv: [],
 });
+// If every test of a file is filtered out, nothing calls `stop`. It then ends with this process.
+child.unref();
+child.channel.unref();
+
 const waiting = new Map();
 let lastId = 0;
 

@@ -5,6 +5,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, render, screen } from '@testing-library/react-native';
 import { CareApp } from '../../../../App';
 import { desk } from '../../../../src/services/desk';
+import { useAccountStore } from '../../../../src/stores/account';
 import { nativeHttp } from '../../support/native-http';
 import { photoSystem } from './photo-modules';
 import { control, fill, tap } from './user';
@@ -58,7 +59,11 @@ export function runAppForEachTest() {
   afterAll(realServer.stop);
 }
 
-export const openApp = (props = {}) => render(<CareApp {...props} />);
+/** As in a new process, whose stores remember nobody. */
+export function openApp(props = {}) {
+  useAccountStore.setState(useAccountStore.getInitialState());
+  render(<CareApp {...props} />);
+}
 
 export async function enterCredentials(userId: string, password: string) {
   await fill('E-mail', `${userId}@example.org`);
@@ -81,4 +86,10 @@ export async function killAndReopenApp(props = {}) {
   await AsyncStorage.clear();
   await AsyncStorage.multiSet(stored);
   openApp(props);
+}
+
+/** Android destroys the app's activity and later makes another, while its process lives on. */
+export function recreateScreens() {
+  screen.unmount();
+  render(<CareApp />);
 }
