@@ -19,7 +19,7 @@ export function wireStores(push: PushGateway): () => void {
   let mirrored: Shift | null = null;
   let stopMirroring = () => {};
 
-  function follow(presence: Presence) {
+  function follow(presence: Presence, resumed = false) {
     const shift = presence.phase === 'signed_in' ? presence.shift : null;
     if (shift !== mirrored) {
       stopMirroring();
@@ -27,7 +27,7 @@ export function wireStores(push: PushGateway): () => void {
       mirrored = shift;
       stopMirroring = shift ? mirror(shift) : () => {};
       // After signing in, a user of several settings chooses one.
-      if (presence.phase === 'signed_in' && !presence.arrived)
+      if (presence.phase === 'signed_in' && (resumed || !presence.arrived))
         useActiveSettingStore.setState({
           settingId: presence.shift.preferences.get().lastSettingId,
         });
@@ -35,7 +35,8 @@ export function wireStores(push: PushGateway): () => void {
     useAccountStore.setState({ presence });
   }
 
-  follow(desk.presence);
+  // Android can mount the app anew while its sign-in lives on.
+  follow(desk.presence, true);
   onResetLink(resetToken => useAccountStore.setState({ resetToken }));
   const stops = [
     desk.changed.listen(follow),

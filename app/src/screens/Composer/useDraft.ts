@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useMemo, useState, useSyncExternalStore } from 'react';
 import { outboxPhotos } from '../../components/photos/shown-photos';
 import { useShift } from '../../hooks/useSignedIn';
@@ -34,9 +35,15 @@ export function useDraft({ purpose, copied }: StaffRoutes['Composer']) {
     },
   };
 
+  // Not on unmounting: Android also unmounts the app when it ends the activity behind the camera.
+  const navigation = useNavigation();
   useEffect(
-    () => () => void preferences.set({ pickingFor: undefined }),
-    [preferences],
+    () =>
+      navigation.addListener(
+        'beforeRemove',
+        () => void preferences.set({ pickingFor: undefined }),
+      ),
+    [navigation, preferences],
   );
 
   useEffect(() => {
