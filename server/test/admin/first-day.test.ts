@@ -6,6 +6,7 @@ import {
   familyAt,
   newOperator,
   outcomeOf,
+  printedBy,
   ROOT,
   signInWith,
   stopProcess,
@@ -28,7 +29,7 @@ test('the documented first day leads from an empty folder to a post in the famil
 
   expect(serve).toBe('npm run serve');
   const server = type(serve);
-  const url = await operator.serve(server);
+  const [, url] = /"url":"(.+?)"/.exec(await printedBy(server, /"Listening"/));
   const printed = [];
   for (const command of commands) {
     const outcome = await outcomeOf(type(command), `${PASSWORD}\n`);

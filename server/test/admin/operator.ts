@@ -1,5 +1,5 @@
 // Runs the built programs as an operator does: as processes, on storage of the test's own.
-import { execFileSync, spawn, type ChildProcess } from 'node:child_process';
+import { spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
@@ -8,18 +8,15 @@ import { text } from 'node:stream/consumers';
 import { openDatabase } from '../../src/database/open-database';
 import { bodyOf, HttpCaller, StaffCaller } from '../support/caller';
 import { PASSWORD } from '../support/fixtures';
+import { killServerProcesses, ServerProcess } from '../support/server-process';
 import { freshStorage, type TestStorage } from '../support/test-storage';
+
+// Some tests run dozens of commands, each a process, and the first day may have to build the app.
+jest.setTimeout(600_000);
 
 export const ROOT = join(__dirname, '..', '..', '..');
 export const built = (program: string) =>
   join(ROOT, 'server', 'dist', `${program}.js`);
-
-// The bootstrap rebuilds the programs if their source has changed.
-execFileSync(
-  process.execPath,
-  [join(ROOT, 'scripts', 'bootstrap.js'), 'admin', '--help'],
-  { stdio: 'pipe' },
-);
 
 /** The code blocks in one language under a heading of a page in docs/. */
 export function docBlocks(page: string, heading: string, language: string) {
@@ -166,9 +163,8 @@ export class Operator {
   }
 
   /** Starts the real server and returns its address. */
-  async serve(server = this.start(process.execPath, [built('main')])) {
-    const output = await printedBy(server, /"Listening"/);
-    return /"url":"(.+?)"/.exec(output)[1];
+  async serve() {
+    return (await new ServerProcess(this.storage).ready()).url;
   }
 
   /** Every row that a command could change. */
@@ -189,9 +185,10 @@ export class Operator {
 }
 
 const atWork: Operator[] = [];
-afterEach(() =>
-  Promise.all(atWork.splice(0).map(operator => operator.leave())),
-);
+afterEach(async () => {
+  await killServerProcesses();
+  await Promise.all(atWork.splice(0).map(operator => operator.leave()));
+});
 
 /** An operator with an empty installation, which goes when the test ends. */
 export async function newOperator() {
