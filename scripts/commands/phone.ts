@@ -13,7 +13,7 @@ function localAddress(): string {
   );
 }
 
-export default async function phone(expoArgs: string[]): Promise<void> {
+export default async function serveToPhone(expoArgs: string[]): Promise<void> {
   // The phone must be told one address, so "every address" will not do.
   const chosen = process.env.HOST;
   const host =

@@ -17,9 +17,9 @@ const PROFILE_CHARACTERS = 5000;
 /** A field that the API shows and a file may therefore carry, but that is not read. */
 const unread = v.optional(v.unknown());
 
-const setting = is.fields({
-  id: is.id,
-  name: is.name,
+const settingRecord = is.fields({
+  id: is.recordId,
+  name: is.properName,
   description: v.optional(is.paragraphs(PROFILE_CHARACTERS), ''),
   visitingHours: v.optional(is.paragraphs(PROFILE_CHARACTERS), ''),
   familyContact: v.optional(is.paragraphs(PROFILE_CHARACTERS), ''),
@@ -27,15 +27,15 @@ const setting = is.fields({
   photoUrl: unread,
 });
 
-const user = is.fields({
-  id: is.id,
-  email: is.email,
-  displayName: is.name,
+const userRecord = is.fields({
+  id: is.recordId,
+  email: is.emailAddress,
+  displayName: is.properName,
   password: v.nullish(is.password),
   memberships: v.pipe(
     is.listOf(
       is.fields({
-        settingId: is.id,
+        settingId: is.recordId,
         role: is.oneOf(ROLES),
         active: v.optional(is.flag, true),
         userId: unread,
@@ -48,35 +48,35 @@ const user = is.fields({
   ),
 });
 
-const resident = is.fields({
-  id: is.id,
-  settingId: is.id,
-  firstName: is.name,
-  lastName: is.name,
+const residentRecord = is.fields({
+  id: is.recordId,
+  settingId: is.recordId,
+  firstName: is.properName,
+  lastName: is.properName,
   room: v.nullish(is.line),
   birthDate: v.nullish(is.birthDate),
   status: is.oneOf(RESIDENT_STATUSES),
   /** Without one, a resident keeps theirs or gets a random one. */
   familyCode: v.nullish(is.familyCode),
-  familyId: v.nullish(is.id),
+  familyId: v.nullish(is.recordId),
   photoUrl: unread,
   memberNames: unread,
 });
 
-const family = is.fields({
-  id: is.id,
-  residentId: is.id,
-  memberNames: is.listOf(is.name),
+const familyRecord = is.fields({
+  id: is.recordId,
+  residentId: is.recordId,
+  memberNames: is.listOf(is.properName),
 });
 
-const message = v.pipe(
+const messageRecord = v.pipe(
   is.fields({
     id: is.uuid,
-    settingId: is.id,
-    authorId: is.id,
-    authorName: is.name,
+    settingId: is.recordId,
+    authorId: is.recordId,
+    authorName: is.properName,
     kind: is.oneOf(MESSAGE_KINDS),
-    familyId: v.nullish(is.id),
+    familyId: v.nullish(is.recordId),
     text: v.pipe(
       is.storableText,
       v.check(
@@ -92,11 +92,11 @@ const message = v.pipe(
     ),
     status: is.oneOf(MESSAGE_STATUSES),
     rejectReason: v.nullish(is.paragraphs(LIMITS.rejectReasonCharacters)),
-    createdAt: is.time,
-    submittedAt: v.nullish(is.time),
-    publishedAt: v.nullish(is.time),
-    editedBy: v.nullish(is.id),
-    editedAt: v.nullish(is.time),
+    createdAt: is.pastTime,
+    submittedAt: v.nullish(is.pastTime),
+    publishedAt: v.nullish(is.pastTime),
+    editedBy: v.nullish(is.recordId),
+    editedAt: v.nullish(is.pastTime),
   }),
   v.check(
     ({ kind, familyId }) => (kind === 'personal') === Boolean(familyId),
@@ -109,11 +109,11 @@ const message = v.pipe(
 );
 
 const SCHEMAS = {
-  settings: setting,
-  users: user,
-  residents: resident,
-  families: family,
-  messages: message,
+  settings: settingRecord,
+  users: userRecord,
+  residents: residentRecord,
+  families: familyRecord,
+  messages: messageRecord,
 };
 
 export type RecordKind = keyof typeof SCHEMAS;

@@ -36,7 +36,7 @@ const must = (requirement: string, test: (value: string) => boolean) =>
       `must ${requirement}, not ${quoted(input)}.`,
   );
 
-const text = v.string('must be text.');
+const anyText = v.string('must be text.');
 
 const atMost = (limit: number) =>
   v.check(
@@ -45,7 +45,7 @@ const atMost = (limit: number) =>
   );
 
 export const storableText = v.pipe(
-  text,
+  anyText,
   v.check(isStorableText, 'holds a character that cannot be stored.'),
 );
 
@@ -68,14 +68,14 @@ export const line = v.pipe(
   ),
 );
 
-export const name = v.pipe(
+export const properName = v.pipe(
   line,
   v.check(value => !isBlank(value), 'must not be empty.'),
 );
 
 /** Ids travel in URLs and headers. */
-export const id = v.pipe(
-  text,
+export const recordId = v.pipe(
+  anyText,
   must(
     'be 1 to 64 letters, digits or . _ : @ -, starting with a letter or digit',
     value => /^[A-Za-z0-9][\w.:@-]{0,63}$/.test(value),
@@ -83,14 +83,14 @@ export const id = v.pipe(
 );
 
 export const uuid = v.pipe(
-  text,
+  anyText,
   v.toLowerCase(),
   must('be a UUID', value =>
     /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/.test(value),
   ),
 );
 
-export const email = v.pipe(
+export const emailAddress = v.pipe(
   line,
   v.transform(canonicalEmail),
   must('be an e-mail address', value =>
@@ -110,7 +110,7 @@ export const password = v.pipe(
 );
 
 export const familyCode = v.pipe(
-  text,
+  anyText,
   v.toUpperCase(),
   must(
     `be ${LIMITS.familyCodeCharacters} letters or digits`,
@@ -143,7 +143,7 @@ const TOMORROW = timestamp(DAY);
 const isPast = (time: string): boolean => time <= TOMORROW;
 
 export const birthDate = v.pipe(
-  text,
+  anyText,
   must('be a day of the calendar, written like 1938-03-01', isCalendarDay),
   must(
     'lie between 1900 and today',
@@ -151,8 +151,8 @@ export const birthDate = v.pipe(
   ),
 );
 
-export const time = v.pipe(
-  text,
+export const pastTime = v.pipe(
+  anyText,
   must(
     'be a time with its zone, written like 2026-01-01T10:00:00Z',
     value =>
