@@ -66,7 +66,11 @@ function buildIfChanged(target: Target): void {
     return;
 
   console.error(`Building the ${target.name}.`);
-  runTool('tsx', [target.script], { toStderr: true });
+  runTool('tsx', [target.script], {
+    toStderr: true,
+    // Meant for a phone build. The browser app talks to the server that serves it.
+    env: { EXPO_PUBLIC_API_URL: undefined },
+  });
   mkdirSync(STAMPS, { recursive: true });
   writeFileSync(stampFile, stamp());
 }
