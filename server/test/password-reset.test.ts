@@ -133,8 +133,10 @@ describe('through a mail server', () => {
     },
   );
 
-  test('a stored address cannot add a header or a recipient', async () => {
-    const odd = 'rita@example.org\r\nbcc: other@example.org';
+  test.each([
+    'rita@example.org\r\nbcc: other@example.org',
+    'rita@example.org, other@example.org',
+  ])('the stored address %j adds no header or recipient', async odd => {
     await home.standIn.database.write(tx =>
       tx
         .updateTable('users')
