@@ -52,8 +52,11 @@ const config: ExpoConfig = {
     ],
   },
   web: { output: 'single', favicon: './src/assets/icon.png' },
-  // The server shows the browser app below this path.
-  experiments: { baseUrl: process.env.BROWSER_APP_PATH },
+  experiments: {
+    // The server shows the browser app below this path.
+    baseUrl: process.env.BROWSER_APP_PATH,
+    reactCompiler: true,
+  },
   plugins: [
     [
       'expo-image-picker',

@@ -34,6 +34,26 @@ test('a draft stays with its own family, and outlives the page', async ({
   await expect(phone.entry('Anna Sample')).not.toContainText('Draft');
 });
 
+test('a draft can still be opened after its resident is deactivated', async ({
+  home,
+  phoneOf,
+}) => {
+  const phone = await phoneOf(STAFF.regular);
+  await phone.write('Words worth keeping', { to: 'Anna Sample' });
+  await home.admin(
+    'resident',
+    'set',
+    '--id',
+    'anna',
+    '--status',
+    'deactivated',
+  );
+  await phone.back();
+  await expect(phone.entry('Anna Sample')).toContainText('Deactivated');
+  await phone.go('Anna Sample');
+  await expect(phone.field('Message')).toHaveValue('Words worth keeping');
+});
+
 test('the limit counts code points, and never cuts pasted text', async ({
   phoneOf,
 }) => {

@@ -20,7 +20,7 @@ export const formatClock = (moment: number): string =>
   toDateTime(moment).toLocaleString(DateTime.TIME_SIMPLE);
 
 /** Hermes has no `Intl.RelativeTimeFormat`, without which luxon answers in English. */
-export function formatAgo(moment: string, now = Date.now()): string {
+export function formatAgo(moment: string, now: number): string {
   const minutes = Math.floor((now - new Date(moment).getTime()) / 60_000);
   const hours = Math.floor(minutes / 60);
   if (minutes < 1) return i18next.t('time.justNow');

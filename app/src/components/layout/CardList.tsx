@@ -1,30 +1,25 @@
-import {
-  FlashList,
-  type FlashListProps,
-  type FlashListRef,
-} from '@shopify/flash-list';
 import type { Ref } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View, type FlatListProps } from 'react-native';
 import { sizes } from '../../theme';
 
-export interface CardListProps<Item> extends FlashListProps<Item> {
-  ref?: Ref<FlashListRef<Item>>;
+export interface CardListProps<Item> extends FlatListProps<Item> {
+  ref?: Ref<FlatList<Item>>;
 }
 
 const Gap = () => <View style={styles.gap} />;
 const idOf = (item: { id: string }) => item.id;
-/** By default the list would keep a new first item above the top of the screen. */
-const STAY_AT_OFFSET = { disabled: true };
 
-/** A virtualised list of cards. It reuses their components, so a card keeps no state of its own. */
+/** A virtualised list of cards. */
 export function CardList<Item extends { id: string }>(
   props: CardListProps<Item>,
 ) {
   return (
-    <FlashList
+    <FlatList
       keyExtractor={idOf}
       ItemSeparatorComponent={Gap}
-      maintainVisibleContentPosition={STAY_AT_OFFSET}
+      initialNumToRender={3}
+      maxToRenderPerBatch={4}
+      windowSize={5}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       tabIndex={0}

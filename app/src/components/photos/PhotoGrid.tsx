@@ -25,17 +25,13 @@ export function PhotoGrid({
   trailing = [],
 }: PhotoGridProps) {
   const { t } = useTranslation();
-  const [open, setOpen] = useState<{ key?: string; index: number } | null>(
-    null,
-  );
+  const [open, setOpen] = useState<number | null>(null);
   const count = photos.length + trailing.length;
   if (count === 0) return null;
 
   const columns = small ? 3 : count === 4 ? 2 : Math.min(count, 3);
   // Rounded down, so that the last cell of a row never wraps.
   const width = `${Math.floor(10_000 / columns) / 100}%` as const;
-  const show = (index: number | null) =>
-    setOpen(index === null ? null : { key: photos[index]?.key, index });
 
   return (
     <View style={styles.grid}>
@@ -47,7 +43,7 @@ export function PhotoGrid({
         const shape = Math.min(2, Math.max(1, photo.width / photo.height));
         return (
           <View key={index} style={[styles.cell, { width }]}>
-            <Tappable aria-label={label} onPress={() => show(index)}>
+            <Tappable aria-label={label} onPress={() => setOpen(index)}>
               <Picture
                 source={photo.source}
                 label={label}
@@ -66,9 +62,8 @@ export function PhotoGrid({
           <View style={[styles.picture, styles.centre]}>{content}</View>
         </View>
       ))}
-      {/* A list reuses this grid for other messages, whose photos must not open by themselves. */}
-      {open && open.key === photos[open.index]?.key && (
-        <PhotoViewer photos={photos} index={open.index} onIndex={show} />
+      {open !== null && (
+        <PhotoViewer photos={photos} index={open} onIndex={setOpen} />
       )}
     </View>
   );

@@ -38,7 +38,12 @@ export function Picture({
   const isFull = size === 'full';
   return (
     <View style={[styles.frame, !isFull && styles.ground, style]}>
-      {uri === undefined && <Spinner />}
+      {uri === undefined &&
+        (isFull ? (
+          <Spinner />
+        ) : (
+          <Glyph name="image-outline" size={28} color={colors.outline} />
+        ))}
       {uri === null && (
         <View accessible role="img" aria-label={t('message.photoMissing')}>
           <Glyph name="image-off-outline" size={28} color={colors.outline} />
@@ -46,7 +51,7 @@ export function Picture({
       )}
       {!!uri && (
         <Image
-          // A reused row must never show the photo of the message that it held before.
+          // A reused row must never show the face of the resident that it held before.
           key={uri}
           source={{ uri }}
           accessible={!!label}

@@ -28,11 +28,11 @@ export const ResidentRow = memo(function ResidentRow({
   const { t } = useTranslation();
   const { room, status, memberNames } = resident;
   const name = fullName(resident);
-  const blocked = picking && recipientProblem(resident) !== null;
+  const blocked = picking && recipientProblem(resident) === 'no_family';
 
   const facts = [
     room && t('residents.room', { room }),
-    !picking && t(`residents.${status}`),
+    (!picking || status !== 'active') && t(`residents.${status}`),
     (picking || hasNamesake) &&
       memberNames.length > 0 &&
       t('residents.family', { names: memberNames.join(', ') }),

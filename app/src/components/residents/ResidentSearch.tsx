@@ -1,14 +1,7 @@
 import type { Resident, ResidentStatus } from '@care/contract';
-import type { FlashListRef } from '@shopify/flash-list';
-import {
-  useEffect,
-  useMemo,
-  useRef,
-  useState,
-  type PropsWithChildren,
-} from 'react';
+import { useEffect, useRef, useState, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type FlatList } from 'react-native';
 import { finderOf, namesakesOf, useRoster } from '../../hooks/useRoster';
 import { useWhileShown } from '../../hooks/useWhileShown';
 import { sizes } from '../../theme';
@@ -24,6 +17,8 @@ interface ResidentSearchProps extends PropsWithChildren {
   onPress(resident: Resident): void;
 }
 
+const placeOf = (_: Resident, index: number) => String(index);
+
 /** The search field and list of both the residents screen and the composer's picker. */
 export function ResidentSearch({
   settingId,
@@ -37,14 +32,19 @@ export function ResidentSearch({
   useWhileShown(roster.refetch);
 
   const [query, setQuery] = useState('');
-  const found = useMemo(
-    () => finderOf(roster.items)(query).filter(r => r.status === status),
-    [roster.items, query, status],
+  const hasDraft = ({ familyId }: Resident) =>
+    !!familyId && !!draftFamilyIds?.includes(familyId);
+  // A draft stays within reach when its resident is deactivated.
+  const found = finderOf(roster.items)(query).filter(
+    resident => resident.status === status || hasDraft(resident),
   );
   const namesakes = namesakesOf(roster.items);
 
-  const list = useRef<FlashListRef<Resident>>(null);
-  useEffect(() => list.current?.scrollToTop(), [query, status]);
+  const list = useRef<FlatList<Resident>>(null);
+  useEffect(
+    () => list.current?.scrollToOffset({ offset: 0, animated: false }),
+    [query, status],
+  );
 
   return (
     <>
@@ -56,6 +56,10 @@ export function ResidentSearch({
         ref={list}
         list={roster}
         shown={found}
+        initialNumToRender={9}
+        // Each key redraws every mounted row, so a search keeps few mounted and reuses them.
+        windowSize={query ? 2 : 5}
+        keyExtractor={placeOf}
         empty={{
           icon: 'account-group-outline',
           title: t('residents.none'),
@@ -66,9 +70,7 @@ export function ResidentSearch({
             resident={item}
             picking={draftFamilyIds !== undefined}
             hasNamesake={namesakes.has(item.id)}
-            hasDraft={
-              !!item.familyId && !!draftFamilyIds?.includes(item.familyId)
-            }
+            hasDraft={hasDraft(item)}
             onPress={onPress}
           />
         )}

@@ -6,6 +6,7 @@ import { Notice } from '../../components/basics/Notice';
 import { Panel } from '../../components/basics/Panel';
 import { CardList } from '../../components/layout/CardList';
 import { Placeholder } from '../../components/layout/Placeholder';
+import { useNow } from '../../hooks/useNow';
 import { useChosenMembership } from '../../hooks/useSignedIn';
 import { useOutboxStore } from '../../stores/outbox';
 import { OutboxCard } from './OutboxCard';
@@ -16,6 +17,7 @@ export function AwaitingConnection() {
   const { t } = useTranslation();
   const { items, unreadableIds, sendingId, connection } = useOutboxStore();
   const activeId = useChosenMembership()?.settingId;
+  const now = useNow();
   const actions = useOutboxActions();
   const shown = useMemo(
     () =>
@@ -54,6 +56,7 @@ export function AwaitingConnection() {
       renderItem={({ item }) => (
         <OutboxCard
           item={item}
+          now={now}
           sending={item.id === sendingId}
           onWifi={connection === 'wifi'}
           elsewhere={item.settingId !== activeId}

@@ -13,6 +13,7 @@ import { MessageBody } from '../../components/messages/MessageBody';
 import { RecipientLine } from '../../components/messages/RecipientLine';
 import { serverPhotos } from '../../components/photos/shown-photos';
 import { useMessageList } from '../../hooks/useMessageList';
+import { useNow } from '../../hooks/useNow';
 import { useActiveMembership, useShift } from '../../hooks/useSignedIn';
 import { describeFailure } from '../../i18n';
 import { formatAgo } from '../../i18n/dates';
@@ -42,6 +43,7 @@ export function MyMessages() {
     { poll: true },
   );
   const onViewableItemsChanged = useSeenRejections(mine.items);
+  const now = useNow();
   const [copyingId, setCopyingId] = useState<string | null>(null);
 
   async function resend(message: StaffMessage) {
@@ -72,7 +74,9 @@ export function MyMessages() {
       }}
       renderItem={({ item: message }) => {
         const { status, rejectReason: reason, editedAt } = message;
-        const sent = t('mine.sent', { ago: formatAgo(message.submittedAt) });
+        const sent = t('mine.sent', {
+          ago: formatAgo(message.submittedAt, now),
+        });
         return (
           <Panel role="article">
             <ButtonRow>

@@ -22,6 +22,7 @@ const STATUS_MOODS = {
 
 interface OutboxCardProps {
   item: OutboxItem;
+  now: number;
   sending: boolean;
   onWifi: boolean;
   /** It is for a setting other than the active one. */
@@ -31,6 +32,7 @@ interface OutboxCardProps {
 
 export const OutboxCard = memo(function OutboxCard({
   item,
+  now,
   sending,
   onWifi,
   elsewhere,
@@ -46,7 +48,7 @@ export const OutboxCard = memo(function OutboxCard({
     <Panel role="article">
       <ButtonRow>
         <Pill mood={STATUS_MOODS[status]} label={t(`outbox.${status}`)} />
-        <Words face="detail">{formatAgo(item.createdAt)}</Words>
+        <Words face="detail">{formatAgo(item.createdAt, now)}</Words>
       </ButtonRow>
       <RecipientLine setting={item} recipient={addressee}>
         {elsewhere && addressee && (

@@ -11,6 +11,7 @@ import { RecipientLine } from '../../components/messages/RecipientLine';
 import { serverPhotos } from '../../components/photos/shown-photos';
 import { useMessageList } from '../../hooks/useMessageList';
 import { useModeration } from '../../hooks/useModeration';
+import { useNow } from '../../hooks/useNow';
 import { useOnline } from '../../hooks/useOnline';
 import { useActiveMembership, useShift } from '../../hooks/useSignedIn';
 import { formatAgo } from '../../i18n/dates';
@@ -31,6 +32,7 @@ export function PendingReview() {
       poll: true,
     },
   );
+  const now = useNow();
   const online = useOnline();
   const { decide, busyId } = useModeration();
   const { settling, changedByOther } = useReadingGuard(queue.items, userId);
@@ -50,7 +52,7 @@ export function PendingReview() {
           <Words face="detail">
             {[
               t('composer.writtenBy', { name: message.authorName }),
-              formatAgo(message.createdAt),
+              formatAgo(message.createdAt, now),
               ...(message.editedAt ? [t('message.edited')] : []),
             ].join(' · ')}
           </Words>

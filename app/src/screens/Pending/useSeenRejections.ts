@@ -1,7 +1,7 @@
 import type { StaffMessage } from '@care/contract';
 import { useIsFocused } from '@react-navigation/native';
-import type { ViewToken } from '@shopify/flash-list';
 import { useCallback, useEffect, useRef, useState } from 'react';
+import type { ViewToken } from 'react-native';
 import { useShift } from '../../hooks/useSignedIn';
 import { refreshCounts } from '../../hooks/useWhileShown';
 

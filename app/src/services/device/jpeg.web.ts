@@ -16,7 +16,7 @@ export async function toJpeg(
   if (!pen) throw new Error('The browser gave no canvas');
   pen.fillStyle = PHOTO_BACKDROP;
   pen.fillRect(0, 0, width, height);
-  pen.imageSmoothingQuality = 'high';
+  pen.imageSmoothingQuality = 'medium';
   pen.drawImage(bitmap, 0, 0, width, height);
   bitmap.close();
   const jpeg = await canvas.convertToBlob({

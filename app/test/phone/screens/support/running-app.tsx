@@ -30,18 +30,6 @@ jest.mock('expo-notifications', () => ({
   requestPermissionsAsync: jest.fn(async () => ({ granted: true })),
   setBadgeCountAsync: jest.fn(async () => true),
 }));
-// Nothing is laid out here, and a list shows no row until it has a size.
-jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
-  const sized = (height: number) => () => ({ x: 0, y: 0, width: 390, height });
-  return {
-    ...jest.requireActual(
-      '@shopify/flash-list/dist/recyclerview/utils/measureLayout',
-    ),
-    measureParentSize: sized(800),
-    measureFirstChildLayout: sized(800),
-    measureItemLayout: sized(100),
-  };
-});
 
 /** Gives each test a newly installed app and a server with no messages. React may complain of nothing. */
 export function runAppForEachTest() {
