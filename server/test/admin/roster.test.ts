@@ -31,6 +31,7 @@ const FORMS: Record<string, [string | Buffer, string?]> = {
   'a title and empty rows': [
     `"Maple" residents; May, 2025\n,,\n${CLEAN.replaceAll('\n', '\n\n,,,\n')}`,
   ],
+  'a million empty rows at the end': [CLEAN + ',,,,,\n'.repeat(1_000_000)],
   'stray spaces': [CLEAN.replaceAll(',', '\u00a0 , ')],
   'an extra column': [CLEAN.replace(/^(?=.)/gm, 'notes,')],
   'repeated headings': [CLEAN + CLEAN.split('\n')[0]],
@@ -176,6 +177,7 @@ test('what is wrong is reported with its row, and no row is stored', async () =>
       'first name,last name,family code\nA,B,SAME2345\nC,D,SAME2345',
       /^Row 3, family code: .*already has this code/,
     ],
+    [CLEAN + 'Ida,Brandt\n'.repeat(50_000), /more than 50,000 rows/],
     [CLEAN.padEnd(10 * 1024 * 1024), /over the limit of 10 MB/],
   ]);
 });

@@ -1,6 +1,7 @@
 import { CsvError, parse, type Options } from 'csv-parse/sync';
 import { SetupError } from '../../config/setup-error';
 import { quoted, type Problems } from '../problems';
+import { counted } from '../terminal';
 
 /** Each column's headings, in lower case and with letters only. */
 const HEADINGS = {
@@ -18,6 +19,7 @@ type Column = keyof typeof HEADINGS;
 const COLUMNS = Object.keys(HEADINGS) as Column[];
 const DELIMITERS = [',', ';', '\t', '|'];
 const HEADER_WITHIN_ROWS = 100;
+const MOST_ROWS = 50_000;
 
 export interface TableRow {
   /** "Row 7", as a spreadsheet numbers it. */
@@ -75,9 +77,24 @@ function findHeader(text: string): { delimiter: string; index: number } {
   );
 }
 
+/** A sheet that was formatted to its end is saved with a million empty rows. */
+function withoutEmptyEnd(text: string): string {
+  let end = text.length;
+  while (/[\s,;|]/.test(text.charAt(end - 1))) end -= 1;
+  return text.slice(0, end);
+}
+
 function splitWhole(text: string, delimiter: string): string[][] {
   try {
-    return split(text, { delimiter }).map(cells => cells.map(tidy));
+    const records = split(withoutEmptyEnd(text), {
+      delimiter,
+      to: MOST_ROWS + 1,
+    });
+    if (records.length <= MOST_ROWS)
+      return records.map(cells => cells.map(tidy));
+    throw new SetupError(
+      `The file has more than ${counted(MOST_ROWS, 'row')}. Split it into several files.`,
+    );
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
     throw new SetupError(
