@@ -1,14 +1,10 @@
-import {
-  photoUrlOf,
-  residentFinder,
-  seesFamilyCodes,
-  type Resident,
-} from '@care/contract';
+import { residentFinder, seesFamilyCodes, type Resident } from '@care/contract';
 import { Injectable } from '@nestjs/common';
 import type { SettingMember } from '../access/callers';
 import { Refusal } from '../common/refusal';
 import { Database } from '../database/database';
 import type { RosterQueryDto } from './dto/roster-query.dto';
+import { toResident } from './resident-view';
 
 type Viewer = Pick<SettingMember, 'settingId' | 'role'>;
 
@@ -43,20 +39,10 @@ export class ResidentsService {
       .select(['memberNames', 'contributorSeesCodes'])
       .where(eb => eb.and({ settingId, ...filter }))
       .execute();
-    return rows.map(row => ({
-      id: row.id,
-      settingId,
-      firstName: row.firstName,
-      lastName: row.lastName,
-      room: row.room,
-      birthDate: row.birthDate,
-      photoUrl: row.photoPath && photoUrlOf(row.photoPath),
-      status: row.status,
-      familyCode: seesFamilyCodes(role, row.contributorSeesCodes === 1)
-        ? row.familyCode
-        : undefined,
-      familyId: row.familyId,
-      memberNames: JSON.parse(row.memberNames ?? '[]') as string[],
-    }));
+    return rows.map(row =>
+      seesFamilyCodes(role, row.contributorSeesCodes === 1)
+        ? toResident(row)
+        : { ...toResident(row), familyCode: undefined },
+    );
   }
 }

@@ -9,6 +9,7 @@ import {
 import * as v from 'valibot';
 import { isStorableText } from '../../common/storable-text';
 import { DAY, timestamp } from '../../common/time';
+import { UUID_PATTERN } from '../../common/uuid';
 import { quoted } from '../problems';
 
 const LINE_CHARACTERS = 200;
@@ -85,9 +86,7 @@ export const recordId = v.pipe(
 export const uuid = v.pipe(
   anyText,
   v.toLowerCase(),
-  must('be a UUID', value =>
-    /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/.test(value),
-  ),
+  must('be a UUID', value => UUID_PATTERN.test(value)),
 );
 
 export const emailAddress = v.pipe(

@@ -1,7 +1,8 @@
 // Finds the records that a command names, or says that there is none.
-import { canonicalEmail, photoUrlOf, type Resident } from '@care/contract';
+import { canonicalEmail, type Resident } from '@care/contract';
 import { SetupError } from '../../config/setup-error';
 import type { Queries } from '../../database/engine';
+import { toResident } from '../../residents/resident-view';
 import { quoted } from '../problems';
 import type { Draft } from './check-records';
 
@@ -66,11 +67,7 @@ export async function storedResidents(
     .select('memberNames')
     .where(`residents.${by}`, '=', value)
     .execute();
-  return rows.map(({ photoPath, deactivatedAt: _, memberNames, ...row }) => ({
-    ...row,
-    photoUrl: photoPath && photoUrlOf(photoPath),
-    memberNames: JSON.parse(memberNames ?? '[]'),
-  }));
+  return rows.map(toResident);
 }
 
 /** For the commands that add, which must never replace. */

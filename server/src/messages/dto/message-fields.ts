@@ -2,6 +2,7 @@ import { LIMITS, type MediaChoice } from '@care/contract';
 import { ApiProperty } from '@nestjs/swagger';
 import { isISO8601 } from 'class-validator';
 import { isStorableText } from '../../common/storable-text';
+import { UUID_PATTERN } from '../../common/uuid';
 import {
   Field,
   PatternField,
@@ -10,7 +11,6 @@ import {
 } from '../../http/fields';
 import { positionOf } from '../paging';
 
-const UUID = /^[\dA-Fa-f]{8}(-[\dA-Fa-f]{4}){3}-[\dA-Fa-f]{12}$/;
 const TIME_WITH_ZONE = /^\d{4}-\d\d-\d\dT.+(Z|[+-]\d\d:\d\d)$/;
 
 class MediaChoiceDto implements MediaChoice {
@@ -34,7 +34,7 @@ const isTime = (value: unknown): boolean =>
   !Number.isNaN(Date.parse(value));
 
 export const UuidField = (): PropertyDecorator =>
-  PatternField(UUID, 'must be a UUID');
+  PatternField(UUID_PATTERN, 'must be a UUID');
 
 export const TimeField = (): PropertyDecorator =>
   Field(
