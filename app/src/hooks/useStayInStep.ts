@@ -8,6 +8,8 @@ import { useShift } from './useSignedIn';
 import { refreshCounts } from './useWhileShown';
 
 const PROBE_INTERVAL = 4000;
+/** A run of deliveries is followed by one reading, not one each. */
+const QUIET_TIME = 250;
 
 /** Sends and reads again when the app comes to the front, the network changes or a message arrives. */
 export function useStayInStep(): void {
@@ -27,7 +29,9 @@ export function useStayInStep(): void {
       send();
       readAgain();
     });
+    let afterDeliveries: ReturnType<typeof setTimeout> | undefined;
     const stops = [
+      () => clearTimeout(afterDeliveries),
       () => foreground.remove(),
       useOutboxStore.subscribe(({ connection }, before) => {
         const hasChanged =
@@ -35,7 +39,12 @@ export function useStayInStep(): void {
         if (hasChanged && connection && connection !== 'none') readAgain();
       }),
       outbox.onTried(({ result }) => {
-        if (result.outcome === 'delivered') readAgain(['list', 'messages']);
+        if (result.outcome !== 'delivered') return;
+        clearTimeout(afterDeliveries);
+        afterDeliveries = setTimeout(readAgain, QUIET_TIME, [
+          'list',
+          'messages',
+        ]);
       }),
     ];
     return () => stops.forEach(stop => stop());
