@@ -82,13 +82,15 @@ export function residentFinder<Item extends Searchable>(
 
   return query => {
     if (plainWords(query).length === 0) return everyone;
-    const matchers = SPELLINGS.map(spell => matcher(spell(query)));
+    // Most queries have one spelling only.
+    const spellings = new Set(SPELLINGS.map(spell => spell(query).join(' ')));
+    const matchers = [...spellings].map(words => matcher(words.split(' ')));
     const groups: Item[][] = [[], [], []];
     for (const entry of entries) {
       let rank = NONE;
       for (const match of matchers) rank = Math.min(rank, match(entry));
       groups[rank]?.push(entry.resident);
     }
-    return groups.flat();
+    return ([] as Item[]).concat(...groups);
   };
 }

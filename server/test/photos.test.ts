@@ -104,6 +104,23 @@ describe('an upload', () => {
     }
   });
 
+  it.each(['srgb', 'p3'])(
+    'keeps the colours of a photo with the %s profile',
+    async profile => {
+      const tagged = await sharp({
+        create: { width: 32, height: 32, channels: 3, background: '#e02020' },
+      })
+        .withIccProfile(profile)
+        .jpeg()
+        .toBuffer();
+      const { path } = await home.admin.upload(tagged);
+      const [red, green] = await sharp(await download(path))
+        .raw()
+        .toBuffer();
+      expect(Math.abs(red - 0xe0) + Math.abs(green - 0x20)).toBeLessThan(8);
+    },
+  );
+
   test('has one path however often it is sent, and another in another setting', async () => {
     const jpeg = await plainJpeg();
     const paths = new Set(

@@ -1,6 +1,6 @@
 import { LIMITS } from '@care/contract';
 import { open } from 'node:fs/promises';
-import sharp, { type JpegOptions, type Sharp } from 'sharp';
+import sharp, { type JpegOptions, type Sharp, type SharpOptions } from 'sharp';
 import { invalidField, Refusal } from '../common/refusal';
 
 // No photo is decoded again later, and every further thread keeps memory of its own.
@@ -20,6 +20,12 @@ const FULL: Output = {
 const THUMBNAIL: Output = { edge: 512, quality: 70 };
 const JPEG_START = Buffer.from([0xff, 0xd8, 0xff]);
 
+/**
+ * How a colour profile states the red of sRGB. Browsers and Android attach such a profile,
+ * and converting from sRGB to itself would double the time of an upload.
+ */
+const SRGB_RED = Buffer.from('58595a200000000000006fa2000038f5', 'hex');
+
 export interface RenderedPhoto {
   full: Buffer;
   thumb: Buffer;
@@ -38,8 +44,12 @@ const asJpeg = (picture: Sharp, { edge, ...options }: Output): Sharp =>
 /** Takes a picture of any size and format. Rejects if it is damaged or cut short. */
 export async function renderPicture(
   source: string | Buffer,
+  reading?: SharpOptions,
 ): Promise<RenderedPhoto> {
-  const { data: full, info } = await asJpeg(sharp(source), FULL).toBuffer({
+  const { data: full, info } = await asJpeg(
+    sharp(source, reading),
+    FULL,
+  ).toBuffer({
     resolveWithObject: true,
   });
   const thumb = await asJpeg(sharp(full), THUMBNAIL).toBuffer();
@@ -67,7 +77,9 @@ export async function renderUpload(file: string): Promise<RenderedPhoto> {
         'file',
         `must be at most ${LIMITS.photoEdge} pixels wide and high`,
       );
-    return await renderPicture(file);
+    return await renderPicture(file, {
+      ignoreIcc: header.icc?.includes(SRGB_RED),
+    });
   } catch (error) {
     throw error instanceof Refusal
       ? error

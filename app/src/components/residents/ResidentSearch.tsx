@@ -3,6 +3,7 @@ import { useEffect, useRef, useState, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type FlatList } from 'react-native';
 import { finderOf, namesakesOf, useRoster } from '../../hooks/useRoster';
+import type { ServerList } from '../../hooks/useServerList';
 import { useWhileShown } from '../../hooks/useWhileShown';
 import { sizes } from '../../theme';
 import { ServerCardList } from '../layout/ServerCardList';
@@ -20,17 +21,21 @@ interface ResidentSearchProps extends PropsWithChildren {
 const placeOf = (_: Resident, index: number) => String(index);
 
 /** The search field and list of both the residents screen and the composer's picker. */
-export function ResidentSearch({
-  settingId,
+export function ResidentSearch(props: ResidentSearchProps) {
+  const roster = useRoster(props.settingId);
+  useWhileShown(roster.refetch);
+  return <Matches {...props} roster={roster} />;
+}
+
+/** It holds the query, so that a key redraws nothing that depends on the roster alone. */
+function Matches({
+  roster,
   status,
   draftFamilyIds,
   onPress,
   children,
-}: ResidentSearchProps) {
+}: ResidentSearchProps & { roster: ServerList<Resident> }) {
   const { t } = useTranslation();
-  const roster = useRoster(settingId);
-  useWhileShown(roster.refetch);
-
   const [query, setQuery] = useState('');
   const hasDraft = ({ familyId }: Resident) =>
     !!familyId && !!draftFamilyIds?.includes(familyId);
