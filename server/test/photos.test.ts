@@ -114,6 +114,7 @@ describe('an upload', () => {
         .jpeg()
         .toBuffer();
       const { path } = await home.admin.upload(tagged);
+      await home.admin.send({ media: [{ path }] });
       const [red, green] = await sharp(await download(path))
         .raw()
         .toBuffer();
