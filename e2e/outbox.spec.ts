@@ -56,11 +56,7 @@ test('Publish returns from a slow server, and the answer is announced when it co
   phoneOf,
 }) => {
   const phone = await phoneOf(STAFF.admin);
-  let release;
-  const late = new Promise(resolve => (release = resolve));
-  await phone.context.route('**/messages', route =>
-    late.then(() => route.continue()),
-  );
+  const release = await phone.holdBack('**/messages');
   await phone.send('Slow news');
   await expect(phone.toast).toHaveText(/Saved — will send on Wi-Fi/);
   await expect(phone.entry('1 unsent')).toBeVisible();

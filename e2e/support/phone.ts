@@ -73,6 +73,16 @@ export class Phone {
       navigator.connection.dispatchEvent(new Event('change'));`);
   }
 
+  /** Keeps matching requests waiting until the returned function is called. */
+  async holdBack(url: string): Promise<() => void> {
+    let release = () => {};
+    const released = new Promise<void>(resolve => (release = resolve));
+    await this.context.route(url, route =>
+      released.then(() => route.continue()),
+    );
+    return release;
+  }
+
   button(label: string, within: Page | Locator = this.page): Locator {
     return within.getByRole('button', { name: label, exact: true });
   }

@@ -30,7 +30,7 @@ export interface ServerList<Item> {
   error: unknown;
   busy: boolean;
   hasMore: boolean;
-  loadMore(): void;
+  loadMore(): Promise<void>;
   /** Reads the loaded pages again. */
   refetch(): Promise<unknown>;
   /** Starts again from the first page. */
@@ -89,8 +89,10 @@ export function useServerList<Item>(
     error: !live.data && readingCache ? null : live.error,
     busy: live.isFetching,
     hasMore: live.hasNextPage,
-    loadMore() {
-      if (live.hasNextPage && !live.isFetching) void live.fetchNextPage();
+    async loadMore() {
+      // A list reports its end only once, so a request made during another one must wait rather than be dropped.
+      const idle = live.isFetching ? await refetch() : live;
+      if (idle.hasNextPage) await live.fetchNextPage({ cancelRefetch: false });
     },
     refetch,
     reload() {

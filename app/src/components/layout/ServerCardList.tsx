@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ServerList } from '../../hooks/useServerList';
 import { ActionButton } from '../basics/ActionButton';
@@ -18,10 +18,12 @@ export function ServerCardList<Item extends { id: string }>({
   list,
   shown = list.items,
   empty,
+  renderItem,
   ...rest
 }: ServerCardListProps<Item>) {
   const { t } = useTranslation();
   const [pulled, setPulled] = useState(false);
+  const last = shown?.at(-1);
 
   return (
     <CardList
@@ -31,8 +33,14 @@ export function ServerCardList<Item extends { id: string }>({
         setPulled(true);
         void list.reload().finally(() => setPulled(false));
       }}
-      onEndReached={list.loadMore}
-      onEndReachedThreshold={2}
+      renderItem={info => (
+        <>
+          {renderItem?.(info)}
+          {list.hasMore && info.item === last && (
+            <EndOfList onReached={list.loadMore} />
+          )}
+        </>
+      )}
       ListHeaderComponent={<Freshness list={list} />}
       ListEmptyComponent={
         list.items && !list.hasMore ? <Placeholder {...empty} /> : null
@@ -50,4 +58,11 @@ export function ServerCardList<Item extends { id: string }>({
       {...rest}
     />
   );
+}
+
+/** Mounts with the last card, as that nears the screen. FlatList's `onEndReached` can miss the end after a fast scroll. */
+function EndOfList({ onReached }: { onReached(): unknown }) {
+  const report = useEffectEvent(onReached);
+  useEffect(() => void report(), []);
+  return null;
 }

@@ -61,9 +61,9 @@ function Matches({
         ref={list}
         list={roster}
         shown={found}
-        initialNumToRender={9}
+        initialNumToRender={8}
         // Each key redraws every mounted row, so a search keeps few mounted and reuses them.
-        windowSize={query ? 2 : 5}
+        windowSize={query ? 1.4 : 5}
         keyExtractor={placeOf}
         empty={{
           icon: 'account-group-outline',
