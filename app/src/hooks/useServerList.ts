@@ -91,8 +91,8 @@ export function useServerList<Item>(
     hasMore: live.hasNextPage,
     async loadMore() {
       // A list reports its end only once, so a request made during another one must wait rather than be dropped.
-      const idle = live.isFetching ? await refetch() : live;
-      if (idle.hasNextPage) await live.fetchNextPage({ cancelRefetch: false });
+      if (live.isFetching) await refetch();
+      await live.fetchNextPage({ cancelRefetch: false });
     },
     refetch,
     reload() {
