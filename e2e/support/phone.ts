@@ -24,7 +24,7 @@ export interface PhotoFile {
 }
 
 /** A desktop browser reports no connection type, so the page gets one that outlives a reload. */
-export const FAKE_CONNECTION = `
+const FAKE_CONNECTION = `
   const connection = Object.assign(new EventTarget(), { effectiveType: '4g', saveData: false });
   Object.defineProperty(connection, 'type', { get: () => localStorage.getItem('test-network') ?? 'wifi' });
   Object.defineProperty(navigator, 'connection', { value: connection });`;

@@ -46,6 +46,16 @@ export function useShowCurrent() {
   );
 }
 
+/** Says why an action did not stand, and never blames a colleague for the user's own edit. */
+export function describeConflict(
+  outcome: 'already_handled' | 'changed',
+  current: StaffMessage,
+  userId: string,
+): string {
+  const isOwnEdit = outcome === 'changed' && current.editedBy === userId;
+  return i18next.t(isOwnEdit ? 'review.changedByYou' : `errors.${outcome}`);
+}
+
 function questionFor(
   verdict: Exclude<Verdict, 'approve'>,
   { authorName }: StaffMessage,
@@ -97,12 +107,11 @@ export function useModeration() {
         if (result.outcome === 'done') {
           buzz(verdict === 'approve' ? 'Success' : 'Warning');
           showToast(i18next.t(`sent.${TRANSITIONS[verdict].to}`));
-        } else if (
-          result.outcome === 'changed' &&
-          result.message.editedBy === userId
-        )
-          showToast(i18next.t('review.changedByYou'), 'waiting');
-        else showToast(i18next.t(`errors.${result.outcome}`), 'waiting');
+        } else
+          showToast(
+            describeConflict(result.outcome, result.message, userId),
+            'waiting',
+          );
       } catch (error) {
         showToast(describeFailure(error), 'bad');
       } finally {

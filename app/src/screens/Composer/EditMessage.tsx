@@ -4,6 +4,7 @@ import { Words } from '../../components/basics/Words';
 import { MessageBody } from '../../components/messages/MessageBody';
 import { RecipientLine } from '../../components/messages/RecipientLine';
 import { serverPhotos } from '../../components/photos/shown-photos';
+import { describeConflict } from '../../hooks/useModeration';
 import { useOnline } from '../../hooks/useOnline';
 import { useActiveMembership } from '../../hooks/useSignedIn';
 import { useSubmission } from '../../hooks/useSubmission';
@@ -58,11 +59,7 @@ export function EditMessage({
       {outcome === 'changed' && (
         <Notice
           mood="bad"
-          text={t(
-            base.editedBy === membership.userId
-              ? 'review.changedByYou'
-              : 'errors.changed',
-          )}
+          text={describeConflict(outcome, base, membership.userId)}
         >
           <Words face="detail">{t('composer.newerText')}</Words>
           <MessageBody

@@ -18,7 +18,7 @@ import { useActiveMembership, useShift } from '../../hooks/useSignedIn';
 import { describeFailure } from '../../i18n';
 import { formatAgo } from '../../i18n/dates';
 import type { StaffNavigation } from '../../navigation/routes';
-import { isDraft, purposeOf } from '../../services/outbox/item';
+import { purposeOf } from '../../services/outbox/item';
 import { showToast } from '../../stores/overlays';
 import type { Mood } from '../../theme';
 import { useSeenRejections } from './useSeenRejections';
@@ -49,9 +49,7 @@ export function MyMessages() {
   async function resend(message: StaffMessage) {
     setCopyingId(message.id);
     try {
-      const copied = !outbox
-        .view()
-        .items.some(item => isDraft(item) && item.resendOf === message.id);
+      const copied = !outbox.drafts.findResendOf(message);
       const draft = await outbox.drafts.resendRejected(message, settingName);
       navigation.navigate('Composer', {
         purpose: purposeOf(draft.item),

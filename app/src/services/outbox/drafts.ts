@@ -6,7 +6,9 @@ import { Draft } from './draft';
 import { isDraft, type DraftPurpose, type OutboxItem } from './item';
 import type { Shelf } from './shelf';
 
-const keyOf = ({ settingId, addressee, resendOf }: DraftPurpose): string =>
+type DraftKey = Omit<DraftPurpose, 'settingName'>;
+
+const keyOf = ({ settingId, addressee, resendOf }: DraftKey): string =>
   JSON.stringify(resendOf ?? [settingId, addressee?.familyId]);
 
 /** One user's drafts. */
@@ -78,9 +80,17 @@ export class Drafts {
     return draft;
   }
 
+  /** The draft that is to replace this message, if one was begun. */
+  findResendOf({
+    id,
+    settingId,
+  }: Pick<OutboxItem, 'id' | 'settingId'>): Draft | undefined {
+    return this.find({ settingId, addressee: null, resendOf: id });
+  }
+
   /** Discards the draft that was to replace this message, if there is one. */
   async discardResendOf(item: OutboxItem): Promise<void> {
-    await this.find({ ...item, resendOf: item.id })?.discard();
+    await this.findResendOf(item)?.discard();
   }
 
   async settled(): Promise<void> {
@@ -88,7 +98,7 @@ export class Drafts {
   }
 
   /** The draft for this purpose, if one was begun. */
-  find(purpose: DraftPurpose): Draft | undefined {
+  find(purpose: DraftKey): Draft | undefined {
     const key = keyOf(purpose);
     const held = [...this.inUse.values()].find(
       draft => !draft.frozen && keyOf(draft.item) === key,
