@@ -5,11 +5,11 @@ import {
   initialWindowMetrics,
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
-import { SafetyNet } from './src/components/layout/SafetyNet';
+import { ErrorBoundary } from './src/components/layout/ErrorBoundary';
 import { QuestionDialog } from './src/components/overlays/QuestionDialog';
-import { ToastStrip } from './src/components/overlays/ToastStrip';
-import { RootFlow } from './src/navigation/RootFlow';
-import { desk } from './src/services/desk';
+import { Toast } from './src/components/overlays/Toast';
+import { RootNavigator } from './src/navigation/RootNavigator';
+import { sessions } from './src/services/sessions';
 import {
   localPushGateway,
   type PushGateway,
@@ -18,7 +18,7 @@ import { hideToast, useOverlayStore } from './src/stores/overlays';
 import { startUp, wireStores } from './src/stores/wiring';
 import { colors, sizes } from './src/theme';
 
-const LOCAL_PUSH = localPushGateway(desk);
+const LOCAL_PUSH = localPushGateway(sessions);
 
 interface CareAppProps {
   push?: PushGateway;
@@ -38,9 +38,9 @@ export function CareApp({ push = LOCAL_PUSH }: CareAppProps) {
     >
       <StatusBar style="dark" />
       <View role="main" style={styles.column}>
-        <SafetyNet>
-          <RootFlow />
-        </SafetyNet>
+        <ErrorBoundary>
+          <RootNavigator />
+        </ErrorBoundary>
         <Overlays />
       </View>
     </SafeAreaProvider>
@@ -51,7 +51,7 @@ function Overlays() {
   const { toast, dialog } = useOverlayStore();
   return (
     <>
-      <ToastStrip toast={toast} onDone={hideToast} />
+      <Toast toast={toast} onDone={hideToast} />
       {dialog && <QuestionDialog key={dialog.question.title} {...dialog} />}
     </>
   );

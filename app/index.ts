@@ -1,6 +1,6 @@
 import { registerRootComponent } from 'expo';
 import { CareApp } from './App';
-import { sendInBackground } from './src/services/desk';
+import { sendInBackground } from './src/services/sessions';
 import { keepWorkingInBackground } from './src/services/device/background';
 
 keepWorkingInBackground(sendInBackground);

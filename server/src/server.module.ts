@@ -16,7 +16,7 @@ import { StaffModule } from './staff/staff.module';
 import { WallsModule } from './walls/walls.module';
 
 /** What a server is handed, and every module may inject. */
-export interface Surroundings {
+export interface ServerDependencies {
   config: ServerConfig;
   database: Database;
   log: ServerLog;
@@ -39,7 +39,7 @@ export interface Surroundings {
   ],
 })
 export class ServerModule {
-  static within({ config, database, log }: Surroundings): DynamicModule {
+  static within({ config, database, log }: ServerDependencies): DynamicModule {
     return {
       module: ServerModule,
       global: true,

@@ -12,15 +12,15 @@ import { DtoPipe } from './http/dto.pipe';
 import { jsonBody } from './http/json-body';
 import { LeanExpressAdapter } from './http/lean-express-adapter';
 import { listeningUrl } from './http/listening-url';
-import { RefusalFilter } from './http/refusal.filter';
+import { ApiErrorFilter } from './http/api-error.filter';
 import { securityHeaders } from './http/security-headers';
 import { requestLog } from './logging/request-log';
-import { ServerModule, type Surroundings } from './server.module';
+import { ServerModule, type ServerDependencies } from './server.module';
 
 /** The same from server/src and from server/dist. */
 const BUILT_APP = join(__dirname, '..', '..', 'app', 'dist');
 /** How long a stop waits for requests that are under way. */
-const STOP_PATIENCE = 8 * SECOND;
+const STOP_TIMEOUT = 8 * SECOND;
 
 export interface RunningServer {
   url: string;
@@ -30,11 +30,11 @@ export interface RunningServer {
 }
 
 async function assemble(
-  surroundings: Surroundings,
+  dependencies: ServerDependencies,
 ): Promise<NestExpressApplication> {
-  const { config, log } = surroundings;
+  const { config, log } = dependencies;
   const app = await NestFactory.create<NestExpressApplication>(
-    ServerModule.within(surroundings),
+    ServerModule.within(dependencies),
     new LeanExpressAdapter(),
     { bodyParser: false, logger: false, abortOnError: false },
   );
@@ -43,7 +43,7 @@ async function assemble(
   // A roster is the one reply that can be large.
   app.use('/residents', compression({ threshold: '8kb' }));
   app.use(browserApp(config.appDir ?? BUILT_APP));
-  app.useGlobalPipes(new DtoPipe()).useGlobalFilters(new RefusalFilter(log));
+  app.useGlobalPipes(new DtoPipe()).useGlobalFilters(new ApiErrorFilter(log));
   serveApiDocs(app);
   return app.init();
 }
@@ -57,23 +57,23 @@ function explain(error: unknown, { host, port }: ServerConfig): SetupError {
   );
 }
 
-async function closeGently(app: NestExpressApplication): Promise<void> {
+async function closeGracefully(app: NestExpressApplication): Promise<void> {
   const server: Server = app.getHttpServer();
   server.prependListener('request', (_, response) =>
     response.setHeader('Connection', 'close'),
   );
   const idle = setInterval(() => server.closeIdleConnections(), 50);
-  const late = setTimeout(() => server.closeAllConnections(), STOP_PATIENCE);
+  const late = setTimeout(() => server.closeAllConnections(), STOP_TIMEOUT);
   await app.close();
   clearInterval(idle);
   clearTimeout(late);
 }
 
 export async function startServer(
-  surroundings: Surroundings,
+  dependencies: ServerDependencies,
 ): Promise<RunningServer> {
-  const { config } = surroundings;
-  const app = await assemble(surroundings);
+  const { config } = dependencies;
+  const app = await assemble(dependencies);
   try {
     await app.listen(config.port, config.host);
   } catch (error) {
@@ -81,5 +81,5 @@ export async function startServer(
     throw explain(error, config);
   }
   const url = listeningUrl(app.getHttpServer());
-  return { url, app, stop: () => closeGently(app) };
+  return { url, app, stop: () => closeGracefully(app) };
 }

@@ -122,8 +122,8 @@ describe('a new message', () => {
       { media: [{ path: '../care-home.sqlite' }] },
       refused('media_missing'),
     ],
-  ])('is refused for %s', async (_, fields, refusal) => {
-    expect(await submit(fields)).toMatchObject(refusal);
+  ])('is refused for %s', async (_, fields, apiError) => {
+    expect(await submit(fields)).toMatchObject(apiError);
     expect(await home.standIn.storedMessages()).toEqual([]);
   });
 

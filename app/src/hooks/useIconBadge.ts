@@ -9,7 +9,7 @@ import { useSignedIn } from './useSignedIn';
 
 /** Shows on the app's icon how many messages await this user's review. An administrator is asked once. */
 export function useIconBadge(): void {
-  const { shift, user } = useSignedIn();
+  const { session, user } = useSignedIn();
   const counts = useAccountStore(state => state.reviewCounts);
   const moderated = user.memberships.filter(({ role }) =>
     can(role, 'moderate'),
@@ -23,8 +23,8 @@ export function useIconBadge(): void {
   useEffect(() => {
     let isCurrent = true;
     void (async () => {
-      if (moderates && !shift.preferences.get().askedAboutBadge) {
-        await shift.preferences.set({ askedAboutBadge: true });
+      if (moderates && !session.preferences.get().askedAboutBadge) {
+        await session.preferences.set({ askedAboutBadge: true });
         await askToShowIconBadge();
       }
       if (isCurrent) await showIconBadge(total);
@@ -32,7 +32,7 @@ export function useIconBadge(): void {
     return () => {
       isCurrent = false;
     };
-  }, [moderates, shift, total]);
+  }, [moderates, session, total]);
 
   useEffect(() => () => void showIconBadge(0), []);
 }

@@ -8,7 +8,7 @@ import { useQueryClient, type QueryFilters } from '@tanstack/react-query';
 import i18next from 'i18next';
 import { useCallback, useRef, useState } from 'react';
 import { describeFailure } from '../i18n';
-import { buzz } from '../services/device/haptics';
+import { vibrate } from '../services/device/haptics';
 import { ask, showToast } from '../stores/overlays';
 import type { Question } from '../types/overlays';
 import type { LoadedPages } from './useServerList';
@@ -78,8 +78,8 @@ function questionFor(
 
 /** Approves, rejects and removes, one message at a time. Reject and Remove ask first. */
 export function useModeration() {
-  const { shift, user } = useSignedIn();
-  const { moderation } = shift;
+  const { session, user } = useSignedIn();
+  const { moderation } = session;
   const userId = user.id;
   const showCurrent = useShowCurrent();
   const [busyId, setBusyId] = useState<string | null>(null);
@@ -105,7 +105,7 @@ export function useModeration() {
         const result = await moderation.decide(message, verdict, reason);
         await showCurrent(result.message);
         if (result.outcome === 'done') {
-          buzz(verdict === 'approve' ? 'Success' : 'Warning');
+          vibrate(verdict === 'approve' ? 'Success' : 'Warning');
           showToast(i18next.t(`sent.${TRANSITIONS[verdict].to}`));
         } else
           showToast(

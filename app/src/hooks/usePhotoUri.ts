@@ -1,12 +1,12 @@
 import { useQuery } from '@tanstack/react-query';
-import type { Shift } from '../services/account/shift';
+import type { Session } from '../services/account/session';
 import type { PhotoSize } from '../services/api/media';
 import type { PhotoSource } from '../types/photos';
-import { useShift } from './useSignedIn';
+import { useSession } from './useSignedIn';
 
 /** A local address for a photo, or null when its file is gone. */
 export async function photoUri(
-  { photos, outbox }: Shift,
+  { photos, outbox }: Session,
   source: PhotoSource,
   size: PhotoSize,
 ): Promise<string | null> {
@@ -21,10 +21,10 @@ export function usePhotoUri(
   source: PhotoSource,
   size: PhotoSize,
 ): string | null | undefined {
-  const shift = useShift();
+  const session = useSession();
   const { data, isError } = useQuery({
     queryKey: ['photo', source, size],
-    queryFn: () => photoUri(shift, source, size),
+    queryFn: () => photoUri(session, source, size),
   });
   return data ?? (isError ? null : data);
 }

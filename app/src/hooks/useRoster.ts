@@ -3,11 +3,11 @@ import { ROSTER_LIST } from '../services/cache/lists';
 import { keepRoster } from '../services/cache/roster';
 import { tolerate } from '../utils/log';
 import { useServerList, type ServerList } from './useServerList';
-import { useShift } from './useSignedIn';
+import { useSession } from './useSignedIn';
 
 /** All residents of a setting, from the cache when offline. */
 export function useRoster(settingId: string): ServerList<Resident> {
-  const { api, lists } = useShift();
+  const { api, lists } = useSession();
   return useServerList({
     settingId,
     name: ROSTER_LIST,

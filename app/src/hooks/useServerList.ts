@@ -7,7 +7,7 @@ import {
 } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { failureCode, isRefusal } from '../services/failure';
-import { useShift } from './useSignedIn';
+import { useSession } from './useSignedIn';
 
 export interface ListSource<Item> {
   settingId: string;
@@ -47,7 +47,7 @@ export function useServerList<Item>(
   source: ListSource<Item>,
 ): ServerList<Item> {
   const { settingId, name } = source;
-  const { lists } = useShift();
+  const { lists } = useSession();
   const client = useQueryClient();
   const queryKey = ['list', source.group, settingId, name];
   const gcTime = source.lasting ? Infinity : 0;

@@ -1,22 +1,23 @@
 import type { Membership } from '@care/contract';
-import type { Presence } from '../services/account/front-desk';
-import type { Shift } from '../services/account/shift';
+import type { SessionState } from '../services/account/session-manager';
+import type { Session } from '../services/account/session';
 import { useAccountStore } from '../stores/account';
 import { useActiveSettingStore } from '../stores/active-setting';
 
-export function useSignedIn(): Extract<Presence, { phase: 'signed_in' }> {
-  const presence = useAccountStore(state => state.presence);
-  if (presence.phase !== 'signed_in') throw new Error('Nobody is signed in');
-  return presence;
+export function useSignedIn(): Extract<SessionState, { phase: 'signed_in' }> {
+  const sessionState = useAccountStore(state => state.sessionState);
+  if (sessionState.phase !== 'signed_in')
+    throw new Error('Nobody is signed in');
+  return sessionState;
 }
 
 /** Unlike `useSignedIn`, it does not render again when a count changes. */
-export function useShift(): Shift {
-  const shift = useAccountStore(({ presence }) =>
-    presence.phase === 'signed_in' ? presence.shift : null,
+export function useSession(): Session {
+  const session = useAccountStore(({ sessionState }) =>
+    sessionState.phase === 'signed_in' ? sessionState.session : null,
   );
-  if (!shift) throw new Error('Nobody is signed in');
-  return shift;
+  if (!session) throw new Error('Nobody is signed in');
+  return session;
 }
 
 export function useMembershipOf(settingId?: string): Membership | undefined {

@@ -1,7 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useRef } from 'react';
 import { AppState } from 'react-native';
-import { desk } from '../services/desk';
+import { sessions } from '../services/sessions';
 import { tolerate } from '../utils/log';
 
 const POLL_INTERVAL = 30_000;
@@ -26,4 +26,4 @@ export function useWhileShown(refresh: () => unknown, poll = false): void {
 
 /** Reads the user's roles and counts again. Offline, the old ones stay. */
 export const refreshCounts = (): Promise<void> =>
-  tolerate('Reading the account', desk.refreshUser());
+  tolerate('Reading the account', sessions.refreshUser());

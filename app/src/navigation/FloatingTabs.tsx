@@ -1,9 +1,9 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { StyleSheet, View } from 'react-native';
-import { CountDot } from '../components/basics/CountDot';
-import { Glyph } from '../components/basics/Glyph';
+import { CountBadge } from '../components/basics/CountBadge';
+import { AppIcon } from '../components/basics/AppIcon';
 import { Tappable } from '../components/basics/Tappable';
-import { Words } from '../components/basics/Words';
+import { AppText } from '../components/basics/AppText';
 import { colors, radii, shadows } from '../theme';
 import type { IconName } from '../theme/icons';
 
@@ -24,7 +24,7 @@ export function FloatingTabs({ state, navigation, looks }: FloatingTabsProps) {
         const look = looks[name];
         if (!look) return null;
         const selected = index === state.index;
-        const ink = selected ? colors.brand : colors.secondary;
+        const foreground = selected ? colors.brand : colors.secondary;
         return (
           <Tappable
             key={key}
@@ -37,19 +37,19 @@ export function FloatingTabs({ state, navigation, looks }: FloatingTabsProps) {
             style={[styles.tab, selected && styles.selected]}
           >
             <View style={styles.icon}>
-              <Glyph name={look.icon} color={ink} />
-              <CountDot count={look.count} />
+              <AppIcon name={look.icon} color={foreground} />
+              <CountBadge count={look.count} />
             </View>
-            <Words
+            <AppText
               inBar
               face="small"
-              color={ink}
+              color={foreground}
               centered
               numberOfLines={2}
               style={styles.label}
             >
               {look.label}
-            </Words>
+            </AppText>
           </Tappable>
         );
       })}
@@ -77,7 +77,7 @@ const styles = StyleSheet.create({
     paddingTop: 7,
     borderRadius: radii.bar - 4,
   },
-  selected: { backgroundColor: colors.accentWash },
+  selected: { backgroundColor: colors.accentBackground },
   icon: { paddingHorizontal: 6 },
   label: { maxWidth: '100%' },
 });

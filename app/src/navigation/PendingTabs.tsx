@@ -11,7 +11,7 @@ import { AwaitingConnection } from '../screens/Pending/AwaitingConnection';
 import { MyMessages } from '../screens/Pending/MyMessages';
 import { PendingReview } from '../screens/Pending/PendingReview';
 import { FloatingTabs, type TabLook } from './FloatingTabs';
-import { NO_HEADER } from './FlowContainer';
+import { NO_HEADER } from './NavigatorContainer';
 import type { PendingRoutes } from './routes';
 
 const { Navigator, Screen } = createBottomTabNavigator<PendingRoutes>();

@@ -1,9 +1,9 @@
 import type { Recipient, StaffMessage } from '@care/contract';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { DraftPurpose } from '../services/outbox/item';
+import type { DraftTarget } from '../services/outbox/item';
 
-export type EntranceRoutes = {
+export type SignedOutRoutes = {
   SignIn: undefined;
   AskForReset: { email: string };
 };
@@ -18,9 +18,9 @@ export type StaffRoutes = {
   Dashboard: undefined;
   SettingPicker: undefined;
   /** With `resend`, it changes that draft's recipient and goes back. */
-  RecipientPicker: { resend: DraftPurpose } | undefined;
+  RecipientPicker: { resend: DraftTarget } | undefined;
   Composer: {
-    purpose: DraftPurpose;
+    target: DraftTarget;
     /** The system ended the app while the camera or gallery was open. */
     recovering?: boolean;
     /** The draft is a copy made just now, which goes again if it is left unchanged. */
@@ -36,8 +36,8 @@ export type StaffRoutes = {
   Preferences: undefined;
 };
 
-export type EntranceScreenProps<Name extends keyof EntranceRoutes> =
-  NativeStackScreenProps<EntranceRoutes, Name>;
+export type SignedOutScreenProps<Name extends keyof SignedOutRoutes> =
+  NativeStackScreenProps<SignedOutRoutes, Name>;
 
 export type StaffScreenProps<Name extends keyof StaffRoutes> =
   NativeStackScreenProps<StaffRoutes, Name>;

@@ -1,5 +1,5 @@
 import { can } from '@care/contract';
-import type { FrontDesk, Presence } from './account/front-desk';
+import type { SessionManager, SessionState } from './account/session-manager';
 
 export interface ReviewNotice {
   settingId: string;
@@ -14,23 +14,25 @@ export interface PushGateway {
 }
 
 /** There is no push vendor: this gateway passes on the counts that the app reads from our server. */
-export function localPushGateway(desk: FrontDesk): PushGateway {
+export function localPushGateway(sessions: SessionManager): PushGateway {
   return {
     async register(token, platform) {
-      await desk.shift?.preferences.set({ deviceToken: { token, platform } });
+      await sessions.session?.preferences.set({
+        deviceToken: { token, platform },
+      });
     },
     onNotification(handler) {
-      const announce = (presence: Presence) => {
-        if (presence.phase !== 'signed_in') return;
-        for (const { role, settingId, pendingCount } of presence.user
+      const announce = (sessionState: SessionState) => {
+        if (sessionState.phase !== 'signed_in') return;
+        for (const { role, settingId, pendingCount } of sessionState.user
           .memberships)
           handler({
             settingId,
             reviewCount: can(role, 'moderate') ? pendingCount : 0,
           });
       };
-      announce(desk.presence);
-      return desk.changed.listen(announce);
+      announce(sessions.sessionState);
+      return sessions.changed.listen(announce);
     },
   };
 }

@@ -1,5 +1,5 @@
 import { fullName, type Membership, type Resident } from '@care/contract';
-import type { Addressee, DraftPurpose } from './outbox/item';
+import type { Addressee, DraftTarget } from './outbox/item';
 
 /** It throws for a resident without a family, whose message must not become one to all. */
 export function addresseeOf(resident: Resident): Addressee {
@@ -9,10 +9,10 @@ export function addresseeOf(resident: Resident): Addressee {
 }
 
 /** A new message to one resident's family or, without a resident, to all. */
-export const purposeFor = (
+export const targetFor = (
   { settingId, settingName }: Membership,
   resident?: Resident,
-): DraftPurpose => ({
+): DraftTarget => ({
   settingId,
   settingName,
   addressee: resident ? addresseeOf(resident) : null,

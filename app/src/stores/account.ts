@@ -1,9 +1,9 @@
 import { create } from 'zustand';
-import type { Presence } from '../services/account/front-desk';
-import { desk } from '../services/desk';
+import type { SessionState } from '../services/account/session-manager';
+import { sessions } from '../services/sessions';
 
 interface AccountState {
-  presence: Presence;
+  sessionState: SessionState;
   /** Why the app is not running: storage could not be read, or another tab has taken over. */
   halted: 'unreadable' | 'displaced' | null;
   /** From a password-reset link that was opened. */
@@ -13,7 +13,7 @@ interface AccountState {
 }
 
 export const useAccountStore = create<AccountState>(() => ({
-  presence: desk.presence,
+  sessionState: sessions.sessionState,
   halted: null,
   resetToken: null,
   reviewCounts: {},

@@ -1,9 +1,9 @@
 import { create } from 'zustand';
-import { desk } from '../services/desk';
+import { sessions } from '../services/sessions';
 
 export const useActiveSettingStore = create<{ settingId?: string }>(() => ({}));
 
 export function activateSetting(settingId: string): void {
   useActiveSettingStore.setState({ settingId });
-  void desk.shift?.preferences.set({ lastSettingId: settingId });
+  void sessions.session?.preferences.set({ lastSettingId: settingId });
 }

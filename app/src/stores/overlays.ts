@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 import type { Question, ToastNote } from '../types/overlays';
-import type { Mood } from '../theme';
+import type { Tone } from '../theme';
 
 interface OverlayState {
   toast: ToastNote | null;
@@ -12,8 +12,8 @@ export const useOverlayStore = create<OverlayState>(() => ({
   dialog: null,
 }));
 
-export function showToast(text: string, mood: Mood = 'good'): void {
-  useOverlayStore.setState({ toast: { text, mood } });
+export function showToast(text: string, tone: Tone = 'good'): void {
+  useOverlayStore.setState({ toast: { text, tone } });
 }
 
 export function hideToast(): void {

@@ -1,12 +1,12 @@
 // Keeps the stores in step with the services.
 import i18next from 'i18next';
 import { restoreLanguage } from '../i18n';
-import type { Presence } from '../services/account/front-desk';
-import type { Shift } from '../services/account/shift';
-import { desk } from '../services/desk';
+import type { SessionState } from '../services/account/session-manager';
+import type { Session } from '../services/account/session';
+import { sessions } from '../services/sessions';
 import { onResetLink } from '../services/device/page';
-import { claimSoleWindow } from '../services/device/sole-window';
-import type { TryResult } from '../services/outbox/courier';
+import { claimActiveTab } from '../services/device/single-tab';
+import type { TryResult } from '../services/outbox/sender';
 import type { PushGateway } from '../services/push-gateway';
 import { logProblem } from '../utils/log';
 import { useAccountStore } from './account';
@@ -16,30 +16,34 @@ import { dismissDialog, hideToast, showToast } from './overlays';
 
 /** Returns the function that undoes it. */
 export function wireStores(push: PushGateway): () => void {
-  let mirrored: Shift | null = null;
+  let mirrored: Session | null = null;
   let stopMirroring = () => {};
 
-  function follow(presence: Presence, resumed = false) {
-    const shift = presence.phase === 'signed_in' ? presence.shift : null;
-    if (shift !== mirrored) {
+  function follow(sessionState: SessionState, resumed = false) {
+    const session =
+      sessionState.phase === 'signed_in' ? sessionState.session : null;
+    if (session !== mirrored) {
       stopMirroring();
       forgetLastUser();
-      mirrored = shift;
-      stopMirroring = shift ? mirror(shift) : () => {};
+      mirrored = session;
+      stopMirroring = session ? mirror(session) : () => {};
       // After signing in, a user of several settings chooses one.
-      if (presence.phase === 'signed_in' && (resumed || !presence.arrived))
+      if (
+        sessionState.phase === 'signed_in' &&
+        (resumed || !sessionState.arrived)
+      )
         useActiveSettingStore.setState({
-          settingId: presence.shift.preferences.get().lastSettingId,
+          settingId: sessionState.session.preferences.get().lastSettingId,
         });
     }
-    useAccountStore.setState({ presence });
+    useAccountStore.setState({ sessionState });
   }
 
   // Android can mount the app anew while its sign-in lives on.
-  follow(desk.presence, true);
+  follow(sessions.sessionState, true);
   onResetLink(resetToken => useAccountStore.setState({ resetToken }));
   const stops = [
-    desk.changed.listen(follow),
+    sessions.changed.listen(follow),
     push.onNotification(({ settingId, reviewCount }) =>
       useAccountStore.setState(({ reviewCounts }) => ({
         reviewCounts: { ...reviewCounts, [settingId]: reviewCount },
@@ -53,13 +57,13 @@ export function wireStores(push: PushGateway): () => void {
 /** Opens the stored sign-in. Also the way back from a halt. */
 export async function startUp(): Promise<void> {
   useAccountStore.setState({ halted: null });
-  claimSoleWindow(() => {
+  claimActiveTab(() => {
     useAccountStore.setState({ halted: 'displaced' });
-    void desk.standDown();
+    void sessions.suspend();
   });
   try {
     await restoreLanguage();
-    await desk.restore();
+    await sessions.restore();
   } catch (cause) {
     logProblem('Starting', cause);
     useAccountStore.setState({ halted: 'unreadable' });
@@ -74,13 +78,13 @@ function forgetLastUser(): void {
   useAccountStore.setState({ reviewCounts: {} });
 }
 
-function mirror({ outbox, line }: Shift): () => void {
+function mirror({ outbox, http }: Session): () => void {
   const copy = () => useOutboxStore.setState(outbox.view());
   copy();
   const stops = [
     outbox.onChange(copy),
     outbox.onTried(({ result }) => announce(result)),
-    line.outcomes.listen(code => {
+    http.outcomes.listen(code => {
       if (code === 'cancelled') return;
       useOutboxStore.setState({ reachable: code !== 'unreachable' });
     }),

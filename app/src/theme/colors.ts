@@ -2,7 +2,7 @@ export const colors = {
   brand: '#0D4C92',
   /** Too faint for text. */
   accent: '#007AFF',
-  accentWash: '#E5F1FF',
+  accentBackground: '#E5F1FF',
   text: '#1C1C1E',
   secondary: '#475569',
   onDark: '#FFFFFF',
@@ -20,13 +20,21 @@ export const colors = {
 /** What shows where a photo is transparent. */
 export const PHOTO_BACKDROP = '#FFFFFF';
 
-/** Each mood's colour for icons, a darker one that can carry text, and a ground for both. */
-export const moods = {
-  info: { icon: colors.accent, text: colors.brand, wash: colors.accentWash },
-  good: { icon: '#34C759', text: '#1B7A3A', wash: '#E9F9EE' },
-  waiting: { icon: '#FF9500', text: '#9A5B00', wash: '#FFF5E5' },
-  bad: { icon: '#FF3B30', text: '#C62828', wash: '#FFEFEE' },
-  quiet: { icon: colors.outline, text: colors.secondary, wash: colors.field },
+/** Each tone's colour for icons, a darker one for text, and a background for both. */
+export const tones = {
+  info: {
+    icon: colors.accent,
+    text: colors.brand,
+    background: colors.accentBackground,
+  },
+  good: { icon: '#34C759', text: '#1B7A3A', background: '#E9F9EE' },
+  waiting: { icon: '#FF9500', text: '#9A5B00', background: '#FFF5E5' },
+  bad: { icon: '#FF3B30', text: '#C62828', background: '#FFEFEE' },
+  quiet: {
+    icon: colors.outline,
+    text: colors.secondary,
+    background: colors.field,
+  },
 } as const;
 
-export type Mood = keyof typeof moods;
+export type Tone = keyof typeof tones;

@@ -1,7 +1,7 @@
 import type { TextStyle } from 'react-native';
 import { textSize } from '../services/device/text-scale';
 
-export { colors, moods, type Mood } from './colors';
+export { colors, tones, type Tone } from './colors';
 export { textLength } from '../services/device/text-scale';
 
 /** Title bars, tabs and badges do not scroll, so their text grows at most this many times. */

@@ -1,8 +1,8 @@
-import type { Mood } from '../theme';
+import type { Tone } from '../theme';
 
 export interface ToastNote {
   text: string;
-  mood: Mood;
+  tone: Tone;
 }
 
 export interface Question {

@@ -33,7 +33,7 @@ describe('lists', () => {
     expect(phone.disk.values.size).toBe(1);
   });
 
-  test('walls give way to a roster', async () => {
+  test('cached walls are deleted to make room for a roster', async () => {
     await lists.write('maple', 'wall', roster(500));
     phone.disk.valueCapacity = phone.disk.valueBytes;
     await keepRoster(lists, 'maple', roster(400));
@@ -102,7 +102,7 @@ describe('photos', () => {
     expect(left).toEqual(uris.slice(-left.length));
   });
 
-  test('on a full phone older ones give way, and failing that it says why', async () => {
+  test('on a full phone older ones are deleted, and failing that it says why', async () => {
     await show('a');
     phone.disk.fileCapacity = bytes.length;
     const uri = await show('b');

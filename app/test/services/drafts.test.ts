@@ -1,5 +1,5 @@
 import { careHome } from '../support/care-home';
-import { purposeFor } from '../support/cast';
+import { targetFor } from '../support/cast';
 import { picture } from '../support/pictures';
 import { StaffPhone } from '../support/staff-phone';
 
@@ -27,9 +27,7 @@ test('there is one for each user, setting and recipient, and each survives a cra
 
 test('a draft cannot be turned to another family', async () => {
   const draft = await phone.write({ to: 'anna' });
-  expect(() => draft.readdress(purposeFor('bert').addressee)).toThrow(
-    'invalid',
-  );
+  expect(() => draft.readdress(targetFor('bert').addressee)).toThrow('invalid');
 });
 
 test('quick typing shares saves, and the last text is the one stored', async () => {

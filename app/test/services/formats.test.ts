@@ -24,8 +24,8 @@ async function offlinePhoneFrom(sample: string) {
 
 test('format 1 opens, and its queued message is sent', async () => {
   const phone = await offlinePhoneFrom('format-1');
-  expect(phone.desk.presence.user.displayName).toBe('Bo Example');
-  expect(phone.shift.preferences.get().lastSettingId).toBe('maple');
+  expect(phone.sessions.sessionState.user.displayName).toBe('Bo Example');
+  expect(phone.session.preferences.get().lastSettingId).toBe('maple');
   expect(phone.draftFor('bert').item.text).toBe('Bert has');
   expect(phone.items).toMatchObject([
     { status: 'draft_local' },

@@ -11,13 +11,13 @@ beforeEach(async () => {
   await author.post({ text: 'As written', photos: [10] });
   ada = await StaffPhone.of(home, 'ada');
   ben = await StaffPhone.of(home, 'ben');
-  [shown] = (await ada.shift.api.messages.awaitingReview('maple')).items;
+  [shown] = (await ada.session.api.messages.awaitingReview('maple')).items;
 });
 
 const decide = (phone, verdict) =>
-  phone.shift.moderation.decide(shown, verdict);
+  phone.session.moderation.decide(shown, verdict);
 const edit = (phone, text) =>
-  phone.shift.moderation.edit(shown, text, shown.media);
+  phone.session.moderation.edit(shown, text, shown.media);
 
 async function loseReplyTo(action) {
   ada.network.mishap = () => 'lost reply';
@@ -91,7 +91,7 @@ test('an edit never overwrites a colleague’s', async () => {
 
 test('an edit never overwrites a colleague’s that lies under a later one of one’s own', async () => {
   const { message } = await edit(ben, 'By a colleague');
-  await ada.shift.moderation.edit(message, 'Built on it', message.media);
+  await ada.session.moderation.edit(message, 'Built on it', message.media);
   expect(await edit(ada, 'From the stale card')).toMatchObject({
     outcome: 'changed',
     message: { text: 'Built on it' },
@@ -102,7 +102,7 @@ test('a demoted administrator is refused, and the app learns the new role', asyn
   await home.server.setRole('ben', 'maple', 'regular');
   await expect(decide(ben, 'approve')).rejects.toThrow('forbidden');
   await ben.steps.quiet();
-  expect(ben.desk.presence.user.memberships).toMatchObject([
+  expect(ben.sessions.sessionState.user.memberships).toMatchObject([
     { role: 'regular' },
   ]);
 });

@@ -1,5 +1,5 @@
 import { careHome } from '../support/care-home';
-import { familyOf, purposeFor } from '../support/cast';
+import { familyOf, targetFor } from '../support/cast';
 import { DAY } from '../support/fake-clock';
 import { StaffPhone } from '../support/staff-phone';
 
@@ -46,7 +46,7 @@ test('a message stays reachable when its author’s last membership is gone', as
   await phone.join('wifi');
   await phone.restart();
 
-  expect(phone.desk.presence.user.memberships).toEqual([]);
+  expect(phone.sessions.sessionState.user.memberships).toEqual([]);
   expect(phone.items).toMatchObject([{ lastError: 'not_member' }]);
   expect(resendOf(phone).item.text).toBe('Goodbye');
 });
@@ -56,7 +56,7 @@ describe('resending a refused message', () => {
     const phone = await withRefusedMessage();
     const [refused] = phone.items;
     const draft = resendOf(phone);
-    await draft.readdress(purposeFor('bert').addressee);
+    await draft.readdress(targetFor('bert').addressee);
     await phone.outbox.publish(draft);
 
     expect(draft.item.id).not.toBe(refused.id);
@@ -141,9 +141,13 @@ test('a message that an administrator rejected is resent with copies of its phot
     text: 'Tea',
     photos: [10, 11],
   });
-  const { shift } = await StaffPhone.of(home, 'ada');
-  const shown = await shift.api.messages.read({ id, settingId: 'maple' });
-  const { message } = await shift.moderation.decide(shown, 'reject', 'Blurred');
+  const { session } = await StaffPhone.of(home, 'ada');
+  const shown = await session.api.messages.read({ id, settingId: 'maple' });
+  const { message } = await session.moderation.decide(
+    shown,
+    'reject',
+    'Blurred',
+  );
 
   const begin = () => phone.outbox.drafts.resendRejected(message, 'Maple');
   const [draft, again] = await Promise.all([begin(), begin()]);

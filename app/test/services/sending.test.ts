@@ -1,4 +1,4 @@
-import { retryDelay } from '../../src/services/outbox/courier';
+import { retryDelay } from '../../src/services/outbox/sender';
 import { careHome } from '../support/care-home';
 import { familyOf } from '../support/cast';
 import { DAY, MINUTE, SECOND } from '../support/fake-clock';
@@ -101,8 +101,8 @@ test('a message that failed in one setting is counted there and retried there, w
   const phone = await StaffPhone.of(home, 'bo');
   phone.network.spoilNext('POST /media', 'lost request');
   await phone.post({ to: 'anna', photos: [10] });
-  await phone.shift.preferences.set({ lastSettingId: 'willow' });
-  await phone.shift.api.directory.residents('willow');
+  await phone.session.preferences.set({ lastSettingId: 'willow' });
+  await phone.session.api.directory.residents('willow');
   expect(phone.items).toMatchObject([{ settingId: 'maple', attempts: 1 }]);
 
   await phone.wait(30 * SECOND);
@@ -134,8 +134,8 @@ describe('trying again', () => {
       const { id } = await phone.post();
       await phone.join('none');
       if (status === 'removed') {
-        const { shift } = await StaffPhone.of(home, 'ben');
-        await shift.moderation.decide({ id, settingId: 'maple' }, 'remove');
+        const { session } = await StaffPhone.of(home, 'ben');
+        await session.moderation.decide({ id, settingId: 'maple' }, 'remove');
       }
       await phone.wait(DAY);
       await home.restart();
@@ -218,7 +218,9 @@ describe('on mobile data', () => {
 
     expect(outcome).toBe('waiting');
     expect(phone.network.sent('POST /media')).toEqual([]);
-    expect(await phone.shift.api.directory.residents('maple')).toHaveLength(4);
+    expect(await phone.session.api.directory.residents('maple')).toHaveLength(
+      4,
+    );
   });
 
   test('consent sends that one message, for one try', async () => {

@@ -10,7 +10,7 @@ const home = careHome();
 /** Bo's phone, offline, with a message, a draft, and caches of both settings. */
 async function busyPhone() {
   const phone = await StaffPhone.of(home, 'bo');
-  const { lists, photos, api } = phone.shift;
+  const { lists, photos, api } = phone.session;
   for (const setting of ['maple', 'willow']) {
     const { id } = await phone.post({ to: setting, photos: [9] });
     const { media } = await api.messages.read({ id, settingId: setting });
@@ -38,7 +38,7 @@ const BO_LEFT_ONE = [{ authorId: 'bo', authorName: 'Bo Example', count: 1 }];
 test('a wrong password stores nothing', async () => {
   const phone = new StaffPhone(home.url);
   await phone.restart();
-  const signingIn = phone.desk.signIn(emailOf('bo'), 'not the password');
+  const signingIn = phone.sessions.signIn(emailOf('bo'), 'not the password');
   await expect(signingIn).rejects.toThrow('bad_credentials');
   expect(contentsOf(phone)).toEqual(ERASED);
 });
@@ -47,9 +47,9 @@ test('the app opens with no network', async () => {
   const phone = await busyPhone();
   const requests = phone.network.requests.length;
   await phone.restart();
-  expect(phone.desk.presence.user.displayName).toBe('Bo Example');
+  expect(phone.sessions.sessionState.user.displayName).toBe('Bo Example');
   expect(phone.items).toHaveLength(2);
-  expect(await phone.shift.lists.read('maple', ROSTER_LIST)).not.toBeNull();
+  expect(await phone.session.lists.read('maple', ROSTER_LIST)).not.toBeNull();
   expect(phone.network.requests).toHaveLength(requests);
 });
 
@@ -59,7 +59,7 @@ describe('leaving', () => {
     await home.server.endSignIns('bo');
     await phone.join('wifi');
     expect(contentsOf(phone)).toEqual(KEPT);
-    expect(phone.desk.presence).toEqual({
+    expect(phone.sessions.sessionState).toEqual({
       phase: 'signed_out',
       expired: true,
       leftBehind: BO_LEFT_ONE,
@@ -72,9 +72,9 @@ describe('leaving', () => {
 
   test('Switch user keeps the outbox, and the next user reads and sends none of it', async () => {
     const phone = await busyPhone();
-    await phone.desk.leave('switch_user');
+    await phone.sessions.leave('switch_user');
     expect(contentsOf(phone)).toEqual(KEPT);
-    expect(phone.desk.presence.leftBehind).toEqual(BO_LEFT_ONE);
+    expect(phone.sessions.sessionState.leftBehind).toEqual(BO_LEFT_ONE);
 
     await phone.join('wifi');
     await phone.signIn('ada');
@@ -85,15 +85,15 @@ describe('leaving', () => {
 
   test('Sign out erases that user’s outbox and nobody else’s', async () => {
     const phone = await busyPhone();
-    await phone.desk.leave('switch_user');
+    await phone.sessions.leave('switch_user');
     await phone.join('wifi');
     await phone.signIn('ada');
     await phone.write({ photos: [12] });
-    await phone.desk.leave('sign_out');
+    await phone.sessions.leave('sign_out');
     expect(contentsOf(phone)).toEqual(KEPT);
 
     await phone.signIn('bo');
-    await phone.desk.leave('sign_out');
+    await phone.sessions.leave('sign_out');
     expect(contentsOf(phone)).toEqual(ERASED);
   });
 
@@ -104,9 +104,9 @@ describe('leaving', () => {
       const copy = await StaffPhone.of(home, 'bo');
       copy.keychain.secret = phone.keychain.secret;
       await copy.restart();
-      await phone.desk.leave(how);
+      await phone.sessions.leave(how);
       await phone.steps.quiet();
-      await expect(copy.desk.refreshUser()).rejects.toThrow('signed_out');
+      await expect(copy.sessions.refreshUser()).rejects.toThrow('signed_out');
     },
   );
 
@@ -115,8 +115,8 @@ describe('leaving', () => {
     await home.server.setRole('bo', 'maple', null);
     await phone.join('wifi');
 
-    const { disk, desk } = phone;
-    expect(desk.presence.user.memberships).toMatchObject([
+    const { disk, sessions } = phone;
+    expect(sessions.sessionState.user.memberships).toMatchObject([
       { settingId: 'willow' },
     ]);
     expect(disk.keysWith('/cache/maple/')).toEqual([]);
@@ -131,18 +131,18 @@ describe('leaving', () => {
     const phone = await busyPhone();
     await home.server.setRole('bo', 'maple', 'contributor');
     await phone.join('mobile');
-    await phone.desk.refreshUser();
+    await phone.sessions.refreshUser();
     expect(phone.disk.keysWith('/cache/maple/')).toEqual([]);
   });
 
   test('a reply that is under way reaches nobody, and nothing is cached afterwards', async () => {
     const phone = await StaffPhone.of(home, 'bo');
-    const { api, lists } = phone.shift;
+    const { api, lists } = phone.session;
     phone.hold('GET /residents');
     const reading = api.directory.residents('maple').catch(({ code }) => code);
     await phone.steps.quiet();
     await phone.steps.advance();
-    await phone.desk.leave('switch_user');
+    await phone.sessions.leave('switch_user');
 
     expect(await reading).toBe('cancelled');
     expect(await lists.write('maple', ROSTER_LIST, [{}])).toBe(false);
@@ -159,14 +159,14 @@ describe('leaving', () => {
       await home.server.reset();
       const phone = await busyPhone();
       phone.steps.holdIf = label => label.startsWith('remove');
-      void phone.desk.leave(how);
+      void phone.sessions.leave(how);
       await phone.steps.quiet();
       for (let n = 0; n < halves; n++) await phone.steps.advance();
       finished = phone.steps.held.length === 0;
       await phone.restart();
 
-      phases.add(phone.desk.presence.phase);
-      if (phone.shift) expect(phone.keychain.secret).not.toBeNull();
+      phases.add(phone.sessions.sessionState.phase);
+      if (phone.session) expect(phone.keychain.secret).not.toBeNull();
       else expect(contentsOf(phone)).toEqual(wholly);
     }
     expect([...phases]).toEqual(['signed_in', 'signed_out']);
@@ -177,7 +177,7 @@ test('another server sees neither the account nor the outbox', async () => {
   const phone = await busyPhone();
   phone.serverUrl = 'https://other.example';
   await phone.restart();
-  expect(phone.desk.presence.leftBehind).toEqual([]);
+  expect(phone.sessions.sessionState.leftBehind).toEqual([]);
   await phone.join('wifi');
   await phone.signIn('bo');
   expect(phone.items).toEqual([]);
@@ -193,14 +193,14 @@ test('tokens of another user are never used', async () => {
 test('a slow reply about the account does not undo a newer one', async () => {
   const phone = await StaffPhone.of(home, 'ada');
   phone.hold('GET /me');
-  void phone.desk.refreshUser();
+  void phone.sessions.refreshUser();
   await phone.steps.quiet();
   await phone.steps.advance();
   phone.hold('nothing else');
   await home.server.setRole('ada', 'maple', 'regular');
-  await phone.desk.refreshUser();
+  await phone.sessions.refreshUser();
   await phone.steps.letGo();
-  expect(phone.desk.presence.user.memberships[0].role).toBe('regular');
+  expect(phone.sessions.sessionState.user.memberships[0].role).toBe('regular');
 });
 
 describe('an expired access token', () => {
@@ -212,7 +212,7 @@ describe('an expired access token', () => {
 
   test('is renewed once for all the calls that it failed', async () => {
     const phone = await withExpiredToken();
-    const { directory } = phone.shift.api;
+    const { directory } = phone.session.api;
     phone.hold('POST /auth/refresh');
     const reading = Promise.all(
       ['maple', 'willow', 'maple'].map(directory.residents),

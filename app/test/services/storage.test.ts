@@ -55,7 +55,7 @@ describe('when storage is full', () => {
   /** Android's 6 MB, used up by a roster and walls. */
   async function besideFullCaches() {
     const phone = await StaffPhone.of(home, 'bo', 'none');
-    const { lists } = phone.shift;
+    const { lists } = phone.session;
     await lists.write('maple', ROSTER_LIST, filler(2500));
     for (let wall = 0; wall < 180; wall++)
       await lists.write('maple', `wall-${wall}`, filler(20));
@@ -63,22 +63,22 @@ describe('when storage is full', () => {
     return phone;
   }
 
-  test('200 messages are queued and none is lost: walls give way, and the roster stays', async () => {
+  test('200 messages are queued and none is lost: cached walls are deleted, and the roster stays', async () => {
     const phone = await besideFullCaches();
     for (let n = 0; n < 200; n++)
       await phone.post({ text: `${n} ${'🌷'.repeat(1990)}` });
     await phone.restart();
 
-    const { lists } = phone.shift;
+    const { lists } = phone.session;
     expect(await lists.read('maple', 'wall-0')).toBeNull();
     expect((await lists.read('maple', ROSTER_LIST)).items).toHaveLength(2500);
     await phone.join('wifi');
     expect(await home.messages()).toHaveLength(200);
   });
 
-  test('the roster gives way last', async () => {
+  test('the cached roster is deleted last', async () => {
     const phone = await StaffPhone.of(home, 'bo', 'none');
-    await phone.shift.lists.write('maple', ROSTER_LIST, filler(10));
+    await phone.session.lists.write('maple', ROSTER_LIST, filler(10));
     phone.disk.valueCapacity = phone.disk.valueBytes;
     await phone.post();
     expect(phone.items).toMatchObject([{ status: 'queued' }]);
@@ -87,11 +87,11 @@ describe('when storage is full', () => {
 
   test('a photo that cannot be kept is refused, and does not cost the roster', async () => {
     const phone = await StaffPhone.of(home, 'bo', 'none');
-    await phone.shift.lists.write('maple', ROSTER_LIST, filler(10));
+    await phone.session.lists.write('maple', ROSTER_LIST, filler(10));
     phone.disk.fileCapacity = 0;
     const adding = phone.draftFor('maple').addPhoto(await picture(10));
     await expect(adding).rejects.toThrow('device_storage');
-    expect(await phone.shift.lists.read('maple', ROSTER_LIST)).not.toBeNull();
+    expect(await phone.session.lists.read('maple', ROSTER_LIST)).not.toBeNull();
   });
 
   test('a failed save never says "Saved", and the draft keeps everything for another tap', async () => {

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { Failure } from '../../src/services/failure';
 import { filesOf } from '../../src/services/outbox/item';
-import { emailOf, PASSWORD, purposeFor, STAFF } from '../support/cast';
+import { emailOf, PASSWORD, targetFor, STAFF } from '../support/cast';
 import { MINUTE } from '../support/fake-clock';
 import { FakePhone } from '../support/fake-phone';
 import { Ledger } from './ledger';
@@ -62,13 +62,13 @@ export class World {
   /** A `doomed` message is one that the server has a reason to refuse. */
   async compose({ to, photos, ending, doomed }) {
     if (!(await this.takeUpPhone())) return;
-    const purpose = purposeFor(to);
-    if (doomed && purpose.addressee)
+    const target = targetFor(to);
+    if (doomed && target.addressee)
       await this.setResident({ resident: to, status: 'deactivated' });
     else if (doomed)
       await this.setRole({ user: this.userId, setting: to, role: null });
-    const draft = this.phone.outbox.drafts.open(purpose);
-    this.write(draft, purpose, { photos, ending });
+    const draft = this.phone.outbox.drafts.open(target);
+    this.write(draft, target, { photos, ending });
   }
 
   /** With `mended`, the reason for the refusal is gone. */
@@ -87,11 +87,11 @@ export class World {
         });
     }
     const draft = this.phone.outbox.drafts.resendRefused(refused);
-    const other = to && purposeFor(to);
-    const purpose = other?.settingId === refused.settingId ? other : refused;
-    this.meanwhile(draft.readdress(purpose.addressee));
+    const other = to && targetFor(to);
+    const target = other?.settingId === refused.settingId ? other : refused;
+    this.meanwhile(draft.readdress(target.addressee));
     const ending = walkAway ? 'walk away' : 'publish';
-    this.write(draft, purpose, { photos: 0, ending, replacing: refused.id });
+    this.write(draft, target, { photos: 0, ending, replacing: refused.id });
   }
 
   deleteItem({ pick }) {
@@ -114,16 +114,16 @@ export class World {
   }
 
   reopen() {
-    if (this.phone.shift) this.meanwhile(this.phone.outbox.wake());
+    if (this.phone.session) this.meanwhile(this.phone.outbox.wake());
   }
 
   async leave({ how, user }) {
-    if (how === 'sign_out' && this.phone.shift) {
+    if (how === 'sign_out' && this.phone.session) {
       await this.finishTyping();
       this.ledger.signingOut(this.userId);
     }
     this.holder = user;
-    this.meanwhile(this.phone.desk.leave(how));
+    this.meanwhile(this.phone.sessions.leave(how));
   }
 
   // What happens to them.
@@ -139,7 +139,7 @@ export class World {
     this.ledger.forgetPermissions();
     phone.boot();
     phone.steps.holdIf = isWriteOrRequest;
-    this.meanwhile(phone.desk.restore());
+    this.meanwhile(phone.sessions.restore());
   }
 
   connect({ connection, silently }) {
@@ -192,11 +192,11 @@ export class World {
   // The machinery.
 
   private get userId() {
-    return this.phone.desk.presence.user?.id;
+    return this.phone.sessions.sessionState.user?.id;
   }
 
   private itemsIn(...statuses) {
-    if (!this.phone.shift) return [];
+    if (!this.phone.session) return [];
     return this.phone.items.filter(item => statuses.includes(item.status));
   }
 
@@ -254,18 +254,18 @@ export class World {
   /** Whether someone is signed in and free to write, after trying to bring that about. */
   private async takeUpPhone() {
     await this.finishTyping();
-    const { desk, steps } = this.phone;
-    while (!desk.shift && steps.held.length > 0) await this.tick();
-    if (!desk.shift) {
+    const { sessions, steps } = this.phone;
+    while (!sessions.session && steps.held.length > 0) await this.tick();
+    if (!sessions.session) {
       this.meanwhile(this.signIn());
       await steps.quiet();
-      while (!desk.shift && steps.held.length > 0) await this.tick();
+      while (!sessions.session && steps.held.length > 0) await this.tick();
     }
-    return desk.shift !== null;
+    return sessions.session !== null;
   }
 
   private signIn() {
-    return this.phone.desk.signIn(emailOf(this.holder), PASSWORD);
+    return this.phone.sessions.signIn(emailOf(this.holder), PASSWORD);
   }
 
   private async tick(turn = 0) {
@@ -292,7 +292,7 @@ export class World {
         this.checkReply(request);
       }
     }
-    for (const { authorId } of this.phone.shift ? this.phone.items : [])
+    for (const { authorId } of this.phone.session ? this.phone.items : [])
       assert.equal(authorId, this.userId, 'Shown to the next user');
   }
 
@@ -325,7 +325,7 @@ export class World {
 
     const left = [];
     for (const user of USERS) {
-      await phone.desk.leave('switch_user');
+      await phone.sessions.leave('switch_user');
       this.holder = user;
       await this.signIn();
       await phone.steps.quiet();

@@ -13,7 +13,7 @@ export const emailOf = (userId: string) => STAFF[userId].email;
 export const familyOf = (residentId: string) => RESIDENTS[residentId].familyId;
 
 /** What a draft is for. `to` is a resident, or a setting for a message to all. */
-export function purposeFor(to: string) {
+export function targetFor(to: string) {
   const resident = RESIDENTS[to];
   const settingId = resident?.settingId ?? to;
   const addressee = resident && {

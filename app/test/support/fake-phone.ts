@@ -1,4 +1,4 @@
-import { FrontDesk } from '../../src/services/account/front-desk';
+import { SessionManager } from '../../src/services/account/session-manager';
 import { FakeClock } from './fake-clock';
 import { FakeDisk } from './fake-disk';
 import { FakeNetwork } from './fake-network';
@@ -12,7 +12,7 @@ export class FakePhone {
   readonly network: FakeNetwork;
   serverUrl = 'https://care.example';
   steps = new Steps();
-  desk: FrontDesk;
+  sessions: SessionManager;
 
   private uuids = 0;
 
@@ -20,12 +20,12 @@ export class FakePhone {
     this.network = new FakeNetwork(standInUrl);
   }
 
-  get shift() {
-    return this.desk.shift;
+  get session() {
+    return this.sessions.session;
   }
 
   get outbox() {
-    return this.shift.outbox;
+    return this.session.outbox;
   }
 
   get items() {
@@ -38,12 +38,12 @@ export class FakePhone {
     this.clock.timers = [];
     this.network.listeners = new Set();
     this.steps = new Steps();
-    this.desk = new FrontDesk(this.device());
+    this.sessions = new SessionManager(this.device());
   }
 
   async restart() {
     this.boot();
-    await this.desk.restore();
+    await this.sessions.restore();
     await this.steps.quiet();
   }
 

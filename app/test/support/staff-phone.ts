@@ -1,4 +1,4 @@
-import { emailOf, PASSWORD, purposeFor } from './cast';
+import { emailOf, PASSWORD, targetFor } from './cast';
 import { FakePhone } from './fake-phone';
 import { picture } from './pictures';
 
@@ -13,17 +13,17 @@ export class StaffPhone extends FakePhone {
   }
 
   async signIn(userId: string) {
-    await this.desk.signIn(emailOf(userId), PASSWORD);
+    await this.sessions.signIn(emailOf(userId), PASSWORD);
     await this.steps.quiet();
   }
 
   async handTo(userId: string) {
-    await this.desk.leave('switch_user');
+    await this.sessions.leave('switch_user');
     await this.signIn(userId);
   }
 
   draftFor(to: string) {
-    return this.outbox.drafts.open(purposeFor(to));
+    return this.outbox.drafts.open(targetFor(to));
   }
 
   /** `photos` lists the width of each. */

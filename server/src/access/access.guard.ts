@@ -6,7 +6,7 @@ import {
 } from '@nestjs/common';
 import { Reflector } from '@nestjs/core';
 import type { Request } from 'express';
-import { invalidField, Refusal } from '../common/refusal';
+import { invalidField, ApiError } from '../common/api-error';
 import { FeedKeyService } from '../family-feed/feed-key.service';
 import {
   AccessTokenService,
@@ -31,7 +31,7 @@ export class AccessGuard implements CanActivate {
       AUDIENCE,
       context.getHandler(),
     );
-    if (audience === undefined) throw new Refusal('forbidden');
+    if (audience === undefined) throw new ApiError('forbidden');
     if (audience === 'anyone') return true;
 
     const request = context.switchToHttp().getRequest<Request>();
@@ -45,8 +45,8 @@ export class AccessGuard implements CanActivate {
     if (audience === 'signed_in') return true;
     if (!visitor.settingId) throw invalidField(SETTING_HEADER, 'is required');
     if (audience === 'setting_visitor') return true;
-    if (!isMember(visitor)) throw new Refusal('not_member');
-    if (!can(visitor.role, audience)) throw new Refusal('forbidden');
+    if (!isMember(visitor)) throw new ApiError('not_member');
+    if (!can(visitor.role, audience)) throw new ApiError('forbidden');
     return true;
   }
 
@@ -54,7 +54,7 @@ export class AccessGuard implements CanActivate {
     const signInId = await this.accessTokens.signInIdOf(request);
     const settingId = request.header(SETTING_HEADER) ?? '';
     const visitor = signInId && (await this.signIns.who(signInId, settingId));
-    if (!visitor) throw new Refusal('signed_out');
+    if (!visitor) throw new ApiError('signed_out');
     return visitor;
   }
 
@@ -62,6 +62,6 @@ export class AccessGuard implements CanActivate {
     const key = bearerTokenOf(request);
     const settingId = key && (await this.feedKeys.settingOf(key));
     if (settingId) return { settingId };
-    throw new Refusal('signed_out', { message: 'Unknown feed key' });
+    throw new ApiError('signed_out', { message: 'Unknown feed key' });
   }
 }

@@ -1,7 +1,7 @@
 import { photoUrlOf, type CareSetting } from '@care/contract';
 import { Injectable } from '@nestjs/common';
 import type { SettingMember } from '../access/callers';
-import { Refusal } from '../common/refusal';
+import { ApiError } from '../common/api-error';
 import { Database } from '../database/database';
 
 @Injectable()
@@ -9,7 +9,7 @@ export class CareSettingsService {
   constructor(private readonly database: Database) {}
 
   async profile(member: SettingMember, id: string): Promise<CareSetting> {
-    if (id !== member.settingId) throw new Refusal('not_found');
+    if (id !== member.settingId) throw new ApiError('not_found');
     const { photoPath, contributorSeesCodes, ...texts } =
       await this.database.read
         .selectFrom('careSettings')

@@ -1,5 +1,5 @@
 import pLimit from 'p-limit';
-import { Refusal } from './refusal';
+import { ApiError } from './api-error';
 
 interface QueueSize {
   running: number;
@@ -11,7 +11,7 @@ export function boundedQueue({ running, waiting }: QueueSize) {
   const limit = pLimit(running);
   return async <Result>(job: () => Promise<Result>): Promise<Result> => {
     if (limit.pendingCount < waiting) return limit(job);
-    throw new Refusal('slow_down', {
+    throw new ApiError('slow_down', {
       message: 'The server is busy. Please try again shortly',
       retryAfterSeconds: 5,
     });

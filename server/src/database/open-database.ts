@@ -1,4 +1,4 @@
-import { Refusal } from '../common/refusal';
+import { ApiError } from '../common/api-error';
 import { dataPaths, prepareDataDir } from '../config/data-dir';
 import type { ServerConfig } from '../config/server-config';
 import { SetupError } from '../config/setup-error';
@@ -34,7 +34,7 @@ export async function openDatabase({
     );
   } catch (error) {
     if (error instanceof SetupError) throw error;
-    const cause = error instanceof Refusal ? (error.cause ?? error) : error;
+    const cause = error instanceof ApiError ? (error.cause ?? error) : error;
     const { message, code } = cause as NodeJS.ErrnoException;
     throw new SetupError(
       `Cannot open the database at ${databaseUrl ? 'DATABASE_URL' : sqliteFile}: ${message || code}`,

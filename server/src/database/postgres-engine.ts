@@ -1,6 +1,6 @@
 import { Kysely, PostgresDialect, sql, type PostgresPoolClient } from 'kysely';
 import { DatabaseError, Pool, TypeOverrides, types, type ClientBase } from 'pg';
-import { Refusal } from '../common/refusal';
+import { ApiError } from '../common/api-error';
 import { SECOND } from '../common/time';
 import type { Engine, Queries, Work } from './engine';
 import type { Tables } from './tables';
@@ -81,7 +81,7 @@ export class PostgresEngine implements Engine {
   /** Kysely neither names statements nor tells a lost connection from a faulty query. */
   private async borrow(pool: Pool): Promise<PostgresPoolClient> {
     const client = await pool.connect().catch((cause: unknown) => {
-      throw new Refusal('unavailable', { cause });
+      throw new ApiError('unavailable', { cause });
     });
     let broken = false;
     const query = (text: string, values: unknown[]) =>
@@ -90,7 +90,7 @@ export class PostgresEngine implements Engine {
         .catch((cause: unknown) => {
           if (!meansUnavailable(cause)) throw cause;
           broken = true;
-          throw new Refusal('unavailable', { cause });
+          throw new ApiError('unavailable', { cause });
         });
     return {
       // The type's other overload is for cursors, which nothing here uses.

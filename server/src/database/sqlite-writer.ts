@@ -1,14 +1,14 @@
 import type Sqlite from 'better-sqlite3';
 import { setImmediate, setTimeout } from 'node:timers/promises';
-import { Refusal } from '../common/refusal';
+import { ApiError } from '../common/api-error';
 import { SECOND } from '../common/time';
 import type { Queries, Work } from './engine';
 
 /** How long a write waits for another process, such as an import, to give up the write lock. */
-const PATIENCE = 45 * SECOND;
+const WRITE_LOCK_TIMEOUT = 45 * SECOND;
 const RETRY_MS = 5;
 /** A read meets a lock only while another process opens or closes the file. */
-const READ_PATIENCE = 5 * SECOND;
+const READ_LOCK_TIMEOUT = 5 * SECOND;
 
 export const isLockedOut = (error: unknown): boolean =>
   (error as { code?: string }).code?.startsWith('SQLITE_BUSY') ?? false;
@@ -40,7 +40,7 @@ export class SqliteWriter {
 
   enqueue<Result>(work: Work<Result>): Promise<Result> {
     return new Promise((resolve, reject) => {
-      const giveUpAt = performance.now() + PATIENCE;
+      const giveUpAt = performance.now() + WRITE_LOCK_TIMEOUT;
       this.waiting.push({ work, giveUpAt, resolve, reject });
       this.draining ??= this.drain();
     });
@@ -90,7 +90,7 @@ export class SqliteWriter {
       if (isLockedOut(error)) return false;
       throw error;
     } finally {
-      this.handle.exec(`pragma busy_timeout = ${READ_PATIENCE}`);
+      this.handle.exec(`pragma busy_timeout = ${READ_LOCK_TIMEOUT}`);
     }
   }
 
@@ -114,7 +114,7 @@ export class SqliteWriter {
     const now = performance.now();
     const message = 'The database is busy. Please try again shortly';
     for (const write of batch.filter(({ giveUpAt }) => giveUpAt <= now))
-      write.reject(new Refusal('unavailable', { message }));
+      write.reject(new ApiError('unavailable', { message }));
     this.waiting = batch
       .filter(({ giveUpAt }) => giveUpAt > now)
       .concat(this.waiting);

@@ -118,7 +118,7 @@ export interface SignInRow {
 }
 
 /** One failed sign-in or one request for a reset link. */
-export interface StrikeRow {
+export interface AttemptRow {
   kind: 'failed_sign_in' | 'reset_request';
   /** A digest, because people also type passwords into the e-mail field. */
   emailDigest: string;
@@ -138,7 +138,7 @@ export interface Tables {
   photoUploaders: { path: string; userId: string };
   signIns: SignInRow;
   resetLinks: { digest: string; userId: string; expiresAt: string };
-  strikes: StrikeRow;
+  strikes: AttemptRow;
   feedKeys: { digest: string; settingId: string; createdAt: string };
   secrets: { name: 'access_token'; value: string };
   migrations: { version: number; appliedAt: string };

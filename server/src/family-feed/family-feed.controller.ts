@@ -9,7 +9,7 @@ import { ApiHeader } from '@nestjs/swagger';
 import type { Request } from 'express';
 import type { FeedReader } from '../access/callers';
 import { OpenTo } from '../access/open-to';
-import { invalidField } from '../common/refusal';
+import { invalidField } from '../common/api-error';
 import { Replies } from '../http/replies';
 import { PhotoParamDto, PhotoQueryDto } from '../media/dto/photo-requests.dto';
 import { jpegReply, RepliesWithJpeg } from '../media/jpeg-reply';

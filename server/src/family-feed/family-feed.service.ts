@@ -1,6 +1,6 @@
 import type { Page } from '@care/contract';
 import { Injectable } from '@nestjs/common';
-import { Refusal } from '../common/refusal';
+import { ApiError } from '../common/api-error';
 import { Database } from '../database/database';
 import type { MessageRow } from '../database/tables';
 import { PhotoFiles, type PhotoSize } from '../media/photo-files';
@@ -67,7 +67,7 @@ export class FamilyFeedService {
       .where(eb => eb('kind', '=', 'all').or('familyId', '=', familyId))
       .limit(1)
       .executeTakeFirst();
-    if (!shown) throw new Refusal('not_found');
+    if (!shown) throw new ApiError('not_found');
     return this.files.read(shown.path, size);
   }
 
@@ -80,7 +80,7 @@ export class FamilyFeedService {
       .where('familyCode', '=', familyCode)
       .executeTakeFirst();
     if (!resident)
-      throw new Refusal('not_found', { message: 'Unknown family code' });
+      throw new ApiError('not_found', { message: 'Unknown family code' });
     const until = resident.deactivatedAt ?? NEWEST.time;
     return { settingId, familyId: resident.familyId, until };
   }

@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { Refusal } from '../common/refusal';
+import { ApiError } from '../common/api-error';
 import { Database } from '../database/database';
 import type { LivenessDto } from './dto/liveness.dto';
 
@@ -12,9 +12,9 @@ export class HealthService {
       await this.database.read.selectFrom('migrations').selectAll().execute();
       return { status: 'ok' };
     } catch (cause) {
-      throw cause instanceof Refusal
+      throw cause instanceof ApiError
         ? cause
-        : new Refusal('unavailable', { cause });
+        : new ApiError('unavailable', { cause });
     }
   }
 }

@@ -1,6 +1,6 @@
 import type { ArgumentMetadata, PipeTransform, Type } from '@nestjs/common';
 import { validateSync } from 'class-validator';
-import { invalidField, Refusal } from '../common/refusal';
+import { invalidField, ApiError } from '../common/api-error';
 
 /**
  * Copies a DTO's own fields out of a body, query or path, and validates them. Other fields are ignored.
@@ -18,6 +18,6 @@ export class DtoPipe implements PipeTransform {
     const [fault] = validateSync(dto, { stopAtFirstError: true });
     if (!fault) return dto;
     const [message] = Object.values(fault.constraints ?? {});
-    throw new Refusal('invalid', { field: fault.property, message });
+    throw new ApiError('invalid', { field: fault.property, message });
   }
 }

@@ -1,6 +1,6 @@
 import type { MediaChoice, MediaRef } from '@care/contract';
 import type { SettingMember } from '../access/callers';
-import { Refusal } from '../common/refusal';
+import { ApiError } from '../common/api-error';
 import { timestamp } from '../common/time';
 import type { Queries } from '../database/engine';
 import { messagesShowingIt, wasUploadedBy } from './photo-uses';
@@ -36,7 +36,7 @@ export async function claimPhotos(
     .execute();
   return choices.map(({ path, isCollage }) => {
     const photo = usable.find(found => found.path === path);
-    if (!photo) throw new Refusal('media_missing');
+    if (!photo) throw new ApiError('media_missing');
     return { ...photo, isCollage: isCollage === true };
   });
 }

@@ -2,7 +2,7 @@ import { can } from '@care/contract';
 import { Injectable } from '@nestjs/common';
 import { sql } from 'kysely';
 import type { SettingMember } from '../access/callers';
-import { Refusal } from '../common/refusal';
+import { ApiError } from '../common/api-error';
 import { Database } from '../database/database';
 import type { Queries } from '../database/engine';
 import { PhotoFiles, type PhotoSize } from './photo-files';
@@ -51,7 +51,7 @@ export class PhotoReadingService {
       can(role, 'moderate') ? findInSetting : findIfShown,
       { path, settingId, userId },
     );
-    if (!photo) throw new Refusal('not_found');
+    if (!photo) throw new ApiError('not_found');
     return this.files.read(photo.path, size);
   }
 }

@@ -1,7 +1,7 @@
 import { LIMITS } from '@care/contract';
 import { open } from 'node:fs/promises';
 import sharp, { type JpegOptions, type Sharp, type SharpOptions } from 'sharp';
-import { invalidField, Refusal } from '../common/refusal';
+import { invalidField, ApiError } from '../common/api-error';
 
 // No photo is decoded again later, and every further thread keeps memory of its own.
 sharp.cache(false);
@@ -81,7 +81,7 @@ export async function renderUpload(file: string): Promise<RenderedPhoto> {
       ignoreIcc: header.icc?.includes(SRGB_RED),
     });
   } catch (error) {
-    throw error instanceof Refusal
+    throw error instanceof ApiError
       ? error
       : invalidField('file', 'is damaged or cut short');
   }

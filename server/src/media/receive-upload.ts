@@ -3,14 +3,14 @@ import busboy, { type Busboy } from 'busboy';
 import { open, writeFile, type FileHandle } from 'node:fs/promises';
 import type { IncomingMessage } from 'node:http';
 import { finished } from 'node:stream';
-import { invalidField, Refusal } from '../common/refusal';
+import { invalidField, ApiError } from '../common/api-error';
 import { OWNER_ONLY } from '../config/data-dir';
 
 /** What multipart may add around the file. */
 const FRAMING_BYTES = 64 * 1024;
 
 const tooLarge = () =>
-  new Refusal('too_large', {
+  new ApiError('too_large', {
     message: `A photo may have at most ${LIMITS.photoBytes / 1024 / 1024} MB`,
   });
 

@@ -1,5 +1,5 @@
 import { contentProblem } from '@care/contract';
-import { invalidField } from '../common/refusal';
+import { invalidField } from '../common/api-error';
 
 /** The DTOs have checked each field's own limit; this is the rule that spans both. */
 export function refuseIfEmpty(text: string, photos: unknown[]): void {

@@ -2,7 +2,7 @@ import { can, type Page, type StaffMessage } from '@care/contract';
 import { Injectable } from '@nestjs/common';
 import { sql } from 'kysely';
 import type { SettingMember } from '../access/callers';
-import { Refusal } from '../common/refusal';
+import { ApiError } from '../common/api-error';
 import { Database, type QueryTemplate } from '../database/database';
 import type { Queries } from '../database/engine';
 import type { MessageRow } from '../database/tables';
@@ -43,7 +43,7 @@ export class MessageReadingService {
   ) {}
 
   reviewQueue(member: SettingMember, after?: string) {
-    if (!can(member.role, 'moderate')) throw new Refusal('forbidden');
+    if (!can(member.role, 'moderate')) throw new ApiError('forbidden');
     return this.list(listReviewQueue, { ...member, ...startAt(after, OLDEST) });
   }
 
@@ -60,7 +60,7 @@ export class MessageReadingService {
   async markRejectionSeen(member: SettingMember, id: string): Promise<void> {
     const row = await this.readable(member, id);
     if (row.authorId !== member.userId)
-      throw new Refusal('forbidden', {
+      throw new ApiError('forbidden', {
         message: 'Only its author can mark a rejection as seen',
       });
     if (row.status !== 'rejected') return;
@@ -81,7 +81,7 @@ export class MessageReadingService {
       id: id.toLowerCase(),
     });
     if (row && mayRead(member, row)) return row;
-    throw new Refusal('not_found');
+    throw new ApiError('not_found');
   }
 
   private async list(

@@ -7,7 +7,7 @@ import {
 } from '@care/contract';
 import { Injectable } from '@nestjs/common';
 import type { SettingMember } from '../access/callers';
-import { invalidField, Refusal } from '../common/refusal';
+import { invalidField, ApiError } from '../common/api-error';
 import { timestamp } from '../common/time';
 import { Database } from '../database/database';
 import type { Queries } from '../database/engine';
@@ -120,10 +120,10 @@ export class ModerationService {
     const { action } = moderation;
     const after = await this.database.writeLocked(`message ${id}`, async tx => {
       const [row] = await this.database.runPrepared(findMessage, { id }, tx);
-      if (row?.settingId !== admin.settingId) throw new Refusal('not_found');
+      if (row?.settingId !== admin.settingId) throw new ApiError('not_found');
       if (!allowedStatuses(moderation).includes(row.status))
-        throw new Refusal('already_handled');
-      if (!hasRead(admin, row, moderation)) throw new Refusal('changed');
+        throw new ApiError('already_handled');
+      if (!hasRead(admin, row, moderation)) throw new ApiError('changed');
 
       const now = timestamp();
       const changes: Changes = {

@@ -5,7 +5,7 @@ import {
   type StaffMessage,
 } from '@care/contract';
 import { Injectable } from '@nestjs/common';
-import { Refusal } from '../common/refusal';
+import { ApiError } from '../common/api-error';
 import { Database } from '../database/database';
 import type { Queries } from '../database/engine';
 import type { MessageRow, ResidentRow } from '../database/tables';
@@ -53,9 +53,9 @@ export class RecipientsService {
   ): Promise<Recipient> {
     const resident = await this.resident(settingId, familyId, tx);
     if (recipientProblem(resident) === 'deactivated')
-      throw new Refusal('resident_deactivated');
+      throw new ApiError('resident_deactivated');
     if (resident.familyId !== familyId)
-      throw new Refusal('not_found', {
+      throw new ApiError('not_found', {
         message: 'This family is no longer linked to the resident',
       });
     return toRecipient(resident);
@@ -88,6 +88,6 @@ export class RecipientsService {
     const args = { settingId, familyId };
     const [resident] = await this.database.runPrepared(findResident, args, tx);
     if (resident) return resident;
-    throw new Refusal('not_found', { message: 'Family not found' });
+    throw new ApiError('not_found', { message: 'Family not found' });
   }
 }

@@ -11,7 +11,7 @@ import {
   type SettingMember,
   type SettingVisitor,
 } from '../access/callers';
-import { invalidField, Refusal } from '../common/refusal';
+import { invalidField, ApiError } from '../common/api-error';
 import { timestamp } from '../common/time';
 import { Database } from '../database/database';
 import type { Queries } from '../database/engine';
@@ -112,7 +112,7 @@ export class SubmissionService {
     author: SettingVisitor,
     sent: NewMessage,
   ): Promise<StaffMessage> {
-    if (!isMember(author)) throw new Refusal('not_member');
+    if (!isMember(author)) throw new ApiError('not_member');
     checkFields(author, sent);
     const row = newRow(id, author, sent);
     const recipient =
@@ -141,7 +141,7 @@ export class SubmissionService {
 
   private async insert(tx: Queries, row: MessageRow): Promise<MessageRow> {
     const added = await this.database.runPrepared(insertUnlessKnown, row, tx);
-    if (added.length === 0) throw new Refusal('id_taken');
+    if (added.length === 0) throw new ApiError('id_taken');
     return row;
   }
 }

@@ -1,7 +1,7 @@
 import { residentFinder, seesFamilyCodes, type Resident } from '@care/contract';
 import { Injectable } from '@nestjs/common';
 import type { SettingMember } from '../access/callers';
-import { Refusal } from '../common/refusal';
+import { ApiError } from '../common/api-error';
 import { Database } from '../database/database';
 import type { RosterQueryDto } from './dto/roster-query.dto';
 import { toResident } from './resident-view';
@@ -23,7 +23,7 @@ export class ResidentsService {
 
   async profile(viewer: Viewer, id: string): Promise<Resident> {
     const [resident] = await this.load(viewer, { 'residents.id': id });
-    if (!resident) throw new Refusal('not_found');
+    if (!resident) throw new ApiError('not_found');
     return resident;
   }
 

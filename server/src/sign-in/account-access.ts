@@ -1,5 +1,5 @@
 import type { Queries } from '../database/engine';
-import { forgetFailedSignIns } from './strikes';
+import { forgetFailedSignIns } from './rate-limit';
 
 /** Signs the user out on every device. */
 export async function endSignIns(tx: Queries, userId: string): Promise<void> {

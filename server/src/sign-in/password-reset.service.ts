@@ -2,7 +2,7 @@ import { canonicalEmail, RESET_LINK_PREFIX } from '@care/contract';
 import { Injectable } from '@nestjs/common';
 import { HttpAdapterHost } from '@nestjs/core';
 import { BackgroundWork } from '../common/background-work';
-import { invalidField } from '../common/refusal';
+import { invalidField } from '../common/api-error';
 import { digestOf, newSecretToken } from '../common/secret-token';
 import { HOUR, timestamp } from '../common/time';
 import { ServerConfig } from '../config/server-config';
@@ -13,7 +13,7 @@ import { replacePassword } from './account-access';
 import { Mailer } from './mailer';
 import { passwordHashOf } from './password-hash';
 import { resetLetter } from './reset-letter';
-import { addStrike, refuseIfPaused, strikeLock } from './strikes';
+import { recordAttempt, refuseIfPaused, rateLimitLock } from './rate-limit';
 
 async function ownerOfLink(db: Queries, token: string) {
   const owner = await db
@@ -40,9 +40,9 @@ export class PasswordResetService {
   /** Looks for the account only in the background, so neither the reply nor its timing tells whether there is one. */
   async requestLink(typedEmail: string): Promise<void> {
     const email = canonicalEmail(typedEmail);
-    await this.database.writeLocked(strikeLock(email), async tx => {
+    await this.database.writeLocked(rateLimitLock(email), async tx => {
       await refuseIfPaused(tx, 'reset_request', email);
-      await addStrike(tx, 'reset_request', email);
+      await recordAttempt(tx, 'reset_request', email);
     });
     this.background.start('Sending a reset e-mail', () => this.sendLink(email));
   }
@@ -50,7 +50,7 @@ export class PasswordResetService {
   async redeemLink(token: string, password: string): Promise<void> {
     const { email } = await ownerOfLink(this.database.read, token);
     const hash = await passwordHashOf(password);
-    await this.database.writeLocked(strikeLock(email), async tx => {
+    await this.database.writeLocked(rateLimitLock(email), async tx => {
       const { userId } = await ownerOfLink(tx, token);
       await replacePassword(tx, userId, hash);
     });

@@ -3,7 +3,7 @@ import { Injectable } from '@nestjs/common';
 import { sql } from 'kysely';
 import { randomUUID } from 'node:crypto';
 import type { SettingVisitor } from '../access/callers';
-import { Refusal } from '../common/refusal';
+import { ApiError } from '../common/api-error';
 import { digestOf, newSecretToken } from '../common/secret-token';
 import { DAY, timestamp } from '../common/time';
 import { Database } from '../database/database';
@@ -12,11 +12,11 @@ import { StaffService } from '../staff/staff.service';
 import { AccessTokenService } from './access-token.service';
 import { passwordFits } from './password-hash';
 import {
-  addStrike,
+  recordAttempt,
   forgetFailedSignIns,
   refuseIfPaused,
-  strikeLock,
-} from './strikes';
+  rateLimitLock,
+} from './rate-limit';
 
 /** Counted from a refresh token's last use. */
 const SIGN_IN_LIFETIME = 30 * DAY;
@@ -63,12 +63,12 @@ export class SignInService {
     const refreshToken = newSecretToken();
     // The check took a while: other guesses may have paused the address, or a reset changed the password.
     const userId = await this.database.writeLocked(
-      strikeLock(email),
+      rateLimitLock(email),
       async tx => {
         await refuseIfPaused(tx, 'failed_sign_in', email);
         const account = await findAccount(tx, email);
         if (!fits || !account || account.passwordHash !== hash) {
-          await addStrike(tx, 'failed_sign_in', email);
+          await recordAttempt(tx, 'failed_sign_in', email);
           return null;
         }
         await forgetFailedSignIns(tx, email);
@@ -84,7 +84,7 @@ export class SignInService {
         return account.id;
       },
     );
-    if (userId === null) throw new Refusal('bad_credentials');
+    if (userId === null) throw new ApiError('bad_credentials');
     const user = await this.staff.describe(userId);
     return { accessToken: this.accessTokens.issue(id), refreshToken, user };
   }
@@ -100,7 +100,7 @@ export class SignInService {
         .returning('id')
         .executeTakeFirst(),
     );
-    if (!signIn) throw new Refusal('signed_out');
+    if (!signIn) throw new ApiError('signed_out');
     return { accessToken: this.accessTokens.issue(signIn.id) };
   }
 

@@ -1,7 +1,7 @@
 import { can, type Membership, type StaffUser } from '@care/contract';
 import { Injectable } from '@nestjs/common';
 import { sql } from 'kysely';
-import { Refusal } from '../common/refusal';
+import { ApiError } from '../common/api-error';
 import { Database } from '../database/database';
 import type { Queries } from '../database/engine';
 
@@ -53,7 +53,7 @@ export class StaffService {
 
   async describe(userId: string): Promise<StaffUser> {
     const [user] = await this.database.runPrepared(findUser, { userId });
-    if (!user) throw new Refusal('signed_out');
+    if (!user) throw new ApiError('signed_out');
     const rows = await this.database.runPrepared(listMemberships, { userId });
     const memberships = rows
       .map(({ allPending, ownPending, ...row }): Membership => ({

@@ -5,7 +5,7 @@ import {
   type StaffMessage,
 } from '@care/contract';
 import { Injectable } from '@nestjs/common';
-import { invalidField } from '../common/refusal';
+import { invalidField } from '../common/api-error';
 import { Database } from '../database/database';
 import type { Queries } from '../database/engine';
 import { toStaffMessage } from '../messages/message-view';

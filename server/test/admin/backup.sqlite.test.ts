@@ -51,10 +51,10 @@ test('a backup taken during writes restores to a server on which every message h
 test('neither command writes into a folder that holds data', async () => {
   const operator = await operatorOfMaple();
   await operator.run('backup backup');
-  expect(await operator.refusal('backup backup')).toMatch(
+  expect(await operator.apiError('backup backup')).toMatch(
     /backup holds data already/,
   );
-  expect(await operator.refusal('restore backup')).toMatch(
+  expect(await operator.apiError('restore backup')).toMatch(
     /holds data already/,
   );
   expect(existsSync(dataPaths(join(operator.desk, 'backup')).sqliteFile)).toBe(
@@ -64,22 +64,22 @@ test('neither command writes into a folder that holds data', async () => {
 
 test('what is not a backup is refused, and DATA_DIR stays empty', async () => {
   const operator = await newOperator();
-  const refusal = async (command: string) => {
+  const apiError = async (command: string) => {
     const { status, stderr } = await operator.attempt(command);
     expect(status).toBe(1);
     expect(readdirSync(operator.storage.dataDir)).toEqual([]);
     return stderr;
   };
-  expect(await refusal('restore .')).toMatch(/is not a finished backup/);
+  expect(await apiError('restore .')).toMatch(/is not a finished backup/);
   operator.file(
     'care-home.sqlite',
     'Only text, and long enough to be read.'.repeat(20),
   );
-  expect(await refusal('restore .')).toMatch(
+  expect(await apiError('restore .')).toMatch(
     /Cannot copy the database.*not a database/,
   );
-  expect(await refusal('backup backup')).toMatch(/There is no database in/);
-  expect(await refusal('residents list --setting maple')).toMatch(
+  expect(await apiError('backup backup')).toMatch(/There is no database in/);
+  expect(await apiError('residents list --setting maple')).toMatch(
     /There is no database in/,
   );
 });

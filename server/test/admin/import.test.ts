@@ -208,7 +208,7 @@ test('a bad record gives one clear message, and the good ones beside it are not 
       settings: [{ id: 'elm', name: 'Elm' }],
       ...records,
     });
-    expect((await operator.refusal(['import', file])).split('\n')).toEqual([
+    expect((await operator.apiError(['import', file])).split('\n')).toEqual([
       expect.stringMatching(cause),
     ]);
   }
@@ -239,7 +239,7 @@ test('a file that cannot be read gives one clear message, which quotes none of i
       /more than 500,000 records/,
     ],
   ] as const) {
-    const printed = await operator.refusal(['import', file]);
+    const printed = await operator.apiError(['import', file]);
     expect(printed.split('\n')).toEqual([expect.stringMatching(cause)]);
     expect(printed).not.toContain('secret');
   }
@@ -248,7 +248,7 @@ test('a file that cannot be read gives one clear message, which quotes none of i
 test('many faults are cut short and counted', async () => {
   const operator = await operatorOfMaple();
   const file = operator.file('bad.json', { users: Array(25).fill(null) });
-  const lines = (await operator.refusal(['import', file])).split('\n');
+  const lines = (await operator.apiError(['import', file])).split('\n');
   expect(lines.slice(19)).toEqual([
     'users[19]: must be an object.',
     '…and 5 more.',

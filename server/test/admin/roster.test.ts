@@ -105,7 +105,7 @@ async function expectRefusals(
   cases: [string | Buffer, RegExp, string?][],
 ) {
   for (const [content, cause, flags] of cases)
-    expect(await operator.refusal(command(operator, content, flags))).toMatch(
+    expect(await operator.apiError(command(operator, content, flags))).toMatch(
       cause,
     );
 }

@@ -5,7 +5,7 @@ import type {
   Server,
   ServerResponse,
 } from 'node:http';
-import { Refusal } from '../../src/common/refusal';
+import { ApiError } from '../../src/common/api-error';
 
 export type Fault =
   /** The server gets the request only after `until`, a time in milliseconds or a promise. */
@@ -34,7 +34,7 @@ function answerAsServer(response: ServerResponse, code: ErrorCode): void {
   if (code === 'slow_down') response.setHeader('Retry-After', 1);
   response
     .writeHead(ERROR_STATUS[code], { 'Content-Type': 'application/json' })
-    .end(JSON.stringify(new Refusal(code).body));
+    .end(JSON.stringify(new ApiError(code).body));
 }
 
 function swallowReply(response: ServerResponse): void {

@@ -1,17 +1,17 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { colors, moods, radii, sizes } from '../../theme';
+import { colors, tones, radii, sizes } from '../../theme';
 import type { IconName } from '../../theme/icons';
-import { Glyph } from './Glyph';
+import { AppIcon } from './AppIcon';
 import { Tappable } from './Tappable';
-import { Words } from './Words';
+import { AppText } from './AppText';
 
 const LOOKS = {
-  filled: { ground: colors.brand, ink: colors.onDark },
-  soft: { ground: colors.accentWash, ink: colors.brand },
-  danger: { ground: moods.bad.text, ink: colors.onDark },
-  softDanger: { ground: moods.bad.wash, ink: moods.bad.text },
-  link: { ground: 'transparent', ink: colors.brand },
-  off: { ground: colors.hairline, ink: colors.secondary },
+  filled: { background: colors.brand, foreground: colors.onDark },
+  soft: { background: colors.accentBackground, foreground: colors.brand },
+  danger: { background: tones.bad.text, foreground: colors.onDark },
+  softDanger: { background: tones.bad.background, foreground: tones.bad.text },
+  link: { background: 'transparent', foreground: colors.brand },
+  off: { background: colors.hairline, foreground: colors.secondary },
 };
 
 interface ActionButtonProps {
@@ -38,7 +38,7 @@ export function ActionButton({
   grow,
 }: ActionButtonProps) {
   const isLink = look === 'link';
-  const { ground, ink } = LOOKS[disabled && !isLink ? 'off' : look];
+  const { background, foreground } = LOOKS[disabled && !isLink ? 'off' : look];
   return (
     <Tappable
       onPress={onPress}
@@ -46,24 +46,24 @@ export function ActionButton({
       aria-busy={busy}
       style={[
         styles.button,
-        { backgroundColor: ground },
+        { backgroundColor: background },
         isLink && styles.link,
         grow && styles.grow,
       ]}
     >
       {busy ? (
-        <ActivityIndicator color={ink} aria-hidden />
+        <ActivityIndicator color={foreground} aria-hidden />
       ) : (
-        icon && <Glyph name={icon} size={20} color={ink} />
+        icon && <AppIcon name={icon} size={20} color={foreground} />
       )}
-      <Words
+      <AppText
         face={isLink ? 'link' : 'label'}
-        color={ink}
+        color={foreground}
         centered
         style={styles.label}
       >
         {label}
-      </Words>
+      </AppText>
     </Tappable>
   );
 }

@@ -1,9 +1,9 @@
 import { useState, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
-import { colors, moods, radii, sizes, typefaces } from '../../theme';
+import { colors, tones, radii, sizes, typefaces } from '../../theme';
 import { RoundButton } from './RoundButton';
-import { Words } from './Words';
+import { AppText } from './AppText';
 
 interface LabelledFieldProps extends TextInputProps {
   label: string;
@@ -24,9 +24,9 @@ export function LabelledField({
   const [revealed, setRevealed] = useState(false);
   return (
     <View style={styles.field}>
-      <Words face="link" color={colors.secondary} aria-hidden>
+      <AppText face="link" color={colors.secondary} aria-hidden>
         {label}
-      </Words>
+      </AppText>
       <View>
         <TextInput
           aria-label={label}
@@ -51,9 +51,9 @@ export function LabelledField({
         )}
       </View>
       {!!problem && (
-        <Words face="detail" color={moods.bad.text} role="alert">
+        <AppText face="detail" color={tones.bad.text} role="alert">
           {problem}
-        </Words>
+        </AppText>
       )}
     </View>
   );
@@ -73,6 +73,6 @@ const styles = StyleSheet.create({
     color: colors.text,
   },
   secret: { paddingRight: sizes.target },
-  wrong: { borderColor: moods.bad.text },
+  wrong: { borderColor: tones.bad.text },
   eye: { position: 'absolute', right: 0, height: '100%' },
 });

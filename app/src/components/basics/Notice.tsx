@@ -1,11 +1,11 @@
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { moods, radii, type Mood } from '../../theme';
+import { tones, radii, type Tone } from '../../theme';
 import type { IconName } from '../../theme/icons';
-import { Glyph } from './Glyph';
-import { Words } from './Words';
+import { AppIcon } from './AppIcon';
+import { AppText } from './AppText';
 
-export const MOOD_ICONS: Record<Mood, IconName> = {
+export const TONE_ICONS: Record<Tone, IconName> = {
   info: 'information-outline',
   quiet: 'information-outline',
   good: 'check-circle-outline',
@@ -15,23 +15,23 @@ export const MOOD_ICONS: Record<Mood, IconName> = {
 
 interface NoticeProps extends PropsWithChildren {
   text: string;
-  mood: Mood;
+  tone: Tone;
   icon?: IconName;
 }
 
-export function Notice({ text, mood, icon, children }: NoticeProps) {
-  const { wash, text: ink } = moods[mood];
+export function Notice({ text, tone, icon, children }: NoticeProps) {
+  const { background, text: foreground } = tones[tone];
   return (
-    <View style={[styles.notice, { backgroundColor: wash }]}>
-      <Glyph name={icon ?? MOOD_ICONS[mood]} size={20} color={ink} />
+    <View style={[styles.notice, { backgroundColor: background }]}>
+      <AppIcon name={icon ?? TONE_ICONS[tone]} size={20} color={foreground} />
       <View style={styles.content}>
-        <Words
+        <AppText
           face="link"
-          color={ink}
-          role={mood === 'bad' ? 'alert' : undefined}
+          color={foreground}
+          role={tone === 'bad' ? 'alert' : undefined}
         >
           {text}
-        </Words>
+        </AppText>
         {children}
       </View>
     </View>

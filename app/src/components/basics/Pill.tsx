@@ -1,19 +1,19 @@
 import { StyleSheet, View } from 'react-native';
-import { moods, radii, type Mood } from '../../theme';
-import { Words } from './Words';
+import { tones, radii, type Tone } from '../../theme';
+import { AppText } from './AppText';
 
 interface PillProps {
   label: string;
-  mood: Mood;
+  tone: Tone;
 }
 
 /** A status, in words as well as colour. */
-export function Pill({ label, mood }: PillProps) {
+export function Pill({ label, tone }: PillProps) {
   return (
-    <View style={[styles.pill, { backgroundColor: moods[mood].wash }]}>
-      <Words face="small" color={moods[mood].text}>
+    <View style={[styles.pill, { backgroundColor: tones[tone].background }]}>
+      <AppText face="small" color={tones[tone].text}>
         {label}
-      </Words>
+      </AppText>
     </View>
   );
 }

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { colors, radii, sizes } from '../../theme';
 import type { IconName } from '../../theme/icons';
-import { Glyph } from './Glyph';
+import { AppIcon } from './AppIcon';
 import { Tappable, type TappableProps } from './Tappable';
 
 interface RoundButtonProps extends TappableProps {
@@ -24,7 +24,7 @@ export function RoundButton({
       style={[styles.button, !bare && styles.disc, style]}
       {...rest}
     >
-      <Glyph
+      <AppIcon
         name={icon}
         size={24}
         color={rest.disabled ? colors.outline : colors.brand}

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { ActionButton } from '../basics/ActionButton';
-import { Backdrop } from './Backdrop';
+import { ScreenBackground } from './ScreenBackground';
 import { Placeholder, type PlaceholderProps } from './Placeholder';
 import { Scroller } from './Scroller';
 
@@ -16,12 +16,12 @@ export function FullNotice({
   ...placeholder
 }: FullNoticeProps) {
   return (
-    <Backdrop>
+    <ScreenBackground>
       <Scroller contentContainerStyle={styles.centre}>
         <Placeholder {...placeholder} />
         <ActionButton label={action} onPress={onAction} />
       </Scroller>
-    </Backdrop>
+    </ScreenBackground>
   );
 }
 

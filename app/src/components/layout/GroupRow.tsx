@@ -1,13 +1,13 @@
 import { StyleSheet, View } from 'react-native';
-import { colors, moods, type Mood } from '../../theme';
+import { colors, tones, type Tone } from '../../theme';
 import type { IconName } from '../../theme/icons';
-import { Glyph } from '../basics/Glyph';
+import { AppIcon } from '../basics/AppIcon';
 import { Tappable } from '../basics/Tappable';
-import { Words } from '../basics/Words';
+import { AppText } from '../basics/AppText';
 
 interface GroupRowProps {
   icon: IconName;
-  mood?: Mood;
+  tone?: Tone;
   label: string;
   detail?: string;
   onPress?(): unknown;
@@ -17,7 +17,7 @@ interface GroupRowProps {
 
 export function GroupRow({
   icon,
-  mood = 'info',
+  tone = 'info',
   label,
   detail,
   onPress,
@@ -25,12 +25,12 @@ export function GroupRow({
 }: GroupRowProps) {
   const content = (
     <>
-      <View style={[styles.square, { backgroundColor: moods[mood].icon }]}>
-        <Glyph name={icon} size={20} color={colors.onDark} />
+      <View style={[styles.square, { backgroundColor: tones[tone].icon }]}>
+        <AppIcon name={icon} size={20} color={colors.onDark} />
       </View>
       <View style={styles.text}>
-        <Words face="label">{label}</Words>
-        {!!detail && <Words color={colors.secondary}>{detail}</Words>}
+        <AppText face="label">{label}</AppText>
+        {!!detail && <AppText color={colors.secondary}>{detail}</AppText>}
       </View>
     </>
   );
@@ -45,8 +45,8 @@ export function GroupRow({
       style={styles.row}
     >
       {content}
-      {chosen && <Glyph name="check" />}
-      {!isChoice && <Glyph name="chevron-right" color={colors.outline} />}
+      {chosen && <AppIcon name="check" />}
+      {!isChoice && <AppIcon name="chevron-right" color={colors.outline} />}
     </Tappable>
   );
 }

@@ -2,8 +2,8 @@ import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii } from '../../theme';
 import type { IconName } from '../../theme/icons';
-import { Glyph } from '../basics/Glyph';
-import { Words } from '../basics/Words';
+import { AppIcon } from '../basics/AppIcon';
+import { AppText } from '../basics/AppText';
 
 export interface PlaceholderProps extends PropsWithChildren {
   icon: IconName;
@@ -16,15 +16,15 @@ export function Placeholder({ icon, title, hint, children }: PlaceholderProps) {
   return (
     <View style={styles.placeholder}>
       <View style={styles.disc}>
-        <Glyph name={icon} size={34} />
+        <AppIcon name={icon} size={34} />
       </View>
-      <Words face="heading" centered style={styles.line}>
+      <AppText face="heading" centered style={styles.line}>
         {title}
-      </Words>
+      </AppText>
       {!!hint && (
-        <Words color={colors.secondary} centered style={styles.line}>
+        <AppText color={colors.secondary} centered style={styles.line}>
           {hint}
-        </Words>
+        </AppText>
       )}
       {children}
     </View>
@@ -45,6 +45,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.round,
     alignItems: 'center',
     justifyContent: 'center',
-    backgroundColor: colors.accentWash,
+    backgroundColor: colors.accentBackground,
   },
 });

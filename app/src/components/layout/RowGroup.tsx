@@ -2,7 +2,7 @@ import { Children, type PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors } from '../../theme';
 import { Panel } from '../basics/Panel';
-import { Words } from '../basics/Words';
+import { AppText } from '../basics/AppText';
 
 interface RowGroupProps extends PropsWithChildren {
   title: string;
@@ -13,9 +13,9 @@ export function RowGroup({ title, children }: RowGroupProps) {
   if (rows.length === 0) return null;
   return (
     <View style={styles.group}>
-      <Words face="group" role="heading" aria-level={2} style={styles.title}>
+      <AppText face="group" role="heading" aria-level={2} style={styles.title}>
         {title}
-      </Words>
+      </AppText>
       <Panel style={styles.rows}>
         {rows.map((row, index) => (
           <View key={index} style={index > 0 && styles.divided}>

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { sizes } from '../../theme';
 import { RoundButton } from '../basics/RoundButton';
-import { Words } from '../basics/Words';
-import { Backdrop } from './Backdrop';
+import { AppText } from '../basics/AppText';
+import { ScreenBackground } from './ScreenBackground';
 
 /** Below this width a long German word would not fit beside two buttons in the large type. */
 const ROOMY = 380;
@@ -30,7 +30,7 @@ export function ScreenFrame({
   const navigation = useNavigation();
   const { width } = useWindowDimensions();
   return (
-    <Backdrop>
+    <ScreenBackground>
       <View style={styles.bar}>
         {!first && (
           <RoundButton
@@ -39,7 +39,7 @@ export function ScreenFrame({
             onPress={navigation.goBack}
           />
         )}
-        <Words
+        <AppText
           inBar
           face={compact || width < ROOMY ? 'heading' : 'title'}
           role="heading"
@@ -47,11 +47,11 @@ export function ScreenFrame({
           style={styles.title}
         >
           {title}
-        </Words>
+        </AppText>
         {actions}
       </View>
       {children}
-    </Backdrop>
+    </ScreenBackground>
   );
 }
 

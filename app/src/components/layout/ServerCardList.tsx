@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { ServerList } from '../../hooks/useServerList';
 import { ActionButton } from '../basics/ActionButton';
 import { CardList, type CardListProps } from './CardList';
-import { Freshness } from './Freshness';
+import { ListStatus } from './ListStatus';
 import { Placeholder, type PlaceholderProps } from './Placeholder';
 
 interface ServerCardListProps<Item> extends Omit<CardListProps<Item>, 'data'> {
@@ -41,7 +41,7 @@ export function ServerCardList<Item extends { id: string }>({
           )}
         </>
       )}
-      ListHeaderComponent={<Freshness list={list} />}
+      ListHeaderComponent={<ListStatus list={list} />}
       ListEmptyComponent={
         list.items && !list.hasMore ? <Placeholder {...empty} /> : null
       }

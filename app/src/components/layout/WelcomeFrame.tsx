@@ -1,9 +1,9 @@
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, shadows } from '../../theme';
-import { Glyph } from '../basics/Glyph';
-import { Words } from '../basics/Words';
-import { Backdrop } from './Backdrop';
+import { AppIcon } from '../basics/AppIcon';
+import { AppText } from '../basics/AppText';
+import { ScreenBackground } from './ScreenBackground';
 import { Scroller } from './Scroller';
 
 interface WelcomeFrameProps extends PropsWithChildren {
@@ -14,24 +14,29 @@ interface WelcomeFrameProps extends PropsWithChildren {
 /** The screens before sign-in: the mark, a title and a form. */
 export function WelcomeFrame({ title, subtitle, children }: WelcomeFrameProps) {
   return (
-    <Backdrop tinted>
+    <ScreenBackground tinted>
       <Scroller contentContainerStyle={styles.page}>
         <View style={styles.mark}>
-          <Glyph name="home-heart" size={64} color={colors.onDark} />
+          <AppIcon name="home-heart" size={64} color={colors.onDark} />
         </View>
         <View style={styles.column}>
           <View style={styles.titles}>
-            <Words face="welcome" color={colors.brand} role="heading" centered>
+            <AppText
+              face="welcome"
+              color={colors.brand}
+              role="heading"
+              centered
+            >
               {title}
-            </Words>
-            <Words color={colors.secondary} centered>
+            </AppText>
+            <AppText color={colors.secondary} centered>
               {subtitle}
-            </Words>
+            </AppText>
           </View>
           {children}
         </View>
       </Scroller>
-    </Backdrop>
+    </ScreenBackground>
   );
 }
 

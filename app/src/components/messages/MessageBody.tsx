@@ -1,5 +1,5 @@
 import type { ShownPhoto } from '../../types/photos';
-import { Words } from '../basics/Words';
+import { AppText } from '../basics/AppText';
 import { PhotoGrid } from '../photos/PhotoGrid';
 
 interface MessageBodyProps {
@@ -13,9 +13,9 @@ export function MessageBody({ text, photos, preview }: MessageBodyProps) {
   return (
     <>
       {text !== '' && (
-        <Words selectable numberOfLines={preview ? 4 : undefined}>
+        <AppText selectable numberOfLines={preview ? 4 : undefined}>
           {text}
-        </Words>
+        </AppText>
       )}
       <PhotoGrid photos={photos} small={preview} />
     </>

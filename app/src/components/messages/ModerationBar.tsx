@@ -27,7 +27,7 @@ export function ModerationBar({
   return (
     <>
       {!online && (
-        <Notice mood="waiting" icon="wifi-off" text={t('review.connect')} />
+        <Notice tone="waiting" icon="wifi-off" text={t('review.connect')} />
       )}
       <ButtonRow>
         <ActionButton

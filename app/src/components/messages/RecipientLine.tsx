@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { namesakesOf, residentsById, useRoster } from '../../hooks/useRoster';
 import type { Addressee } from '../../services/outbox/item';
-import { moods } from '../../theme';
+import { tones } from '../../theme';
 import { Pill } from '../basics/Pill';
-import { Words } from '../basics/Words';
-import { Portrait } from '../photos/Portrait';
+import { AppText } from '../basics/AppText';
+import { ProfileAvatar } from '../photos/ProfileAvatar';
 
-const PORTRAIT = 42;
+const AVATAR_SIZE = 42;
 
 interface RecipientLineProps extends PropsWithChildren {
   setting: { settingId: string; settingName: string };
@@ -32,11 +32,13 @@ export function RecipientLine({
     );
   return (
     <Line
-      portrait={<Portrait name="" icon="bullhorn-outline" size={PORTRAIT} />}
+      avatar={
+        <ProfileAvatar name="" icon="bullhorn-outline" size={AVATAR_SIZE} />
+      }
     >
-      <Words face="label">
+      <AppText face="label">
         {t('message.allFamilies', { setting: setting.settingName })}
-      </Words>
+      </AppText>
       {children}
     </Line>
   );
@@ -61,35 +63,34 @@ function OneFamily({ settingId, recipient, children }: OneFamilyProps) {
   const members = resident?.memberNames.join(', ');
 
   return (
-    <Line portrait={<Portrait name={name} photo={resident} size={PORTRAIT} />}>
-      <Words face="label">
+    <Line
+      avatar={<ProfileAvatar name={name} photo={resident} size={AVATAR_SIZE} />}
+    >
+      <AppText face="label">
         {room ? `${name} · ${t('residents.room', { room })}` : name}
-      </Words>
-      <Words face="detail">
+      </AppText>
+      <AppText face="detail">
         {members
           ? t('residents.family', { names: members })
           : t('message.personal')}
-      </Words>
+      </AppText>
       {namesakesOf(items).has(id) && (
-        <Words face="small" color={moods.waiting.text}>
+        <AppText face="small" color={tones.waiting.text}>
           {t('residents.namesake')}
-        </Words>
+        </AppText>
       )}
       {status === 'deactivated' && (
-        <Pill mood="bad" label={t('residents.deactivated')} />
+        <Pill tone="bad" label={t('residents.deactivated')} />
       )}
       {children}
     </Line>
   );
 }
 
-function Line({
-  portrait,
-  children,
-}: PropsWithChildren<{ portrait: ReactNode }>) {
+function Line({ avatar, children }: PropsWithChildren<{ avatar: ReactNode }>) {
   return (
     <View style={styles.line}>
-      {portrait}
+      {avatar}
       <View style={styles.text}>{children}</View>
     </View>
   );

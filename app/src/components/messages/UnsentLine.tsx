@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useUnsentCounts } from '../../hooks/useCounts';
-import { moods, radii, sizes } from '../../theme';
-import { Glyph } from '../basics/Glyph';
-import { MOOD_ICONS } from '../basics/Notice';
+import { tones, radii, sizes } from '../../theme';
+import { AppIcon } from '../basics/AppIcon';
+import { TONE_ICONS } from '../basics/Notice';
 import { Tappable } from '../basics/Tappable';
-import { Words } from '../basics/Words';
+import { AppText } from '../basics/AppText';
 
 interface UnsentLineProps {
   /** Rejections by an administrator that the author has not seen. */
@@ -20,8 +20,8 @@ export function UnsentLine({ unseenRejections, onOpen }: UnsentLineProps) {
   const undelivered = refused + unseenRejections;
   if (unsent + undelivered === 0) return null;
 
-  const mood = undelivered > 0 ? 'bad' : 'waiting';
-  const { wash, text: ink } = moods[mood];
+  const tone = undelivered > 0 ? 'bad' : 'waiting';
+  const { background, text: foreground } = tones[tone];
   const parts = [
     unsent > 0 && t('dashboard.unsent', { count: unsent }),
     undelivered > 0 && t('dashboard.notDelivered', { count: undelivered }),
@@ -29,13 +29,13 @@ export function UnsentLine({ unseenRejections, onOpen }: UnsentLineProps) {
   return (
     <Tappable
       onPress={() => onOpen(unsent + refused > 0 ? 'Outbox' : 'Mine')}
-      style={[styles.line, { backgroundColor: wash }]}
+      style={[styles.line, { backgroundColor: background }]}
     >
-      <Glyph name={MOOD_ICONS[mood]} size={20} color={ink} />
-      <Words face="label" color={ink} style={styles.text}>
+      <AppIcon name={TONE_ICONS[tone]} size={20} color={foreground} />
+      <AppText face="label" color={foreground} style={styles.text}>
         {parts.filter(Boolean).join(' · ')}
-      </Words>
-      <Glyph name="chevron-right" color={ink} />
+      </AppText>
+      <AppIcon name="chevron-right" color={foreground} />
     </Tappable>
   );
 }

@@ -8,7 +8,7 @@ import { ActionButton } from '../basics/ActionButton';
 import { ButtonRow } from '../basics/ButtonRow';
 import { LabelledField } from '../basics/LabelledField';
 import { Panel } from '../basics/Panel';
-import { Words } from '../basics/Words';
+import { AppText } from '../basics/AppText';
 import { Scroller } from '../layout/Scroller';
 
 interface QuestionDialogProps {
@@ -27,10 +27,10 @@ export function QuestionDialog({ question, answer }: QuestionDialogProps) {
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <Scroller tabIndex={-1} contentContainerStyle={styles.centre}>
           <Panel style={styles.dialog}>
-            <Words face="heading" role="heading">
+            <AppText face="heading" role="heading">
               {title}
-            </Words>
-            {!!body && <Words color={colors.secondary}>{body}</Words>}
+            </AppText>
+            {!!body && <AppText color={colors.secondary}>{body}</AppText>}
             {field && (
               <LabelledField
                 label={field.label}

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, sizes } from '../../theme';
 import type { ShownPhoto } from '../../types/photos';
 import { RoundButton } from '../basics/RoundButton';
-import { Words } from '../basics/Words';
+import { AppText } from '../basics/AppText';
 import { Picture } from './Picture';
 
 interface PhotoViewerProps {
@@ -29,9 +29,9 @@ export function PhotoViewer({ photos, index, onIndex }: PhotoViewerProps) {
       <StatusBar style="light" />
       <View style={[styles.viewer, { paddingTop: top, paddingBottom: bottom }]}>
         <View style={styles.bar}>
-          <Words face="label" color={colors.onDark} style={styles.fill}>
+          <AppText face="label" color={colors.onDark} style={styles.fill}>
             {label}
-          </Words>
+          </AppText>
           <RoundButton
             icon="close"
             label={t('common.close')}

@@ -10,7 +10,7 @@ import { usePhotoUri } from '../../hooks/usePhotoUri';
 import type { PhotoSize } from '../../services/api/media';
 import { colors } from '../../theme';
 import type { PhotoSource } from '../../types/photos';
-import { Glyph } from '../basics/Glyph';
+import { AppIcon } from '../basics/AppIcon';
 import { Spinner } from '../basics/Spinner';
 
 interface PictureProps {
@@ -37,16 +37,16 @@ export function Picture({
 
   const isFull = size === 'full';
   return (
-    <View style={[styles.frame, !isFull && styles.ground, style]}>
+    <View style={[styles.frame, !isFull && styles.background, style]}>
       {uri === undefined &&
         (isFull ? (
           <Spinner />
         ) : (
-          <Glyph name="image-outline" size={28} color={colors.outline} />
+          <AppIcon name="image-outline" size={28} color={colors.outline} />
         ))}
       {uri === null && (
         <View accessible role="img" aria-label={t('message.photoMissing')}>
-          <Glyph name="image-off-outline" size={28} color={colors.outline} />
+          <AppIcon name="image-off-outline" size={28} color={colors.outline} />
         </View>
       )}
       {!!uri && (
@@ -66,5 +66,5 @@ export function Picture({
 
 const styles = StyleSheet.create({
   frame: { overflow: 'hidden', alignItems: 'center', justifyContent: 'center' },
-  ground: { backgroundColor: colors.field },
+  background: { backgroundColor: colors.field },
 });

@@ -2,12 +2,12 @@ import { fullName, recipientProblem, type Resident } from '@care/contract';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { colors, moods } from '../../theme';
-import { Glyph } from '../basics/Glyph';
+import { colors, tones } from '../../theme';
+import { AppIcon } from '../basics/AppIcon';
 import { panelStyles } from '../basics/Panel';
 import { Tappable } from '../basics/Tappable';
-import { Words } from '../basics/Words';
-import { Portrait } from '../photos/Portrait';
+import { AppText } from '../basics/AppText';
+import { ProfileAvatar } from '../photos/ProfileAvatar';
 
 interface ResidentRowProps {
   resident: Resident;
@@ -50,19 +50,21 @@ export const ResidentRow = memo(function ResidentRow({
       onPress={() => onPress(resident)}
       style={[panelStyles.panel, styles.row]}
     >
-      <Portrait name={name} photo={resident} />
+      <ProfileAvatar name={name} photo={resident} />
       <View style={styles.text}>
-        <Words face="label" color={blocked ? colors.secondary : colors.text}>
+        <AppText face="label" color={blocked ? colors.secondary : colors.text}>
           {name}
-        </Words>
-        {facts.length > 0 && <Words face="detail">{facts.join(' · ')}</Words>}
+        </AppText>
+        {facts.length > 0 && (
+          <AppText face="detail">{facts.join(' · ')}</AppText>
+        )}
         {warnings.length > 0 && (
-          <Words face="small" color={moods.waiting.text}>
+          <AppText face="small" color={tones.waiting.text}>
             {warnings.join(' · ')}
-          </Words>
+          </AppText>
         )}
       </View>
-      {!blocked && <Glyph name="chevron-right" color={colors.outline} />}
+      {!blocked && <AppIcon name="chevron-right" color={colors.outline} />}
     </Tappable>
   );
 });

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { colors, radii, sizes, typefaces } from '../../theme';
-import { Glyph } from '../basics/Glyph';
+import { AppIcon } from '../basics/AppIcon';
 import { RoundButton } from '../basics/RoundButton';
 
 interface SearchBoxProps {
@@ -25,7 +25,7 @@ export function SearchBox({ value, onChange }: SearchBoxProps) {
         style={styles.input}
       />
       <View style={styles.lens}>
-        <Glyph name="magnify" color={colors.secondary} />
+        <AppIcon name="magnify" color={colors.secondary} />
       </View>
       {value !== '' && (
         <RoundButton

@@ -6,14 +6,14 @@ import { Notice } from '../../components/basics/Notice';
 import { WelcomeFrame } from '../../components/layout/WelcomeFrame';
 import { useSubmission } from '../../hooks/useSubmission';
 import { describeFailure } from '../../i18n';
-import type { EntranceScreenProps } from '../../navigation/routes';
+import type { SignedOutScreenProps } from '../../navigation/routes';
 import { accessRoutes } from '../../services/api/access';
 import { device } from '../../services/device';
 
 export function AskForReset({
   navigation,
   route,
-}: EntranceScreenProps<'AskForReset'>) {
+}: SignedOutScreenProps<'AskForReset'>) {
   const { t } = useTranslation();
   const [email, setEmail] = useState(route.params.email);
   const [stage, setStage] = useState<'new' | 'tried' | 'asked'>('new');
@@ -38,8 +38,8 @@ export function AskForReset({
         enterKeyHint="send"
         onSubmitEditing={askForLink}
       />
-      {!!error && <Notice mood="bad" text={describeFailure(error)} />}
-      {stage === 'asked' && <Notice mood="good" text={t('reset.asked')} />}
+      {!!error && <Notice tone="bad" text={describeFailure(error)} />}
+      {stage === 'asked' && <Notice tone="good" text={t('reset.asked')} />}
       <ActionButton
         label={t('reset.askAction')}
         busy={busy}

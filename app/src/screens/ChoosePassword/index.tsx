@@ -8,7 +8,7 @@ import { WelcomeFrame } from '../../components/layout/WelcomeFrame';
 import { useSubmission } from '../../hooks/useSubmission';
 import { describeFailure } from '../../i18n';
 import { accessRoutes } from '../../services/api/access';
-import { desk } from '../../services/desk';
+import { sessions } from '../../services/sessions';
 import { device } from '../../services/device';
 import { Failure } from '../../services/failure';
 import { useAccountStore } from '../../stores/account';
@@ -37,7 +37,7 @@ export function ChoosePassword({ token }: ChoosePasswordProps) {
     void submit(async () => {
       await accessRoutes(device).choosePassword(token, password);
       // Whoever followed the link must not land in a colleague's account.
-      await desk.leave('switch_user');
+      await sessions.leave('switch_user');
       close();
       showToast(t('reset.done'));
     });
@@ -60,7 +60,7 @@ export function ChoosePassword({ token }: ChoosePasswordProps) {
       />
       {!!error && (
         <Notice
-          mood="bad"
+          tone="bad"
           text={isBadLink ? t('reset.badLink') : describeFailure(error)}
         />
       )}

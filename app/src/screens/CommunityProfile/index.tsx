@@ -1,19 +1,19 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Words } from '../../components/basics/Words';
-import { Freshness } from '../../components/layout/Freshness';
+import { AppText } from '../../components/basics/AppText';
+import { ListStatus } from '../../components/layout/ListStatus';
 import { GroupRow } from '../../components/layout/GroupRow';
 import { RowGroup } from '../../components/layout/RowGroup';
 import { ScreenFrame } from '../../components/layout/ScreenFrame';
 import { Scroller } from '../../components/layout/Scroller';
 import { Picture } from '../../components/photos/Picture';
 import { useServerList } from '../../hooks/useServerList';
-import { useActiveMembership, useShift } from '../../hooks/useSignedIn';
+import { useActiveMembership, useSession } from '../../hooks/useSignedIn';
 import { radii } from '../../theme';
 
 export function CommunityProfile() {
   const { t } = useTranslation();
-  const { api } = useShift();
+  const { api } = useSession();
   const { settingId } = useActiveMembership();
   const list = useServerList({
     settingId,
@@ -38,9 +38,9 @@ export function CommunityProfile() {
                 style={styles.photo}
               />
             )}
-            <Words face="heading" role="heading" aria-level={2}>
+            <AppText face="heading" role="heading" aria-level={2}>
               {setting.name}
-            </Words>
+            </AppText>
             <RowGroup title={t('community.hint')}>
               <GroupRow
                 icon="information-outline"
@@ -49,20 +49,20 @@ export function CommunityProfile() {
               />
               <GroupRow
                 icon="clock-outline"
-                mood="waiting"
+                tone="waiting"
                 label={t('community.visitingHours')}
                 detail={setting.visitingHours || notSet}
               />
               <GroupRow
                 icon="phone-outline"
-                mood="good"
+                tone="good"
                 label={t('community.contact')}
                 detail={setting.familyContact || notSet}
               />
             </RowGroup>
           </>
         )}
-        <Freshness list={list} />
+        <ListStatus list={list} />
       </Scroller>
     </ScreenFrame>
   );

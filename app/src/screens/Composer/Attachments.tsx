@@ -1,10 +1,10 @@
 import { LIMITS } from '@care/contract';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Glyph } from '../../components/basics/Glyph';
+import { AppIcon } from '../../components/basics/AppIcon';
 import { Spinner } from '../../components/basics/Spinner';
 import { Tappable } from '../../components/basics/Tappable';
-import { Words } from '../../components/basics/Words';
+import { AppText } from '../../components/basics/AppText';
 import { PhotoGrid } from '../../components/photos/PhotoGrid';
 import { colors, radii, sizes } from '../../theme';
 import type { ShownPhoto } from '../../types/photos';
@@ -36,15 +36,15 @@ export function Attachments({ photos, preparing, onRemove }: AttachmentsProps) {
             style={styles.remove}
           >
             <View style={styles.cross}>
-              <Glyph name="close" size={18} color={colors.onDark} />
+              <AppIcon name="close" size={18} color={colors.onDark} />
             </View>
           </Tappable>
         )}
       />
       {room === 0 && (
-        <Words face="detail">
+        <AppText face="detail">
           {t('composer.full', { max: LIMITS.photosPerMessage })}
-        </Words>
+        </AppText>
       )}
     </>
   );

@@ -13,12 +13,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ScrollView } from 'react-native';
 import { ActionButton } from '../../components/basics/ActionButton';
 import { ButtonRow } from '../../components/basics/ButtonRow';
-import { Backdrop } from '../../components/layout/Backdrop';
+import { ScreenBackground } from '../../components/layout/ScreenBackground';
 import { ScreenFrame } from '../../components/layout/ScreenFrame';
 import { Scroller } from '../../components/layout/Scroller';
 import { releaseImage } from '../../services/device/jpeg';
 import { hideToast } from '../../stores/overlays';
-import { ActionDock } from './ActionDock';
+import { ActionFooter } from './ActionFooter';
 import { Attachments } from './Attachments';
 import { useCollage } from './Collage/useCollage';
 import { IntakeNotices } from './IntakeNotices';
@@ -27,7 +27,7 @@ import { ToolButton } from './ToolButton';
 import type { Composition } from './types';
 import { useLeaveGuard } from './useLeaveGuard';
 import { usePhotoIntake, type PhotoTarget } from './usePhotoIntake';
-import { useStage } from './useStage';
+import { useOffscreenCapture } from './useOffscreenCapture';
 
 // The gesture and animation libraries are a third of the app, and only the collage needs them.
 const CollageEditor = lazy(() => import('./Collage'));
@@ -57,7 +57,7 @@ export function ComposerForm(props: ComposerFormProps) {
   const { composition, action } = props;
   const { text, photos } = composition;
   const { t } = useTranslation();
-  const { capture, stage } = useStage();
+  const { capture, offscreenView } = useOffscreenCapture();
   const intake = usePhotoIntake(capture, composition.notePicking);
   const collage = useCollage(composition, intake, capture);
   const [space, setSpace] = useState(Infinity);
@@ -99,9 +99,9 @@ export function ComposerForm(props: ComposerFormProps) {
 
   return (
     <View style={styles.fill}>
-      {stage}
+      {offscreenView}
       {collage.isOpen ? (
-        <Suspense fallback={<Backdrop />}>
+        <Suspense fallback={<ScreenBackground />}>
           <CollageEditor collage={collage} intake={intake} />
         </Suspense>
       ) : (
@@ -145,7 +145,7 @@ export function ComposerForm(props: ComposerFormProps) {
               onRemove={composition.removePhoto}
             />
           </Scroller>
-          <ActionDock above={props.recipient}>
+          <ActionFooter above={props.recipient}>
             <ActionButton
               label={action.label}
               busy={isLocked}
@@ -156,7 +156,7 @@ export function ComposerForm(props: ComposerFormProps) {
               }
               onPress={action.onPress}
             />
-          </ActionDock>
+          </ActionFooter>
         </ScreenFrame>
       )}
     </View>

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/basics/Notice';
-import { Words } from '../../components/basics/Words';
+import { AppText } from '../../components/basics/AppText';
 import { MessageBody } from '../../components/messages/MessageBody';
 import { RecipientLine } from '../../components/messages/RecipientLine';
 import { serverPhotos } from '../../components/photos/shown-photos';
@@ -32,9 +32,9 @@ export function EditMessage({
       composition={composition}
       recipient={
         <RecipientLine setting={membership} recipient={base.recipient}>
-          <Words face="detail">
+          <AppText face="detail">
             {t('composer.writtenBy', { name: base.authorName })}
-          </Words>
+          </AppText>
         </RecipientLine>
       }
       action={{
@@ -50,18 +50,18 @@ export function EditMessage({
       leave={outcome === 'done' ? navigation.goBack : null}
     >
       {!online && (
-        <Notice mood="waiting" icon="wifi-off" text={t('review.connect')} />
+        <Notice tone="waiting" icon="wifi-off" text={t('review.connect')} />
       )}
-      {!!error && online && <Notice mood="bad" text={describeFailure(error)} />}
+      {!!error && online && <Notice tone="bad" text={describeFailure(error)} />}
       {outcome === 'already_handled' && (
-        <Notice mood="bad" text={t('errors.already_handled')} />
+        <Notice tone="bad" text={t('errors.already_handled')} />
       )}
       {outcome === 'changed' && (
         <Notice
-          mood="bad"
+          tone="bad"
           text={describeConflict(outcome, base, membership.userId)}
         >
-          <Words face="detail">{t('composer.newerText')}</Words>
+          <AppText face="detail">{t('composer.newerText')}</AppText>
           <MessageBody
             text={base.text}
             photos={serverPhotos(base.settingId, base.media)}

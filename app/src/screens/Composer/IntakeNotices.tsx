@@ -17,7 +17,7 @@ export function IntakeNotices({
     <>
       {denied && (
         <Notice
-          mood="waiting"
+          tone="waiting"
           icon="camera-outline"
           text={t(`composer.denied.${denied}`)}
         >
@@ -31,7 +31,7 @@ export function IntakeNotices({
         </Notice>
       )}
       {refusals.map((text, index) => (
-        <Notice key={index} mood="bad" text={text} />
+        <Notice key={index} tone="bad" text={text} />
       ))}
     </>
   );

@@ -1,8 +1,8 @@
 import { countCharacters, LIMITS } from '@care/contract';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
-import { Words } from '../../components/basics/Words';
-import { colors, moods, radii, typefaces } from '../../theme';
+import { AppText } from '../../components/basics/AppText';
+import { colors, tones, radii, typefaces } from '../../theme';
 
 const TALLEST = 150;
 const SHORTEST = 64;
@@ -41,15 +41,15 @@ export function MessageField({
           { height: Math.max(SHORTEST, Math.min(TALLEST, space - 32)) },
         ]}
       />
-      <Words
+      <AppText
         face={excess > 0 ? 'link' : 'detail'}
-        color={excess > 0 ? moods.bad.text : undefined}
+        color={excess > 0 ? tones.bad.text : undefined}
         style={styles.counter}
       >
         {excess > 0
           ? `${t('composer.tooLong', { count: excess })} · ${counter}`
           : counter}
-      </Words>
+      </AppText>
     </View>
   );
 }

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
-import { Glyph } from '../../components/basics/Glyph';
+import { AppIcon } from '../../components/basics/AppIcon';
 import { Tappable } from '../../components/basics/Tappable';
-import { Words } from '../../components/basics/Words';
+import { AppText } from '../../components/basics/AppText';
 import { colors, radii, sizes } from '../../theme';
 import type { IconName } from '../../theme/icons';
 
@@ -18,15 +18,15 @@ export function ToolButton({
   disabled,
   onPress,
 }: ToolButtonProps) {
-  const ink = disabled ? colors.outline : colors.brand;
+  const foreground = disabled ? colors.outline : colors.brand;
   return (
     <Tappable disabled={disabled} onPress={onPress} style={styles.tool}>
       <View style={styles.disc}>
-        <Glyph name={icon} size={26} color={ink} />
+        <AppIcon name={icon} size={26} color={foreground} />
       </View>
-      <Words face="small" color={disabled ? colors.secondary : colors.brand}>
+      <AppText face="small" color={disabled ? colors.secondary : colors.brand}>
         {label}
-      </Words>
+      </AppText>
     </Tappable>
   );
 }

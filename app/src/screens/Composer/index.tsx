@@ -5,7 +5,7 @@ import { ActionButton } from '../../components/basics/ActionButton';
 import { ButtonRow } from '../../components/basics/ButtonRow';
 import { Notice } from '../../components/basics/Notice';
 import { RoundButton } from '../../components/basics/RoundButton';
-import { Words } from '../../components/basics/Words';
+import { AppText } from '../../components/basics/AppText';
 import { RecipientLine } from '../../components/messages/RecipientLine';
 import { useCopy } from '../../hooks/useCopy';
 import {
@@ -16,7 +16,7 @@ import {
 import { useSubmission } from '../../hooks/useSubmission';
 import { describeFailure } from '../../i18n';
 import type { StaffScreenProps } from '../../navigation/routes';
-import { purposeOf } from '../../services/outbox/item';
+import { targetOf } from '../../services/outbox/item';
 import { confirm, showToast } from '../../stores/overlays';
 import { ComposerForm } from './ComposerForm';
 import { useDraft } from './useDraft';
@@ -24,16 +24,13 @@ import { useDraft } from './useDraft';
 export function Composer(props: StaffScreenProps<'Composer'>) {
   // Other parameters mean another draft, never the same text under a new recipient.
   return (
-    <DraftComposer
-      key={JSON.stringify(props.route.params.purpose)}
-      {...props}
-    />
+    <DraftComposer key={JSON.stringify(props.route.params.target)} {...props} />
   );
 }
 
 function DraftComposer({ navigation, route }: StaffScreenProps<'Composer'>) {
   const { t } = useTranslation();
-  const { user, shift } = useSignedIn();
+  const { user, session } = useSignedIn();
   const { draft, item, unsaved, composition } = useDraft(route.params);
   const membership = useMembershipOf(item.settingId);
   const isElsewhere = useChosenMembership()?.settingId !== item.settingId;
@@ -47,7 +44,7 @@ function DraftComposer({ navigation, route }: StaffScreenProps<'Composer'>) {
 
   const publish = () =>
     submit(async () => {
-      const { outcome } = await shift.outbox.publish(draft);
+      const { outcome } = await session.outbox.publish(draft);
       // The server's answer has its own toast, whenever it comes.
       if (outcome === 'waiting') showToast(t('sent.waiting'), 'waiting');
       setExit('popToTop');
@@ -85,11 +82,11 @@ function DraftComposer({ navigation, route }: StaffScreenProps<'Composer'>) {
       recipient={
         <RecipientLine setting={membership ?? item} recipient={item.addressee}>
           {isElsewhere && item.addressee && (
-            <Words face="detail">{item.settingName}</Words>
+            <AppText face="detail">{item.settingName}</AppText>
           )}
-          <Words face="detail">
+          <AppText face="detail">
             {t('composer.postingAs', { name: user.displayName })}
-          </Words>
+          </AppText>
         </RecipientLine>
       }
       action={{
@@ -102,9 +99,9 @@ function DraftComposer({ navigation, route }: StaffScreenProps<'Composer'>) {
       leave={exit && leave}
       recovering={route.params.recovering}
     >
-      {!membership && <Notice mood="bad" text={t('errors.not_member')} />}
-      {!!error && <Notice mood="bad" text={describeFailure(error)} />}
-      {unsaved && !error && <Notice mood="bad" text={t('composer.unsaved')} />}
+      {!membership && <Notice tone="bad" text={t('errors.not_member')} />}
+      {!!error && <Notice tone="bad" text={describeFailure(error)} />}
+      {unsaved && !error && <Notice tone="bad" text={t('composer.unsaved')} />}
       {!!item.resendOf && (
         <ButtonRow>
           {membership && (
@@ -115,7 +112,7 @@ function DraftComposer({ navigation, route }: StaffScreenProps<'Composer'>) {
               paused={busy}
               onPress={() =>
                 navigation.navigate('RecipientPicker', {
-                  resend: purposeOf(item),
+                  resend: targetOf(item),
                 })
               }
             />

@@ -1,16 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useMemo, useState, useSyncExternalStore } from 'react';
 import { outboxPhotos } from '../../components/photos/shown-photos';
-import { useShift } from '../../hooks/useSignedIn';
+import { useSession } from '../../hooks/useSignedIn';
 import type { StaffRoutes } from '../../navigation/routes';
-import { purposeOf } from '../../services/outbox/item';
+import { targetOf } from '../../services/outbox/item';
 import { tolerate } from '../../utils/log';
 import type { Composition } from './types';
 
-/** The draft for a purpose, as something that the form can edit. */
-export function useDraft({ purpose, copied }: StaffRoutes['Composer']) {
-  const { outbox, preferences } = useShift();
-  const [draft] = useState(() => outbox.drafts.open(purpose));
+/** The draft for a target, as something that the form can edit. */
+export function useDraft({ target, copied }: StaffRoutes['Composer']) {
+  const { outbox, preferences } = useSession();
+  const [draft] = useState(() => outbox.drafts.open(target));
   const { item, unsaved } = useSyncExternalStore(
     draft.changed.listen,
     draft.state,
@@ -30,7 +30,7 @@ export function useDraft({ purpose, copied }: StaffRoutes['Composer']) {
       // A resend that has not been changed yet is in memory only.
       if (open) await draft.setText(draft.item.text);
       await preferences.set({
-        pickingFor: open ? purposeOf(draft.item) : undefined,
+        pickingFor: open ? targetOf(draft.item) : undefined,
       });
     },
   };

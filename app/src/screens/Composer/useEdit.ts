@@ -2,14 +2,14 @@ import type { StaffMessage } from '@care/contract';
 import { useMemo, useState } from 'react';
 import { serverPhotos } from '../../components/photos/shown-photos';
 import { useShowCurrent } from '../../hooks/useModeration';
-import { useShift } from '../../hooks/useSignedIn';
+import { useSession } from '../../hooks/useSignedIn';
 import { uploadPartOf } from '../../services/device/jpeg';
 import type { ModerationResult } from '../../services/moderation';
 import type { Composition } from './types';
 
 /** An administrator's changes to a message. They live here alone, apart from every draft. */
 export function useEdit(opened: StaffMessage) {
-  const { api, moderation } = useShift();
+  const { api, moderation } = useSession();
   const showCurrent = useShowCurrent();
   const { settingId } = opened;
   const [text, setText] = useState(opened.text);

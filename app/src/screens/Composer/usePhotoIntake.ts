@@ -10,9 +10,9 @@ import {
 import type { LocalImage } from '../../services/device/ports';
 import type { PhotoOrigin, PickedFile } from '../../services/photos/picked';
 import { preparePhoto } from '../../services/photos/prepare';
-import { Turns } from '../../utils/turns';
+import { SerialQueue } from '../../utils/serial-queue';
 import type { Composition } from './types';
-import type { Scene } from './useStage';
+import type { Scene } from './useOffscreenCapture';
 
 /** Where prepared photos go: into the message, or into a collage. */
 export interface PhotoTarget {
@@ -35,7 +35,7 @@ export function usePhotoIntake(
   notePicking: Composition['notePicking'],
 ) {
   const { t } = useTranslation();
-  const [turns] = useState(() => new Turns());
+  const [queue] = useState(() => new SerialQueue());
   const [preparing, setPreparing] = useState(0);
   const [refusals, setRefusals] = useState<string[]>([]);
   const [denied, setDenied] = useState<PhotoOrigin | null>(null);
@@ -69,8 +69,8 @@ export function usePhotoIntake(
 
     setPreparing(count => count + files.length);
     for (const file of files) {
-      await turns
-        .take(() => takeOne(file))
+      await queue
+        .run(() => takeOne(file))
         .catch(error =>
           refuse(
             t('composer.refused.failed', {

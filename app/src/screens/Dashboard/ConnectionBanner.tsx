@@ -11,9 +11,9 @@ export function ConnectionBanner() {
     const text = t(
       connection === 'none' ? 'common.offline' : 'common.unreachable',
     );
-    return <Notice mood="waiting" icon="wifi-off" text={text} />;
+    return <Notice tone="waiting" icon="wifi-off" text={text} />;
   }
   return connection === 'mobile' ? (
-    <Notice mood="info" text={t('common.mobileData')} />
+    <Notice tone="info" text={t('common.mobileData')} />
   ) : null;
 }

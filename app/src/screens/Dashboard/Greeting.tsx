@@ -1,12 +1,12 @@
 import type { Membership } from '@care/contract';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Glyph } from '../../components/basics/Glyph';
+import { AppIcon } from '../../components/basics/AppIcon';
 import { panelStyles } from '../../components/basics/Panel';
 import { RoundButton } from '../../components/basics/RoundButton';
 import { Tappable } from '../../components/basics/Tappable';
-import { Words } from '../../components/basics/Words';
-import { Portrait } from '../../components/photos/Portrait';
+import { AppText } from '../../components/basics/AppText';
+import { ProfileAvatar } from '../../components/photos/ProfileAvatar';
 import { colors } from '../../theme';
 
 interface GreetingProps {
@@ -27,12 +27,12 @@ export function Greeting({
   return (
     <>
       <View style={styles.row}>
-        <Portrait name={name} size={50} />
+        <ProfileAvatar name={name} size={50} />
         <View style={styles.text}>
-          <Words face="detail">{t('dashboard.greeting')}</Words>
-          <Words face="heading" color={colors.brand} role="heading">
+          <AppText face="detail">{t('dashboard.greeting')}</AppText>
+          <AppText face="heading" color={colors.brand} role="heading">
             {name}
-          </Words>
+          </AppText>
         </View>
         <RoundButton
           icon="cog-outline"
@@ -45,12 +45,12 @@ export function Greeting({
         onPress={onSwitchSetting}
         style={[panelStyles.panel, styles.row]}
       >
-        <Glyph name="home-heart" size={28} />
+        <AppIcon name="home-heart" size={28} />
         <View style={styles.text}>
-          <Words face="label">{settingName}</Words>
-          <Words face="detail">{t(`roles.${role}`)}</Words>
+          <AppText face="label">{settingName}</AppText>
+          <AppText face="detail">{t(`roles.${role}`)}</AppText>
         </View>
-        <Glyph name="chevron-down" color={colors.secondary} />
+        <AppIcon name="chevron-down" color={colors.secondary} />
       </Tappable>
     </>
   );

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
-import { CountDot } from '../../components/basics/CountDot';
-import { Glyph } from '../../components/basics/Glyph';
+import { CountBadge } from '../../components/basics/CountBadge';
+import { AppIcon } from '../../components/basics/AppIcon';
 import { Tappable } from '../../components/basics/Tappable';
-import { Words } from '../../components/basics/Words';
-import { colors, moods, radii, shadows, textLength } from '../../theme';
+import { AppText } from '../../components/basics/AppText';
+import { colors, tones, radii, shadows, textLength } from '../../theme';
 import type { IconName } from '../../theme/icons';
 
 interface TileProps {
@@ -22,16 +22,16 @@ export function Tile({ icon, label, note, badge, onPress }: TileProps) {
   return (
     <Tappable aria-label={name} onPress={onPress} style={styles.tile}>
       <View style={styles.square}>
-        <Glyph name={icon} size={34} />
-        <CountDot count={badge?.count ?? 0} />
+        <AppIcon name={icon} size={34} />
+        <CountBadge count={badge?.count ?? 0} />
       </View>
-      <Words face="link" centered style={styles.label}>
+      <AppText face="link" centered style={styles.label}>
         {label}
-      </Words>
+      </AppText>
       {!!note && (
-        <Words face="small" color={moods.waiting.text}>
+        <AppText face="small" color={tones.waiting.text}>
           {note}
-        </Words>
+        </AppText>
       )}
     </Tappable>
   );

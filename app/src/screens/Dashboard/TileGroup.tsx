@@ -1,6 +1,6 @@
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Words } from '../../components/basics/Words';
+import { AppText } from '../../components/basics/AppText';
 import { colors } from '../../theme';
 
 interface TileGroupProps extends PropsWithChildren {
@@ -12,14 +12,14 @@ export function TileGroup({ title, children }: TileGroupProps) {
     <View style={styles.group}>
       <View style={styles.heading}>
         <View style={styles.rule} />
-        <Words
+        <AppText
           face="label"
           color={colors.secondary}
           role="heading"
           aria-level={2}
         >
           {title}
-        </Words>
+        </AppText>
         <View style={styles.rule} />
       </View>
       <View style={styles.tiles}>{children}</View>

@@ -1,7 +1,7 @@
 import { can } from '@care/contract';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Backdrop } from '../../components/layout/Backdrop';
+import { ScreenBackground } from '../../components/layout/ScreenBackground';
 import { Scroller } from '../../components/layout/Scroller';
 import { UnsentLine } from '../../components/messages/UnsentLine';
 import { useDraftFamilyIds, useReviewCount } from '../../hooks/useCounts';
@@ -9,7 +9,7 @@ import { useRoster } from '../../hooks/useRoster';
 import { useActiveMembership, useSignedIn } from '../../hooks/useSignedIn';
 import { refreshCounts, useWhileShown } from '../../hooks/useWhileShown';
 import type { StaffScreenProps } from '../../navigation/routes';
-import { purposeFor } from '../../services/recipients';
+import { targetFor } from '../../services/recipients';
 import { ConnectionBanner } from './ConnectionBanner';
 import { Greeting } from './Greeting';
 import { Tile } from './Tile';
@@ -30,7 +30,7 @@ export function Dashboard({ navigation }: StaffScreenProps<'Dashboard'>) {
   useWhileShown(useRoster(settingId).refetch);
 
   return (
-    <Backdrop>
+    <ScreenBackground>
       <Scroller contentContainerStyle={styles.page}>
         <Greeting
           name={user.displayName}
@@ -50,7 +50,7 @@ export function Dashboard({ navigation }: StaffScreenProps<'Dashboard'>) {
             note={draftNote(drafts.includes(null))}
             onPress={() =>
               navigation.navigate('Composer', {
-                purpose: purposeFor(membership),
+                target: targetFor(membership),
               })
             }
           />
@@ -90,7 +90,7 @@ export function Dashboard({ navigation }: StaffScreenProps<'Dashboard'>) {
           )}
         </TileGroup>
       </Scroller>
-    </Backdrop>
+    </ScreenBackground>
   );
 }
 

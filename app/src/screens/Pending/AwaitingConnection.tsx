@@ -34,7 +34,7 @@ export function AwaitingConnection() {
         <>
           {unreadableIds.map(id => (
             <Panel key={id} role="article" style={styles.unreadable}>
-              <Notice mood="bad" text={t('outbox.unreadable')} />
+              <Notice tone="bad" text={t('outbox.unreadable')} />
               <ActionButton
                 look="softDanger"
                 label={t('common.delete')}

@@ -7,23 +7,23 @@ import { ButtonRow } from '../../components/basics/ButtonRow';
 import { Notice } from '../../components/basics/Notice';
 import { Panel } from '../../components/basics/Panel';
 import { Pill } from '../../components/basics/Pill';
-import { Words } from '../../components/basics/Words';
+import { AppText } from '../../components/basics/AppText';
 import { ServerCardList } from '../../components/layout/ServerCardList';
 import { MessageBody } from '../../components/messages/MessageBody';
 import { RecipientLine } from '../../components/messages/RecipientLine';
 import { serverPhotos } from '../../components/photos/shown-photos';
 import { useMessageList } from '../../hooks/useMessageList';
 import { useNow } from '../../hooks/useNow';
-import { useActiveMembership, useShift } from '../../hooks/useSignedIn';
+import { useActiveMembership, useSession } from '../../hooks/useSignedIn';
 import { describeFailure } from '../../i18n';
 import { formatAgo } from '../../i18n/dates';
 import type { StaffNavigation } from '../../navigation/routes';
-import { purposeOf } from '../../services/outbox/item';
+import { targetOf } from '../../services/outbox/item';
 import { showToast } from '../../stores/overlays';
-import type { Mood } from '../../theme';
+import type { Tone } from '../../theme';
 import { useSeenRejections } from './useSeenRejections';
 
-const STATUS_MOODS: Record<MessageStatus, Mood> = {
+const STATUS_TONES: Record<MessageStatus, Tone> = {
   pending_review: 'waiting',
   published: 'good',
   rejected: 'bad',
@@ -33,7 +33,7 @@ const STATUS_MOODS: Record<MessageStatus, Mood> = {
 export function MyMessages() {
   const { t } = useTranslation();
   const navigation = useNavigation<StaffNavigation>();
-  const { api, outbox } = useShift();
+  const { api, outbox } = useSession();
   const membership = useActiveMembership();
   const { settingId, settingName } = membership;
   const mine = useMessageList(
@@ -52,7 +52,7 @@ export function MyMessages() {
       const copied = !outbox.drafts.findResendOf(message);
       const draft = await outbox.drafts.resendRejected(message, settingName);
       navigation.navigate('Composer', {
-        purpose: purposeOf(draft.item),
+        target: targetOf(draft.item),
         copied,
       });
     } catch (error) {
@@ -78,14 +78,14 @@ export function MyMessages() {
         return (
           <Panel role="article">
             <ButtonRow>
-              <Pill mood={STATUS_MOODS[status]} label={t(`mine.${status}`)} />
-              <Words face="detail">
+              <Pill tone={STATUS_TONES[status]} label={t(`mine.${status}`)} />
+              <AppText face="detail">
                 {editedAt ? `${sent} · ${t('message.edited')}` : sent}
-              </Words>
+              </AppText>
             </ButtonRow>
             {status === 'rejected' && (
               <Notice
-                mood="bad"
+                tone="bad"
                 text={
                   reason ? t('mine.reason', { reason }) : t('mine.noReason')
                 }

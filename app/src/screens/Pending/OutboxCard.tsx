@@ -5,7 +5,7 @@ import { ButtonRow } from '../../components/basics/ButtonRow';
 import { Notice } from '../../components/basics/Notice';
 import { Panel } from '../../components/basics/Panel';
 import { Pill } from '../../components/basics/Pill';
-import { Words } from '../../components/basics/Words';
+import { AppText } from '../../components/basics/AppText';
 import { MessageBody } from '../../components/messages/MessageBody';
 import { RecipientLine } from '../../components/messages/RecipientLine';
 import { outboxPhotos } from '../../components/photos/shown-photos';
@@ -13,7 +13,7 @@ import { formatAgo, formatClock } from '../../i18n/dates';
 import type { OutboxItem } from '../../services/outbox/item';
 import type { OutboxActions } from './useOutboxActions';
 
-const STATUS_MOODS = {
+const STATUS_TONES = {
   queued: 'waiting',
   inLine: 'waiting',
   uploading: 'info',
@@ -47,12 +47,12 @@ export const OutboxCard = memo(function OutboxCard({
   return (
     <Panel role="article">
       <ButtonRow>
-        <Pill mood={STATUS_MOODS[status]} label={t(`outbox.${status}`)} />
-        <Words face="detail">{formatAgo(item.createdAt, now)}</Words>
+        <Pill tone={STATUS_TONES[status]} label={t(`outbox.${status}`)} />
+        <AppText face="detail">{formatAgo(item.createdAt, now)}</AppText>
       </ButtonRow>
       <RecipientLine setting={item} recipient={addressee}>
         {elsewhere && addressee && (
-          <Words face="detail">{item.settingName}</Words>
+          <AppText face="detail">{item.settingName}</AppText>
         )}
       </RecipientLine>
       <MessageBody
@@ -62,13 +62,13 @@ export const OutboxCard = memo(function OutboxCard({
       />
       {lastError && (
         <Notice
-          mood={refused ? 'bad' : 'waiting'}
+          tone={refused ? 'bad' : 'waiting'}
           text={t(`errors.${lastError}`)}
         >
           {status === 'inLine' && nextTryAt !== null && (
-            <Words face="detail">
+            <AppText face="detail">
               {t('outbox.nextTry', { time: formatClock(nextTryAt) })}
-            </Words>
+            </AppText>
           )}
         </Notice>
       )}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../components/basics/ActionButton';
 import { Notice } from '../../components/basics/Notice';
 import { Panel } from '../../components/basics/Panel';
-import { Words } from '../../components/basics/Words';
+import { AppText } from '../../components/basics/AppText';
 import { ServerCardList } from '../../components/layout/ServerCardList';
 import { MessageBody } from '../../components/messages/MessageBody';
 import { ModerationBar } from '../../components/messages/ModerationBar';
@@ -13,7 +13,7 @@ import { useMessageList } from '../../hooks/useMessageList';
 import { useModeration } from '../../hooks/useModeration';
 import { useNow } from '../../hooks/useNow';
 import { useOnline } from '../../hooks/useOnline';
-import { useActiveMembership, useShift } from '../../hooks/useSignedIn';
+import { useActiveMembership, useSession } from '../../hooks/useSignedIn';
 import { formatAgo } from '../../i18n/dates';
 import type { StaffNavigation } from '../../navigation/routes';
 import { useReadingGuard } from './useReadingGuard';
@@ -21,7 +21,7 @@ import { useReadingGuard } from './useReadingGuard';
 export function PendingReview() {
   const { t } = useTranslation();
   const navigation = useNavigation<StaffNavigation>();
-  const { api } = useShift();
+  const { api } = useSession();
   const membership = useActiveMembership();
   const { settingId, userId } = membership;
   const queue = useMessageList(
@@ -49,16 +49,16 @@ export function PendingReview() {
       renderItem={({ item: message }) => (
         <Panel role="article">
           <RecipientLine setting={membership} recipient={message.recipient} />
-          <Words face="detail">
+          <AppText face="detail">
             {[
               t('composer.writtenBy', { name: message.authorName }),
               formatAgo(message.createdAt, now),
               ...(message.editedAt ? [t('message.edited')] : []),
             ].join(' · ')}
-          </Words>
+          </AppText>
           {changedByOther(message) && (
             <Notice
-              mood="waiting"
+              tone="waiting"
               icon="pencil-outline"
               text={t('errors.changed')}
             />

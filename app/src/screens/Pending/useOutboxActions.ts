@@ -1,16 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import i18next from 'i18next';
 import { useMemo } from 'react';
-import { useShift } from '../../hooks/useSignedIn';
+import { useSession } from '../../hooks/useSignedIn';
 import { describeFailure } from '../../i18n';
 import type { StaffNavigation } from '../../navigation/routes';
-import { purposeOf, type OutboxItem } from '../../services/outbox/item';
+import { targetOf, type OutboxItem } from '../../services/outbox/item';
 import { confirm, showToast } from '../../stores/overlays';
 
 export type OutboxActions = ReturnType<typeof useOutboxActions>;
 
 export function useOutboxActions() {
-  const { outbox } = useShift();
+  const { outbox } = useSession();
   const navigation = useNavigation<StaffNavigation>();
 
   return useMemo(() => {
@@ -64,7 +64,7 @@ export function useOutboxActions() {
 
     function resend(item: OutboxItem): void {
       const draft = outbox.drafts.resendRefused(item);
-      navigation.navigate('Composer', { purpose: purposeOf(draft.item) });
+      navigation.navigate('Composer', { target: targetOf(draft.item) });
     }
 
     return { remove, retry, resend };

@@ -2,7 +2,7 @@ import type { StaffMessage } from '@care/contract';
 import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import type { ViewToken } from 'react-native';
-import { useShift } from '../../hooks/useSignedIn';
+import { useSession } from '../../hooks/useSignedIn';
 import { refreshCounts } from '../../hooks/useWhileShown';
 
 /**
@@ -10,7 +10,7 @@ import { refreshCounts } from '../../hooks/useWhileShown';
  * reporting it on every phone. Returns the list's `onViewableItemsChanged`.
  */
 export function useSeenRejections(messages: StaffMessage[] | undefined) {
-  const { api } = useShift();
+  const { api } = useSession();
   const isFocused = useIsFocused();
   const [visibleIds, setVisibleIds] = useState<string[]>([]);
   const reported = useRef(new Set<string>());

@@ -28,7 +28,7 @@ export function Preferences() {
         <RowGroup title={t('preferences.account')}>
           <GroupRow
             icon="account-heart-outline"
-            mood="good"
+            tone="good"
             label={user.displayName}
             detail={user.email}
           />
@@ -40,7 +40,7 @@ export function Preferences() {
           />
           <GroupRow
             icon="logout"
-            mood="bad"
+            tone="bad"
             label={t('preferences.signOut')}
             detail={t('preferences.signOutHint')}
             onPress={signOut}
@@ -65,7 +65,7 @@ export function Preferences() {
         <RowGroup title={t('preferences.about')}>
           <GroupRow
             icon="information-outline"
-            mood="quiet"
+            tone="quiet"
             label={t('preferences.version')}
             detail={APP_VERSION}
           />

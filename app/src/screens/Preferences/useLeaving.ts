@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useUnsentCounts } from '../../hooks/useCounts';
 import { useOnline } from '../../hooks/useOnline';
-import { desk } from '../../services/desk';
+import { sessions } from '../../services/sessions';
 import { confirm } from '../../stores/overlays';
 
 /** The two ways to hand the phone on, each after the warning that it needs. */
@@ -16,7 +16,8 @@ export function useLeaving() {
       body: t('preferences.offlineWarning'),
       action: t('preferences.switchUser'),
     };
-    if (online || (await confirm(question))) await desk.leave('switch_user');
+    if (online || (await confirm(question)))
+      await sessions.leave('switch_user');
   }
 
   async function signOut() {
@@ -36,7 +37,7 @@ export function useLeaving() {
       body: warnings.filter(Boolean).join(' '),
       action: t('preferences.signOut'),
     };
-    if (await confirm(question)) await desk.leave('sign_out');
+    if (await confirm(question)) await sessions.leave('sign_out');
   }
 
   return { switchUser, signOut };

@@ -5,16 +5,16 @@ import { ActionButton } from '../../components/basics/ActionButton';
 import { ScreenFrame } from '../../components/layout/ScreenFrame';
 import { ResidentSearch } from '../../components/residents/ResidentSearch';
 import { useDraftFamilyIds } from '../../hooks/useCounts';
-import { useChosenMembership, useShift } from '../../hooks/useSignedIn';
+import { useChosenMembership, useSession } from '../../hooks/useSignedIn';
 import type { StaffScreenProps } from '../../navigation/routes';
-import { addresseeOf, purposeFor } from '../../services/recipients';
+import { addresseeOf, targetFor } from '../../services/recipients';
 
 export function RecipientPicker({
   navigation,
   route,
 }: StaffScreenProps<'RecipientPicker'>) {
   const { t } = useTranslation();
-  const { outbox } = useShift();
+  const { outbox } = useSession();
   const membership = useChosenMembership();
   const resend = route.params?.resend;
   const settingId = resend?.settingId ?? membership?.settingId ?? '';
@@ -29,7 +29,7 @@ export function RecipientPicker({
         navigation.goBack();
       } else if (membership)
         navigation.navigate('Composer', {
-          purpose: purposeFor(membership, resident),
+          target: targetFor(membership, resident),
         });
     },
     [membership, navigation, outbox, resend],

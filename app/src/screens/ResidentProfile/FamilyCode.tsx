@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '../../components/basics/ActionButton';
 import { ButtonRow } from '../../components/basics/ButtonRow';
-import { Words } from '../../components/basics/Words';
+import { AppText } from '../../components/basics/AppText';
 import { useCopy } from '../../hooks/useCopy';
 import { shareText } from '../../services/device/share';
 import { colors } from '../../theme';
@@ -35,17 +35,17 @@ export function FamilyCode({
 
   return (
     <View style={styles.block}>
-      <Words face="code" color={colors.brand} centered selectable>
+      <AppText face="code" color={colors.brand} centered selectable>
         {code}
-      </Words>
+      </AppText>
       <View>
-        <Words face="label" centered>
+        <AppText face="label" centered>
           {t('profile.codeFor', { name: residentName })}
-        </Words>
+        </AppText>
         {members !== '' && (
-          <Words face="detail" centered>
+          <AppText face="detail" centered>
             {members}
-          </Words>
+          </AppText>
         )}
       </View>
       <ButtonRow>

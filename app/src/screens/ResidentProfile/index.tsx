@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ButtonRow } from '../../components/basics/ButtonRow';
 import { Pill } from '../../components/basics/Pill';
-import { Words } from '../../components/basics/Words';
+import { AppText } from '../../components/basics/AppText';
 import { GroupRow } from '../../components/layout/GroupRow';
 import { Placeholder } from '../../components/layout/Placeholder';
 import { RowGroup } from '../../components/layout/RowGroup';
 import { ScreenFrame } from '../../components/layout/ScreenFrame';
 import { Scroller } from '../../components/layout/Scroller';
-import { Portrait } from '../../components/photos/Portrait';
+import { ProfileAvatar } from '../../components/photos/ProfileAvatar';
 import { namesakesOf, residentsById, useRoster } from '../../hooks/useRoster';
 import { useActiveMembership } from '../../hooks/useSignedIn';
 import { formatDay } from '../../i18n/dates';
@@ -17,7 +17,7 @@ import type {
   StaffNavigation,
   StaffScreenProps,
 } from '../../navigation/routes';
-import { purposeFor } from '../../services/recipients';
+import { targetFor } from '../../services/recipients';
 import { FamilyCode } from './FamilyCode';
 
 export function ResidentProfile({
@@ -61,18 +61,18 @@ function ProfileBody({ resident, hasNamesake, navigation }: ProfileBodyProps) {
   return (
     <Scroller>
       <View style={styles.top}>
-        <Portrait name={name} photo={resident} size={84} />
+        <ProfileAvatar name={name} photo={resident} size={84} />
         <View style={styles.names}>
-          <Words face="heading" role="heading" aria-level={2}>
+          <AppText face="heading" role="heading" aria-level={2}>
             {name}
-          </Words>
+          </AppText>
           <ButtonRow>
             <Pill
-              mood={status === 'active' ? 'good' : 'quiet'}
+              tone={status === 'active' ? 'good' : 'quiet'}
               label={t(`residents.${status}`)}
             />
             {hasNamesake && (
-              <Pill mood="waiting" label={t('residents.namesake')} />
+              <Pill tone="waiting" label={t('residents.namesake')} />
             )}
           </ButtonRow>
         </View>
@@ -85,14 +85,14 @@ function ProfileBody({ resident, hasNamesake, navigation }: ProfileBodyProps) {
         {!!birthDate && (
           <GroupRow
             icon="cake-variant-outline"
-            mood="waiting"
+            tone="waiting"
             label={t('profile.birthDate')}
             detail={formatDay(birthDate)}
           />
         )}
         <GroupRow
           icon="account-group-outline"
-          mood="good"
+          tone="good"
           label={t('profile.members')}
           detail={
             familyId
@@ -132,7 +132,7 @@ function ProfileBody({ resident, hasNamesake, navigation }: ProfileBodyProps) {
             label={t('profile.write')}
             onPress={() =>
               navigation.navigate('Composer', {
-                purpose: purposeFor(membership, resident),
+                target: targetFor(membership, resident),
               })
             }
           />

@@ -7,9 +7,9 @@ import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ButtonRow } from '../../components/basics/ButtonRow';
-import { Glyph } from '../../components/basics/Glyph';
+import { AppIcon } from '../../components/basics/AppIcon';
 import { Tappable } from '../../components/basics/Tappable';
-import { Words } from '../../components/basics/Words';
+import { AppText } from '../../components/basics/AppText';
 import { ScreenFrame } from '../../components/layout/ScreenFrame';
 import { ResidentSearch } from '../../components/residents/ResidentSearch';
 import { useActiveMembership } from '../../hooks/useSignedIn';
@@ -46,14 +46,14 @@ export function Residents({ navigation }: StaffScreenProps<'Residents'>) {
                 style={[styles.chip, chosen && styles.chosen]}
               >
                 {chosen && (
-                  <Glyph name="check" size={18} color={colors.onDark} />
+                  <AppIcon name="check" size={18} color={colors.onDark} />
                 )}
-                <Words
+                <AppText
                   face="link"
                   color={chosen ? colors.onDark : colors.brand}
                 >
                   {t(`residents.${option}`)}
-                </Words>
+                </AppText>
               </Tappable>
             );
           })}
@@ -71,7 +71,7 @@ const styles = StyleSheet.create({
     gap: 6,
     paddingHorizontal: 18,
     borderRadius: radii.round,
-    backgroundColor: colors.accentWash,
+    backgroundColor: colors.accentBackground,
   },
   chosen: { backgroundColor: colors.brand },
 });

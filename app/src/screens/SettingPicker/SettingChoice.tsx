@@ -2,12 +2,12 @@ import type { Membership } from '@care/contract';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ButtonRow } from '../../components/basics/ButtonRow';
-import { Glyph } from '../../components/basics/Glyph';
+import { AppIcon } from '../../components/basics/AppIcon';
 import { panelStyles } from '../../components/basics/Panel';
 import { Pill } from '../../components/basics/Pill';
 import { Tappable } from '../../components/basics/Tappable';
-import { Words } from '../../components/basics/Words';
-import { Portrait } from '../../components/photos/Portrait';
+import { AppText } from '../../components/basics/AppText';
+import { ProfileAvatar } from '../../components/photos/ProfileAvatar';
 import { useUnsentCounts } from '../../hooks/useCounts';
 import { colors } from '../../theme';
 
@@ -29,25 +29,25 @@ export function SettingChoice({
   const count = pendingCount + unsent + refused;
   return (
     <Tappable onPress={onPress} style={[panelStyles.panel, styles.choice]}>
-      <Portrait name={settingName} icon="home-heart" />
+      <ProfileAvatar name={settingName} icon="home-heart" />
       <View style={styles.text}>
-        <Words face="label">{settingName}</Words>
-        <Words face="detail">{t(`roles.${role}`)}</Words>
+        <AppText face="label">{settingName}</AppText>
+        <AppText face="detail">{t(`roles.${role}`)}</AppText>
         <ButtonRow>
           <Pill
-            mood={count ? 'waiting' : 'quiet'}
+            tone={count ? 'waiting' : 'quiet'}
             label={t('settingPicker.pending', { count })}
           />
           {unseenRejections > 0 && (
             <Pill
-              mood="bad"
+              tone="bad"
               label={t('dashboard.notDelivered', { count: unseenRejections })}
             />
           )}
-          {!!note && <Pill mood="info" label={note} />}
+          {!!note && <Pill tone="info" label={note} />}
         </ButtonRow>
       </View>
-      <Glyph name="chevron-right" color={colors.outline} />
+      <AppIcon name="chevron-right" color={colors.outline} />
     </Tappable>
   );
 }

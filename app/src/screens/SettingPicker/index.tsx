@@ -15,9 +15,9 @@ export function SettingPicker({
   navigation,
 }: StaffScreenProps<'SettingPicker'>) {
   const { t } = useTranslation();
-  const { user, shift } = useSignedIn();
+  const { user, session } = useSignedIn();
   const activeId = useChosenMembership()?.settingId;
-  const markedId = activeId ?? shift.preferences.get().lastSettingId;
+  const markedId = activeId ?? session.preferences.get().lastSettingId;
   const mark = t(activeId ? 'settingPicker.current' : 'settingPicker.lastUsed');
   useWhileShown(refreshCounts, true);
 

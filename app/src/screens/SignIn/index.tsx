@@ -8,14 +8,14 @@ import { Notice } from '../../components/basics/Notice';
 import { WelcomeFrame } from '../../components/layout/WelcomeFrame';
 import { useSubmission } from '../../hooks/useSubmission';
 import { describeFailure } from '../../i18n';
-import type { EntranceScreenProps } from '../../navigation/routes';
-import { desk } from '../../services/desk';
+import type { SignedOutScreenProps } from '../../navigation/routes';
+import { sessions } from '../../services/sessions';
 import { useAccountStore } from '../../stores/account';
 
-export function SignIn({ navigation }: EntranceScreenProps<'SignIn'>) {
+export function SignIn({ navigation }: SignedOutScreenProps<'SignIn'>) {
   const { t } = useTranslation();
-  const left = useAccountStore(({ presence }) =>
-    presence.phase === 'signed_out' ? presence : null,
+  const left = useAccountStore(({ sessionState }) =>
+    sessionState.phase === 'signed_out' ? sessionState : null,
   );
   const [email, setEmail] = useState('');
   const [password, setPassword] = useState('');
@@ -26,16 +26,16 @@ export function SignIn({ navigation }: EntranceScreenProps<'SignIn'>) {
   function signIn() {
     setTried(true);
     if (email.trim() && password)
-      void submit(() => desk.signIn(email, password));
+      void submit(() => sessions.signIn(email, password));
   }
 
   return (
     <WelcomeFrame title={t('appName')} subtitle={t('signIn.subtitle')}>
-      {left?.expired && <Notice mood="info" text={t('errors.signed_out')} />}
+      {left?.expired && <Notice tone="info" text={t('errors.signed_out')} />}
       {left?.leftBehind.map(({ authorId, authorName, count }) => (
         <Notice
           key={authorId}
-          mood="waiting"
+          tone="waiting"
           text={t('signIn.leftBehind', { name: authorName, count })}
         />
       ))}
@@ -66,7 +66,7 @@ export function SignIn({ navigation }: EntranceScreenProps<'SignIn'>) {
           />
         </View>
       </View>
-      {!!error && <Notice mood="bad" text={describeFailure(error)} />}
+      {!!error && <Notice tone="bad" text={describeFailure(error)} />}
       <ActionButton label={t('signIn.action')} busy={busy} onPress={signIn} />
     </WelcomeFrame>
   );

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Panel } from '../../components/basics/Panel';
 import { RoundButton } from '../../components/basics/RoundButton';
-import { Words } from '../../components/basics/Words';
+import { AppText } from '../../components/basics/AppText';
 import { MessageBody } from '../../components/messages/MessageBody';
-import { Portrait } from '../../components/photos/Portrait';
+import { ProfileAvatar } from '../../components/photos/ProfileAvatar';
 import { serverPhotos } from '../../components/photos/shown-photos';
 import { formatMoment } from '../../i18n/dates';
 
@@ -31,12 +31,12 @@ export function WallPost({ message, onToggleMenu, children }: WallPostProps) {
   return (
     <Panel role="article">
       <View style={styles.byline}>
-        <Portrait name={authorName} size={42} />
+        <ProfileAvatar name={authorName} size={42} />
         <View style={styles.names}>
-          <Words face="label">{authorName}</Words>
-          <Words face="detail">
+          <AppText face="label">{authorName}</AppText>
+          <AppText face="detail">
             {editedAt ? `${when} · ${t('message.edited')}` : when}
-          </Words>
+          </AppText>
         </View>
         {onToggleMenu && (
           <RoundButton

@@ -9,14 +9,14 @@ import { RecipientLine } from '../../components/messages/RecipientLine';
 import { useMessageList } from '../../hooks/useMessageList';
 import { useModeration } from '../../hooks/useModeration';
 import { useOnline } from '../../hooks/useOnline';
-import { useActiveMembership, useShift } from '../../hooks/useSignedIn';
+import { useActiveMembership, useSession } from '../../hooks/useSignedIn';
 import type { StaffScreenProps } from '../../navigation/routes';
 import { sizes } from '../../theme';
 import { WallPost } from './WallPost';
 
 export function Wall({ navigation, route }: StaffScreenProps<'Wall'>) {
   const { t } = useTranslation();
-  const { api } = useShift();
+  const { api } = useSession();
   const membership = useActiveMembership();
   const { settingId, role } = membership;
   const family = route.params;

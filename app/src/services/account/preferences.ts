@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import { parseJson } from '../../utils/json';
 import { tolerate } from '../../utils/log';
 import type { KeyValueStore } from '../device/ports';
-import { DraftPurposeSchema } from '../outbox/item';
+import { DraftTargetSchema } from '../outbox/item';
 
 const PreferencesSchema = v.object({
   format: v.literal(1),
@@ -13,7 +13,7 @@ const PreferencesSchema = v.object({
     v.object({ token: v.string(), platform: v.picklist(['ios', 'android']) }),
   ),
   /** The draft for which the camera or gallery is open, in case the system ends the app meanwhile. */
-  pickingFor: v.optional(DraftPurposeSchema),
+  pickingFor: v.optional(DraftTargetSchema),
 });
 
 export type Preferences = v.InferOutput<typeof PreferencesSchema>;

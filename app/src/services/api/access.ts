@@ -1,16 +1,16 @@
 // The routes that need no sign-in.
 import type { SignInReply } from '@care/contract';
 import type { Device } from '../device/ports';
-import { carries, exchange, isEmptyReply, type Call } from './exchange';
+import { carries, request, isEmptyReply, type ApiRequest } from './request';
 
 export function accessRoutes(device: Device) {
   const post = <Reply = void>(
     action: string,
     body: object,
-    isOurs: Call['isOurs'],
+    isOurs: ApiRequest['isOurs'],
     signal?: AbortSignal,
   ) =>
-    exchange<Reply>(device, {
+    request<Reply>(device, {
       method: 'POST',
       path: `/auth/${action}`,
       body,

@@ -1,6 +1,6 @@
 // Who and where: the signed-in user, their care settings and the residents.
 import type { CareSetting, Resident, StaffUser } from '@care/contract';
-import { carries, type Send } from './exchange';
+import { carries, type Send } from './request';
 
 export function directoryRoutes(send: Send) {
   const get = <Reply>(path: string, field: string, settingId?: string) =>

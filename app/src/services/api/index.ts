@@ -1,5 +1,5 @@
 import { directoryRoutes } from './directory';
-import type { Send } from './exchange';
+import type { Send } from './request';
 import { mediaRoutes } from './media';
 import { messageRoutes } from './messages';
 

@@ -1,12 +1,12 @@
 import type { UploadedPhoto } from '@care/contract';
 import type { UploadPart } from '../device/ports';
-import { carries, type CallControl, type Send } from './exchange';
+import { carries, type RequestControl, type Send } from './request';
 
 export type PhotoSize = 'thumb' | 'full';
 
 export function mediaRoutes(send: Send) {
   return {
-    upload(settingId: string, part: UploadPart, control?: CallControl) {
+    upload(settingId: string, part: UploadPart, control?: RequestControl) {
       const body = new FormData();
       // React Native's FormData also takes a file reference, which the DOM's type does not know.
       body.append('file', part as Blob);

@@ -9,22 +9,22 @@ import type {
 import {
   carries,
   isEmptyReply,
-  type Call,
-  type CallControl,
+  type ApiRequest,
+  type RequestControl,
   type Send,
-} from './exchange';
+} from './request';
 
 type Known = Pick<StaffMessage, 'id' | 'settingId'>;
 
 /** An echo of the request has the id too, but only our server adds a status. */
 const isAbout =
-  (id: string): Call['isOurs'] =>
+  (id: string): ApiRequest['isOurs'] =>
   reply =>
     carries('id', 'status')(reply) && reply.data.id === id;
 
 export function messageRoutes(send: Send) {
   const one = (
-    method: Call['method'],
+    method: ApiRequest['method'],
     { id, settingId }: Known,
     action = '',
     body?: object,
@@ -37,7 +37,7 @@ export function messageRoutes(send: Send) {
       isOurs: isAbout(id),
     });
 
-  const page = (settingId: string, path: string, query: Call['query']) =>
+  const page = (settingId: string, path: string, query: ApiRequest['query']) =>
     send<Page<StaffMessage>>({
       method: 'GET',
       path,
@@ -47,7 +47,7 @@ export function messageRoutes(send: Send) {
     });
 
   return {
-    submit: (message: NewMessage, control: CallControl) =>
+    submit: (message: NewMessage, control: RequestControl) =>
       send<MessageReceipt>({
         method: 'POST',
         path: '/messages',

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { parseJson } from '../../utils/json';
 import { logProblem, tolerate } from '../../utils/log';
-import { Turns } from '../../utils/turns';
+import { SerialQueue } from '../../utils/serial-queue';
 import type { Device } from '../device/ports';
 import { CACHE_AREA, keysUnder, removeKeys, safeName } from '../storage-layout';
 
@@ -24,7 +24,7 @@ export interface SavedList<Item> {
 
 /** The last lists that the server sent one user: rosters, and first pages of walls and queues. */
 export class ListCache {
-  private readonly turns = new Turns();
+  private readonly queue = new SerialQueue();
   private readonly prefix: string;
   private closed = false;
 
@@ -39,7 +39,7 @@ export class ListCache {
   read<Item>(settingId: string, name: string): Promise<SavedList<Item> | null> {
     const readJson = (key: string) =>
       this.device.store.getItem(key).then(parseJson, () => undefined);
-    return this.turns.take(async () => {
+    return this.queue.run(async () => {
       const head = await readJson(this.keyOf(settingId, name));
       if (!v.is(HeadSchema, head)) return null;
       const parts = await Promise.all(head.parts.map(readJson));
@@ -52,7 +52,7 @@ export class ListCache {
   /** Replaces a list whole or, returning false, leaves the earlier one. */
   write(settingId: string, name: string, items: unknown[]): Promise<boolean> {
     const headKey = this.keyOf(settingId, name);
-    return this.turns.take(async () => {
+    return this.queue.run(async () => {
       if (this.closed) return false;
       if (await this.replace(headKey, items)) return true;
       await tolerate(
@@ -65,21 +65,21 @@ export class ListCache {
 
   forget(settingId: string, name?: string): Promise<void> {
     const scope = `${safeName(settingId)}/${name ? `${safeName(name)}/` : ''}`;
-    return this.turns.take(() => this.remove(scope));
+    return this.queue.run(() => this.remove(scope));
   }
 
   forgetAllButRosters(): Promise<void> {
-    return this.turns.take(() => this.remove('', key => !isRoster(key)));
+    return this.queue.run(() => this.remove('', key => !isRoster(key)));
   }
 
   forgetAll(): Promise<void> {
-    return this.turns.take(() => this.remove(''));
+    return this.queue.run(() => this.remove(''));
   }
 
   /** Nothing is written afterwards. */
   close(): Promise<void> {
     this.closed = true;
-    return this.turns.idle();
+    return this.queue.idle();
   }
 
   private keyOf(settingId: string, name: string): string {

@@ -1,5 +1,5 @@
 import { tolerate } from '../../utils/log';
-import { Turns } from '../../utils/turns';
+import { SerialQueue } from '../../utils/serial-queue';
 import type { StaffApi } from '../api';
 import type { PhotoSize } from '../api/media';
 import type { Device, PhotoFolder } from '../device/ports';
@@ -12,7 +12,7 @@ const TRIM_EVERY = BYTES_PER_SETTING / 10;
 
 /** Photos fetched for one user. The oldest go when a setting's share is full. */
 export class PhotoCache {
-  private readonly turns = new Turns();
+  private readonly queue = new SerialQueue();
   private readonly untrimmed = new Map<string, number>();
   private closed = false;
 
@@ -34,7 +34,7 @@ export class PhotoCache {
     if (held) return held;
 
     const bytes = await this.media.download(settingId, photoUrl, size);
-    await this.turns.take(async () => {
+    await this.queue.run(async () => {
       if (this.closed) throw new Failure('cancelled');
       const grown =
         (this.untrimmed.get(settingId) ?? TRIM_EVERY) + bytes.length;
@@ -51,17 +51,17 @@ export class PhotoCache {
   }
 
   forget(settingId: string): Promise<void> {
-    return this.turns.take(() => this.folderOf(settingId).clear());
+    return this.queue.run(() => this.folderOf(settingId).clear());
   }
 
   forgetAll(): Promise<void> {
-    return this.turns.take(() => this.device.cachedPhotos(this.owner).clear());
+    return this.queue.run(() => this.device.cachedPhotos(this.owner).clear());
   }
 
   /** Nothing is written afterwards. */
   close(): Promise<void> {
     this.closed = true;
-    return this.turns.idle();
+    return this.queue.idle();
   }
 
   private folderOf(settingId: string): PhotoFolder {

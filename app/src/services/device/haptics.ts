@@ -1,6 +1,6 @@
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { tolerate } from '../../utils/log';
 
-export function buzz(kind: keyof typeof NotificationFeedbackType): void {
+export function vibrate(kind: keyof typeof NotificationFeedbackType): void {
   void tolerate('Haptics', notificationAsync(NotificationFeedbackType[kind]));
 }

@@ -12,12 +12,12 @@ export async function toJpeg(
   const bitmap = await createImageBitmap(await (await fetch(uri)).blob());
   const { width, height } = fitWithinLimit(exactly ?? bitmap);
   const canvas = new OffscreenCanvas(width, height);
-  const pen = canvas.getContext('2d');
-  if (!pen) throw new Error('The browser gave no canvas');
-  pen.fillStyle = PHOTO_BACKDROP;
-  pen.fillRect(0, 0, width, height);
-  pen.imageSmoothingQuality = 'medium';
-  pen.drawImage(bitmap, 0, 0, width, height);
+  const context = canvas.getContext('2d');
+  if (!context) throw new Error('The browser gave no canvas');
+  context.fillStyle = PHOTO_BACKDROP;
+  context.fillRect(0, 0, width, height);
+  context.imageSmoothingQuality = 'medium';
+  context.drawImage(bitmap, 0, 0, width, height);
   bitmap.close();
   const jpeg = await canvas.convertToBlob({
     type: 'image/jpeg',

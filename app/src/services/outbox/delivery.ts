@@ -1,15 +1,15 @@
 import type { MediaChoice, MessageReceipt } from '@care/contract';
 import type { StaffApi } from '../api';
-import type { CallControl } from '../api/exchange';
+import type { RequestControl } from '../api/request';
 import { Failure, failureCode } from '../failure';
 import type { OutboxItem } from './item';
-import type { Shelf } from './shelf';
+import type { OutboxStorage } from './storage';
 
 export interface DeliveryRoute {
-  shelf: Shelf;
+  storage: OutboxStorage;
   api: Pick<StaffApi, 'media' | 'messages'>;
   /** Cancels a request unless the present connection may carry this item. */
-  control: CallControl;
+  control: RequestControl;
 }
 
 /** One try at handing an item to the server. Repeating it is safe at any point. */
@@ -17,7 +17,7 @@ export async function deliver(
   item: OutboxItem,
   route: DeliveryRoute,
 ): Promise<MessageReceipt> {
-  await route.shelf.dropReplaced(item);
+  await route.storage.dropReplaced(item);
   try {
     return await uploadAndSubmit(item, route);
   } catch (error) {
@@ -32,14 +32,14 @@ async function uploadAndSubmit(
   item: OutboxItem,
   route: DeliveryRoute,
 ): Promise<MessageReceipt> {
-  const { shelf, api, control } = route;
+  const { storage, api, control } = route;
   const photos = [...item.photos];
   const media: MediaChoice[] = [];
 
   for (const [index, photo] of item.photos.entries()) {
     let { path } = photo;
     if (path === null) {
-      const part = await shelf.photos.uploadPart(photo.file);
+      const part = await storage.photos.uploadPart(photo.file);
       if (!part) throw new Failure('photo_lost');
       ({ path } = await api.media.upload(item.settingId, part, control));
       photos[index] = { ...photo, path };
@@ -67,10 +67,10 @@ async function uploadAndSubmit(
 
 async function store(
   { id }: OutboxItem,
-  { shelf }: DeliveryRoute,
+  { storage }: DeliveryRoute,
   patch: Partial<OutboxItem>,
 ): Promise<OutboxItem> {
-  const stored = await shelf.update(id, patch);
+  const stored = await storage.update(id, patch);
   if (!stored) throw new Failure('cancelled');
   return stored;
 }

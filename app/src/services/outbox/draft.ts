@@ -1,7 +1,7 @@
 import { contentProblem, LIMITS } from '@care/contract';
-import { Channel } from '../../utils/channel';
+import { Emitter } from '../../utils/emitter';
 import { tolerate } from '../../utils/log';
-import { Turns } from '../../utils/turns';
+import { SerialQueue } from '../../utils/serial-queue';
 import type { Clock } from '../device/ports';
 import { Failure } from '../failure';
 import {
@@ -10,7 +10,7 @@ import {
   type OutboxItem,
   type OutboxPhoto,
 } from './item';
-import type { Shelf } from './shelf';
+import type { OutboxStorage } from './storage';
 
 export interface NewPhoto extends Omit<OutboxPhoto, 'file' | 'path'> {
   /** A temporary address, or the JPEG itself. */
@@ -25,18 +25,18 @@ export interface DraftState {
 
 /** A message being written. Every change shows at once and is stored straight after. */
 export class Draft {
-  readonly changed = new Channel();
+  readonly changed = new Emitter();
   /** Published or discarded, or on the way there: it takes no more changes. */
   frozen = false;
 
   private current: DraftState;
-  private readonly turns = new Turns();
+  private readonly queue = new SerialQueue();
   private waitingSave: Promise<void> | null = null;
   private publishing: Promise<void> | null = null;
 
   constructor(
     item: OutboxItem,
-    private readonly shelf: Shelf,
+    private readonly storage: OutboxStorage,
     private readonly clock: Clock,
   ) {
     this.current = { item, unsaved: false };
@@ -63,20 +63,20 @@ export class Draft {
     { source, ...photo }: NewPhoto,
     replacing: string[] = [],
   ): Promise<void> {
-    const file = await this.shelf.keepPhoto(source);
+    const file = await this.storage.keepPhoto(source);
     const kept = this.photosWithout(replacing);
     if (this.frozen || kept.length >= LIMITS.photosPerMessage) {
-      await this.shelf.releasePhotos([file]);
+      await this.storage.releasePhotos([file]);
       throw new Failure(this.frozen ? 'cancelled' : 'invalid');
     }
     await this.edit({ photos: [...kept, { ...photo, file, path: null }] });
-    await this.shelf.releasePhotos(replacing);
+    await this.storage.releasePhotos(replacing);
   }
 
   async removePhoto(file: string): Promise<void> {
     if (this.frozen) return;
     await this.edit({ photos: this.photosWithout([file]) });
-    await this.shelf.releasePhotos([file]);
+    await this.storage.releasePhotos([file]);
   }
 
   /** The one write that turns the draft into a queued message. If it fails, the draft is as it was. */
@@ -89,13 +89,13 @@ export class Draft {
 
   async discard(): Promise<void> {
     if (this.frozen) return;
-    await this.finish(() => this.shelf.remove(this.item.id));
-    await this.shelf.releasePhotos(filesOf(this.item));
+    await this.finish(() => this.storage.remove(this.item.id));
+    await this.storage.releasePhotos(filesOf(this.item));
   }
 
   /** Resolves once the changes so far are stored, or have failed to be. */
   settled(): Promise<void> {
-    return this.turns.idle();
+    return this.queue.idle();
   }
 
   private async enqueue(): Promise<void> {
@@ -103,23 +103,23 @@ export class Draft {
     if (this.frozen || contentProblem(text, photos.length))
       throw new Failure('invalid');
     await this.finish(() =>
-      this.shelf.put({
+      this.storage.put({
         ...this.item,
         status: 'queued',
         createdAt: new Date(this.clock.now()).toISOString(),
-        position: (this.shelf.items.at(-1)?.position ?? 0) + 1,
+        position: (this.storage.items.at(-1)?.position ?? 0) + 1,
       }),
     );
     await tolerate(
       'Dropping a replaced message',
-      this.shelf.dropReplaced({ ...this.item, status: 'queued' }),
+      this.storage.dropReplaced({ ...this.item, status: 'queued' }),
     );
   }
 
   private async finish(lastWrite: () => Promise<void>): Promise<void> {
     this.frozen = true;
     try {
-      await this.turns.take(lastWrite);
+      await this.queue.run(lastWrite);
     } catch (error) {
       this.frozen = false;
       throw error;
@@ -134,7 +134,7 @@ export class Draft {
   private async edit(patch: Partial<OutboxItem>): Promise<void> {
     if (this.frozen) return;
     this.set({ item: { ...this.item, ...patch } });
-    await (this.waitingSave ??= this.turns.take(() => {
+    await (this.waitingSave ??= this.queue.run(() => {
       this.waitingSave = null;
       return this.save();
     }));
@@ -143,7 +143,9 @@ export class Draft {
   private async save(): Promise<void> {
     const { item } = this;
     const isEmpty = item.text === '' && item.photos.length === 0;
-    const write = isEmpty ? this.shelf.remove(item.id) : this.shelf.put(item);
+    const write = isEmpty
+      ? this.storage.remove(item.id)
+      : this.storage.put(item);
     const unsaved = await write.then(
       () => false,
       () => true,

@@ -3,10 +3,10 @@ import type { StaffApi } from '../api';
 import type { Device } from '../device/ports';
 import { Failure } from '../failure';
 import { Draft } from './draft';
-import { isDraft, type DraftPurpose, type OutboxItem } from './item';
-import type { Shelf } from './shelf';
+import { isDraft, type DraftTarget, type OutboxItem } from './item';
+import type { OutboxStorage } from './storage';
 
-type DraftKey = Omit<DraftPurpose, 'settingName'>;
+type DraftKey = Omit<DraftTarget, 'settingName'>;
 
 const keyOf = ({ settingId, addressee, resendOf }: DraftKey): string =>
   JSON.stringify(resendOf ?? [settingId, addressee?.familyId]);
@@ -18,23 +18,23 @@ export class Drafts {
 
   constructor(
     private readonly device: Device,
-    private readonly shelf: Shelf,
+    private readonly storage: OutboxStorage,
     private readonly media: StaffApi['media'],
     private readonly author: Pick<StaffUser, 'id' | 'displayName'>,
   ) {}
 
-  /** The draft for this purpose as it was left, or an empty one. */
-  open(purpose: DraftPurpose): Draft {
-    return this.find(purpose) ?? this.hold(this.blank(purpose));
+  /** The draft for this target as it was left, or an empty one. */
+  open(target: DraftTarget): Draft {
+    return this.find(target) ?? this.hold(this.blank(target));
   }
 
   /** A draft to replace an item that the server refused. Both show the same photo files. */
   resendRefused(refused: OutboxItem): Draft {
-    const purpose = { ...refused, resendOf: refused.id };
+    const target = { ...refused, resendOf: refused.id };
     const photos = refused.photos.map(photo => ({ ...photo, path: null }));
     return (
-      this.find(purpose) ??
-      this.hold({ ...this.blank(purpose), text: refused.text, photos })
+      this.find(target) ??
+      this.hold({ ...this.blank(target), text: refused.text, photos })
     );
   }
 
@@ -54,8 +54,8 @@ export class Drafts {
         : null;
     if (kind === 'personal' && !addressee) throw new Failure('not_found');
 
-    const purpose = { settingId, settingName, addressee, resendOf: id };
-    const copies = this.find(purpose)
+    const target = { settingId, settingName, addressee, resendOf: id };
+    const copies = this.find(target)
       ? []
       : await Promise.all(
           media.map(async ({ path, ...photo }) => ({
@@ -67,10 +67,10 @@ export class Drafts {
             ),
           })),
         );
-    const begun = this.find(purpose);
+    const begun = this.find(target);
     if (begun) return begun;
 
-    const draft = this.hold({ ...this.blank(purpose), text });
+    const draft = this.hold({ ...this.blank(target), text });
     try {
       for (const copy of copies) await draft.addPhoto(copy);
     } catch (error) {
@@ -97,38 +97,38 @@ export class Drafts {
     await Promise.all([...this.inUse.values()].map(draft => draft.settled()));
   }
 
-  /** The draft for this purpose, if one was begun. */
-  find(purpose: DraftKey): Draft | undefined {
-    const key = keyOf(purpose);
+  /** The draft for this target, if one was begun. */
+  find(target: DraftKey): Draft | undefined {
+    const key = keyOf(target);
     const held = [...this.inUse.values()].find(
       draft => !draft.frozen && keyOf(draft.item) === key,
     );
     if (held) return held;
-    const stored = this.shelf.items.find(
+    const stored = this.storage.items.find(
       item => isDraft(item) && !this.inUse.has(item.id) && keyOf(item) === key,
     );
     return stored && this.hold(stored);
   }
 
   private hold(item: OutboxItem): Draft {
-    const draft = new Draft(item, this.shelf, this.device.clock);
+    const draft = new Draft(item, this.storage, this.device.clock);
     this.inUse.set(item.id, draft);
     return draft;
   }
 
-  private blank(purpose: DraftPurpose): OutboxItem {
+  private blank(target: DraftTarget): OutboxItem {
     return {
       format: 1,
       id: this.device.newUuid().toLowerCase(),
       status: 'draft_local',
-      settingId: purpose.settingId,
-      settingName: purpose.settingName,
+      settingId: target.settingId,
+      settingName: target.settingName,
       authorId: this.author.id,
       authorName: this.author.displayName,
-      addressee: purpose.addressee,
+      addressee: target.addressee,
       text: '',
       photos: [],
-      resendOf: purpose.resendOf,
+      resendOf: target.resendOf,
       createdAt: new Date(this.device.clock.now()).toISOString(),
       position: 0,
       attempts: 0,

@@ -1,11 +1,11 @@
 import type { StaffUser } from '@care/contract';
 import type { StaffApi } from '../api';
 import type { Connection, Device } from '../device/ports';
-import { Courier, type TryResult } from './courier';
+import { OutboxSender, type TryResult } from './sender';
 import type { Draft } from './draft';
 import { Drafts } from './drafts';
 import type { OutboxItem } from './item';
-import { Shelf, type RoomMakers } from './shelf';
+import { OutboxStorage, type CacheEvictors } from './storage';
 
 /** How long Publish waits for the server's answer. */
 const PUBLISH_WAIT = 5000;
@@ -24,37 +24,41 @@ export interface OutboxParts {
   owner: string;
   author: Pick<StaffUser, 'id' | 'displayName'>;
   api: StaffApi;
-  roomMakers: RoomMakers;
+  cacheEvictors: CacheEvictors;
 }
 
-/** The one road that a message takes: draft, disk, photo uploads, `POST /messages`. */
+/** Every message goes through these steps: draft, disk, photo uploads, `POST /messages`. */
 export class Outbox {
   readonly drafts: Drafts;
-  private readonly courier: Courier;
+  private readonly sender: OutboxSender;
 
   private constructor(
-    private readonly shelf: Shelf,
+    private readonly storage: OutboxStorage,
     private readonly parts: OutboxParts,
   ) {
     const { device, api, author } = parts;
-    this.drafts = new Drafts(device, shelf, api.media, author);
-    this.courier = new Courier(device, shelf, api);
+    this.drafts = new Drafts(device, storage, api.media, author);
+    this.sender = new OutboxSender(device, storage, api);
   }
 
   static async open(parts: OutboxParts): Promise<Outbox> {
-    const shelf = new Shelf(parts.device, parts.owner, parts.roomMakers);
-    await shelf.open();
-    return new Outbox(shelf, parts);
+    const storage = new OutboxStorage(
+      parts.device,
+      parts.owner,
+      parts.cacheEvictors,
+    );
+    await storage.open();
+    return new Outbox(storage, parts);
   }
 
   view(): OutboxView {
-    const { items, unreadableIds } = this.shelf;
-    const { sendingId, connection } = this.courier;
+    const { items, unreadableIds } = this.storage;
+    const { sendingId, connection } = this.sender;
     return { items, unreadableIds, sendingId, connection };
   }
 
   onChange(listener: () => void): () => void {
-    const stops = [this.shelf, this.courier].map(part =>
+    const stops = [this.storage, this.sender].map(part =>
       part.changed.listen(listener),
     );
     return () => stops.forEach(stop => stop());
@@ -62,11 +66,11 @@ export class Outbox {
 
   /** Tells how each try at sending ended. */
   get onTried() {
-    return this.courier.tried.listen;
+    return this.sender.tried.listen;
   }
 
   photoUri(file: string): Promise<string | null> {
-    return this.shelf.photos.uri(file);
+    return this.storage.photos.uri(file);
   }
 
   /**
@@ -84,7 +88,7 @@ export class Outbox {
     try {
       await draft.publish();
       const cancelTimer = clock.after(PUBLISH_WAIT, giveUp);
-      void this.courier.run().then(giveUp);
+      void this.sender.run().then(giveUp);
       return await answer.finally(cancelTimer);
     } finally {
       unwatch();
@@ -93,30 +97,30 @@ export class Outbox {
 
   /** For when the app opens or the background task runs: asks for the connection afresh and tries everything. */
   async wake(): Promise<void> {
-    await this.shelf.rereadUnreadable();
-    await this.courier.runAll();
+    await this.storage.rereadUnreadable();
+    await this.sender.runAll();
   }
 
   checkConnection(): Promise<Connection> {
-    return this.courier.checkConnection();
+    return this.sender.checkConnection();
   }
 
   retry(id: string, options?: { onMobileData: boolean }): Promise<void> {
-    return this.courier.retry(id, options);
+    return this.sender.retry(id, options);
   }
 
   /** Also takes the id of an unreadable entry. */
   async delete(id: string): Promise<void> {
-    const item = this.shelf.get(id);
+    const item = this.storage.get(id);
     if (item?.status === 'rejected') await this.drafts.discardResendOf(item);
-    await this.courier.withdraw(id);
+    await this.sender.withdraw(id);
   }
 
   /** Stops sending and awaits every write. With `erase`, the drafts and messages go too. */
   async close({ erase }: { erase: boolean }): Promise<void> {
-    await this.courier.stop();
+    await this.sender.stop();
     await this.drafts.settled();
-    await this.shelf.close();
-    if (erase) await this.shelf.erase();
+    await this.storage.close();
+    if (erase) await this.storage.erase();
   }
 }

@@ -47,14 +47,14 @@ const ItemSchema = v.object({
 });
 
 /** What a draft is for. A user has one draft for each. */
-export const DraftPurposeSchema = v.pick(ItemSchema, [
+export const DraftTargetSchema = v.pick(ItemSchema, [
   'settingId',
   'settingName',
   'addressee',
   'resendOf',
 ]);
 
-export type DraftPurpose = v.InferOutput<typeof DraftPurposeSchema>;
+export type DraftTarget = v.InferOutput<typeof DraftTargetSchema>;
 export type Addressee = v.InferOutput<typeof AddresseeSchema>;
 export type OutboxPhoto = v.InferOutput<typeof PhotoSchema>;
 export type OutboxItem = v.InferOutput<typeof ItemSchema>;
@@ -70,5 +70,5 @@ export const isDraft = (item: OutboxItem): boolean =>
 export const filesOf = (item?: OutboxItem): string[] =>
   item?.photos.map(photo => photo.file) ?? [];
 
-export const purposeOf = (item: OutboxItem): DraftPurpose =>
-  v.parse(DraftPurposeSchema, item);
+export const targetOf = (item: OutboxItem): DraftTarget =>
+  v.parse(DraftTargetSchema, item);

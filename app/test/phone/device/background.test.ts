@@ -8,7 +8,7 @@ import {
 } from '../support/installed-app';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { BackgroundTaskResult, registerTaskAsync } from 'expo-background-task';
-import { desk, sendInBackground } from '../../../src/services/desk';
+import { sessions, sendInBackground } from '../../../src/services/sessions';
 import { keepWorkingInBackground } from '../../../src/services/device/background';
 import { nativeHttp } from '../support/native-http';
 import { phoneSystem } from '../support/phone-system';
@@ -25,7 +25,7 @@ beforeEach(async () => {
   await signIn();
   phoneSystem.connect('none');
   ids = [(await postPhoto()).id, (await postPhoto()).id];
-  await desk.standDown();
+  await sessions.suspend();
   phoneSystem.connect('wifi');
 });
 
@@ -65,7 +65,7 @@ test('if it is cut off, the next opening sends the rest', async () => {
 });
 
 test('if it overlaps the opening of the app, nothing is sent twice', async () => {
-  const opening = desk.restore().then(() => desk.shift.outbox.wake());
+  const opening = sessions.restore().then(() => sessions.session.outbox.wake());
   await Promise.all([runTask(), opening, runTask()]);
   expect(sentIds()).toEqual(ids);
 });
@@ -74,10 +74,13 @@ test('if the tokens cannot be read, nobody is signed out and nothing is lost', a
   phoneSystem.screen = 'never unlocked';
   await runTask();
   const waiting = { status: 'queued', lastError: 'tokens_locked' };
-  expect(desk.shift.outbox.view().items).toMatchObject([waiting, waiting]);
+  expect(sessions.session.outbox.view().items).toMatchObject([
+    waiting,
+    waiting,
+  ]);
 
   phoneSystem.screen = 'unlocked';
-  await desk.shift.outbox.wake();
+  await sessions.session.outbox.wake();
   expect(sentIds()).toEqual(ids);
 });
 

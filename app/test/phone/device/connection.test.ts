@@ -4,7 +4,7 @@ import {
   server,
   signIn,
 } from '../support/installed-app';
-import { desk } from '../../../src/services/desk';
+import { sessions } from '../../../src/services/sessions';
 import { phoneSystem } from '../support/phone-system';
 
 installAppForEachTest();
@@ -23,7 +23,7 @@ test.each([
 ])('%s (expensive: %s) counts as %s', async (type, expensive, connection) => {
   phoneSystem.connect(type, { expensive });
   await postPhoto();
-  expect(desk.shift.outbox.view().connection).toBe(connection);
+  expect(sessions.session.outbox.view().connection).toBe(connection);
   expect(server.messages).toHaveLength(connection === 'wifi' ? 1 : 0);
 });
 
@@ -31,7 +31,7 @@ test('Wi-Fi that was joined with no event is found on return to the app', async 
   phoneSystem.connect('none');
   await postPhoto();
   phoneSystem.connect('wifi', { announced: false });
-  await desk.shift.outbox.wake();
+  await sessions.session.outbox.wake();
   expect(server.messages).toHaveLength(1);
 });
 
@@ -44,6 +44,6 @@ test('Wi-Fi that was left with no event is noticed before anything is sent', asy
 test('no other host is asked whether there is a network', async () => {
   const probe = jest.spyOn(globalThis, 'fetch').mockRejectedValue(new Error());
   phoneSystem.connect('cellular');
-  await desk.shift.outbox.wake();
+  await sessions.session.outbox.wake();
   expect(probe).not.toHaveBeenCalled();
 });

@@ -4,7 +4,7 @@ import {
   signIn,
 } from '../support/installed-app';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { desk } from '../../../src/services/desk';
+import { sessions } from '../../../src/services/sessions';
 import { phoneSystem } from '../support/phone-system';
 
 installAppForEachTest();
@@ -20,11 +20,17 @@ test('tokens that outlived a reinstall are wiped, and sign-in is shown', async (
   await AsyncStorage.clear();
   await restartApp();
   expect(phoneSystem.keychain.size).toBe(0);
-  expect(desk.presence).toMatchObject({ phase: 'signed_out', expired: false });
+  expect(sessions.sessionState).toMatchObject({
+    phase: 'signed_out',
+    expired: false,
+  });
 });
 
 test('storage that came to a new phone without its tokens asks for a sign-in', async () => {
   phoneSystem.keychain.clear();
   await restartApp();
-  expect(desk.presence).toMatchObject({ phase: 'signed_out', expired: true });
+  expect(sessions.sessionState).toMatchObject({
+    phase: 'signed_out',
+    expired: true,
+  });
 });

@@ -8,7 +8,7 @@ import {
   signIn,
 } from '../support/installed-app';
 import { Directory, File, Paths } from 'expo-file-system';
-import { desk } from '../../../src/services/desk';
+import { sessions } from '../../../src/services/sessions';
 import { keptPhotos } from '../../../src/services/device/photo-folders';
 import { phoneSystem } from '../support/phone-system';
 
@@ -31,14 +31,14 @@ describe('a queued photo', () => {
     emptyFolder(Paths.cache);
     await joinWifi();
     expect(server.messages).toMatchObject([{ media: [{ path: 'tulips' }] }]);
-    expect(await desk.shift.outbox.photoUri(file)).toBeNull();
+    expect(await sessions.session.outbox.photoUri(file)).toBeNull();
   });
 
   test('that is gone altogether is a visible error, never a post without it', async () => {
     [Paths.cache, Paths.document].forEach(emptyFolder);
     await joinWifi();
     expect(server.messages).toEqual([]);
-    expect(desk.shift.outbox.view().items).toMatchObject([
+    expect(sessions.session.outbox.view().items).toMatchObject([
       { status: 'rejected', lastError: 'photo_lost' },
     ]);
   });
@@ -50,7 +50,9 @@ describe('a queued photo', () => {
     const lookUp = jest.spyOn(Paths, 'document', 'get').mockReturnValue(moved);
     await restartApp();
 
-    expect(await desk.shift.outbox.photoUri(file)).toContain('/after-update/');
+    expect(await sessions.session.outbox.photoUri(file)).toContain(
+      '/after-update/',
+    );
     await joinWifi();
     lookUp.mockRestore();
     expect(server.messages).toMatchObject([{ media: [{ path: 'tulips' }] }]);

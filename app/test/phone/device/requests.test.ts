@@ -5,14 +5,14 @@ import {
   signIn,
 } from '../support/installed-app';
 import { File } from 'expo-file-system';
-import { desk } from '../../../src/services/desk';
+import { sessions } from '../../../src/services/sessions';
 import { nativeHttp } from '../support/native-http';
 
 installAppForEachTest();
 beforeEach(signIn);
 
 const download = (photoUrl = '/media/a.jpg') =>
-  desk.shift.photos.uri('maple', photoUrl, 'thumb');
+  sessions.session.photos.uri('maple', photoUrl, 'thumb');
 
 test('a photo goes as a file part, and the native side is left to set the multipart type', async () => {
   const [{ file }] = (await postPhoto('tulips')).photos;

@@ -248,8 +248,8 @@ describe('a message to all', () => {
     const frame = screen.UNSAFE_getAllByType(KeyboardAvoidingView).at(-1);
     const [scroller] = within(frame).UNSAFE_getAllByType(ScrollView);
 
-    const [ground] = frame.findAllByType('View');
-    layOut(ground, 568);
+    const [background] = frame.findAllByType('View');
+    layOut(background, 568);
     await act(async () =>
       DeviceEventEmitter.emit(
         Platform.select({
@@ -261,8 +261,8 @@ describe('a message to all', () => {
     );
     layOut(scroller, 100);
 
-    expect(ground).toHaveStyle({ paddingBottom: 260 });
-    expect(ground).toContainElement(button);
+    expect(background).toHaveStyle({ paddingBottom: 260 });
+    expect(background).toContainElement(button);
     expect(within(scroller).queryByText('Submit for approval')).toBeNull();
     expect(field).toHaveStyle({ height: 68 });
 

@@ -10,7 +10,7 @@ import {
   setBadgeCountAsync,
 } from 'expo-notifications';
 import { Modal } from 'react-native';
-import { Channel } from '../../../src/utils/channel';
+import { Emitter } from '../../../src/utils/emitter';
 import { nativeHttp } from '../support/native-http';
 import { realServer } from './support/real-server';
 import { control, fill, see, tap } from './support/user';
@@ -57,7 +57,7 @@ describe('a message that awaits review', () => {
 });
 
 describe('the review badge', () => {
-  const notices = new Channel();
+  const notices = new Emitter();
   const push = { register: async () => {}, onNotification: notices.listen };
   const notify = (settingId: string, reviewCount: number) =>
     act(() => notices.emit({ settingId, reviewCount }));

@@ -2,7 +2,7 @@ import { nativeHttp } from './native-http';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { File, Paths } from 'expo-file-system';
 import { setImmediate } from 'node:timers/promises';
-import { desk } from '../../../src/services/desk';
+import { sessions } from '../../../src/services/sessions';
 import { phoneSystem } from './phone-system';
 
 jest.mock('../../../src/services/device/server-url', () => ({
@@ -37,21 +37,21 @@ export const server = {
 export const settle = () => setImmediate();
 
 export async function restartApp() {
-  await desk.standDown();
-  await desk.restore();
+  await sessions.suspend();
+  await sessions.restore();
   await settle();
 }
 
 export async function signIn() {
-  await desk.restore();
-  await desk.signIn('bo@example.org', 'any password');
+  await sessions.restore();
+  await sessions.signIn('bo@example.org', 'any password');
 }
 
 /** Publishes a photo from the cache folder, where the picker leaves them. */
 export async function postPhoto(content = 'a photo') {
   const picked = new File(Paths.cache, 'picked.jpg');
   picked.write(content);
-  const { outbox } = desk.shift;
+  const { outbox } = sessions.session;
   const draft = outbox.drafts.open({
     settingId: 'maple',
     settingName: 'Maple Example House',
@@ -81,5 +81,5 @@ export function installAppForEachTest() {
     Object.assign(server, { requests: [], messages: [] });
     nativeHttp.serve = server.serve;
   });
-  afterEach(() => desk.standDown());
+  afterEach(() => sessions.suspend());
 }

@@ -10,7 +10,7 @@ import {
   type Locator,
 } from '../records/check-records';
 import { openPhotoStore, setProfilePhoto } from '../records/profile-photo';
-import { commitChange, rehearseChange } from '../records/write-records';
+import { commitChange, dryRun } from '../records/write-records';
 
 const FLAG_OF_FIELD: Record<string, string> = {
   displayName: '--name',
@@ -74,7 +74,7 @@ export async function commitWithPhoto<Result extends Profile>(
     ? await keepPhoto(
         installation,
         photo,
-        (await rehearseChange(database, change)).settingId,
+        (await dryRun(database, change)).settingId,
       )
     : null;
   return commitChange(database, async tx => {

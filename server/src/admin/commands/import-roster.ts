@@ -3,11 +3,7 @@ import { readText } from '../input-file';
 import { withInstallation } from '../installation';
 import { Problems, quoted } from '../problems';
 import { storedResidents, storedSetting } from '../records/stored';
-import {
-  commitChange,
-  rehearseChange,
-  writeRecords,
-} from '../records/write-records';
+import { commitChange, dryRun, writeRecords } from '../records/write-records';
 import type { DateOrder } from '../roster/birth-dates';
 import { planRoster } from '../roster/plan';
 import { readRoster } from '../roster/read-roster';
@@ -33,7 +29,7 @@ export async function importRoster(
   if (rows.length === 0)
     throw new SetupError(`${file} has no residents below its headings.`);
 
-  const run = flags.dryRun ? rehearseChange : commitChange;
+  const run = flags.dryRun ? dryRun : commitChange;
   const { lines, summary } = await withInstallation(({ database }) =>
     run(database, async tx => {
       await storedSetting(tx, flags.setting);

@@ -8,11 +8,7 @@ import { askPassword } from '../ask-password';
 import { withInstallation } from '../installation';
 import type { Draft } from '../records/check-records';
 import { refuseTakenId, storedSetting, storedUser } from '../records/stored';
-import {
-  commitChange,
-  rehearseChange,
-  writeRecords,
-} from '../records/write-records';
+import { commitChange, dryRun, writeRecords } from '../records/write-records';
 import { print } from '../terminal';
 import { checkFlags } from './from-flags';
 
@@ -33,10 +29,10 @@ function saveUser(
   };
   return withInstallation(
     async ({ database }) => {
-      // The rehearsal spares the operator typing a password for a command that will fail.
+      // The dry run spares the operator typing a password for a command that will fail.
       const hash =
         askForPassword &&
-        (await hashOfAskedPassword(await rehearseChange(database, change)));
+        (await hashOfAskedPassword(await dryRun(database, change)));
       return commitChange(database, async tx => {
         const user = await change(tx);
         if (hash) await replacePassword(tx, user.id, hash);

@@ -216,21 +216,21 @@ export async function commitChange<Result>(
   return result;
 }
 
-class Rehearsed<Result> extends Error {
+class DryRunRollback<Result> extends Error {
   constructor(readonly result: Result) {
     super();
   }
 }
 
 /** Runs a change with all its checks, and takes it back. */
-export function rehearseChange<Result>(
+export function dryRun<Result>(
   database: Database,
   change: Work<Result>,
 ): Promise<Result> {
   return commitChange(database, async tx => {
-    throw new Rehearsed(await change(tx));
+    throw new DryRunRollback(await change(tx));
   }).catch((outcome: unknown) => {
-    if (outcome instanceof Rehearsed) return outcome.result as Result;
+    if (outcome instanceof DryRunRollback) return outcome.result as Result;
     throw outcome;
   });
 }

@@ -62,7 +62,7 @@ interface DragCellProps {
 function DragCell({ piece, index, box, onDrop }: DragCellProps) {
   const { t } = useTranslation();
   const grip = useSharedValue({ x: 0, y: 0, absoluteX: 0, absoluteY: 0 });
-  const shift = useSharedValue<{ x: number; y: number } | null>(null);
+  const offset = useSharedValue<{ x: number; y: number } | null>(null);
 
   // The gesture's own translation starts only once it has been recognised, so it lags the finger.
   const drag = Gesture.Pan()
@@ -72,7 +72,7 @@ function DragCell({ piece, index, box, onDrop }: DragCellProps) {
       grip.set({ x, y, absoluteX, absoluteY }),
     )
     .onUpdate(({ absoluteX, absoluteY }) =>
-      shift.set({
+      offset.set({
         x: absoluteX - grip.get().absoluteX,
         y: absoluteY - grip.get().absoluteY,
       }),
@@ -83,10 +83,10 @@ function DragCell({ piece, index, box, onDrop }: DragCellProps) {
       const y = box.top + from.y + absoluteY - from.absoluteY;
       if (completed) scheduleOnRN(onDrop, index, x, y);
     })
-    .onFinalize(() => shift.set(null));
+    .onFinalize(() => offset.set(null));
 
   const lifted = useAnimatedStyle(() => {
-    const moved = shift.get();
+    const moved = offset.get();
     return {
       zIndex: moved ? 1 : 0,
       opacity: moved ? 0.85 : 1,

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Tappable } from '../../../components/basics/Tappable';
-import { Words } from '../../../components/basics/Words';
+import { AppText } from '../../../components/basics/AppText';
 import { Picture } from '../../../components/photos/Picture';
 import {
   arrange,
@@ -44,9 +44,9 @@ export function LayoutChoice({
           ))}
         </View>
       </View>
-      <Words face="small" color={chosen ? colors.brand : colors.secondary}>
+      <AppText face="small" color={chosen ? colors.brand : colors.secondary}>
         {t(`collage.${layout}`)}
-      </Words>
+      </AppText>
     </Tappable>
   );
 }

@@ -5,14 +5,14 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { ActionButton } from '../../../components/basics/ActionButton';
 import { Notice } from '../../../components/basics/Notice';
 import { Spinner } from '../../../components/basics/Spinner';
-import { Words } from '../../../components/basics/Words';
+import { AppText } from '../../../components/basics/AppText';
 import { RowGroup } from '../../../components/layout/RowGroup';
 import { ScreenFrame } from '../../../components/layout/ScreenFrame';
 import { Scroller } from '../../../components/layout/Scroller';
 import { describeFailure } from '../../../i18n';
 import { COLLAGE_LAYOUTS } from '../../../services/photos/collage-layouts';
 import { colors } from '../../../theme';
-import { ActionDock } from '../ActionDock';
+import { ActionFooter } from '../ActionFooter';
 import { IntakeNotices } from '../IntakeNotices';
 import type { PhotoIntake } from '../usePhotoIntake';
 import { DragBoard } from './DragBoard';
@@ -43,18 +43,18 @@ export default function CollageEditor({ collage, intake }: CollageEditorProps) {
       <GestureHandlerRootView style={styles.fill}>
         <Scroller>
           <IntakeNotices intake={intake} />
-          {!!error && <Notice mood="bad" text={describeFailure(error)} />}
+          {!!error && <Notice tone="bad" text={describeFailure(error)} />}
           {!collage.fits && (
-            <Notice mood="bad" text={t('composer.full', RANGE)} />
+            <Notice tone="bad" text={t('composer.full', RANGE)} />
           )}
           <View style={styles.board}>
             <DragBoard collage={collage} />
           </View>
-          <Words face="detail" centered>
+          <AppText face="detail" centered>
             {hasEnough || isPreparing
               ? t('collage.hint')
               : t('collage.needMore', RANGE)}
-          </Words>
+          </AppText>
           <View
             role="radiogroup"
             aria-label={t('collage.layout')}
@@ -89,14 +89,14 @@ export default function CollageEditor({ collage, intake }: CollageEditorProps) {
           </RowGroup>
         </Scroller>
       </GestureHandlerRootView>
-      <ActionDock>
+      <ActionFooter>
         <ActionButton
           label={t('collage.use')}
           busy={busy}
           disabled={!hasEnough || isPreparing || !collage.fits}
           onPress={collage.finish}
         />
-      </ActionDock>
+      </ActionFooter>
     </ScreenFrame>
   );
 }

@@ -2,7 +2,7 @@ import { LIMITS } from '@care/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { photoUri } from '../../../hooks/usePhotoUri';
-import { useShift } from '../../../hooks/useSignedIn';
+import { useSession } from '../../../hooks/useSignedIn';
 import { useSubmission } from '../../../hooks/useSubmission';
 import { releaseImage, toJpeg } from '../../../services/device/jpeg';
 import { Failure } from '../../../services/failure';
@@ -14,7 +14,7 @@ import { confirm } from '../../../stores/overlays';
 import type { ShownPhoto } from '../../../types/photos';
 import type { Composition } from '../types';
 import type { PhotoIntake } from '../usePhotoIntake';
-import type { Scene } from '../useStage';
+import type { Scene } from '../useOffscreenCapture';
 
 export type CollageState = ReturnType<typeof useCollage>;
 
@@ -33,7 +33,7 @@ export function useCollage(
   capture: (scene: Scene) => Promise<string>,
 ) {
   const { t } = useTranslation();
-  const shift = useShift();
+  const session = useSession();
   const [isOpen, setIsOpen] = useState(false);
   const [pieces, setPieces] = useState<ShownPhoto[]>([]);
   const [layout, setLayout] = useState<CollageLayout>('grid');
@@ -66,7 +66,7 @@ export function useCollage(
   async function render() {
     const images = await Promise.all(
       pieces.map(async ({ source, width, height }) => {
-        const uri = await photoUri(shift, source, 'full');
+        const uri = await photoUri(session, source, 'full');
         if (!uri) throw new Failure('photo_lost');
         return { uri, width, height };
       }),

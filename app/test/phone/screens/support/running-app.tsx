@@ -4,7 +4,7 @@ import { installAppForEachTest } from '../../support/installed-app';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, render, screen } from '@testing-library/react-native';
 import { CareApp } from '../../../../App';
-import { desk } from '../../../../src/services/desk';
+import { sessions } from '../../../../src/services/sessions';
 import { useAccountStore } from '../../../../src/stores/account';
 import { nativeHttp } from '../../support/native-http';
 import { photoSystem } from './photo-modules';
@@ -70,7 +70,7 @@ export async function openAppAs(userId: string, props = {}) {
 export async function killAndReopenApp(props = {}) {
   const stored = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
   screen.unmount();
-  await act(() => desk.standDown());
+  await act(() => sessions.suspend());
   await AsyncStorage.clear();
   await AsyncStorage.multiSet(stored);
   openApp(props);

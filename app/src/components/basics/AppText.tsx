@@ -1,0 +1,34 @@
+import { Text, type TextProps } from 'react-native';
+import { BAR_TEXT_CAP, barTypefaces, colors, typefaces } from '../../theme';
+
+interface AppTextProps extends TextProps {
+  face?: keyof typeof typefaces;
+  color?: string;
+  centered?: boolean;
+  /** In a title bar, tab or badge. */
+  inBar?: boolean;
+}
+
+export function AppText({
+  face = 'body',
+  color = face === 'detail' || face === 'group'
+    ? colors.secondary
+    : colors.text,
+  centered,
+  inBar,
+  style,
+  ...rest
+}: AppTextProps) {
+  return (
+    <Text
+      style={[
+        (inBar ? barTypefaces : typefaces)[face],
+        { color },
+        centered && { textAlign: 'center' },
+        style,
+      ]}
+      maxFontSizeMultiplier={inBar ? BAR_TEXT_CAP : undefined}
+      {...rest}
+    />
+  );
+}

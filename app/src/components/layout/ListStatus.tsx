@@ -1,0 +1,72 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { ServerList } from '../../hooks/useServerList';
+import { describeFailure } from '../../i18n';
+import { formatMoment } from '../../i18n/dates';
+import { ActionButton } from '../basics/ActionButton';
+import { Notice } from '../basics/Notice';
+import { Spinner } from '../basics/Spinner';
+import { AppText } from '../basics/AppText';
+import { RoundButton } from '../basics/RoundButton';
+import { Placeholder } from './Placeholder';
+
+interface ListStatusProps {
+  list: ServerList<unknown>;
+}
+
+/** What a list says about itself: that it is loading, has failed, or how old it is. */
+export function ListStatus({ list }: ListStatusProps) {
+  const { t } = useTranslation();
+  const { items, error, updatedAt, busy, reload } = list;
+
+  if (!items || updatedAt === undefined)
+    return error ? (
+      <Placeholder
+        icon="wifi-off"
+        title={t('common.notLoaded')}
+        hint={describeFailure(error)}
+      >
+        <ActionButton
+          label={t('common.retry')}
+          look="soft"
+          busy={busy}
+          onPress={reload}
+        />
+      </Placeholder>
+    ) : (
+      <View style={styles.loading}>
+        <Spinner />
+      </View>
+    );
+
+  return (
+    <View style={styles.status}>
+      {!!error && (
+        <Notice tone="waiting" icon="wifi-off" text={describeFailure(error)} />
+      )}
+      <View style={styles.line}>
+        <AppText face="detail" style={styles.age}>
+          {t('common.lastUpdated', { time: formatMoment(updatedAt) })}
+        </AppText>
+        <RoundButton
+          bare
+          icon="refresh"
+          label={t('common.refresh')}
+          onPress={reload}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  loading: { padding: 48 },
+  status: { gap: 4 },
+  line: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginTop: -4,
+    paddingLeft: 4,
+  },
+  age: { flex: 1 },
+});

@@ -1,0 +1,37 @@
+import { useTranslation } from 'react-i18next';
+import { ScreenBackground } from '../components/layout/ScreenBackground';
+import { FullNotice } from '../components/layout/FullNotice';
+import { ChoosePassword } from '../screens/ChoosePassword';
+import { useAccountStore } from '../stores/account';
+import { startUp } from '../stores/wiring';
+import { SignedOutNavigator } from './SignedOutNavigator';
+import { SignedInNavigator } from './SignedInNavigator';
+
+export function RootNavigator() {
+  const { t } = useTranslation();
+  const { sessionState, halted, resetToken } = useAccountStore();
+
+  if (halted === 'displaced')
+    return (
+      <FullNotice
+        icon="information-outline"
+        title={t('trouble.otherTab')}
+        hint={t('trouble.body')}
+        action={t('trouble.useHere')}
+        onAction={startUp}
+      />
+    );
+  if (halted === 'unreadable')
+    return (
+      <FullNotice
+        icon="alert-circle-outline"
+        title={t('trouble.title')}
+        action={t('common.retry')}
+        onAction={startUp}
+      />
+    );
+  if (sessionState.phase === 'starting') return <ScreenBackground />;
+  if (resetToken !== null) return <ChoosePassword token={resetToken} />;
+  if (sessionState.phase === 'signed_out') return <SignedOutNavigator />;
+  return <SignedInNavigator key={sessionState.session.id} />;
+}

@@ -1,0 +1,51 @@
+import type { ErrorBody, ErrorCode } from '@care/contract';
+
+const WORDING: Record<ErrorCode, string> = {
+  invalid: 'The request is not valid',
+  media_missing: 'A photo is missing. Please upload it again',
+  bad_credentials: 'Wrong e-mail or password',
+  signed_out: 'Please sign in again',
+  not_member: 'No longer a member',
+  resident_deactivated: 'Resident deactivated',
+  forbidden: 'Your role does not allow this',
+  not_found: 'Not found',
+  already_handled: 'Already handled',
+  changed: 'Changed by someone else. Please read it again',
+  id_taken: 'This message id belongs to another author',
+  too_large: 'The request is too large',
+  slow_down: 'Too many attempts. Please try again later',
+  internal: 'Something went wrong on the server',
+  unavailable: 'The service is unavailable. Please try again shortly',
+  storage_full: "The server's storage is full",
+};
+
+interface ApiErrorDetails {
+  message?: string;
+  field?: string;
+  retryAfterSeconds?: number;
+  /** The failure behind it, for the log. */
+  cause?: unknown;
+}
+
+/** An error that the API answers with. */
+export class ApiError extends Error {
+  readonly field?: string;
+  readonly retryAfterSeconds?: number;
+
+  constructor(
+    readonly code: ErrorCode,
+    details: ApiErrorDetails = {},
+  ) {
+    super(details.message ?? WORDING[code], { cause: details.cause });
+    this.field = details.field;
+    this.retryAfterSeconds = details.retryAfterSeconds;
+  }
+
+  get body(): ErrorBody {
+    return { code: this.code, message: this.message, field: this.field };
+  }
+}
+
+/** `problem` goes on from the field's name: "must be a UUID". */
+export const invalidField = (field: string, problem: string): ApiError =>
+  new ApiError('invalid', { field, message: `${field} ${problem}` });

@@ -1,0 +1,63 @@
+// Counts attempts per e-mail address, known or not. Never per IP address: a whole home shares one.
+
+import { ApiError } from '../common/api-error';
+import { digestOf } from '../common/secret-token';
+import { HOUR, MINUTE, SECOND, timestamp } from '../common/time';
+import type { Queries } from '../database/engine';
+import type { AttemptRow } from '../database/tables';
+
+type AttemptKind = AttemptRow['kind'];
+
+const ALLOWANCE: Record<AttemptKind, { count: number; within: number }> = {
+  failed_sign_in: { count: 10, within: 15 * MINUTE },
+  reset_request: { count: 5, within: HOUR },
+};
+
+/** Held while an attempt is judged, so that attempts made at once count one after the other. */
+export const rateLimitLock = (email: string): string =>
+  `strikes ${digestOf(email)}`;
+
+/** Throws `slow_down` while the address has used up its allowance. */
+export async function refuseIfPaused(
+  db: Queries,
+  kind: AttemptKind,
+  email: string,
+): Promise<void> {
+  const strikes = await db
+    .selectFrom('strikes')
+    .select('expiresAt')
+    .where('emailDigest', '=', digestOf(email))
+    .where('kind', '=', kind)
+    .where('expiresAt', '>', timestamp())
+    .orderBy('expiresAt', 'desc')
+    .execute();
+  const decisive = strikes[ALLOWANCE[kind].count - 1];
+  if (!decisive) return;
+  const wait = Date.parse(decisive.expiresAt) - Date.now();
+  throw new ApiError('slow_down', {
+    retryAfterSeconds: Math.max(1, Math.ceil(wait / SECOND)),
+  });
+}
+
+export async function recordAttempt(
+  tx: Queries,
+  kind: AttemptKind,
+  email: string,
+): Promise<void> {
+  const expiresAt = timestamp(ALLOWANCE[kind].within);
+  await tx
+    .insertInto('strikes')
+    .values({ kind, emailDigest: digestOf(email), expiresAt })
+    .execute();
+}
+
+export async function forgetFailedSignIns(
+  tx: Queries,
+  email: string,
+): Promise<void> {
+  await tx
+    .deleteFrom('strikes')
+    .where('emailDigest', '=', digestOf(email))
+    .where('kind', '=', 'failed_sign_in')
+    .execute();
+}
