@@ -1,6 +1,5 @@
 import AxeBuilder from '@axe-core/playwright';
-import { de } from '../app/src/i18n/de';
-import { en, type Strings } from '../app/src/i18n/en';
+import { de, en, type Strings } from '../app/src/i18n/strings';
 import type { Home } from './support/home';
 import type { Phone } from './support/phone';
 import { plainPhotos } from './support/photos';

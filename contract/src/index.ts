@@ -6,4 +6,5 @@ export * from './limits';
 export * from './permissions';
 export * from './resident-search';
 export * from './residents';
+export * from './sending';
 export * from './wire';

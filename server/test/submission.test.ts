@@ -37,6 +37,9 @@ describe('a new message', () => {
       recipient: {
         id: 'anna',
         name: 'Anna Sample',
+        familyId: 'family-anna',
+        knownAs: null,
+        photoConsent: 'all',
         room: '2',
         status: 'active',
       },

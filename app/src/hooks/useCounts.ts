@@ -31,7 +31,7 @@ export function useDraftFamilyIds(settingId: string): (string | null)[] {
           item =>
             isDraft(item) && !item.resendOf && item.settingId === settingId,
         )
-        .map(item => item.addressee?.familyId ?? null),
+        .map(item => item.recipient?.familyId ?? null),
     ),
   );
 }

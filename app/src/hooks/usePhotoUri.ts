@@ -1,6 +1,6 @@
+import type { PhotoSize } from '@care/contract';
 import { useQuery } from '@tanstack/react-query';
 import type { Session } from '../services/account/session';
-import type { PhotoSize } from '../services/api/media';
 import type { PhotoSource } from '../types/photos';
 import { useSession } from './useSignedIn';
 

@@ -5,8 +5,7 @@ import { device } from '../services/device';
 import { markPageLanguage } from '../services/device/page';
 import { failureCode } from '../services/failure';
 import { tolerate } from '../utils/log';
-import { de } from './de';
-import { en } from './en';
+import { de, en } from './strings';
 
 /** Each language under its own name. */
 export const LANGUAGE_NAMES = { en: 'English', de: 'Deutsch' } as const;

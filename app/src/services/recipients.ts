@@ -1,11 +1,16 @@
-import { fullName, type Membership, type Resident } from '@care/contract';
-import type { Addressee, DraftTarget } from './outbox/item';
+import {
+  recipientOf,
+  type Membership,
+  type Recipient,
+  type Resident,
+} from '@care/contract';
+import type { DraftTarget } from './outbox/item';
 
 /** It throws for a resident without a family, whose message must not become one to all. */
-export function addresseeOf(resident: Resident): Addressee {
-  const { id, familyId, room } = resident;
+export function familyOf(resident: Resident): Recipient {
+  const { familyId } = resident;
   if (familyId === null) throw new Error('The resident has no family');
-  return { residentId: id, familyId, name: fullName(resident), room };
+  return recipientOf(resident, familyId);
 }
 
 /** A new message to one resident's family or, without a resident, to all. */
@@ -15,6 +20,6 @@ export const targetFor = (
 ): DraftTarget => ({
   settingId,
   settingName,
-  addressee: resident ? addresseeOf(resident) : null,
+  recipient: resident ? familyOf(resident) : null,
   resendOf: null,
 });

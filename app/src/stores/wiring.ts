@@ -1,18 +1,17 @@
 // Keeps the stores in step with the services.
-import i18next from 'i18next';
 import { restoreLanguage } from '../i18n';
 import type { SessionState } from '../services/account/session-manager';
 import type { Session } from '../services/account/session';
 import { sessions } from '../services/sessions';
 import { onResetLink } from '../services/device/page';
 import { claimActiveTab } from '../services/device/single-tab';
-import type { TryResult } from '../services/outbox/sender';
 import type { PushGateway } from '../services/push-gateway';
 import { logProblem } from '../utils/log';
 import { useAccountStore } from './account';
 import { useActiveSettingStore } from './active-setting';
 import { useOutboxStore } from './outbox';
-import { dismissDialog, hideToast, showToast } from './overlays';
+import { mirrorOutbox } from './outbox-mirror';
+import { dismissDialog, hideToast } from './overlays';
 
 /** Returns the function that undoes it. */
 export function wireStores(push: PushGateway): () => void {
@@ -26,7 +25,7 @@ export function wireStores(push: PushGateway): () => void {
       stopMirroring();
       forgetLastUser();
       mirrored = session;
-      stopMirroring = session ? mirror(session) : () => {};
+      stopMirroring = session ? mirrorOutbox(session) : () => {};
       // After signing in, a user of several settings chooses one.
       if (
         sessionState.phase === 'signed_in' &&
@@ -76,29 +75,4 @@ function forgetLastUser(): void {
   useOutboxStore.setState(useOutboxStore.getInitialState());
   useActiveSettingStore.setState({ settingId: undefined });
   useAccountStore.setState({ reviewCounts: {} });
-}
-
-function mirror({ outbox, http }: Session): () => void {
-  const copy = () => useOutboxStore.setState(outbox.view());
-  copy();
-  const stops = [
-    outbox.onChange(copy),
-    outbox.onTried(({ result }) => announce(result)),
-    http.outcomes.listen(code => {
-      if (code === 'cancelled') return;
-      useOutboxStore.setState({ reachable: code !== 'unreachable' });
-    }),
-  ];
-  return () => stops.forEach(stop => stop());
-}
-
-function announce(result: TryResult): void {
-  if (result.outcome === 'delivered') {
-    const { status } = result;
-    const isGone = status === 'rejected' || status === 'removed';
-    showToast(i18next.t(`sent.${status}`), isGone ? 'bad' : 'good');
-  } else if (result.outcome === 'refused') {
-    const reason = i18next.t(`errors.${result.reason}`);
-    showToast(i18next.t('sent.refused', { reason }), 'bad');
-  }
 }

@@ -1,5 +1,5 @@
 import 'i18next';
-import type { en } from '../i18n/en';
+import type { en } from '../i18n/strings';
 
 declare module 'i18next' {
   interface CustomTypeOptions {

@@ -27,7 +27,7 @@ test('there is one for each user, setting and recipient, and each survives a cra
 
 test('a draft cannot be turned to another family', async () => {
   const draft = await phone.write({ to: 'anna' });
-  expect(() => draft.readdress(targetFor('bert').addressee)).toThrow('invalid');
+  expect(() => draft.readdress(targetFor('bert').recipient)).toThrow('invalid');
 });
 
 test('quick typing shares saves, and the last text is the one stored', async () => {

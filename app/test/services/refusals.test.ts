@@ -33,7 +33,7 @@ test('a message for a deactivated resident is kept with the reason, and never tr
       status: 'rejected',
       lastError: 'resident_deactivated',
       mayHaveArrived: false,
-      addressee: { name: 'Anna Sample' },
+      recipient: { name: 'Anna Sample' },
     },
   ]);
   expect(await home.messages()).toEqual([]);
@@ -56,7 +56,7 @@ describe('resending a refused message', () => {
     const phone = await withRefusedMessage();
     const [refused] = phone.items;
     const draft = resendOf(phone);
-    await draft.readdress(targetFor('bert').addressee);
+    await draft.readdress(targetFor('bert').recipient);
     await phone.outbox.publish(draft);
 
     expect(draft.item.id).not.toBe(refused.id);

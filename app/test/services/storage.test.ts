@@ -121,8 +121,11 @@ describe('an entry that cannot be read', () => {
 
   test.each([
     ['cut short', stored => stored.slice(0, 50)],
-    ['of a later format', stored => stored.replace('"format":1', '"format":2')],
-    ['without its recipient', stored => stored.replace('"addressee"', '"x"')],
+    [
+      'of a later format',
+      stored => stored.replace(/"format":\d+/, '"format":99'),
+    ],
+    ['without its recipient', stored => stored.replace('"recipient"', '"x"')],
     ['under another id', stored => stored.replace('"id":"0', '"id":"1')],
   ])('%s is reported and kept, and the others send', async (_name, spoil) => {
     const { phone, id, key } = await withTwoQueued();

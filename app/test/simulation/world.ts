@@ -63,7 +63,7 @@ export class World {
   async compose({ to, photos, ending, doomed }) {
     if (!(await this.takeUpPhone())) return;
     const target = targetFor(to);
-    if (doomed && target.addressee)
+    if (doomed && target.recipient)
       await this.setResident({ resident: to, status: 'deactivated' });
     else if (doomed)
       await this.setRole({ user: this.userId, setting: to, role: null });
@@ -78,18 +78,18 @@ export class World {
     if (!refused || this.occupied.has(refused.id)) return;
     this.count('resend');
     if (mended) {
-      const { authorId: user, settingId: setting, addressee } = refused;
+      const { authorId: user, settingId: setting, recipient } = refused;
       await this.setRole({ user, setting, role: 'regular' });
-      if (addressee)
+      if (recipient)
         await this.setResident({
-          resident: addressee.residentId,
+          resident: recipient.id,
           status: 'active',
         });
     }
     const draft = this.phone.outbox.drafts.resendRefused(refused);
     const other = to && targetFor(to);
     const target = other?.settingId === refused.settingId ? other : refused;
-    this.meanwhile(draft.readdress(target.addressee));
+    this.meanwhile(draft.readdress(target.recipient));
     const ending = walkAway ? 'walk away' : 'publish';
     this.write(draft, target, { photos: 0, ending, replacing: refused.id });
   }
@@ -215,12 +215,12 @@ export class World {
 
   private write(
     draft,
-    { settingId, addressee },
+    { settingId, recipient },
     { photos, ending, replacing },
   ) {
     const { outbox } = this.phone;
     const authorId = this.userId;
-    const text = `News ${++this.texts} 🌷\nfor ${addressee?.name ?? 'all'}`;
+    const text = `News ${++this.texts} 🌷\nfor ${recipient?.name ?? 'all'}`;
     const type = async () => {
       await draft.setText(text);
       for (let n = 0; n < photos; n++)
@@ -228,7 +228,7 @@ export class World {
     };
     const publish = async () => {
       const { id } = draft.item;
-      const familyId = addressee?.familyId ?? null;
+      const familyId = recipient?.familyId ?? null;
       const widths = draft.item.photos.map(photo => photo.width);
       const content = { authorId, settingId, familyId, text, widths };
       this.ledger.tapped(id, content, replacing);

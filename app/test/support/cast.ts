@@ -1,4 +1,5 @@
 // The stand-in's fictional people, by id.
+import { recipientOf } from '@care/contract';
 import * as fixtures from '../../../server/test/support/fixtures';
 
 export const { PASSWORD, SETTINGS } = fixtures;
@@ -16,16 +17,11 @@ export const familyOf = (residentId: string) => RESIDENTS[residentId].familyId;
 export function targetFor(to: string) {
   const resident = RESIDENTS[to];
   const settingId = resident?.settingId ?? to;
-  const addressee = resident && {
-    residentId: to,
-    familyId: resident.familyId,
-    name: `${resident.firstName} ${resident.lastName}`,
-    room: resident.room,
-  };
+  const recipient = resident && recipientOf(resident, resident.familyId);
   return {
     settingId,
     settingName: SETTINGS[settingId].name,
-    addressee: addressee ?? null,
+    recipient: recipient ?? null,
     resendOf: null,
   };
 }

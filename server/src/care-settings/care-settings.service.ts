@@ -13,7 +13,15 @@ export class CareSettingsService {
     const { photoPath, contributorSeesCodes, ...texts } =
       await this.database.read
         .selectFrom('careSettings')
-        .selectAll()
+        .select([
+          'id',
+          'name',
+          'photoPath',
+          'description',
+          'visitingHours',
+          'familyContact',
+          'contributorSeesCodes',
+        ])
         .where('id', '=', id)
         .executeTakeFirstOrThrow();
     return {

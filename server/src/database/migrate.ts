@@ -2,9 +2,10 @@ import { timestamp } from '../common/time';
 import { SetupError } from '../config/setup-error';
 import type { Engine, Queries } from './engine';
 import { firstRelease } from './migrations/001-first-release';
+import { secondRelease } from './migrations/002-second-release';
 
 /** A migration's version is its place in this list, from 1. Only ever append. */
-const MIGRATIONS = [firstRelease];
+const MIGRATIONS = [firstRelease, secondRelease];
 
 async function checkedVersion(db: Queries): Promise<number> {
   const applied = await db.selectFrom('migrations').select('version').execute();

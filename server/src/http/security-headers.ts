@@ -1,3 +1,4 @@
+import { SERVER_HEADER } from '@care/contract';
 import type { RequestHandler } from 'express';
 import helmet from 'helmet';
 
@@ -27,5 +28,6 @@ const protect = helmet({
 /** Nothing may be cached unless its handler says otherwise. No CORS header is ever sent. */
 export const securityHeaders: RequestHandler = (request, response, next) => {
   response.setHeader('Cache-Control', 'no-store');
+  response.setHeader(SERVER_HEADER, '1');
   protect(request, response, next);
 };

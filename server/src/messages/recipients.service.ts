@@ -1,5 +1,5 @@
 import {
-  fullName,
+  recipientOf,
   recipientProblem,
   type Recipient,
   type StaffMessage,
@@ -8,14 +8,22 @@ import { Injectable } from '@nestjs/common';
 import { ApiError } from '../common/api-error';
 import { Database } from '../database/database';
 import type { Queries } from '../database/engine';
-import type { MessageRow, ResidentRow } from '../database/tables';
+import type { MessageRow } from '../database/tables';
 import { toStaffMessage } from './message-view';
 
 const residentsOfFamilies = (db: Queries) =>
   db
     .selectFrom('families')
     .innerJoin('residents', 'residents.id', 'residentId')
-    .select(['residents.id', 'firstName', 'lastName', 'room', 'status']);
+    .select([
+      'residents.id',
+      'firstName',
+      'lastName',
+      'knownAs',
+      'room',
+      'status',
+      'photoConsent',
+    ]);
 
 const findResident = (
   db: Queries,
@@ -26,15 +34,6 @@ const findResident = (
     .where('families.id', '=', args.familyId)
     .where('settingId', '=', args.settingId);
 
-const toRecipient = (
-  row: Pick<ResidentRow, 'id' | 'firstName' | 'lastName' | 'room' | 'status'>,
-): Recipient => ({
-  id: row.id,
-  name: fullName(row),
-  room: row.room,
-  status: row.status,
-});
-
 /** Finds the resident behind a family id. */
 @Injectable()
 export class RecipientsService {
@@ -42,7 +41,7 @@ export class RecipientsService {
 
   /** Refuses a family that is not in the setting. */
   async of(settingId: string, familyId: string): Promise<Recipient> {
-    return toRecipient(await this.resident(settingId, familyId));
+    return recipientOf(await this.resident(settingId, familyId), familyId);
   }
 
   /** Also refuses a family that may not get new messages. */
@@ -58,7 +57,7 @@ export class RecipientsService {
       throw new ApiError('not_found', {
         message: 'This family is no longer linked to the resident',
       });
-    return toRecipient(resident);
+    return recipientOf(resident, familyId);
   }
 
   async presentOne(row: MessageRow): Promise<StaffMessage> {
@@ -79,7 +78,10 @@ export class RecipientsService {
             .where('families.id', 'in', [...familyIds])
             .execute();
     const byFamily = new Map<string | null, Recipient>(
-      residents.map(resident => [resident.family, toRecipient(resident)]),
+      residents.map(resident => [
+        resident.family,
+        recipientOf(resident, resident.family),
+      ]),
     );
     return rows.map(row => toStaffMessage(row, byFamily.get(row.familyId)));
   }

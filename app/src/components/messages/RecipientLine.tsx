@@ -1,9 +1,8 @@
-import { fullName, type Recipient } from '@care/contract';
+import { recipientOf, type Recipient } from '@care/contract';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { namesakesOf, residentsById, useRoster } from '../../hooks/useRoster';
-import type { Addressee } from '../../services/outbox/item';
 import { tones } from '../../theme';
 import { Pill } from '../basics/Pill';
 import { AppText } from '../basics/AppText';
@@ -14,7 +13,7 @@ const AVATAR_SIZE = 42;
 interface RecipientLineProps extends PropsWithChildren {
   setting: { settingId: string; settingName: string };
   /** As the server or the outbox names them. Without one, the message goes to all. */
-  recipient: Recipient | Addressee | null | undefined;
+  recipient: Recipient | null | undefined;
 }
 
 /** Who gets a message. Children are further lines beneath the name. */
@@ -46,20 +45,18 @@ export function RecipientLine({
 
 interface OneFamilyProps extends PropsWithChildren {
   settingId: string;
-  recipient: Recipient | Addressee;
+  recipient: Recipient;
 }
 
 function OneFamily({ settingId, recipient, children }: OneFamilyProps) {
   const { t } = useTranslation();
   const { items } = useRoster(settingId);
-  const isFromServer = 'id' in recipient;
-  const id = isFromServer ? recipient.id : recipient.residentId;
+  const { id, familyId } = recipient;
   const resident = residentsById(items).get(id);
   // The roster is newer than what a draft remembers.
-  const { name, room, status } =
-    resident && !isFromServer
-      ? { ...resident, name: fullName(resident) }
-      : { status: 'active', ...recipient };
+  const { name, room, status } = resident
+    ? recipientOf(resident, familyId)
+    : recipient;
   const members = resident?.memberNames.join(', ');
 
   return (

@@ -1,3 +1,4 @@
+import type { PhotoSize } from '@care/contract';
 import { useTranslation } from 'react-i18next';
 import {
   Image,
@@ -7,7 +8,6 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { usePhotoUri } from '../../hooks/usePhotoUri';
-import type { PhotoSize } from '../../services/api/media';
 import { colors } from '../../theme';
 import type { PhotoSource } from '../../types/photos';
 import { AppIcon } from '../basics/AppIcon';

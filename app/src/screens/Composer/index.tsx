@@ -67,7 +67,7 @@ function DraftComposer({ navigation, route }: StaffScreenProps<'Composer'>) {
 
   return (
     <ComposerForm
-      title={t(item.addressee ? 'message.personal' : 'message.toAll')}
+      title={t(item.recipient ? 'message.personal' : 'message.toAll')}
       titleActions={
         hasContent && (
           <RoundButton
@@ -80,8 +80,8 @@ function DraftComposer({ navigation, route }: StaffScreenProps<'Composer'>) {
       }
       composition={composition}
       recipient={
-        <RecipientLine setting={membership ?? item} recipient={item.addressee}>
-          {isElsewhere && item.addressee && (
+        <RecipientLine setting={membership ?? item} recipient={item.recipient}>
+          {isElsewhere && item.recipient && (
             <AppText face="detail">{item.settingName}</AppText>
           )}
           <AppText face="detail">

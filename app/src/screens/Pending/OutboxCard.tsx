@@ -39,7 +39,7 @@ export const OutboxCard = memo(function OutboxCard({
   actions,
 }: OutboxCardProps) {
   const { t } = useTranslation();
-  const { id, addressee, lastError, nextTryAt } = item;
+  const { id, recipient, lastError, nextTryAt } = item;
   const refused = item.status === 'rejected';
   const waiting = onWifi ? 'inLine' : 'queued';
   const status = refused ? 'rejected' : sending ? 'uploading' : waiting;
@@ -50,8 +50,8 @@ export const OutboxCard = memo(function OutboxCard({
         <Pill tone={STATUS_TONES[status]} label={t(`outbox.${status}`)} />
         <AppText face="detail">{formatAgo(item.createdAt, now)}</AppText>
       </ButtonRow>
-      <RecipientLine setting={item} recipient={addressee}>
-        {elsewhere && addressee && (
+      <RecipientLine setting={item} recipient={recipient}>
+        {elsewhere && recipient && (
           <AppText face="detail">{item.settingName}</AppText>
         )}
       </RecipientLine>

@@ -7,7 +7,7 @@ import { ResidentSearch } from '../../components/residents/ResidentSearch';
 import { useDraftFamilyIds } from '../../hooks/useCounts';
 import { useChosenMembership, useSession } from '../../hooks/useSignedIn';
 import type { StaffScreenProps } from '../../navigation/routes';
-import { addresseeOf, targetFor } from '../../services/recipients';
+import { familyOf, targetFor } from '../../services/recipients';
 
 export function RecipientPicker({
   navigation,
@@ -25,7 +25,7 @@ export function RecipientPicker({
       if (resend) {
         void outbox.drafts
           .find(resend)
-          ?.readdress(resident ? addresseeOf(resident) : null);
+          ?.readdress(resident ? familyOf(resident) : null);
         navigation.goBack();
       } else if (membership)
         navigation.navigate('Composer', {

@@ -1,4 +1,9 @@
-import { fullName, recipientProblem, type Resident } from '@care/contract';
+import {
+  fullName,
+  recipientOf,
+  recipientProblem,
+  type Resident,
+} from '@care/contract';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ButtonRow } from '../../components/basics/ButtonRow';
@@ -54,7 +59,7 @@ interface ProfileBodyProps {
 function ProfileBody({ resident, hasNamesake, navigation }: ProfileBodyProps) {
   const { t } = useTranslation();
   const membership = useActiveMembership();
-  const { id, room, birthDate, status, familyId, familyCode } = resident;
+  const { room, birthDate, status, familyId, familyCode } = resident;
   const name = fullName(resident);
   const members = resident.memberNames.join(', ');
 
@@ -121,7 +126,7 @@ function ProfileBody({ resident, hasNamesake, navigation }: ProfileBodyProps) {
             onPress={() =>
               navigation.navigate('Wall', {
                 familyId,
-                recipient: { id, name, room, status },
+                recipient: recipientOf(resident, familyId),
               })
             }
           />

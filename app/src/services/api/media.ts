@@ -1,8 +1,6 @@
-import type { UploadedPhoto } from '@care/contract';
+import type { PhotoSize, UploadedPhoto } from '@care/contract';
 import type { UploadPart } from '../device/ports';
 import { carries, type RequestControl, type Send } from './request';
-
-export type PhotoSize = 'thumb' | 'full';
 
 export function mediaRoutes(send: Send) {
   return {
@@ -24,7 +22,7 @@ export function mediaRoutes(send: Send) {
       const bytes = await send<ArrayBuffer>({
         method: 'GET',
         path: photoUrl,
-        query: size === 'thumb' ? { size } : undefined,
+        query: size === 'full' ? undefined : { size },
         settingId,
         binary: true,
         isOurs: ({ headers }) => headers['content-type'] === 'image/jpeg',

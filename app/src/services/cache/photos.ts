@@ -1,7 +1,7 @@
+import type { PhotoSize } from '@care/contract';
 import { tolerate } from '../../utils/log';
 import { SerialQueue } from '../../utils/serial-queue';
 import type { StaffApi } from '../api';
-import type { PhotoSize } from '../api/media';
 import type { Device, PhotoFolder } from '../device/ports';
 import { Failure } from '../failure';
 import { safeName } from '../storage-layout';

@@ -49,14 +49,14 @@ async function uploadAndSubmit(
   }
 
   await store(item, route, { mayHaveArrived: true });
-  const { id, settingId, authorId, addressee, text, createdAt } = item;
+  const { id, settingId, authorId, recipient, text, createdAt } = item;
   return api.messages.submit(
     {
       id,
       settingId,
       authorId,
-      kind: addressee ? 'personal' : 'all',
-      familyId: addressee?.familyId,
+      kind: recipient ? 'personal' : 'all',
+      familyId: recipient?.familyId,
       text,
       media,
       createdAt,

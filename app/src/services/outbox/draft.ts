@@ -1,15 +1,10 @@
-import { contentProblem, LIMITS } from '@care/contract';
+import { contentProblem, LIMITS, type Recipient } from '@care/contract';
 import { Emitter } from '../../utils/emitter';
 import { tolerate } from '../../utils/log';
 import { SerialQueue } from '../../utils/serial-queue';
 import type { Clock } from '../device/ports';
 import { Failure } from '../failure';
-import {
-  filesOf,
-  type Addressee,
-  type OutboxItem,
-  type OutboxPhoto,
-} from './item';
+import { filesOf, type OutboxItem, type OutboxPhoto } from './item';
 import type { OutboxStorage } from './storage';
 
 export interface NewPhoto extends Omit<OutboxPhoto, 'file' | 'path'> {
@@ -53,9 +48,9 @@ export class Draft {
   }
 
   /** For a resent message only: every other draft belongs to its recipient. */
-  readdress(addressee: Addressee | null): Promise<void> {
+  readdress(recipient: Recipient | null): Promise<void> {
     if (!this.item.resendOf) throw new Failure('invalid');
-    return this.edit({ addressee });
+    return this.edit({ recipient });
   }
 
   /** Adds a photo, in place of the files named if it is their collage. */

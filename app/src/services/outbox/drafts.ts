@@ -8,8 +8,8 @@ import type { OutboxStorage } from './storage';
 
 type DraftKey = Omit<DraftTarget, 'settingName'>;
 
-const keyOf = ({ settingId, addressee, resendOf }: DraftKey): string =>
-  JSON.stringify(resendOf ?? [settingId, addressee?.familyId]);
+const keyOf = ({ settingId, recipient, resendOf }: DraftKey): string =>
+  JSON.stringify(resendOf ?? [settingId, recipient?.familyId]);
 
 /** One user's drafts. */
 export class Drafts {
@@ -40,21 +40,17 @@ export class Drafts {
 
   /** A draft to replace a message that an administrator rejected, with copies of its photos. */
   async resendRejected(
-    { id, settingId, familyId, recipient, kind, text, media }: StaffMessage,
+    { id, settingId, recipient, kind, text, media }: StaffMessage,
     settingName: string,
   ): Promise<Draft> {
-    const addressee =
-      familyId && recipient
-        ? {
-            familyId,
-            residentId: recipient.id,
-            name: recipient.name,
-            room: recipient.room,
-          }
-        : null;
-    if (kind === 'personal' && !addressee) throw new Failure('not_found');
+    if (kind === 'personal' && !recipient) throw new Failure('not_found');
 
-    const target = { settingId, settingName, addressee, resendOf: id };
+    const target = {
+      settingId,
+      settingName,
+      recipient: recipient ?? null,
+      resendOf: id,
+    };
     const copies = this.find(target)
       ? []
       : await Promise.all(
@@ -85,7 +81,7 @@ export class Drafts {
     id,
     settingId,
   }: Pick<OutboxItem, 'id' | 'settingId'>): Draft | undefined {
-    return this.find({ settingId, addressee: null, resendOf: id });
+    return this.find({ settingId, recipient: null, resendOf: id });
   }
 
   /** Discards the draft that was to replace this message, if there is one. */
@@ -118,14 +114,13 @@ export class Drafts {
 
   private blank(target: DraftTarget): OutboxItem {
     return {
-      format: 1,
       id: this.device.newUuid().toLowerCase(),
       status: 'draft_local',
       settingId: target.settingId,
       settingName: target.settingName,
       authorId: this.author.id,
       authorName: this.author.displayName,
-      addressee: target.addressee,
+      recipient: target.recipient,
       text: '',
       photos: [],
       resendOf: target.resendOf,

@@ -1,14 +1,23 @@
-// The stored form of a draft or an unsent message. A change to it needs a new format number and a migration.
+// The stored form of a draft or an unsent message. A change to it needs a step in item-steps.ts.
+import {
+  PHOTO_CONSENTS,
+  RESIDENT_STATUSES,
+  type Recipient,
+} from '@care/contract';
 import * as v from 'valibot';
-import { parseJson } from '../../utils/json';
 import { FAILURE_CODES } from '../failure';
+import { storedFormat } from '../stored-format';
+import { ITEM_STEPS } from './item-steps';
 
-const AddresseeSchema = v.object({
-  residentId: v.string(),
+const RecipientSchema = v.object({
+  id: v.string(),
   familyId: v.string(),
   name: v.string(),
+  knownAs: v.nullable(v.string()),
   room: v.nullable(v.string()),
-});
+  status: v.picklist(RESIDENT_STATUSES),
+  photoConsent: v.picklist(PHOTO_CONSENTS),
+}) satisfies v.GenericSchema<Recipient>;
 
 const PhotoSchema = v.object({
   /** Its name in the owner's photo folder. */
@@ -21,7 +30,6 @@ const PhotoSchema = v.object({
 });
 
 const ItemSchema = v.object({
-  format: v.literal(1),
   /** The message's id on the server too. */
   id: v.string(),
   status: v.picklist(['draft_local', 'queued', 'rejected']),
@@ -30,7 +38,7 @@ const ItemSchema = v.object({
   authorId: v.string(),
   authorName: v.string(),
   /** Null for a message to all. */
-  addressee: v.nullable(AddresseeSchema),
+  recipient: v.nullable(RecipientSchema),
   text: v.string(),
   photos: v.array(PhotoSchema),
   /** The id of the rejected message that this one replaces. */
@@ -50,19 +58,15 @@ const ItemSchema = v.object({
 export const DraftTargetSchema = v.pick(ItemSchema, [
   'settingId',
   'settingName',
-  'addressee',
+  'recipient',
   'resendOf',
 ]);
 
 export type DraftTarget = v.InferOutput<typeof DraftTargetSchema>;
-export type Addressee = v.InferOutput<typeof AddresseeSchema>;
 export type OutboxPhoto = v.InferOutput<typeof PhotoSchema>;
 export type OutboxItem = v.InferOutput<typeof ItemSchema>;
 
-export function parseItem(stored: string | null): OutboxItem | null {
-  const result = v.safeParse(ItemSchema, parseJson(stored));
-  return result.success ? result.output : null;
-}
+export const itemFormat = storedFormat(ItemSchema, ITEM_STEPS);
 
 export const isDraft = (item: OutboxItem): boolean =>
   item.status === 'draft_local';

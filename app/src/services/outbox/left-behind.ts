@@ -1,6 +1,6 @@
 import type { Device } from '../device/ports';
 import { keysUnder, OUTBOX_AREA, serverPrefix } from '../storage-layout';
-import { isDraft, parseItem } from './item';
+import { isDraft, itemFormat } from './item';
 
 export interface LeftBehind {
   authorId: string;
@@ -17,7 +17,12 @@ export async function findLeftBehind({
   const items = await Promise.all(
     keys
       .filter(key => key.includes(`/${OUTBOX_AREA}`))
-      .map(key => store.getItem(key).then(parseItem, () => null)),
+      .map(key =>
+        store.getItem(key).then(
+          text => itemFormat.parse(text).value,
+          () => null,
+        ),
+      ),
   );
   const byAuthor = new Map<string, LeftBehind>();
   for (const item of items) {

@@ -4,7 +4,7 @@ import { SerialQueue } from '../../utils/serial-queue';
 import type { Device, PhotoFolder } from '../device/ports';
 import { Failure } from '../failure';
 import { keysUnder, OUTBOX_AREA, removeKeys } from '../storage-layout';
-import { filesOf, isDraft, parseItem, type OutboxItem } from './item';
+import { filesOf, isDraft, itemFormat, type OutboxItem } from './item';
 
 type CacheEvictor = () => Promise<unknown>;
 
@@ -172,7 +172,7 @@ export class OutboxStorage {
           const stored = await this.device.store
             .getItem(this.prefix + id)
             .catch(() => '');
-          const item = parseItem(stored);
+          const item = itemFormat.parse(stored).value;
           this.damaged.delete(id);
           if (item?.id === id) this.byId.set(id, item);
           else if (stored !== null) this.damaged.add(id);
@@ -183,7 +183,7 @@ export class OutboxStorage {
   }
 
   private async write(item: OutboxItem): Promise<void> {
-    const stored = JSON.stringify(item);
+    const stored = itemFormat.stringify(item);
     await writeEvictingCaches(this.cacheEvictors.forRecord, () =>
       this.device.store.setItem(this.prefix + item.id, stored),
     );

@@ -1,5 +1,4 @@
-import { de } from '../../../src/i18n/de';
-import { en } from '../../../src/i18n/en';
+import { de, en } from '../../../src/i18n/strings';
 
 jest.mock('expo-localization', () => ({
   getLocales: () => [{ languageCode: 'pl' }, { languageCode: 'de' }],

@@ -55,7 +55,7 @@ export async function postPhoto(content = 'a photo') {
   const draft = outbox.drafts.open({
     settingId: 'maple',
     settingName: 'Maple Example House',
-    addressee: null,
+    recipient: null,
     resendOf: null,
   });
   await draft.setText('Tea in the garden');

@@ -106,7 +106,7 @@ async function writeResidents(
     ids =>
       tx
         .selectFrom('residents')
-        .select(['id', 'familyCode', 'deactivatedAt'])
+        .select(['id', 'familyCode', 'deactivatedAt', 'photoConsent'])
         .where('id', 'in', ids),
   );
   const earlier = new Map(stored.map(row => [row.id, row]));
@@ -120,6 +120,7 @@ async function writeResidents(
       lastName: resident.lastName,
       room: resident.room || null,
       birthDate: resident.birthDate ?? null,
+      photoConsent: before?.photoConsent ?? 'all',
       status: resident.status,
       deactivatedAt:
         resident.status === 'active' ? null : (before?.deactivatedAt ?? now),

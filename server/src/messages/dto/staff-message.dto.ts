@@ -1,7 +1,9 @@
 import {
   MESSAGE_KINDS,
   MESSAGE_STATUSES,
+  PHOTO_CONSENTS,
   RESIDENT_STATUSES,
+  type PhotoConsent,
   type MessageKind,
   type MessageStatus,
   type Recipient,
@@ -15,7 +17,10 @@ import { MediaRefDto } from '../../media/dto/photo.dto';
 class RecipientDto implements Recipient {
   @ApiProperty() id!: string;
   @ApiProperty() name!: string;
+  @ApiProperty() familyId!: string;
+  @TextOrNull() knownAs!: string | null;
   @TextOrNull() room!: string | null;
+  @OneOf(PHOTO_CONSENTS) photoConsent!: PhotoConsent;
   @OneOf(RESIDENT_STATUSES) status!: ResidentStatus;
 }
 

@@ -1,5 +1,7 @@
 import {
+  PHOTO_CONSENTS,
   RESIDENT_STATUSES,
+  type PhotoConsent,
   type Resident,
   type ResidentStatus,
 } from '@care/contract';
@@ -11,7 +13,10 @@ export class ResidentDto implements Resident {
   @ApiProperty() settingId!: string;
   @ApiProperty() firstName!: string;
   @ApiProperty() lastName!: string;
+  @TextOrNull() knownAs!: string | null;
   @TextOrNull() room!: string | null;
+  @TextOrNull() unit!: string | null;
+  @OneOf(PHOTO_CONSENTS) photoConsent!: PhotoConsent;
   @TextOrNull('date') birthDate!: string | null;
   @TextOrNull() photoUrl!: string | null;
   @OneOf(RESIDENT_STATUSES) status!: ResidentStatus;

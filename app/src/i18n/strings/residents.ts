@@ -1,0 +1,66 @@
+import type { Translation } from './translation';
+
+export const en = {
+  residents: {
+    title: 'Residents',
+    pickTitle: 'Whose family?',
+    search: 'Search residents',
+    clearSearch: 'Clear search',
+    active: 'Active',
+    deactivated: 'Deactivated',
+    none: 'No residents',
+    noMatchHint: 'Try part of a name, or a room.',
+    room: 'Room {{room}}',
+    family: 'Family: {{names}}',
+    namesake: 'Another resident has this name',
+    no_family: 'No family linked',
+  },
+  profile: {
+    title: 'Resident',
+    details: 'Details',
+    room: 'Room',
+    birthDate: 'Birth date',
+    family: 'Family',
+    members: 'Family members',
+    noMembers: 'No names recorded',
+    code: 'Family code',
+    codeFor: 'For the family of {{name}}',
+    share: 'Share',
+    shareText: 'Family code for {{name}} at {{setting}}: {{code}}',
+    copied: 'Code copied',
+    write: 'Write to this family',
+  },
+} as const;
+
+/** Model-translated. */
+export const de: Translation<typeof en> = {
+  residents: {
+    title: 'Bewohner',
+    pickTitle: 'Wessen Familie?',
+    search: 'Bewohner suchen',
+    clearSearch: 'Suche leeren',
+    active: 'Aktiv',
+    deactivated: 'Deaktiviert',
+    none: 'Keine Bewohner',
+    noMatchHint: 'Versuchen Sie einen Teil des Namens oder ein Zimmer.',
+    room: 'Zimmer {{room}}',
+    family: 'Familie: {{names}}',
+    namesake: 'Eine weitere Person heißt genauso',
+    no_family: 'Keine Familie verknüpft',
+  },
+  profile: {
+    title: 'Profil',
+    details: 'Angaben',
+    room: 'Zimmer',
+    birthDate: 'Geburtsdatum',
+    family: 'Familie',
+    members: 'Angehörige',
+    noMembers: 'Keine Namen erfasst',
+    code: 'Familiencode',
+    codeFor: 'Für die Familie von {{name}}',
+    share: 'Teilen',
+    shareText: 'Familiencode für {{name}} ({{setting}}): {{code}}',
+    copied: 'Code kopiert',
+    write: 'Dieser Familie schreiben',
+  },
+};

@@ -1,0 +1,27 @@
+// How an outbox record gets from each stored format to the next.
+import * as v from 'valibot';
+import type { FormatStep } from '../stored-format';
+
+const Format1Addressee = v.nullable(
+  v.object({
+    residentId: v.string(),
+    familyId: v.string(),
+    name: v.string(),
+    room: v.nullable(v.string()),
+  }),
+);
+
+/** Format 1 called the recipient `addressee`. */
+export function recipientFromFormat1(addressee: unknown) {
+  const stored = v.parse(Format1Addressee, addressee);
+  if (!stored) return null;
+  const { residentId: id, ...rest } = stored;
+  return { id, ...rest, knownAs: null, status: 'active', photoConsent: 'all' };
+}
+
+const toFormat2: FormatStep = ({ addressee, ...item }) => ({
+  ...item,
+  recipient: recipientFromFormat1(addressee),
+});
+
+export const ITEM_STEPS = [toFormat2];

@@ -1,0 +1,31 @@
+import i18next from 'i18next';
+import type { Session } from '../services/account/session';
+import type { TryResult } from '../services/outbox/sender';
+import { useOutboxStore } from './outbox';
+import { showToast } from './overlays';
+
+/** Copies a session's outbox into the store, and announces what it sends. Returns the function that stops this. */
+export function mirrorOutbox({ outbox, http }: Session): () => void {
+  const copy = () => useOutboxStore.setState(outbox.view());
+  copy();
+  const stops = [
+    outbox.onChange(copy),
+    outbox.onTried(({ result }) => announce(result)),
+    http.outcomes.listen(code => {
+      if (code === 'cancelled') return;
+      useOutboxStore.setState({ reachable: code !== 'unreachable' });
+    }),
+  ];
+  return () => stops.forEach(stop => stop());
+}
+
+function announce(result: TryResult): void {
+  if (result.outcome === 'delivered') {
+    const { status } = result;
+    const isGone = status === 'rejected' || status === 'removed';
+    showToast(i18next.t(`sent.${status}`), isGone ? 'bad' : 'good');
+  } else if (result.outcome === 'refused') {
+    const reason = i18next.t(`errors.${result.reason}`);
+    showToast(i18next.t('sent.refused', { reason }), 'bad');
+  }
+}

@@ -1,0 +1,38 @@
+export const ROLES = ['admin', 'regular', 'contributor'] as const;
+export type Role = (typeof ROLES)[number];
+
+export interface Membership {
+  userId: string;
+  settingId: string;
+  settingName: string;
+  role: Role;
+  active: boolean;
+  /** The review queue for an administrator; the user's own part of it for others. */
+  pendingCount: number;
+  /** The user's rejected messages whose rejection they have not seen yet. */
+  unseenRejections: number;
+}
+
+export interface StaffUser {
+  id: string;
+  email: string;
+  displayName: string;
+  /** Active ones only, by setting name. */
+  memberships: Membership[];
+}
+
+export interface SignInReply {
+  accessToken: string;
+  refreshToken: string;
+  user: StaffUser;
+}
+
+export interface CareSetting {
+  id: string;
+  name: string;
+  photoUrl: string | null;
+  description: string;
+  visitingHours: string;
+  familyContact: string;
+  contributorSeesCodes: boolean;
+}

@@ -1,0 +1,27 @@
+import { LIMITS } from '../limits';
+
+export interface UploadedPhoto {
+  path: string;
+  width: number;
+  height: number;
+}
+
+export interface MediaRef extends UploadedPhoto {
+  isCollage: boolean;
+}
+
+/** What a request says of a photo. The server knows its size. */
+export interface MediaChoice {
+  path: string;
+  isCollage?: boolean;
+}
+
+/** The sizes in which the server has each photo, smallest first, with their long edge in pixels. */
+export const PHOTO_EDGES = {
+  thumb: 512,
+  medium: 1200,
+  full: LIMITS.photoEdge,
+} as const;
+export type PhotoSize = keyof typeof PHOTO_EDGES;
+
+export const photoUrlOf = (path: string): string => `/media/${path}`;

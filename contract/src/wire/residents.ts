@@ -1,0 +1,36 @@
+export const RESIDENT_STATUSES = ['active', 'deactivated'] as const;
+export type ResidentStatus = (typeof RESIDENT_STATUSES)[number];
+
+/** Who may see a resident in a photo: all families, their own family, or nobody. */
+export const PHOTO_CONSENTS = ['all', 'family_only', 'none'] as const;
+export type PhotoConsent = (typeof PHOTO_CONSENTS)[number];
+
+export interface Resident {
+  id: string;
+  settingId: string;
+  firstName: string;
+  lastName: string;
+  /** The name that staff use, such as Peggy for a Margaret. */
+  knownAs: string | null;
+  room: string | null;
+  /** A wing or floor. */
+  unit: string | null;
+  /** A calendar day, `YYYY-MM-DD`. */
+  birthDate: string | null;
+  photoUrl: string | null;
+  photoConsent: PhotoConsent;
+  status: ResidentStatus;
+  /** Absent for a caller who may not see codes. */
+  familyCode?: string;
+  familyId: string | null;
+  memberNames: string[];
+}
+
+/** The resident whose family a personal message goes to. */
+export interface Recipient extends Pick<
+  Resident,
+  'id' | 'knownAs' | 'room' | 'status' | 'photoConsent'
+> {
+  familyId: string;
+  name: string;
+}
