@@ -2,6 +2,8 @@ import { StatusBar } from 'expo-status-bar';
 import { useTranslation } from 'react-i18next';
 import { Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { usePhoto } from '../../hooks/usePhotoUri';
+import { describeFailure } from '../../i18n';
 import { colors, sizes } from '../../theme';
 import type { ShownPhoto } from '../../types/photos';
 import { RoundButton } from '../basics/RoundButton';
@@ -40,10 +42,13 @@ export function PhotoViewer({ photos, index, onIndex }: PhotoViewerProps) {
         </View>
         <Picture
           source={photo.source}
+          extent={photo}
           size="full"
+          whole
           label={label}
-          style={styles.fill}
+          style={styles.picture}
         />
+        <LoadProblem source={photo.source} />
         {total > 1 && (
           <View style={styles.bar}>
             <RoundButton
@@ -63,6 +68,27 @@ export function PhotoViewer({ photos, index, onIndex }: PhotoViewerProps) {
   );
 }
 
+/** Says why the photo is missing, or shown from a smaller copy. */
+function LoadProblem({ source }: Pick<ShownPhoto, 'source'>) {
+  const { t } = useTranslation();
+  const { uris, error } = usePhoto(source, 'full');
+  if (!error) return null;
+  const shown = t(
+    uris.length > 0 ? 'message.smallCopy' : 'message.photoMissing',
+  );
+  return (
+    <AppText
+      face="detail"
+      color={colors.onDark}
+      centered
+      role="alert"
+      style={styles.problem}
+    >
+      {`${shown}. ${describeFailure(error)}`}
+    </AppText>
+  );
+}
+
 const styles = StyleSheet.create({
   viewer: { flex: 1, backgroundColor: colors.viewer },
   bar: {
@@ -72,4 +98,6 @@ const styles = StyleSheet.create({
     padding: sizes.edge,
   },
   fill: { flex: 1 },
+  picture: { flex: 1, backgroundColor: colors.viewer },
+  problem: { padding: sizes.edge },
 });

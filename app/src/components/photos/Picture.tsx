@@ -1,70 +1,114 @@
 import type { PhotoSize } from '@care/contract';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Image,
+  PixelRatio,
   StyleSheet,
   View,
+  type LayoutChangeEvent,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import { usePhotoUri } from '../../hooks/usePhotoUri';
+import { usePhoto } from '../../hooks/usePhotoUri';
+import type { Extent } from '../../services/photos/geometry';
 import { colors } from '../../theme';
 import type { PhotoSource } from '../../types/photos';
 import { AppIcon } from '../basics/AppIcon';
-import { Spinner } from '../basics/Spinner';
+import { drawingFor, type Drawing } from './sharpness';
 
 interface PictureProps {
   source: PhotoSource;
-  /** A thumbnail fills its frame; the full photo is shown whole. */
+  /** The photo's pixels. With them, the picture loads the smallest size that is sharp in its frame. */
+  extent?: Extent;
+  /** The size to load whatever the frame. */
   size?: PhotoSize;
+  /** Fits inside its frame, rather than being cropped to fill it. */
+  whole?: boolean;
   /** Without one, the picture is decoration. */
   label?: string;
   /** It lies over something that can stand in for it. */
   overlay?: boolean;
+  /** The photo is on the screen, at least as a thumbnail. */
+  onShown?(): void;
   style?: StyleProp<ViewStyle>;
 }
 
+const THUMBNAIL: Drawing = { size: 'thumb' };
+
+/** A photo: first what is quickest to show, then the sharp one over it. */
 export function Picture({
   source,
-  size = 'thumb',
+  extent,
+  size,
+  whole = false,
   label,
   overlay,
+  onShown,
   style,
 }: PictureProps) {
   const { t } = useTranslation();
-  const uri = usePhotoUri(source, size);
-  if (overlay && !uri) return null;
+  const [drawing, setDrawing] = useState(THUMBNAIL);
+  const { uris, error } = usePhoto(source, size ?? drawing.size);
+  const [loadedUri, setLoadedUri] = useState<string>();
+  const best = uris.at(-1);
+  if (overlay && !best) return null;
 
-  const isFull = size === 'full';
+  function measure({ nativeEvent }: LayoutChangeEvent) {
+    // A covered screen has no size in a browser.
+    if (!extent || nativeEvent.layout.width === 0) return;
+    const next = drawingFor(
+      extent,
+      nativeEvent.layout,
+      whole,
+      PixelRatio.get(),
+    );
+    setDrawing(next.size === 'thumb' && !next.reduced ? THUMBNAIL : next);
+  }
+
   return (
-    <View style={[styles.frame, !isFull && styles.background, style]}>
-      {uri === undefined &&
-        (isFull ? (
-          <Spinner />
+    <View style={[styles.frame, style]} onLayout={extent && measure}>
+      {!best &&
+        (error ? (
+          <View accessible role="img" aria-label={t('message.photoMissing')}>
+            <AppIcon
+              name="image-off-outline"
+              size={28}
+              color={colors.outline}
+            />
+          </View>
         ) : (
           <AppIcon name="image-outline" size={28} color={colors.outline} />
         ))}
-      {uri === null && (
-        <View accessible role="img" aria-label={t('message.photoMissing')}>
-          <AppIcon name="image-off-outline" size={28} color={colors.outline} />
-        </View>
-      )}
-      {!!uri && (
+      {(best && loadedUri === best ? [best] : uris).map(uri => (
         <Image
           // A reused row must never show the face of the resident that it held before.
           key={uri}
           source={{ uri }}
-          accessible={!!label}
-          accessibilityLabel={label}
-          resizeMode={isFull ? 'contain' : 'cover'}
-          style={StyleSheet.absoluteFill}
+          accessible={!!label && uri === best}
+          accessibilityLabel={uri === best ? label : undefined}
+          resizeMode={whole ? 'contain' : 'cover'}
+          onLoad={() => {
+            if (uris.length > 1 && uri === best) setLoadedUri(uri);
+            onShown?.();
+          }}
+          style={
+            drawing.reduced
+              ? [styles.centred, drawing.reduced]
+              : StyleSheet.absoluteFill
+          }
         />
-      )}
+      ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: { overflow: 'hidden', alignItems: 'center', justifyContent: 'center' },
-  background: { backgroundColor: colors.field },
+  frame: {
+    overflow: 'hidden',
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.field,
+  },
+  centred: { position: 'absolute' },
 });

@@ -1,18 +1,25 @@
-import type { PhotoSize } from '@care/contract';
+import { PHOTO_EDGES, type PhotoSize } from '@care/contract';
 import { tolerate } from '../../utils/log';
 import { SerialQueue } from '../../utils/serial-queue';
 import type { StaffApi } from '../api';
 import type { Device, PhotoFolder } from '../device/ports';
-import { Failure } from '../failure';
+import { Failure, failureCode, isRefusal } from '../failure';
 import { safeName } from '../storage-layout';
 
 const BYTES_PER_SETTING = 60 * 1024 * 1024;
 /** Listing a folder is slow, so it is trimmed on the first write and then after each this many bytes. */
 const TRIM_EVERY = BYTES_PER_SETTING / 10;
 
+const PHOTO_SIZES = Object.keys(PHOTO_EDGES) as PhotoSize[];
+
+const fileName = (photoUrl: string, size: PhotoSize): string =>
+  `${size}${safeName(photoUrl)}.jpg`;
+
 /** Photos fetched for one user. The oldest go when a setting's share is full. */
 export class PhotoCache {
-  private readonly queue = new SerialQueue();
+  private readonly writes = new SerialQueue();
+  private readonly laterFetches = new SerialQueue();
+  private readonly thumbnailFetches = new Map<string, Promise<string>>();
   private readonly untrimmed = new Map<string, number>();
   private closed = false;
 
@@ -27,14 +34,87 @@ export class PhotoCache {
     settingId: string,
     photoUrl: string,
     size: PhotoSize,
+    signal?: AbortSignal,
   ): Promise<string> {
-    const folder = this.folderOf(settingId);
-    const name = `${size}${safeName(photoUrl)}.jpg`;
-    const held = await folder.uri(name);
+    const held = await this.folderOf(settingId).uri(fileName(photoUrl, size));
     if (held) return held;
+    if (size === 'thumb') return this.fetchThumbnail(settingId, photoUrl);
+    const fetch = () => this.fetch(settingId, photoUrl, size, signal);
+    // The user is waiting for a full photo, while a medium one only sharpens its thumbnail.
+    return size === 'full' ? fetch() : this.afterThumbnails(fetch);
+  }
 
-    const bytes = await this.media.download(settingId, photoUrl, size);
-    await this.queue.run(async () => {
+  /** The largest copy that the device has, or null. */
+  async largestHeld(
+    settingId: string,
+    photoUrl: string,
+  ): Promise<string | null> {
+    const folder = this.folderOf(settingId);
+    const held = await Promise.all(
+      PHOTO_SIZES.map(size => folder.uri(fileName(photoUrl, size))),
+    );
+    return held.filter(Boolean).at(-1) ?? null;
+  }
+
+  /** Fetches thumbnails for use offline, behind whatever a screen is loading. It stops once the server cannot be reached. */
+  async keepThumbnails(settingId: string, photoUrls: string[]): Promise<void> {
+    for (const photoUrl of photoUrls) {
+      try {
+        await this.afterThumbnails(() =>
+          this.uri(settingId, photoUrl, 'thumb'),
+        );
+      } catch (error) {
+        if (!isRefusal(failureCode(error))) return;
+      }
+    }
+  }
+
+  forget(settingId: string): Promise<void> {
+    return this.writes.run(() => this.folderOf(settingId).clear());
+  }
+
+  forgetAll(): Promise<void> {
+    return this.writes.run(() => this.device.cachedPhotos(this.owner).clear());
+  }
+
+  /** Nothing is written afterwards. */
+  close(): Promise<void> {
+    this.closed = true;
+    return this.writes.idle();
+  }
+
+  /** One at a time, so that on a slow link the first picture is sharp early rather than all of them late. */
+  private afterThumbnails(fetch: () => Promise<string>): Promise<string> {
+    return this.laterFetches.run(async () => {
+      await Promise.allSettled(this.thumbnailFetches.values());
+      return fetch();
+    });
+  }
+
+  private fetchThumbnail(settingId: string, photoUrl: string): Promise<string> {
+    const key = JSON.stringify([settingId, photoUrl]);
+    const fetching =
+      this.thumbnailFetches.get(key) ??
+      this.fetch(settingId, photoUrl, 'thumb').finally(() =>
+        this.thumbnailFetches.delete(key),
+      );
+    this.thumbnailFetches.set(key, fetching);
+    return fetching;
+  }
+
+  private async fetch(
+    settingId: string,
+    photoUrl: string,
+    size: PhotoSize,
+    signal?: AbortSignal,
+  ): Promise<string> {
+    if (signal?.aborted) throw new Failure('cancelled');
+    const folder = this.folderOf(settingId);
+    const name = fileName(photoUrl, size);
+    const bytes = await this.media.download(settingId, photoUrl, size, {
+      signal,
+    });
+    await this.writes.run(async () => {
       if (this.closed) throw new Failure('cancelled');
       const grown =
         (this.untrimmed.get(settingId) ?? TRIM_EVERY) + bytes.length;
@@ -48,20 +128,6 @@ export class PhotoCache {
     const uri = await folder.uri(name);
     if (!uri) throw new Failure('device_storage');
     return uri;
-  }
-
-  forget(settingId: string): Promise<void> {
-    return this.queue.run(() => this.folderOf(settingId).clear());
-  }
-
-  forgetAll(): Promise<void> {
-    return this.queue.run(() => this.device.cachedPhotos(this.owner).clear());
-  }
-
-  /** Nothing is written afterwards. */
-  close(): Promise<void> {
-    this.closed = true;
-    return this.queue.idle();
   }
 
   private folderOf(settingId: string): PhotoFolder {
