@@ -1,4 +1,5 @@
 import { LIMITS } from './limits';
+import type { MediaChoice, MessageContent } from './wire';
 
 /** Counts Unicode code points, so an emoji outside the basic plane is one. */
 export const countCharacters = (text: string): number => [...text].length;
@@ -18,4 +19,26 @@ export function contentProblem(
   if (countCharacters(text) > LIMITS.messageCharacters) return 'text_too_long';
   if (photoCount > LIMITS.photosPerMessage) return 'too_many_photos';
   return photoCount === 0 && isBlank(text) ? 'empty' : null;
+}
+
+type Content = MessageContent<MediaChoice>;
+
+/** The content alone, with of each photo only what a request says. */
+export const contentOf = ({ text, media }: Content): Content => ({
+  text,
+  media: media.map(({ path, isCollage = false }) => ({ path, isCollage })),
+});
+
+/** The fields in which `after` differs from `before`: what an edit sends. */
+export function contentChanges(
+  before: Content,
+  after: Content,
+): Partial<Content> {
+  const old = contentOf(before);
+  return Object.fromEntries(
+    Object.entries(contentOf(after)).filter(
+      ([field, value]) =>
+        JSON.stringify(value) !== JSON.stringify(old[field as keyof Content]),
+    ),
+  );
 }

@@ -2,6 +2,7 @@ export * from './approval';
 export * from './content';
 export * from './credentials';
 export * from './errors';
+export * from './late-news';
 export * from './limits';
 export * from './permissions';
 export * from './resident-search';

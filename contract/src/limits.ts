@@ -2,8 +2,10 @@
 export const LIMITS = {
   /** Unicode code points. */
   messageCharacters: 2000,
-  /** Unicode code points. */
+  /** Unicode code points, for a removal's reason too. */
   rejectReasonCharacters: 500,
+  /** Ids in a correction's `alsoReplaces`. */
+  earlierCorrections: 200,
   photosPerMessage: 6,
   photosPerCollageMin: 2,
   photoBytes: 15 * 1024 * 1024,
@@ -13,6 +15,8 @@ export const LIMITS = {
   photoQuality: 0.8,
   jsonBytes: 64 * 1024,
   pageSize: 20,
+  /** A message that says it was written longer than this before it arrived comes from a wrong clock. */
+  lateNewsDays: 90,
   passwordCharactersMin: 10,
   /** bcrypt ignores what comes after, so longer passwords are refused. */
   passwordBytes: 72,

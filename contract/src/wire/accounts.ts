@@ -9,8 +9,13 @@ export interface Membership {
   active: boolean;
   /** The review queue for an administrator; the user's own part of it for others. */
   pendingCount: number;
-  /** The user's rejected messages whose rejection they have not seen yet. */
+  /** The user's messages that were rejected, or removed by someone else, and that they have not seen since. */
   unseenRejections: number;
+  /** The setting's administrators, by name. */
+  approverNames: string[];
+  seesFamilyCodes: boolean;
+  /** Families see nothing, from a restore until the operator resumes the feed. */
+  feedPaused: boolean;
 }
 
 export interface StaffUser {

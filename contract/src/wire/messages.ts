@@ -13,7 +13,13 @@ export const MESSAGE_STATUSES = [
 ] as const;
 export type MessageStatus = (typeof MESSAGE_STATUSES)[number];
 
-export interface StaffMessage {
+/** What an author writes and an administrator may edit. */
+export interface MessageContent<Photo = MediaRef> {
+  text: string;
+  media: Photo[];
+}
+
+export interface StaffMessage extends MessageContent {
   id: string;
   settingId: string;
   authorId: string;
@@ -22,39 +28,68 @@ export interface StaffMessage {
   familyId: string | null;
   /** Personal messages only. */
   recipient?: Recipient;
-  text: string;
-  media: MediaRef[];
   status: MessageStatus;
   rejectReason: string | null;
-  /** From 1; each edit raises it. */
+  removeReason: string | null;
+  /** Why the message that this one corrects was rejected or removed. Null once this one is published. */
+  earlierReason: string | null;
+  /** The id of the message that this one corrects. */
+  replaces: string | null;
+  /** The id of this message's latest correction. */
+  replacedBy: string | null;
+  /** From 1; each edit and each change of status raises it. */
   version: number;
   createdAt: string;
   submittedAt: string;
   publishedAt: string | null;
   editedBy: string | null;
+  editedByName: string | null;
   editedAt: string | null;
-  /** The administrator who last approved, rejected or removed it. */
+  /** Who last approved, rejected, removed or withdrew it. Null on an administrator's own post and on imported history. */
   handledBy: string | null;
-  /** Whether its author has seen that it was rejected. */
+  handledByName: string | null;
+  /** When it got its present status. Null while it awaits review. */
+  handledAt: string | null;
+  /** Whether its author knows that it was rejected or removed. */
   rejectionSeen: boolean;
 }
 
-export interface NewMessage {
+export interface NewMessage extends MessageContent<MediaChoice> {
   id: string;
   settingId: string;
   authorId: string;
   kind: MessageKind;
   familyId?: string | null;
-  text: string;
-  media: MediaChoice[];
   createdAt: string;
+  /** The id of the author's own message that this one corrects, whether or not that one has arrived. */
+  replaces?: string | null;
+  /** Where that message was itself a correction that may not have arrived: the ids of those before it. */
+  alsoReplaces?: string[] | null;
 }
 
-/** All that a replayed `POST /messages` tells an author who has since left the setting. */
+/** All that `POST /messages` answers when the author has since left the setting, or the server keeps only the id. */
 export type MessageReceipt = Pick<StaffMessage, 'id' | 'status'>;
 
-export interface MessageEdit {
-  text?: string;
-  media?: MediaChoice[];
+export interface MessageEdit extends Partial<MessageContent<MediaChoice>> {
   version?: number;
+}
+
+export const HISTORY_ACTIONS = [
+  'submit',
+  'edit',
+  'approve',
+  'reject',
+  'remove',
+  'withdraw',
+] as const;
+export type HistoryAction = (typeof HISTORY_ACTIONS)[number];
+
+/** One step in the record of who did what to a message. */
+export interface HistoryEntry {
+  action: HistoryAction;
+  actorId: string;
+  actorName: string;
+  at: string;
+  /** Edits only. */
+  textBefore: string | null;
 }

@@ -1,4 +1,5 @@
 import type {
+  HistoryEntry,
   MessageEdit,
   MessageReceipt,
   NewMessage,
@@ -27,13 +28,13 @@ export function messageRoutes(send: Send) {
     method: ApiRequest['method'],
     { id, settingId }: Known,
     action = '',
-    body?: object,
+    payload: Pick<ApiRequest, 'body' | 'query'> = {},
   ) =>
     send<StaffMessage>({
       method,
       path: `/messages/${id}${action}`,
       settingId,
-      body,
+      ...payload,
       isOurs: isAbout(id),
     });
 
@@ -58,15 +59,28 @@ export function messageRoutes(send: Send) {
       }),
     read: (message: Known) => one('GET', message),
     edit: (message: Known, edit: MessageEdit) =>
-      one('PATCH', message, '', edit),
+      one('PATCH', message, '', { body: edit }),
     /** Sends the version of `message`, so that the verdict is on what was read. */
     decide: (message: StaffMessage, verdict: Verdict, reason?: string) =>
       verdict === 'remove'
-        ? one('DELETE', message)
+        ? one('DELETE', message, '', {
+            query: { version: String(message.version) },
+            body: reason ? { reason } : undefined,
+          })
         : one('POST', message, `/${verdict}`, {
-            version: message.version,
-            reason,
+            body: { version: message.version, reason },
           }),
+    withdraw: (message: Known) => one('POST', message, '/withdraw'),
+    /** Oldest first. */
+    async history({ id, settingId }: Known) {
+      const { items } = await send<{ items: HistoryEntry[] }>({
+        method: 'GET',
+        path: `/messages/${id}/history`,
+        settingId,
+        isOurs: carries('items'),
+      });
+      return items;
+    },
     markRejectionSeen: ({ id, settingId }: Known) =>
       send<void>({
         method: 'POST',
@@ -76,6 +90,11 @@ export function messageRoutes(send: Send) {
       }),
     awaitingReview: (settingId: string, after?: string) =>
       page(settingId, '/messages', { view: 'review', after }),
+    handled: (settingId: string, before?: string) =>
+      page(settingId, '/messages', { view: 'handled', before }),
+    /** The user's bad news that is not marked as seen, latest first. */
+    unseen: (settingId: string, before?: string) =>
+      page(settingId, '/messages', { view: 'unseen', before }),
     mine: (settingId: string, before?: string) =>
       page(settingId, '/messages', { view: 'mine', before }),
     /** A family's wall, or without one the community wall. */
