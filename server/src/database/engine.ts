@@ -6,13 +6,20 @@ export type Queries = Kysely<Tables>;
 
 export type Work<Result> = (tx: Queries) => Promise<Result>;
 
+/** Any number of transactions may hold a lock `shared`, while none holds it `exclusive`. */
+export type LockMode = 'exclusive' | 'shared';
+
 /** All that differs between SQLite and PostgreSQL. */
 export interface Engine {
   readonly name: 'sqlite' | 'postgres';
   readonly queries: Queries;
   /** The column type of text that is compared and sorted byte by byte. */
   readonly keyType: RawBuilder<unknown>;
-  transact<Result>(work: Work<Result>, lock?: string): Promise<Result>;
+  transact<Result>(
+    work: Work<Result>,
+    lock?: string,
+    mode?: LockMode,
+  ): Promise<Result>;
   /** For work of one statement, which is atomic by itself. */
   runStatement<Result>(work: Work<Result>): Promise<Result>;
   /** From now on this SQL is parsed and planned once per connection. */

@@ -5,7 +5,7 @@ import { SetupError } from '../config/setup-error';
 import { Database } from './database';
 import type { Engine } from './engine';
 import { migrate } from './migrate';
-import { PostgresEngine } from './postgres-engine';
+import { COMMAND_LIMITS, PostgresEngine } from './postgres-engine';
 import { SqliteEngine } from './sqlite-engine';
 
 /** Brings the schema up to date, and closes the engine if that fails. */
@@ -29,7 +29,7 @@ export async function openDatabase({
   try {
     return await databaseOn(
       databaseUrl
-        ? new PostgresEngine(databaseUrl)
+        ? new PostgresEngine(databaseUrl, COMMAND_LIMITS)
         : new SqliteEngine(sqliteFile),
     );
   } catch (error) {
