@@ -32,7 +32,7 @@ export class MediaController {
 
   @Get(':path')
   @OpenTo('take_part')
-  @RepliesWithJpeg('A photo or its thumbnail')
+  @RepliesWithJpeg('A photo, in full or in a smaller size')
   async photo(
     @Caller() member: SettingMember,
     @Param() { path }: PhotoParamDto,

@@ -3,6 +3,7 @@ import { ServerConfig } from '../config/server-config';
 import { MediaController } from './media.controller';
 import { PhotoFiles } from './photo-files';
 import { PhotoReadingService } from './photo-reading.service';
+import { PhotoSizesService } from './photo-sizes.service';
 import { PhotoStoreService } from './photo-store.service';
 import { PhotoSweepService } from './photo-sweep.service';
 
@@ -11,6 +12,7 @@ import { PhotoSweepService } from './photo-sweep.service';
   providers: [
     PhotoStoreService,
     PhotoReadingService,
+    PhotoSizesService,
     PhotoSweepService,
     {
       provide: PhotoFiles,
@@ -18,6 +20,6 @@ import { PhotoSweepService } from './photo-sweep.service';
       useFactory: ({ dataDir }: ServerConfig) => new PhotoFiles(dataDir),
     },
   ],
-  exports: [PhotoFiles, PhotoSweepService],
+  exports: [PhotoFiles, PhotoSizesService, PhotoSweepService],
 })
 export class MediaModule {}

@@ -3,14 +3,29 @@ import type { SettingMember } from '../access/callers';
 import { ApiError } from '../common/api-error';
 import { timestamp } from '../common/time';
 import type { Queries } from '../database/engine';
+import type { PhotoFiles } from './photo-files';
 import { messagesShowingIt, wasUploadedBy } from './photo-uses';
 
 const pathsOf = (photos: MediaChoice[]): string[] => [
   ...new Set(photos.map(photo => photo.path)),
 ];
 
+async function showsAll(
+  tx: Queries,
+  messageId: string,
+  photos: MediaChoice[],
+): Promise<boolean> {
+  const shown = await tx
+    .selectFrom('messagePhotos')
+    .select('path')
+    .where('path', 'in', pathsOf(photos))
+    .where('messageId', '=', messageId)
+    .execute();
+  return shown.length === photos.length;
+}
+
 /**
- * Checks that each photo is the member's own upload or already in the message, and gives its size.
+ * Checks that each photo is the member's own upload, with its file on disk, or already in the message, and gives its size.
  * It renews the photos' time in the same statement, so the sweep either came first or leaves them alone.
  */
 export async function claimPhotos(
@@ -18,6 +33,7 @@ export async function claimPhotos(
   { settingId, userId }: SettingMember,
   messageId: string,
   choices: MediaChoice[],
+  files?: PhotoFiles,
 ): Promise<MediaRef[]> {
   if (choices.length === 0) return [];
   const usable = await tx
@@ -34,6 +50,10 @@ export async function claimPhotos(
     )
     .returning(['path', 'width', 'height'])
     .execute();
+  const lost = usable.filter(({ path }) => files && !files.has(path));
+  // A photo that was lost after it was sent must not stand in the way of editing the text.
+  if (lost.length > 0 && !(await showsAll(tx, messageId, lost)))
+    throw new ApiError('media_missing');
   return choices.map(({ path, isCollage }) => {
     const photo = usable.find(found => found.path === path);
     if (!photo) throw new ApiError('media_missing');
@@ -54,9 +74,17 @@ export async function linkPhotos(
       .where('path', 'in', pathsOf(before))
       .where('messageId', '=', messageId)
       .execute();
+  const kept = pathsOf(photos);
+  const dropped = pathsOf(before).filter(path => !kept.includes(path));
+  if (dropped.length > 0)
+    await tx
+      .insertInto('droppedPhotos')
+      .values(dropped.map(path => ({ path, messageId })))
+      .onConflict(known => known.doNothing())
+      .execute();
   if (photos.length > 0)
     await tx
       .insertInto('messagePhotos')
-      .values(pathsOf(photos).map(path => ({ path, messageId })))
+      .values(kept.map(path => ({ path, messageId })))
       .execute();
 }

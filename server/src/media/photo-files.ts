@@ -1,5 +1,6 @@
-import { randomUUID } from 'node:crypto';
-import { rmSync } from 'node:fs';
+import { PHOTO_EDGES, type PhotoSize } from '@care/contract';
+import { createHash, randomUUID } from 'node:crypto';
+import { rmSync, statSync } from 'node:fs';
 import {
   mkdir,
   open,
@@ -13,8 +14,18 @@ import {
 import { dirname, join } from 'node:path';
 import { dataPaths, OWNER_ONLY } from '../config/data-dir';
 
-export const PHOTO_SIZES = ['full', 'thumb'] as const;
-export type PhotoSize = (typeof PHOTO_SIZES)[number];
+export type { PhotoSize };
+export const PHOTO_SIZES = Object.keys(PHOTO_EDGES) as PhotoSize[];
+/** The sizes that can be made again from the full photo. */
+export type SmallerSize = Exclude<PhotoSize, 'full'>;
+
+const JPEG_END = Buffer.from([0xff, 0xd9]);
+
+/** The same photo gets the same path in one setting, and an unrelated one in another. */
+export function pathOf(settingId: string, full: Buffer): string {
+  const hash = createHash('sha256').update(`${settingId}\0`).update(full);
+  return `${hash.digest('hex').slice(0, 32)}.jpg`;
+}
 
 const makeFolder = (folder: string) =>
   mkdir(folder, { recursive: true, mode: OWNER_ONLY.folder });
@@ -40,12 +51,31 @@ export class PhotoFiles {
 
   /** `path` comes from the database, never straight from a request. */
   locate(path: string, size: PhotoSize): string {
-    const name = size === 'full' ? path : `thumb-${path}`;
+    const name = size === 'full' ? path : `${size}-${path}`;
     return join(this.folders.photos, path.slice(0, 2), name);
   }
 
   read(path: string, size: PhotoSize = 'full'): Promise<Buffer> {
     return readFile(this.locate(path, size));
+  }
+
+  /** Null if the file is absent, empty or cut short. */
+  async readIfWhole(path: string, size: PhotoSize): Promise<Buffer | null> {
+    try {
+      const bytes = await this.read(path, size);
+      return bytes.subarray(-JPEG_END.length).equals(JPEG_END) ? bytes : null;
+    } catch (error) {
+      if ((error as NodeJS.ErrnoException).code === 'ENOENT') return null;
+      throw error;
+    }
+  }
+
+  /** Whether the full photo is there and not empty. Synchronous, so that a transaction around it stays short. */
+  has(path: string): boolean {
+    const found = statSync(this.locate(path, 'full'), {
+      throwIfNoEntry: false,
+    });
+    return found !== undefined && found.size > 0;
   }
 
   /** Lends out a temporary name, and removes whatever is left under it. */
@@ -61,26 +91,44 @@ export class PhotoFiles {
     }
   }
 
-  /** Both sizes are on disk when it resolves. If either cannot be written, neither appears. */
-  async save(path: string, sizes: Record<PhotoSize, Buffer>): Promise<void> {
+  /** The sizes are on disk when it resolves. If one cannot be written, none appears. */
+  async save(
+    path: string,
+    sizes: Partial<Record<PhotoSize, Buffer>>,
+  ): Promise<void> {
     const folder = dirname(this.locate(path, 'full'));
-    const synced = { mode: OWNER_ONLY.file, flush: true };
-    await this.withTemporaryFile(full =>
-      this.withTemporaryFile(async thumb => {
-        await writeFile(full, sizes.full, synced);
-        await writeFile(thumb, sizes.thumb, synced);
-        await makeFolder(folder);
-        await rename(thumb, this.locate(path, 'thumb'));
-        await rename(full, this.locate(path, 'full'));
-      }),
+    await this.writeTogether(
+      path,
+      Object.entries(sizes) as [PhotoSize, Buffer][],
     );
     await Promise.all([folder, this.folders.photos].map(syncFolder));
   }
 
-  /** Synchronous, so that a transaction around it stays short. */
+  /** Writes every file under a temporary name before it renames the first. */
+  private async writeTogether(
+    path: string,
+    [first, ...rest]: [PhotoSize, Buffer][],
+  ): Promise<void> {
+    if (!first)
+      return void (await makeFolder(dirname(this.locate(path, 'full'))));
+    const [size, bytes] = first;
+    await this.withTemporaryFile(async file => {
+      await writeFile(file, bytes, { mode: OWNER_ONLY.file, flush: true });
+      await this.writeTogether(path, rest);
+      await rename(file, this.locate(path, size));
+    });
+  }
+
+  /**
+   * Synchronous, so that a transaction around it stays short.
+   * The full photo goes first: whoever saves a smaller size meanwhile looks for it afterwards.
+   */
   remove(path: string): void {
-    for (const size of PHOTO_SIZES)
-      rmSync(this.locate(path, size), { force: true });
+    for (const size of [...PHOTO_SIZES].reverse()) this.removeSize(path, size);
+  }
+
+  removeSize(path: string, size: PhotoSize): void {
+    rmSync(this.locate(path, size), { force: true });
   }
 
   /** Removes temporary files that a crash left. Younger ones may be another server's uploads. */

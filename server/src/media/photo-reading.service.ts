@@ -1,11 +1,11 @@
-import { can } from '@care/contract';
+import { can, type PhotoSize } from '@care/contract';
 import { Injectable } from '@nestjs/common';
 import { sql } from 'kysely';
 import type { SettingMember } from '../access/callers';
 import { ApiError } from '../common/api-error';
 import { Database } from '../database/database';
 import type { Queries } from '../database/engine';
-import { PhotoFiles, type PhotoSize } from './photo-files';
+import { PhotoSizesService } from './photo-sizes.service';
 import { isProfilePhoto, messagesShowingIt, wasUploadedBy } from './photo-uses';
 
 interface Wanted {
@@ -39,7 +39,7 @@ const findIfShown = (db: Queries, wanted: Wanted) =>
 export class PhotoReadingService {
   constructor(
     private readonly database: Database,
-    private readonly files: PhotoFiles,
+    private readonly sizes: PhotoSizesService,
   ) {}
 
   async read(
@@ -52,6 +52,6 @@ export class PhotoReadingService {
       { path, settingId, userId },
     );
     if (!photo) throw new ApiError('not_found');
-    return this.files.read(photo.path, size);
+    return this.sizes.read(photo.path, size);
   }
 }

@@ -1,11 +1,16 @@
-import { LIMITS } from '@care/contract';
+import { LIMITS, PHOTO_EDGES } from '@care/contract';
 import { open } from 'node:fs/promises';
 import sharp, { type JpegOptions, type Sharp, type SharpOptions } from 'sharp';
 import { invalidField, ApiError } from '../common/api-error';
+import { boundedQueue } from '../common/bounded-queue';
+import type { SmallerSize } from './photo-files';
 
-// No photo is decoded again later, and every further thread keeps memory of its own.
+// A photo is rarely decoded twice, and every further thread keeps memory of its own.
 sharp.cache(false);
 sharp.concurrency(1);
+
+/** One at a time: a second would add some 50 MB at the peak, and a photo takes only tens of milliseconds. */
+export const decoding = boundedQueue({ running: 1, waiting: 200 });
 
 interface Output extends JpegOptions {
   edge: number;
@@ -17,7 +22,7 @@ const FULL: Output = {
   // It would save a few percent, but holds the whole picture in memory and takes twice the time.
   optimiseCoding: false,
 };
-const THUMBNAIL: Output = { edge: 512, quality: 70 };
+const SMALLER_QUALITY = 70;
 const JPEG_START = Buffer.from([0xff, 0xd8, 0xff]);
 
 /**
@@ -41,6 +46,16 @@ const asJpeg = (picture: Sharp, { edge, ...options }: Output): Sharp =>
     .flatten({ background: 'white' })
     .jpeg(options);
 
+/** `full` is a photo as it is stored. */
+export const renderSmaller = (
+  full: Buffer,
+  size: SmallerSize,
+): Promise<Buffer> =>
+  asJpeg(sharp(full), {
+    edge: PHOTO_EDGES[size],
+    quality: SMALLER_QUALITY,
+  }).toBuffer();
+
 /** Takes a picture of any size and format. Rejects if it is damaged or cut short. */
 export async function renderPicture(
   source: string | Buffer,
@@ -52,7 +67,7 @@ export async function renderPicture(
   ).toBuffer({
     resolveWithObject: true,
   });
-  const thumb = await asJpeg(sharp(full), THUMBNAIL).toBuffer();
+  const thumb = await renderSmaller(full, 'thumb');
   return { full, thumb, width: info.width, height: info.height };
 }
 

@@ -1,12 +1,11 @@
 import type { UploadedPhoto } from '@care/contract';
 import { Injectable } from '@nestjs/common';
-import { createHash } from 'node:crypto';
 import type { IncomingMessage } from 'node:http';
-import { boundedQueue } from '../common/bounded-queue';
 import { timestamp } from '../common/time';
 import { Database } from '../database/database';
-import { PhotoFiles } from './photo-files';
+import { pathOf, PhotoFiles } from './photo-files';
 import {
+  decoding,
   renderPicture,
   renderUpload,
   type RenderedPhoto,
@@ -19,17 +18,8 @@ interface PhotoOwner {
   userId?: string;
 }
 
-/** The same photo gets the same path in one setting, and an unrelated one in another. */
-function pathOf(settingId: string, jpeg: Buffer): string {
-  const hash = createHash('sha256').update(`${settingId}\0`).update(jpeg);
-  return `${hash.digest('hex').slice(0, 32)}.jpg`;
-}
-
 @Injectable()
 export class PhotoStoreService {
-  /** One at a time: a second would add some 50 MB at the peak, and a photo takes only tens of milliseconds. */
-  private readonly decoding = boundedQueue({ running: 1, waiting: 200 });
-
   constructor(
     private readonly database: Database,
     private readonly files: PhotoFiles,
@@ -42,7 +32,7 @@ export class PhotoStoreService {
   ): Promise<UploadedPhoto> {
     const rendered = await this.files.withTemporaryFile(async file => {
       await receiveUpload(request, file);
-      return this.decoding(() => renderUpload(file));
+      return decoding(() => renderUpload(file));
     });
     return this.keep(rendered, owner);
   }
@@ -52,7 +42,7 @@ export class PhotoStoreService {
     source: string | Buffer,
     owner: PhotoOwner,
   ): Promise<UploadedPhoto> {
-    return this.keep(await this.decoding(() => renderPicture(source)), owner);
+    return this.keep(await decoding(() => renderPicture(source)), owner);
   }
 
   /** The row comes before the files: its fresh time keeps the sweep away, and a crash leaves no file that the sweep cannot find. */
@@ -60,8 +50,8 @@ export class PhotoStoreService {
     rendered: RenderedPhoto,
     { settingId, userId }: PhotoOwner,
   ): Promise<UploadedPhoto> {
-    const { width, height } = rendered;
-    const path = pathOf(settingId, rendered.full);
+    const { full, thumb, width, height } = rendered;
+    const path = pathOf(settingId, full);
     const touchedAt = timestamp();
     await this.database.writeStatement(tx =>
       tx
@@ -70,7 +60,7 @@ export class PhotoStoreService {
         .onConflict(known => known.column('path').doUpdateSet({ touchedAt }))
         .execute(),
     );
-    await this.files.save(path, rendered);
+    await this.files.save(path, { thumb, full });
     await this.database.write(async tx => {
       await tx
         .updateTable('photos')

@@ -1,8 +1,9 @@
 import { randomBytes } from 'node:crypto';
-import { mkdtempSync, rmSync } from 'node:fs';
+import { existsSync, mkdtempSync, readdirSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { Client } from 'pg';
+import { dataPaths } from '../../src/config/data-dir';
 
 export interface TestStorage {
   dataDir: string;
@@ -42,4 +43,16 @@ export async function freshStorage(
       await removeFolder();
     },
   };
+}
+
+/** Removes photos and e-mails. The file that ties the folder to its database stays. */
+export function emptyDataDir(dataDir: string): void {
+  const { photos, mail } = dataPaths(dataDir);
+  const folders = existsSync(photos)
+    ? readdirSync(photos, { withFileTypes: true })
+        .filter(entry => entry.isDirectory())
+        .map(entry => join(photos, entry.name))
+    : [];
+  for (const folder of [...folders, mail])
+    rmSync(folder, { recursive: true, force: true });
 }

@@ -1,6 +1,7 @@
+import type { PhotoSize } from '@care/contract';
 import { ApiProperty } from '@nestjs/swagger';
 import { ChoiceField, KeyField } from '../../http/fields';
-import { PHOTO_SIZES, type PhotoSize } from '../photo-files';
+import { PHOTO_SIZES } from '../photo-files';
 
 export class PhotoUploadDto {
   @ApiProperty({ type: String, format: 'binary' }) file!: unknown;
