@@ -8,7 +8,7 @@ import { dependencies } from './package.json';
 const PROGRAMS = {
   main: 'src/main.ts',
   admin: 'src/admin/main.ts',
-  demo: 'src/admin/demo/main.ts',
+  demo: 'src/demo/main.ts',
 };
 
 /** Nest injects by decorator metadata, which esbuild does not emit and SWC does. */

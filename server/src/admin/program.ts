@@ -1,21 +1,20 @@
 // The commands and their flags. Each action loads its own module, so that a command waits only for the libraries it uses.
-import { RESIDENT_STATUSES, ROLES } from '@care/contract';
+import { ROLES } from '@care/contract';
 import { normalizeEncoding } from '@exodus/bytes/encoding.js';
 import { Command, InvalidArgumentError, Option } from 'commander';
+import { choice, setCommand, SETTING } from './flags';
 import { typedPath } from './input-file';
+import {
+  flagOf,
+  RESIDENT_FIELD_NAMES,
+  RESIDENT_FIELDS,
+} from './records/resident-fields';
 import { DATE_ORDERS } from './roster/birth-dates';
 
-const SETTING = ['--setting <id>', "the care setting's id"] as const;
 const EMAIL = [
   '--email <address>',
   'the address the user signs in with',
 ] as const;
-
-const choice = (
-  flags: string,
-  description: string,
-  choices: readonly string[],
-): Option => new Option(flags, description).choices(choices);
 
 const withPhoto = (command: Command): Command =>
   command
@@ -30,16 +29,9 @@ function knownEncoding(label: string): string {
   );
 }
 
-/** A command that changes a record, and so needs a flag besides those that name the record. */
-function setCommand(group: Command, description: string): Command {
-  return group
-    .command('set')
-    .description(description)
-    .hook('preAction', command => {
-      const naming = command.options.filter(option => option.mandatory);
-      if (Object.keys(command.opts()).length === naming.length)
-        command.error('error: give at least one thing to change');
-    });
+function wholeHours(text: string): number {
+  if (/^\d{1,4}$/.test(text)) return Number(text);
+  throw new InvalidArgumentError('Use a whole number from 0 to 9999.');
 }
 
 function defineSetting(program: Command): void {
@@ -62,6 +54,11 @@ function defineSetting(program: Command): void {
       .option('--description <text>', 'for the community profile')
       .option('--visiting-hours <text>', 'for the community profile')
       .option('--family-contact <text>', 'for the community profile')
+      .option(
+        '--remind-after <hours>',
+        'e-mail the administrators when a message has awaited review this long; 4 at first, 0 for never',
+        wholeHours,
+      )
       .addOption(
         choice(
           '--contributor-sees-codes <answer>',
@@ -120,32 +117,25 @@ function defineResident(program: Command): void {
     .command('add')
     .description('add a resident, with a family and a family code')
     .requiredOption(...SETTING)
-    .requiredOption('--first-name <name>', 'their first name')
-    .requiredOption('--last-name <name>', 'their last name')
     .option('--id <id>', 'an id of your choice; random otherwise')
-    .option(
-      '--family-code <code>',
-      'the code that the family has; random otherwise',
-    )
     .action(async flags => (await actions()).addResident(flags));
   const set = setCommand(group, 'change a resident')
     .requiredOption('--id <id>', 'as "residents list" shows it')
-    .option('--first-name <name>', 'a new first name')
-    .option('--last-name <name>', 'a new last name')
-    .option('--new-code', 'replace the family code; the old one stops working')
+    .addOption(
+      new Option(
+        '--new-code',
+        'replace the family code; the old one stops working',
+      ).conflicts('familyCode'),
+    )
     .action(async flags => (await actions()).changeResident(flags));
-  for (const command of [add, set])
-    withPhoto(command)
-      .option('--room <room>', 'their room; "" for none')
-      .option('--birth-date <YYYY-MM-DD>', 'their birth date; "" for none')
-      .option('--family-members <names>', 'names separated by ; or |')
-      .addOption(
-        choice(
-          '--status <status>',
-          'deactivated stops personal messages',
-          RESIDENT_STATUSES,
-        ),
-      );
+  for (const command of [add, set]) {
+    for (const field of RESIDENT_FIELD_NAMES) {
+      const { help, choices } = RESIDENT_FIELDS[field];
+      const option = new Option(`${flagOf(field)} <value>`, help);
+      command.addOption(choices ? option.choices(choices) : option);
+    }
+    withPhoto(command);
+  }
 
   const roster = program
     .command('residents')

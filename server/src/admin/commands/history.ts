@@ -13,6 +13,7 @@ const PAST_TENSE: Record<HistoryEntry['action'], string> = {
   approve: 'approved',
   reject: 'rejected',
   remove: 'removed',
+  withdraw: 'withdrawn',
 };
 
 export async function printHistory(messageId: string): Promise<void> {

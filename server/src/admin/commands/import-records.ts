@@ -9,6 +9,7 @@ import {
   type Locator,
 } from '../records/check-records';
 import { preparePasswords } from '../records/passwords';
+import { storedResidents } from '../records/stored';
 import { commitChange, writeRecords } from '../records/write-records';
 import { counted, print, warn } from '../terminal';
 
@@ -68,6 +69,18 @@ export async function importRecords(file: string): Promise<void> {
         records.users,
       );
       return commitChange(database, async tx => {
+        const stored = await storedResidents(
+          tx,
+          'id',
+          records.residents.map(({ id }) => id),
+        );
+        const earlier = new Map(stored.map(row => [row.id, row]));
+        for (const resident of records.residents) {
+          const before = earlier.get(resident.id);
+          resident.knownAs ??= before?.knownAs ?? null;
+          resident.unit ??= before?.unit ?? null;
+          resident.photoConsent ??= before?.photoConsent ?? null;
+        }
         const written = await writeRecords(tx, records);
         await storePasswords(tx);
         return written;

@@ -33,7 +33,7 @@ export async function importRoster(
   const { lines, summary } = await withInstallation(({ database }) =>
     run(database, async tx => {
       await storedSetting(tx, flags.setting);
-      const stored = await storedResidents(tx, 'settingId', flags.setting);
+      const stored = await storedResidents(tx, 'settingId', [flags.setting]);
       const plan = planRoster(rows, flags.setting, stored);
       await writeRecords(tx, plan.records);
       return plan;

@@ -1,9 +1,5 @@
-import {
-  fullName,
-  nameKeys,
-  residentFinder,
-  type Resident,
-} from '@care/contract';
+import { fullName, nameKeys, photoUrlOf, residentFinder } from '@care/contract';
+import { Option } from 'commander';
 import { SetupError } from '../../config/setup-error';
 import type { Queries, Work } from '../../database/engine';
 import { withInstallation } from '../installation';
@@ -13,56 +9,58 @@ import {
   applyChanges,
   newcomer,
   type ResidentChanges,
+  type ResidentRecord,
 } from '../records/resident-changes';
+import {
+  flagOf,
+  RESIDENT_FIELD_NAMES,
+  valueOf,
+} from '../records/resident-fields';
 import {
   refuseTakenId,
   storedResidents,
   storedSetting,
 } from '../records/stored';
 import { writeRecords } from '../records/write-records';
-import { splitNames } from '../roster/read-roster';
 import { print, printColumns, warn } from '../terminal';
 import { checkFlags, commitWithPhoto, type PhotoFlag } from './from-flags';
 
+/** Also has a flag for each of the resident's fields. */
 interface ResidentFlags extends PhotoFlag {
-  firstName?: string;
-  lastName?: string;
-  room?: string;
-  birthDate?: string;
-  status?: string;
-  familyMembers?: string;
-  familyCode?: string;
   newCode?: true;
 }
 
-const changesOf = (flags: ResidentFlags): ResidentChanges => ({
-  firstName: flags.firstName,
-  lastName: flags.lastName,
-  room: flags.room,
-  birthDate: flags.birthDate === '' ? null : flags.birthDate,
-  status: flags.status,
-  familyCode: flags.newCode ? randomFamilyCode() : flags.familyCode,
-  memberNames:
-    flags.familyMembers === undefined
-      ? undefined
-      : splitNames(flags.familyMembers),
-});
+function changesOf(flags: ResidentFlags): ResidentChanges {
+  const texts = new Map(Object.entries(flags));
+  const changes = RESIDENT_FIELD_NAMES.flatMap(field => {
+    const text: unknown = texts.get(new Option(flagOf(field)).attributeName());
+    return typeof text === 'string' ? [[field, valueOf(field, text)]] : [];
+  });
+  return {
+    ...Object.fromEntries(changes),
+    ...(flags.newCode && { familyCode: randomFamilyCode() }),
+  };
+}
 
-async function storedResident(db: Queries, id: string): Promise<Resident> {
-  const [resident] = await storedResidents(db, 'id', id);
+async function storedResident(
+  db: Queries,
+  id: string,
+): Promise<ResidentRecord> {
+  const [resident] = await storedResidents(db, 'id', [id]);
   if (resident) return resident;
   throw new SetupError(
     `There is no resident ${quoted(id)}. "residents list" shows the ids.`,
   );
 }
 
-async function warnOfNamesakes(db: Queries, resident: Resident): Promise<void> {
+async function warnOfNamesakes(
+  db: Queries,
+  resident: ResidentRecord,
+): Promise<void> {
   const keys = nameKeys(resident);
-  for (const other of await storedResidents(
-    db,
-    'settingId',
+  for (const other of await storedResidents(db, 'settingId', [
     resident.settingId,
-  ))
+  ]))
     if (
       other.id !== resident.id &&
       nameKeys(other).some(key => keys.includes(key))
@@ -73,8 +71,9 @@ async function warnOfNamesakes(db: Queries, resident: Resident): Promise<void> {
 function saveResident(
   verb: string,
   flags: ResidentFlags,
-  findEarlier: Work<Resident>,
+  findEarlier: Work<ResidentRecord>,
 ): Promise<void> {
+  const changes = changesOf(flags);
   return withInstallation(async installation => {
     const saved = await commitWithPhoto(
       installation,
@@ -83,7 +82,7 @@ function saveResident(
       async tx => {
         const { resident, family } = applyChanges(
           await findEarlier(tx),
-          changesOf(flags),
+          changes,
         );
         await writeRecords(
           tx,
@@ -98,7 +97,7 @@ function saveResident(
     print(
       `${verb} ${fullName(saved)}: id ${saved.id}, ${saved.status}, family code ${saved.familyCode}.`,
     );
-    if (flags.firstName ?? flags.lastName)
+    if (changes.firstName ?? changes.lastName)
       await warnOfNamesakes(installation.database.read, saved);
   });
 }
@@ -125,14 +124,41 @@ export async function listResidents({
   setting: string;
   json?: true;
 }): Promise<void> {
-  const stored = await withInstallation(async ({ database }) => {
-    await storedSetting(database.read, setting);
-    return storedResidents(database.read, 'settingId', setting);
+  const stored = await withInstallation(async ({ database: { read } }) => {
+    await storedSetting(read, setting);
+    const photos = await read
+      .selectFrom('residents')
+      .select(['id', 'photoPath'])
+      .where('settingId', '=', setting)
+      .execute();
+    const photoUrls = new Map(
+      photos.map(({ id, photoPath }) => [
+        id,
+        photoPath && photoUrlOf(photoPath),
+      ]),
+    );
+    return (await storedResidents(read, 'settingId', [setting])).map(
+      resident => ({
+        ...resident,
+        photoUrl: photoUrls.get(resident.id) ?? null,
+      }),
+    );
   });
   const residents = residentFinder(stored)('');
   if (json) return print(JSON.stringify(residents, null, 2));
   printColumns([
-    ['Room', 'Name', 'Born', 'Status', 'Family code', 'Id', 'Family members'],
+    [
+      'Room',
+      'Name',
+      'Born',
+      'Status',
+      'Family code',
+      'Id',
+      'Family members',
+      'Known as',
+      'Unit',
+      'Photo consent',
+    ],
     ...residents.map(resident => [
       resident.room ?? '',
       fullName(resident),
@@ -141,6 +167,9 @@ export async function listResidents({
       resident.familyCode ?? '',
       resident.id,
       resident.familyId ? resident.memberNames.join('; ') : '(no family)',
+      resident.knownAs ?? '',
+      resident.unit ?? '',
+      resident.photoConsent,
     ]),
   ]);
 }

@@ -12,10 +12,11 @@ export interface SettingFlags extends PhotoFlag {
   visitingHours?: string;
   familyContact?: string;
   contributorSeesCodes?: 'yes' | 'no';
+  remindAfter?: number;
 }
 
 function saveSetting(
-  { photo, contributorSeesCodes, ...texts }: SettingFlags,
+  { photo, contributorSeesCodes, remindAfter, ...texts }: SettingFlags,
   findEarlier: Work<object | void>,
   mayBeNew: boolean,
 ): Promise<unknown> {
@@ -27,6 +28,12 @@ function saveSetting(
       commitWithPhoto(installation, 'careSettings', { photo }, async tx => {
         const setting = { ...(await findEarlier(tx)), ...texts, ...codes };
         await writeRecords(tx, checkFlags({ settings: [setting] }));
+        if (remindAfter !== undefined)
+          await tx
+            .updateTable('careSettings')
+            .set({ remindAfterHours: remindAfter })
+            .where('id', '=', setting.id)
+            .execute();
         return { id: setting.id, settingId: setting.id };
       }),
     { mayBeNew },

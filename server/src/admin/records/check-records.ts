@@ -1,9 +1,12 @@
 // What makes each record valid by itself, wherever it comes from.
 import {
   contentProblem,
+  fullName,
+  isBlank,
   LIMITS,
   MESSAGE_KINDS,
   MESSAGE_STATUSES,
+  PHOTO_CONSENTS,
   RESIDENT_STATUSES,
   ROLES,
 } from '@care/contract';
@@ -48,23 +51,34 @@ const userRecord = is.fields({
   ),
 });
 
-const residentRecord = is.fields({
-  id: is.recordId,
-  settingId: is.recordId,
-  firstName: is.properName,
-  lastName: is.properName,
-  knownAs: unread,
-  unit: unread,
-  photoConsent: unread,
-  room: v.nullish(is.line),
-  birthDate: v.nullish(is.birthDate),
-  status: is.oneOf(RESIDENT_STATUSES),
-  /** Without one, a resident keeps theirs or gets a random one. */
-  familyCode: v.nullish(is.familyCode),
-  familyId: v.nullish(is.recordId),
-  photoUrl: unread,
-  memberNames: unread,
-});
+const residentRecord = v.pipe(
+  is.fields({
+    id: is.recordId,
+    settingId: is.recordId,
+    firstName: is.line,
+    lastName: is.line,
+    knownAs: is.optionalLine,
+    room: is.optionalLine,
+    unit: is.optionalLine,
+    birthDate: v.nullish(is.birthDate, null),
+    photoConsent: is.emptyOr(is.oneOf(PHOTO_CONSENTS)),
+    status: is.oneOf(RESIDENT_STATUSES),
+    /** Without one, a resident keeps theirs or gets a random one. */
+    familyCode: v.nullish(is.familyCode, null),
+    familyId: v.nullish(is.recordId, null),
+    /** Read for a new resident only. */
+    addedAt: v.nullish(is.pastTime),
+    photoUrl: unread,
+    memberNames: unread,
+  }),
+  v.forward(
+    v.check(
+      resident => !isBlank(fullName(resident)),
+      'a resident needs a first name or a last name.',
+    ),
+    ['lastName'],
+  ),
+);
 
 const familyRecord = is.fields({
   id: is.recordId,

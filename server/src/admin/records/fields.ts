@@ -69,6 +69,19 @@ export const line = v.pipe(
   ),
 );
 
+/** Null for a value that is absent, null or empty. */
+export const emptyOr = <Value extends v.GenericSchema>(value: Value) =>
+  v.pipe(
+    v.optional(v.unknown(), null),
+    v.transform(given => (given === '' ? null : given)),
+    v.nullable(value),
+  );
+
+export const optionalLine = v.pipe(
+  v.nullish(line, ''),
+  v.transform(value => value || null),
+);
+
 export const properName = v.pipe(
   line,
   v.check(value => !isBlank(value), 'must not be empty.'),

@@ -1,22 +1,28 @@
-import type { Resident } from '@care/contract';
 import { randomUUID } from 'node:crypto';
+import type { ResidentRow } from '../../database/tables';
+import type { ResidentFieldName } from './resident-fields';
+
+/** A resident with their family's members, as the command line reads and changes them. */
+export type ResidentRecord = Pick<
+  ResidentRow,
+  | 'id'
+  | 'settingId'
+  | 'familyId'
+  | Exclude<ResidentFieldName, 'familyCode' | 'memberNames'>
+> & {
+  /** Null until they are stored. */
+  familyCode: string | null;
+  memberNames: string[];
+};
 
 /** What a roster row or a command's flags say of a resident. Undefined leaves a value as it is. */
-export interface ResidentChanges {
-  firstName?: string;
-  lastName?: string;
-  room?: string | null;
-  birthDate?: string | null;
-  status?: string;
-  familyCode?: string;
-  memberNames?: string[];
-}
+export type ResidentChanges = Partial<Pick<ResidentRecord, ResidentFieldName>>;
 
 /** A resident about to be added. They get a family at once, so that staff can write to it. */
 export const newcomer = (
   settingId: string,
   id: string = randomUUID(),
-): Resident => ({
+): ResidentRecord => ({
   id,
   settingId,
   firstName: '',
@@ -26,18 +32,18 @@ export const newcomer = (
   unit: null,
   photoConsent: 'all',
   birthDate: null,
-  photoUrl: null,
   status: 'active',
+  familyCode: null,
   familyId: randomUUID(),
   memberNames: [],
 });
 
 /** The whole records of a resident and their family after the changes. */
-export function applyChanges(before: Resident, changes: ResidentChanges) {
+export function applyChanges(before: ResidentRecord, changes: ResidentChanges) {
   const given = Object.entries(changes).filter(
     ([, value]) => value !== undefined,
   );
-  const { memberNames, ...resident }: Resident = {
+  const { memberNames, ...resident }: ResidentRecord = {
     ...before,
     ...Object.fromEntries(given),
   };

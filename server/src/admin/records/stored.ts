@@ -1,10 +1,12 @@
 // Finds the records that a command names, or says that there is none.
-import { canonicalEmail, type Resident } from '@care/contract';
+import { canonicalEmail } from '@care/contract';
 import { SetupError } from '../../config/setup-error';
 import type { Queries } from '../../database/engine';
-import { toResident } from '../../residents/resident-view';
 import { quoted } from '../problems';
+import { selectByKeys } from './batches';
 import type { Draft } from './check-records';
+import type { ResidentRecord } from './resident-changes';
+import { RESIDENT_FIELD_NAMES } from './resident-fields';
 
 export async function storedSetting(
   db: Queries,
@@ -55,19 +57,29 @@ export async function storedUser(
   };
 }
 
+/** Leaves out those who were erased. */
 export async function storedResidents(
   db: Queries,
   by: 'id' | 'settingId',
-  value: string,
-): Promise<Resident[]> {
-  const rows = await db
-    .selectFrom('residents')
-    .leftJoin('families', 'families.id', 'residents.familyId')
-    .selectAll('residents')
-    .select('memberNames')
-    .where(`residents.${by}`, '=', value)
-    .execute();
-  return rows.map(toResident);
+  values: string[],
+): Promise<ResidentRecord[]> {
+  const rows = await selectByKeys(values, keys =>
+    db
+      .selectFrom('residents')
+      .leftJoin('families', 'families.id', 'residents.familyId')
+      .select([
+        'residents.id',
+        'settingId',
+        'familyId',
+        ...RESIDENT_FIELD_NAMES,
+      ])
+      .where(`residents.${by}`, 'in', keys)
+      .where('erasedAt', 'is', null),
+  );
+  return rows.map(row => ({
+    ...row,
+    memberNames: JSON.parse(row.memberNames ?? '[]') as string[],
+  }));
 }
 
 /** For the commands that add, which must never replace. */

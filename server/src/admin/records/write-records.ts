@@ -106,7 +106,7 @@ async function writeResidents(
     ids =>
       tx
         .selectFrom('residents')
-        .select(['id', 'familyCode', 'deactivatedAt', 'photoConsent'])
+        .select(['id', 'familyCode', 'deactivatedAt', 'addedAt'])
         .where('id', 'in', ids),
   );
   const earlier = new Map(stored.map(row => [row.id, row]));
@@ -118,15 +118,18 @@ async function writeResidents(
       settingId: resident.settingId,
       firstName: resident.firstName,
       lastName: resident.lastName,
-      room: resident.room || null,
-      birthDate: resident.birthDate ?? null,
-      photoConsent: before?.photoConsent ?? 'all',
+      knownAs: resident.knownAs,
+      room: resident.room,
+      unit: resident.unit,
+      birthDate: resident.birthDate,
+      photoConsent: resident.photoConsent ?? 'all',
       status: resident.status,
       deactivatedAt:
         resident.status === 'active' ? null : (before?.deactivatedAt ?? now),
       familyCode:
         resident.familyCode ?? before?.familyCode ?? randomFamilyCode(),
-      familyId: resident.familyId ?? null,
+      familyId: resident.familyId,
+      addedAt: before ? before.addedAt : (resident.addedAt ?? now),
     };
   });
   await upsert(tx, 'residents', rows);

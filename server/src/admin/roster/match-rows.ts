@@ -1,5 +1,6 @@
 // Decides which stored resident each row is. A wrong match would give one family another's wall, so doubt stops the import.
-import { fullName, nameKeys, type Resident } from '@care/contract';
+import { fullName, nameKeys } from '@care/contract';
+import type { ResidentRecord as Resident } from '../records/resident-changes';
 import type { Problems } from '../problems';
 import type { RosterRow } from './read-roster';
 

@@ -1,4 +1,5 @@
-import { fullName, type Resident } from '@care/contract';
+import { fullName } from '@care/contract';
+import type { ResidentRecord as Resident } from '../records/resident-changes';
 import { Problems, quoted } from '../problems';
 import {
   checkRecords,

@@ -10,7 +10,7 @@ export interface RosterRow {
   lastName: string;
   room?: string;
   birthDate?: string;
-  status?: string;
+  status?: 'active' | 'deactivated';
   familyCode?: string;
   memberNames?: string[];
 }
@@ -48,7 +48,8 @@ export function readRoster(
       lastName: cells.lastName,
       room: cells.room || undefined,
       birthDate: birthDates[index],
-      status: STATUS_WORDS.get(status) ?? (status || undefined),
+      status: (STATUS_WORDS.get(status) ??
+        (status || undefined)) as RosterRow['status'],
       familyCode: cells.familyCode.toUpperCase() || undefined,
       memberNames: cells.memberNames
         ? splitNames(cells.memberNames)

@@ -1,0 +1,136 @@
+// What an operator can say of a resident. Each field is a column of the roster and a flag of `resident add` and `resident set`.
+import { PHOTO_CONSENTS, RESIDENT_STATUSES } from '@care/contract';
+
+export type FieldValue = string | string[] | null;
+
+export interface ResidentField {
+  /** Its name in messages and as a heading. With hyphens for spaces, it is the flag. */
+  label: string;
+  /** Its other headings in a roster. */
+  headings: string[];
+  help: string;
+  /** All that the flag takes. */
+  choices?: readonly string[];
+  /** The value that a flag's or a cell's text stands for, if not the text itself. */
+  fromText?: (text: string) => FieldValue;
+  /** For a field of few values: the words that rosters have for each. */
+  words?: Record<string, string[]>;
+  /** For a field that a roster may spread over several columns: what joins their cells. */
+  joiner?: string;
+}
+
+const list = (items: string): string[] => items.split(', ');
+const orNull = (text: string): string | null => text || null;
+
+const FIELDS = {
+  firstName: {
+    label: 'first name',
+    headings: list(
+      'first names, first, forename, forenames, given name, given names, christian name, name first, resident first name, Vorname, Vornamen',
+    ),
+    help: 'one of the two names is enough',
+  },
+  lastName: {
+    label: 'last name',
+    headings: list(
+      'last, surname, family name, name last, resident last name, resident surname, Nachname, Familienname, Zuname',
+    ),
+    help: 'one of the two names is enough',
+  },
+  knownAs: {
+    label: 'known as',
+    headings: list(
+      'preferred name, nickname, goes by, aka, likes to be called, Rufname, Spitzname',
+    ),
+    help: 'the name that staff use; "" for none',
+    fromText: orNull,
+  },
+  room: {
+    label: 'room',
+    headings: list(
+      'room no, room number, rm, rm no, room bed, bedroom, Zimmer, Zimmernummer, Zimmer-Nr., Zi., Zi.-Nr., Raum',
+    ),
+    help: 'their room; "" for none',
+    fromText: orNull,
+  },
+  unit: {
+    label: 'unit',
+    headings: list(
+      'wing, floor, ward, unit/wing, wing/unit, wing/floor, unit/floor, Wohnbereich, WB, Wohngruppe, Station, Bereich, Etage, Stockwerk',
+    ),
+    help: 'their wing or floor; "" for none',
+    fromText: orNull,
+    joiner: ', ',
+  },
+  birthDate: {
+    label: 'birth date',
+    headings: list(
+      'date of birth, DOB, birthday, born, Geburtsdatum, Geb.-Datum, Geb.-Dat., geb., geb. am, geboren, geboren am, Geburtstag',
+    ),
+    help: 'as YYYY-MM-DD; "" for none',
+    fromText: orNull,
+  },
+  photoConsent: {
+    label: 'photo consent',
+    headings: list(
+      'photo permission, photography consent, consent for photos, consent to photos, photos allowed, Fotoeinwilligung, Fotoerlaubnis, Fotofreigabe, Einwilligung Foto, Einwilligung Fotos',
+    ),
+    help: 'who may see them in photos; all at first',
+    choices: PHOTO_CONSENTS.map(consent => consent.replace('_', '-')),
+    fromText: text => text.replace('-', '_'),
+    words: {
+      all: list('all, yes, y, true, given, alle, ja, j, wahr, erteilt'),
+      family_only: list(
+        'family only, only family, family, nur Familie, Familie, nur Angehörige, Angehörige',
+      ),
+      none: list('none, no, n, false, refused, keine, nein, falsch, abgelehnt'),
+    },
+  },
+  status: {
+    label: 'status',
+    headings: list('resident status, active, Bewohnerstatus, aktiv'),
+    help: 'deactivated stops personal messages',
+    choices: RESIDENT_STATUSES,
+    words: {
+      active: list(
+        'active, current, resident, current resident, in residence, present, admitted, permanent, respite, hospital, in hospital, on leave, yes, y, true, ' +
+          'aktiv, aktuell, anwesend, eingezogen, Dauerpflege, Kurzzeitpflege, vollstationär, Krankenhaus, im Krankenhaus, Urlaub, ja, j, wahr',
+      ),
+      deactivated: list(
+        'deactivated, inactive, discharged, deceased, died, dead, RIP, passed away, left, moved out, transferred, former, former resident, archived, no, n, false, ' +
+          'deaktiviert, inaktiv, verstorben, gestorben, ausgezogen, entlassen, ausgetreten, ehemalig, archiviert, nein, falsch',
+      ),
+    },
+  },
+  familyCode: {
+    label: 'family code',
+    headings: ['Familiencode'],
+    help: 'a code that the family has already; random at first',
+    fromText: text => text.toUpperCase(),
+  },
+  memberNames: {
+    label: 'family members',
+    headings: list(
+      'family member, member names, next of kin, next of kin name, NOK, NOK name, relatives, relative, family contact, Angehörige, Angehöriger, Kontaktperson',
+    ),
+    help: 'names separated by ; or |',
+    fromText: text =>
+      text
+        .split(/[;|\r\n]/)
+        .map(name => name.trim())
+        .filter(Boolean),
+    joiner: ';',
+  },
+} satisfies Record<string, ResidentField>;
+
+export type ResidentFieldName = keyof typeof FIELDS;
+export const RESIDENT_FIELDS: Record<ResidentFieldName, ResidentField> = FIELDS;
+export const RESIDENT_FIELD_NAMES = Object.keys(FIELDS) as ResidentFieldName[];
+
+export const flagOf = (field: ResidentFieldName): string =>
+  `--${RESIDENT_FIELDS[field].label.replaceAll(' ', '-')}`;
+
+export function valueOf(field: ResidentFieldName, text: string): FieldValue {
+  const { fromText } = RESIDENT_FIELDS[field];
+  return fromText ? fromText(text) : text;
+}
