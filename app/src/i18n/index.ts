@@ -3,7 +3,7 @@ import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { device } from '../services/device';
 import { markPageLanguage } from '../services/device/page';
-import { failureCode } from '../services/failure';
+import { Failure } from '../services/failure';
 import { tolerate } from '../utils/log';
 import { de, en } from './strings';
 
@@ -51,5 +51,13 @@ export async function chooseLanguage(language: Language | null): Promise<void> {
   );
 }
 
-export const describeFailure = (error: unknown): string =>
-  i18next.t(`errors.${failureCode(error)}`);
+export function describeFailure(error: unknown): string {
+  if (!(error instanceof Failure)) return i18next.t('errors.unexpected');
+  const { code, serverMessage, retryAfterSeconds } = error;
+  if (code === 'refused' && serverMessage) return serverMessage;
+  if (code !== 'slow_down' || retryAfterSeconds === undefined)
+    return i18next.t(`errors.${code}`);
+  return retryAfterSeconds < 60
+    ? i18next.t('wait.seconds')
+    : i18next.t('wait.minutes', { count: Math.ceil(retryAfterSeconds / 60) });
+}

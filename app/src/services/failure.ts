@@ -2,8 +2,12 @@ import { ERROR_STATUS, type ErrorCode } from '@care/contract';
 
 export const FAILURE_CODES = [
   ...(Object.keys(ERROR_STATUS) as ErrorCode[]),
-  /** No reply, or one that is not our server's. */
+  /** Our server said no, with a code that this release does not know. */
+  'refused',
+  /** No reply, or a proxy's error page. */
   'unreachable',
+  /** A Wi-Fi login page answered in place of our server. */
+  'login_page',
   'cancelled',
   'tokens_locked',
   'device_storage',
@@ -13,25 +17,50 @@ export const FAILURE_CODES = [
 
 export type FailureCode = (typeof FAILURE_CODES)[number];
 
+interface FailureDetails {
+  /** With `invalid`: the field that the server names. */
+  field?: string;
+  /** The server's own words, in English. */
+  serverMessage?: string;
+  retryAfterSeconds?: number;
+}
+
 /** Anything that went wrong, by a code that the app translates. */
-export class Failure extends Error {
+export class Failure extends Error implements FailureDetails {
+  readonly field?: string;
+  readonly serverMessage?: string;
+  readonly retryAfterSeconds?: number;
+
   constructor(
     readonly code: FailureCode,
-    /** With `invalid`: the field that the server names. */
-    readonly field?: string,
+    details: FailureDetails = {},
   ) {
     super(code);
+    this.field = details.field;
+    this.serverMessage = details.serverMessage;
+    this.retryAfterSeconds = details.retryAfterSeconds;
   }
 }
 
 export const failureCode = (error: unknown): FailureCode =>
   error instanceof Failure ? error.code : 'unexpected';
 
-const REFUSALS = [400, 403, 404, 409, 413];
+const isErrorCode = (code: FailureCode): code is ErrorCode =>
+  code in ERROR_STATUS;
+
+/** Whether the same request may succeed later, or with a renewed token. */
+export const isTemporaryStatus = (status: number): boolean =>
+  status >= 500 || [401, 408, 429].includes(status);
 
 /** Whether our server has said no, so that asking again would not help. */
-export function isRefusal(code: FailureCode): boolean {
-  return (
-    code in ERROR_STATUS && REFUSALS.includes(ERROR_STATUS[code as ErrorCode])
-  );
-}
+export const isRefusal = (code: FailureCode): boolean =>
+  code === 'refused' ||
+  (isErrorCode(code) && !isTemporaryStatus(ERROR_STATUS[code]));
+
+/** Whether the request did not get through to our server, or its reply did not get back. */
+export const isConnectionFailure = (code: FailureCode | null): boolean =>
+  code === 'unreachable' || code === 'login_page';
+
+/** Whether this failure is something that our server answered. */
+export const isServerAnswer = (code: FailureCode): boolean =>
+  code === 'refused' || isErrorCode(code);

@@ -38,6 +38,12 @@ function documented(audience: Audience): MethodDecorator[] {
 export const OpenTo = (audience: Audience): MethodDecorator =>
   applyDecorators(SetMetadata(AUDIENCE, audience), ...documented(audience));
 
+export const ADMITS_SEND_ONLY = Symbol('admits send-only');
+
+/** Beside `@OpenTo`: the route also takes the token that stays on a phone after Switch user. */
+export const AlsoAfterSwitchUser = (): MethodDecorator =>
+  SetMetadata(ADMITS_SEND_ONLY, true);
+
 export const Caller = createParamDecorator(
   (_, context) => context.switchToHttp().getRequest<Request>().user,
 );

@@ -18,10 +18,13 @@ export const en = {
     original_published:
       'The first version is already published, so this correction was not sent.',
     too_large: 'This is too large to send.',
-    slow_down: 'Too many tries. Please wait a few minutes.',
+    slow_down: 'Too many tries. Please try again later.',
     internal: 'The server had a problem.',
     unavailable: 'The server is not available at the moment.',
     storage_full: 'The server has run out of space.',
+    refused: 'The server refused this.',
+    login_page:
+      'This Wi-Fi wants you to log in first. Open a web page in the browser to do so.',
     unreachable: 'The server cannot be reached.',
     cancelled: 'This was interrupted.',
     tokens_locked: 'Unlock this device to go on.',
@@ -29,6 +32,11 @@ export const en = {
       'This device could not save. Free some space and try again.',
     photo_lost: 'A photo of this message is no longer on this device.',
     unexpected: 'Something went wrong.',
+  },
+  wait: {
+    seconds: 'Too many tries at the moment. Please try again shortly.',
+    minutes_one: 'Too many tries. Please wait 1 minute.',
+    minutes_other: 'Too many tries. Please wait {{count}} minutes.',
   },
   signIn: {
     subtitle: 'News and photos for residents’ families',
@@ -105,10 +113,13 @@ export const de: Translation<typeof en> = {
     original_published:
       'Die erste Fassung ist schon veröffentlicht. Diese Korrektur wurde deshalb nicht gesendet.',
     too_large: 'Das ist zu groß zum Senden.',
-    slow_down: 'Zu viele Versuche. Bitte warten Sie einige Minuten.',
+    slow_down: 'Zu viele Versuche. Bitte versuchen Sie es später erneut.',
     internal: 'Auf dem Server ist ein Fehler aufgetreten.',
     unavailable: 'Der Server ist gerade nicht verfügbar.',
     storage_full: 'Der Speicher des Servers ist voll.',
+    refused: 'Der Server hat das abgelehnt.',
+    login_page:
+      'Dieses WLAN verlangt eine Anmeldung. Öffnen Sie dazu eine Webseite im Browser.',
     unreachable: 'Der Server ist nicht erreichbar.',
     cancelled: 'Der Vorgang wurde unterbrochen.',
     tokens_locked: 'Entsperren Sie das Gerät, um fortzufahren.',
@@ -116,6 +127,11 @@ export const de: Translation<typeof en> = {
       'Das Gerät konnte nicht speichern. Schaffen Sie Platz und versuchen Sie es erneut.',
     photo_lost: 'Ein Foto dieser Nachricht ist nicht mehr auf dem Gerät.',
     unexpected: 'Etwas ist schiefgelaufen.',
+  },
+  wait: {
+    seconds: 'Gerade zu viele Versuche. Bitte versuchen Sie es gleich erneut.',
+    minutes_one: 'Zu viele Versuche. Bitte warten Sie 1 Minute.',
+    minutes_other: 'Zu viele Versuche. Bitte warten Sie {{count}} Minuten.',
   },
   signIn: {
     subtitle: 'Neuigkeiten und Fotos für Angehörige',

@@ -13,6 +13,7 @@ const PreferencesSchema = v.object({
     v.object({ token: v.string(), platform: v.picklist(['ios', 'android']) }),
   ),
   /** The draft for which the camera or gallery is open, in case the system ends the app meanwhile. */
+  picking: v.optional(v.object({ draftId: v.string(), startedAt: v.number() })),
   pickingFor: v.optional(DraftTargetSchema),
 });
 

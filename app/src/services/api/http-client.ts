@@ -1,3 +1,4 @@
+import { followSignals } from '../../utils/abort';
 import { Emitter } from '../../utils/emitter';
 import { tolerate } from '../../utils/log';
 import type { Device } from '../device/ports';
@@ -45,18 +46,8 @@ export class HttpClient {
   }
 
   private async sendUntilAborted<Reply>(call: ApiRequest): Promise<Reply> {
-    const either = new AbortController();
-    const abort = () => either.abort();
-    const sources = [this.ending.signal, call.signal];
-    for (const source of sources) {
-      if (source?.aborted) abort();
-      source?.addEventListener('abort', abort);
-    }
-    try {
-      return await this.sendWithToken({ ...call, signal: either.signal });
-    } finally {
-      for (const source of sources) source?.removeEventListener('abort', abort);
-    }
+    const { signal, release } = followSignals(this.ending.signal, call.signal);
+    return this.sendWithToken<Reply>({ ...call, signal }).finally(release);
   }
 
   private async sendWithToken<Reply>(call: ApiRequest): Promise<Reply> {

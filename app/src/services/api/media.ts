@@ -18,13 +18,19 @@ export function mediaRoutes(send: Send) {
       });
     },
 
-    async download(settingId: string, photoUrl: string, size: PhotoSize) {
+    async download(
+      settingId: string,
+      photoUrl: string,
+      size: PhotoSize,
+      control?: RequestControl,
+    ) {
       const bytes = await send<ArrayBuffer>({
         method: 'GET',
         path: photoUrl,
         query: size === 'full' ? undefined : { size },
         settingId,
         binary: true,
+        ...control,
         isOurs: ({ headers }) => headers['content-type'] === 'image/jpeg',
       });
       return new Uint8Array(bytes);

@@ -1,14 +1,18 @@
-import { isErrorBody, SETTING_HEADER } from '@care/contract';
-import axios, { type AxiosResponse } from 'axios';
-import { parseJson } from '../../utils/json';
+import { SETTING_HEADER } from '@care/contract';
+import axios, { type AxiosProgressEvent, type AxiosResponse } from 'axios';
+import { followSignals } from '../../utils/abort';
 import type { Device } from '../device/ports';
 import { Failure } from '../failure';
+import { failureOf, isFromOurServer } from './reply';
+import { stallTimer } from './stall-timer';
 
-/** How a caller keeps a call from leaving. */
+/** How a caller watches a call, and keeps it from leaving. */
 export interface RequestControl {
   signal?: AbortSignal;
   /** Awaited just before the request leaves, and again if a renewed token repeats it. It may throw. */
   beforeSending?(): Promise<void>;
+  /** From 0 to 1, of the photo that is uploaded or else of the reply. An upload can reach 1 well before it has arrived. */
+  onProgress?(fraction: number): void;
 }
 
 export interface ApiRequest extends RequestControl {
@@ -19,14 +23,14 @@ export interface ApiRequest extends RequestControl {
   settingId?: string;
   /** The reply is a JPEG. */
   binary?: boolean;
-  /** Tells our server's success from a Wi-Fi login page's. */
+  /** Whether a success is the reply that this call expects. */
   isOurs(reply: AxiosResponse): boolean;
 }
 
 export type Send = <Reply>(call: ApiRequest) => Promise<Reply>;
 
-const TIMEOUT = 15_000;
-const PHOTO_TIMEOUT = 120_000;
+/** Not a limit that is meant to be reached: without one, iOS applies its own of 60 s without a reply. */
+const NATIVE_TIMEOUT = 6 * 60 * 60_000;
 
 /** A reply that is a JSON object with these fields. */
 export const carries =
@@ -39,18 +43,30 @@ export const carries =
 export const isEmptyReply: ApiRequest['isOurs'] = ({ status }) =>
   status === 204;
 
-/** One request and its reply. It throws nothing but a `Failure`. */
+/** One request and its reply. It gives up only when no bytes move, and throws nothing but a `Failure`. */
 export async function request<Reply>(
-  { serverUrl, transport }: Pick<Device, 'serverUrl' | 'transport'>,
+  device: Pick<Device, 'serverUrl' | 'transport' | 'clock'>,
   call: ApiRequest,
   accessToken?: string,
 ): Promise<Reply> {
   await call.beforeSending?.();
-  const movesPhoto = call.binary || call.body instanceof FormData;
+  const isUpload = call.body instanceof FormData;
+  const stall = stallTimer(device.clock, isUpload || !!call.binary);
+  const either = followSignals(call.signal, stall.signal);
+
+  function onUploadProgress({ loaded, progress }: AxiosProgressEvent) {
+    stall.restart(loaded);
+    if (progress !== undefined) call.onProgress?.(progress);
+  }
+  function onDownloadProgress({ progress }: AxiosProgressEvent) {
+    stall.restart();
+    if (progress !== undefined && !isUpload) call.onProgress?.(progress);
+  }
+
   const reply = await axios
     .request({
-      adapter: transport,
-      baseURL: serverUrl,
+      adapter: device.transport,
+      baseURL: device.serverUrl,
       allowAbsoluteUrls: false,
       method: call.method,
       url: call.path,
@@ -61,20 +77,21 @@ export async function request<Reply>(
         [SETTING_HEADER]: call.settingId,
       },
       responseType: call.binary ? 'arraybuffer' : undefined,
-      timeout: movesPhoto ? PHOTO_TIMEOUT : TIMEOUT,
-      signal: call.signal,
+      timeout: NATIVE_TIMEOUT,
+      signal: either.signal,
+      onUploadProgress: isUpload ? onUploadProgress : undefined,
+      onDownloadProgress,
       validateStatus: null,
     })
     .catch(() => {
       throw new Failure(call.signal?.aborted ? 'cancelled' : 'unreachable');
+    })
+    .finally(() => {
+      stall.stop();
+      either.release();
     });
 
-  if (reply.status < 300 && call.isOurs(reply)) return reply.data as Reply;
-  const body: unknown =
-    call.binary && reply.data
-      ? parseJson(new TextDecoder().decode(reply.data as ArrayBuffer))
-      : reply.data;
-  throw isErrorBody(reply.status, body)
-    ? new Failure(body.code, body.field)
-    : new Failure('unreachable');
+  if (isFromOurServer(reply) && reply.status < 300 && call.isOurs(reply))
+    return reply.data as Reply;
+  throw failureOf(reply, !!call.binary);
 }

@@ -44,11 +44,11 @@ test('a fetched photo is stored byte for byte', async () => {
 
 test.each([
   ['our refusal', 'not_found', 404, { code: 'not_found', message: 'Föto' }],
-  ['a login page', 'unreachable', 200, '<html>', 'text/html'],
+  ['a login page', 'login_page', 200, '<html>', 'text/html'],
   ['an empty reply', 'unreachable', 502, '', 'text/plain'],
 ])('%s in place of a photo is %s', async (...row) => {
   const [, code, status, body, type] = row;
-  nativeHttp.serve = () => ({ status, body, type });
+  nativeHttp.serve = () => ({ status, body, type, foreign: !!type });
   await expect(download()).rejects.toThrow(code);
 });
 

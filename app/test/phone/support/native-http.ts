@@ -1,5 +1,6 @@
 // React Native's own XMLHttpRequest and FormData, over a native side that never opens a socket.
 // Import it before axios, which looks for both when it loads.
+import { SERVER_HEADER } from '@care/contract';
 import { File } from 'expo-file-system';
 import { DeviceEventEmitter, NativeModules, Platform } from 'react-native';
 import FormData from 'react-native/Libraries/Network/FormData';
@@ -8,7 +9,7 @@ import XMLHttpRequest from 'react-native/Libraries/Network/XMLHttpRequest';
 Object.assign(globalThis, { FormData, XMLHttpRequest });
 
 export const nativeHttp = {
-  /** Gets each request, and resolves to `{ status, body, type? }`. */
+  /** Gets each request, and resolves to `{ status, body, type?, foreign? }`. A foreign reply is not our server's. */
   serve: null,
 };
 
@@ -35,7 +36,11 @@ async function answer(id, { method, url, headers, data, responseType }) {
     });
     const { status, body, type = 'application/json' } = reply;
     const bytes = Buffer.from(reply.type ? body : JSON.stringify(body));
-    emit('didReceiveNetworkResponse', status, { 'Content-Type': type }, url);
+    const replyHeaders = {
+      'Content-Type': type,
+      ...(!reply.foreign && { [SERVER_HEADER]: '1' }),
+    };
+    emit('didReceiveNetworkResponse', status, replyHeaders, url);
     emit(
       'didReceiveNetworkData',
       bytes.toString(responseType === 'base64' ? 'base64' : 'utf8'),
