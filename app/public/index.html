@@ -8,6 +8,8 @@
     />
     <meta name="theme-color" content="#f8f9fa" />
     <meta name="color-scheme" content="only light" />
+    <link rel="manifest" href="manifest.webmanifest" />
+    <link rel="apple-touch-icon" href="icon-180.png" />
     <title>%WEB_TITLE%</title>
     <style>
       html,
@@ -22,10 +24,49 @@
       #root {
         display: flex;
       }
+      /* Shows when the app has drawn nothing for a moment: its code failed, or has not arrived. */
+      #not-started {
+        position: fixed;
+        inset: 0;
+        overflow: auto;
+        padding: 15vh 24px;
+        color: #1c1c1e;
+        font:
+          1rem/1.4 system-ui,
+          sans-serif;
+        text-align: center;
+        visibility: hidden;
+        animation: appear 0s 2s forwards;
+      }
+      #not-started a {
+        display: inline-block;
+        padding: 14px;
+        color: #0d4c92;
+        font-weight: 600;
+      }
+      #root:not(:empty) + #not-started {
+        display: none;
+      }
+      @keyframes appear {
+        to {
+          visibility: visible;
+        }
+      }
     </style>
   </head>
   <body>
     <noscript>This app needs JavaScript.</noscript>
     <div id="root"></div>
+    <div id="not-started" role="alert">
+      <p>
+        The app has not started. On slow Wi-Fi it may still be loading.
+        Otherwise reload, or update this browser.
+      </p>
+      <p lang="de">
+        Die App ist nicht gestartet. Bei langsamem WLAN lädt sie vielleicht
+        noch. Sonst laden Sie neu oder aktualisieren Sie den Browser.
+      </p>
+      <a href="./">Reload · <span lang="de">Neu laden</span></a>
+    </div>
   </body>
 </html>

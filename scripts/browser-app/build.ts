@@ -10,6 +10,7 @@ import { join, resolve } from 'node:path';
 import { brotliCompressSync, gzipSync } from 'node:zlib';
 import { generateSW } from 'workbox-build';
 import { runTool } from '../support/run';
+import { writeHomeScreenFiles } from './home-screen';
 import { writeIconSubset } from './icon-subset';
 
 const OUTPUT = resolve('app/dist');
@@ -42,10 +43,12 @@ async function build(): Promise<void> {
     },
   });
 
+  await writeHomeScreenFiles(staging);
+
   // The worker keeps the app's own files and nothing else.
   const { warnings } = await generateSW({
     globDirectory: staging,
-    globPatterns: ['**/*.{html,js,css,ttf,ico}'],
+    globPatterns: ['**/*.{html,js,css,ttf,ico,webmanifest}'],
     globIgnores: [],
     swDest: join(staging, 'sw.js'),
     maximumFileSizeToCacheInBytes: 8 * 1024 * 1024,

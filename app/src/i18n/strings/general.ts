@@ -19,6 +19,8 @@ export const en = {
     unreachable:
       'You are offline: the server cannot be reached. What you write is saved and sent later.',
     mobileData: 'On mobile data. Messages wait for Wi-Fi.',
+    storageMayExpire:
+      'Safari deletes what is unsent if this page goes unused for a week. Send it soon, then choose Share → Add to Home Screen.',
     notLoaded: 'This could not be loaded',
   },
   time: {
@@ -76,6 +78,8 @@ export const de: Translation<typeof en> = {
     unreachable:
       'Sie sind offline: Der Server ist nicht erreichbar. Nachrichten werden gespeichert und später gesendet.',
     mobileData: 'Mobile Daten. Nachrichten warten auf WLAN.',
+    storageMayExpire:
+      'Safari löscht Ungesendetes, wenn diese Seite eine Woche nicht benutzt wird. Senden Sie es bald und wählen Sie dann Teilen → Zum Home-Bildschirm.',
     notLoaded: 'Das konnte nicht geladen werden',
   },
   time: {

@@ -5,4 +5,6 @@ export function markPageLanguage(_language: string): void {}
 
 export function onResetLink(_listener: (token: string) => void): void {}
 
+export const storageMayExpire = false;
+
 export const browserHistory: LinkingOptions<object> | undefined = undefined;

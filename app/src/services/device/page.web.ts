@@ -18,6 +18,11 @@ export function onResetLink(listener: (token: string) => void): void {
   window.addEventListener('hashchange', look);
 }
 
+/** Safari, and every other browser on an iPhone, empties a site's storage after a week without use, unless it is on the home screen. */
+export const storageMayExpire =
+  navigator.vendor.startsWith('Apple') &&
+  !window.matchMedia('(display-mode: standalone)').matches;
+
 /** Makes the browser's Back button go back a screen, while the address stays the same and names nobody. */
 export const browserHistory: LinkingOptions<object> | undefined = {
   prefixes: [],

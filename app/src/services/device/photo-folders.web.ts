@@ -4,16 +4,27 @@ import {
   get,
   getMany,
   promisifyRequest,
-  set,
+  setMany,
   type UseStore,
 } from 'idb-keyval';
-import type { PhotoFolder } from './ports';
+import type { FolderEntry, PhotoFolder } from './ports';
+
+/** Photos are stored as bytes, because a private Safari window refuses a `File`. Release 1.0.0 stored a `File`. */
+type StoredPhoto = ArrayBuffer | File;
+
+/** Size and time have a key of their own, so that listing a folder reads no photo. */
+type Details = Omit<FolderEntry, 'name'>;
+const detailsKey = (key: string) => `details:${key}`;
 
 /** Each stored file's `blob:` address, for as long as the page lives. */
 const addresses = new Map<string, string>();
 
 function folderIn(database: UseStore, path: string): PhotoFolder {
-  const read = (name: string) => get<File>(path + name, database);
+  async function read(name: string): Promise<File | null> {
+    const stored = await get<StoredPhoto>(path + name, database);
+    return stored ? new File([stored], name, { type: 'image/jpeg' }) : null;
+  }
+
   const keys = () =>
     database('readonly', table =>
       promisifyRequest(
@@ -21,22 +32,37 @@ function folderIn(database: UseStore, path: string): PhotoFolder {
       ),
     ) as Promise<string[]>;
 
-  async function removeKeys(doomed: string[]) {
-    await delMany(doomed, database);
-    for (const key of doomed) {
+  async function removeKeys(removed: string[]) {
+    await delMany([...removed, ...removed.map(detailsKey)], database);
+    for (const key of removed) {
       URL.revokeObjectURL(addresses.get(key) ?? '');
       addresses.delete(key);
     }
   }
 
+  async function detailsOfFile(key: string): Promise<Details> {
+    const file = await get<File>(key, database);
+    return { bytes: file?.size ?? 0, modified: file?.lastModified ?? 0 };
+  }
+
   return {
     async put(name, source) {
-      const content =
+      const bytes =
         typeof source === 'string'
-          ? await (await fetch(source)).blob()
-          : source;
-      const file = new File([content], name, { type: 'image/jpeg' });
-      await set(path + name, file, database);
+          ? await (await fetch(source)).arrayBuffer()
+          : new Uint8Array(source).buffer;
+      const details: Details = {
+        bytes: bytes.byteLength,
+        modified: Date.now(),
+      };
+      const key = path + name;
+      await setMany(
+        [
+          [key, bytes],
+          [detailsKey(key), details],
+        ],
+        database,
+      );
     },
     async uri(name) {
       const key = path + name;
@@ -47,15 +73,20 @@ function folderIn(database: UseStore, path: string): PhotoFolder {
       }
       return addresses.get(key) ?? null;
     },
-    uploadPart: async name => (await read(name)) ?? null,
-    list: async () =>
-      (await getMany<File | undefined>(await keys(), database))
-        .filter(file => file !== undefined)
-        .map(({ name, size, lastModified }) => ({
-          name,
-          bytes: size,
-          modified: lastModified,
+    uploadPart: read,
+    async list() {
+      const all = await keys();
+      const details = await getMany<Details | undefined>(
+        all.map(detailsKey),
+        database,
+      );
+      return Promise.all(
+        all.map(async (key, index) => ({
+          name: key.slice(path.length),
+          ...(details[index] ?? (await detailsOfFile(key))),
         })),
+      );
+    },
     remove: names => removeKeys(names.map(name => path + name)),
     clear: async () => removeKeys(await keys()),
   };

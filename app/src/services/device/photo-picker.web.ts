@@ -32,6 +32,11 @@ export function pickPhotos(
   });
 }
 
-export async function recoverPickedPhotos(): Promise<PickedFile[]> {
-  return [];
+export async function reloadIfPickerIsStuck(): Promise<void> {}
+
+/** A page that was unloaded behind the camera never gets its photo. */
+export async function recoverPickedPhotos(
+  _startedAt: number,
+): Promise<PickedFile[] | 'lost'> {
+  return 'lost';
 }

@@ -1,0 +1,29 @@
+import type {
+  NavigationContainerRefWithCurrent,
+  ParamListBase,
+} from '@react-navigation/native';
+import { useEffect } from 'react';
+import { takeNewReleasesWhen } from '../services/device/releases';
+import { useOutboxStore } from '../stores/outbox';
+import { useOverlayStore } from '../stores/overlays';
+
+/** Lets a browser reload into a new release on a navigator's first screen, while nothing is being said or sent. */
+export function useNewRelease(
+  navigation: NavigationContainerRefWithCurrent<ParamListBase>,
+): void {
+  useEffect(
+    () =>
+      takeNewReleasesWhen(() => {
+        const { toast, dialog } = useOverlayStore.getState();
+        const { sendingId } = useOutboxStore.getState();
+        return (
+          !toast &&
+          !dialog &&
+          !sendingId &&
+          navigation.isReady() &&
+          !navigation.canGoBack()
+        );
+      }),
+    [navigation],
+  );
+}
