@@ -25,6 +25,8 @@ const config: ExpoConfig = {
     supportsTablet: true,
     infoPlist: {
       CFBundleAllowMixedLocalizations: true,
+      NSLocalNetworkUsageDescription:
+        english.ios.NSLocalNetworkUsageDescription,
       // Plain http is for the development server alone.
       NSAppTransportSecurity: {
         NSAllowsArbitraryLoads: false,
@@ -77,6 +79,8 @@ const config: ExpoConfig = {
       },
     ],
     'expo-background-task',
+    // Built with the iOS 27 SDK, an app without scenes stops at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
   ],
 };
 

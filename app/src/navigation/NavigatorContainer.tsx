@@ -1,12 +1,16 @@
 import {
   DefaultTheme,
   NavigationContainer,
+  useNavigationContainerRef,
   type InitialState,
+  type ParamListBase,
 } from '@react-navigation/native';
-import type { PropsWithChildren } from 'react';
+import { useEffect, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { browserHistory } from '../services/device/page';
+import { reloadIfPickerIsStuck } from '../services/device/photo-picker';
 import { colors } from '../theme';
+import { useNewRelease } from './useNewRelease';
 
 const NAVIGATION_THEME = {
   ...DefaultTheme,
@@ -24,14 +28,18 @@ interface NavigatorContainerProps extends PropsWithChildren {
   initialState?: InitialState;
 }
 
-/** Each flow has its own container, so that Back never leads into another user's or setting's screens. */
+/** Each navigator has its own container, so that Back never leads into another user's or setting's screens. */
 export function NavigatorContainer({
   initialState,
   children,
 }: NavigatorContainerProps) {
   const { t } = useTranslation();
+  const navigation = useNavigationContainerRef<ParamListBase>();
+  useNewRelease(navigation);
+  useEffect(() => void reloadIfPickerIsStuck(), []);
   return (
     <NavigationContainer
+      ref={navigation}
       theme={NAVIGATION_THEME}
       linking={browserHistory}
       initialState={initialState}

@@ -54,6 +54,11 @@ export function Picture({
   const best = uris.at(-1);
   if (overlay && !best) return null;
 
+  function noteLoaded(uri: string) {
+    if (uris.length > 1 && uri === best) setLoadedUri(uri);
+    onShown?.();
+  }
+
   function measure({ nativeEvent }: LayoutChangeEvent) {
     // A covered screen has no size in a browser.
     if (!extent || nativeEvent.layout.width === 0) return;
@@ -88,10 +93,9 @@ export function Picture({
           accessible={!!label && uri === best}
           accessibilityLabel={uri === best ? label : undefined}
           resizeMode={whole ? 'contain' : 'cover'}
-          onLoad={() => {
-            if (uris.length > 1 && uri === best) setLoadedUri(uri);
-            onShown?.();
-          }}
+          onLoad={
+            uris.length > 1 || onShown ? () => noteLoaded(uri) : undefined
+          }
           style={
             drawing.reduced
               ? [styles.centred, drawing.reduced]

@@ -6,6 +6,13 @@ import { AppText } from '../../components/basics/AppText';
 import { colors, tones, radii, shadows, textLength } from '../../theme';
 import type { IconName } from '../../theme/icons';
 
+/** Three to a row, and fewer when large text would break the longest word of a label. */
+export const TILE_COLUMN = {
+  flexBasis: '33%',
+  flexGrow: 1,
+  minWidth: textLength(95),
+} as const;
+
 interface TileProps {
   icon: IconName;
   label: string;
@@ -38,13 +45,7 @@ export function Tile({ icon, label, note, badge, onPress }: TileProps) {
 }
 
 const styles = StyleSheet.create({
-  // Three to a row, and fewer when the text is large.
-  tile: {
-    width: '33.33%',
-    minWidth: textLength(72),
-    alignItems: 'center',
-    paddingVertical: 10,
-  },
+  tile: { ...TILE_COLUMN, alignItems: 'center', paddingVertical: 10 },
   square: {
     width: 72,
     height: 72,
@@ -55,5 +56,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
     boxShadow: shadows.tile,
   },
-  label: { alignSelf: 'stretch', paddingHorizontal: 2 },
+  label: { alignSelf: 'stretch' },
 });

@@ -2,6 +2,7 @@ import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/basics/AppText';
 import { colors } from '../../theme';
+import { TILE_COLUMN } from './Tile';
 
 interface TileGroupProps extends PropsWithChildren {
   title: string;
@@ -22,7 +23,12 @@ export function TileGroup({ title, children }: TileGroupProps) {
         </AppText>
         <View style={styles.rule} />
       </View>
-      <View style={styles.tiles}>{children}</View>
+      <View style={styles.tiles}>
+        {children}
+        {/* Empty columns keep the tiles of a short last row as wide as the others. */}
+        <View style={TILE_COLUMN} />
+        <View style={TILE_COLUMN} />
+      </View>
     </View>
   );
 }

@@ -1,4 +1,5 @@
 import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 import type { Connection, NetworkWatch } from './ports';
 
 // The library's own probe would call a third party. Our requests show whether the server answers.
@@ -15,9 +16,26 @@ function connectionOf({
   return isMetered ? 'mobile' : 'wifi';
 }
 
+/** How long the system gets to report a change that happened while the app was suspended. */
+const REPORT_TIME = 300;
+
+let reported = Promise.resolve();
+
+/** Call it when the app runs again after being suspended. Until the system has reported, netinfo may still say Wi-Fi on mobile data. */
+export function noteResumed(): void {
+  reported = new Promise(resolve => setTimeout(resolve, REPORT_TIME));
+}
+
+AppState.addEventListener('change', state => {
+  if (state === 'active') noteResumed();
+});
+
 export const network: NetworkWatch = {
-  // `fetch` would answer from the library's memory.
-  current: async () => connectionOf(await NetInfo.refresh()),
+  async current() {
+    await reported;
+    // `refresh` reads the native side's last state, which can be newer than the last event that reached JavaScript.
+    return connectionOf(await NetInfo.refresh());
+  },
   listen: listener =>
     NetInfo.addEventListener(state => listener(connectionOf(state))),
 };

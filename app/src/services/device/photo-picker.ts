@@ -1,6 +1,6 @@
+import { reloadAppAsync } from 'expo';
 import { File } from 'expo-file-system';
 import {
-  getPendingResultAsync,
   launchCameraAsync,
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
@@ -9,7 +9,9 @@ import {
   type ImagePickerResult,
 } from 'expo-image-picker';
 import { Platform } from 'react-native';
+import { tolerate } from '../../utils/log';
 import type { PhotoOrigin, PickedFile } from '../photos/picked';
+import { savedPicks, saveInterruptedPick } from './interrupted-pick';
 
 /** At full quality both systems hand the file over without decoding it. */
 const UNTOUCHED: ImagePickerOptions = {
@@ -22,16 +24,37 @@ const UNTOUCHED: ImagePickerOptions = {
 /** iOS encodes a camera shot itself, and at full quality a detailed one can pass our size limit. */
 const CAMERA = { ...UNTOUCHED, quality: Platform.OS === 'ios' ? 0.9 : 1 };
 
+const pickedFile = (file: File, name?: string | null): PickedFile => ({
+  uri: file.uri,
+  name: name ?? file.name,
+  bytes: file.size,
+  read: () => file.bytes(),
+});
+
 function filesOf({ assets }: Pick<ImagePickerResult, 'assets'>): PickedFile[] {
-  return (assets ?? []).map(({ uri, fileName }) => {
-    const file = new File(uri);
-    return {
-      uri,
-      name: fileName ?? file.name,
-      bytes: file.size,
-      read: () => file.bytes(),
-    };
-  });
+  return (assets ?? []).map(({ uri, fileName }) =>
+    pickedFile(new File(uri), fileName),
+  );
+}
+
+/** The call that opened the camera or gallery, for as long as it has not settled. */
+let openPick: { startedAt: number; reload?: Promise<void> } | null = null;
+
+async function openPicker(
+  origin: PhotoOrigin,
+  most: number,
+): Promise<PickedFile[] | 'denied'> {
+  if (origin === 'gallery')
+    return filesOf(
+      await launchImageLibraryAsync({
+        ...UNTOUCHED,
+        allowsMultipleSelection: most > 1,
+        selectionLimit: most,
+        orderedSelection: true,
+      }),
+    );
+  if (!(await requestCameraPermissionsAsync()).granted) return 'denied';
+  return filesOf(await launchCameraAsync(CAMERA));
 }
 
 /** Opens the camera or the gallery. The system's gallery needs no permission, though a device's policy can refuse it. */
@@ -39,27 +62,41 @@ export async function pickPhotos(
   origin: PhotoOrigin,
   most: number,
 ): Promise<PickedFile[] | 'denied'> {
+  if (openPick) return [];
+  openPick = { startedAt: Date.now() };
   try {
-    if (origin === 'gallery')
-      return filesOf(
-        await launchImageLibraryAsync({
-          ...UNTOUCHED,
-          allowsMultipleSelection: most > 1,
-          selectionLimit: most,
-          orderedSelection: true,
-        }),
-      );
-    if (!(await requestCameraPermissionsAsync()).granted) return 'denied';
-    return filesOf(await launchCameraAsync(CAMERA));
+    return await openPicker(origin, most);
   } catch (error) {
     const { code = '' } = error as { code?: string };
     if (code.includes('PERMISSION')) return 'denied';
     throw error;
+  } finally {
+    openPick = null;
   }
 }
 
-/** What was picked while Android had ended the app. */
-export async function recoverPickedPhotos(): Promise<PickedFile[]> {
-  const result = await getPendingResultAsync();
-  return result && 'assets' in result ? filesOf(result) : [];
+/**
+ * Call it when the app's screens mount. If Android destroyed the activity behind the picker, the picker's call never
+ * settles and it opens no more until the app is reloaded. A reload deletes the camera's file, so that is saved first.
+ */
+export async function reloadIfPickerIsStuck(): Promise<void> {
+  if (!openPick) return;
+  openPick.reload ??= tolerate(
+    'Saving picked photos',
+    saveInterruptedPick(openPick.startedAt),
+  )
+    .then(() => reloadAppAsync('The photo picker is stuck'))
+    // Nothing may go on in the moment before the reload takes effect.
+    .then(() => new Promise<never>(() => {}));
+  return openPick.reload;
+}
+
+/** What was picked since `startedAt` while the system had ended the app. */
+export async function recoverPickedPhotos(
+  startedAt: number,
+): Promise<PickedFile[] | 'lost'> {
+  await reloadIfPickerIsStuck();
+  await saveInterruptedPick(startedAt);
+  const files = savedPicks(startedAt);
+  return files.length > 0 ? files.map(file => pickedFile(file)) : 'lost';
 }

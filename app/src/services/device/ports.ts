@@ -41,7 +41,7 @@ export interface SecretStore {
 export type Connection = 'wifi' | 'mobile' | 'none';
 
 export interface NetworkWatch {
-  /** Asks the system afresh. */
+  /** The latest that the system has reported, also while the app was suspended. */
   current(): Promise<Connection>;
   /** May repeat a value, and misses changes while the app is suspended. */
   listen(listener: (connection: Connection) => void): () => void;

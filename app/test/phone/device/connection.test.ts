@@ -4,6 +4,7 @@ import {
   server,
   signIn,
 } from '../support/installed-app';
+import { network, noteResumed } from '../../../src/services/device/network';
 import { sessions } from '../../../src/services/sessions';
 import { phoneSystem } from '../support/phone-system';
 
@@ -39,6 +40,13 @@ test('Wi-Fi that was left with no event is noticed before anything is sent', asy
   phoneSystem.connect('cellular', { announced: false });
   await postPhoto();
   expect(server.requests).toHaveLength(1);
+});
+
+test('just after the app resumes, the last report of Wi-Fi is not trusted until the system has had a moment', async () => {
+  noteResumed();
+  const connection = network.current();
+  setTimeout(() => phoneSystem.connect('cellular'), 50);
+  expect(await connection).toBe('mobile');
 });
 
 test('no other host is asked whether there is a network', async () => {

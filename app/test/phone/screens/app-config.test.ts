@@ -49,16 +49,28 @@ function checkIos({ infoPlist, entitlements }) {
     });
   });
 
-  test('it explains the camera and the photos, in both languages, and nothing else', () => {
+  test('it explains the camera, the local network and the photos, in both languages, and nothing else', () => {
     const keys = Object.keys(infoPlist).filter(isPermissionText).sort();
     expect(keys).toEqual([
       'NSCameraUsageDescription',
+      'NSLocalNetworkUsageDescription',
       'NSPhotoLibraryUsageDescription',
     ]);
     expect(infoPlist.CFBundleLocalizations).toEqual(['en', 'de']);
     expect(infoPlist).toMatchObject(textsIn('en'));
     expect(Object.keys(textsIn('de')).sort()).toEqual(keys);
     for (const key of keys) expect(textsIn('de')[key]).not.toBe(infoPlist[key]);
+  });
+
+  test('it uses scenes, without which iOS 27 stops it at launch', () => {
+    expect(
+      infoPlist.UIApplicationSceneManifest.UISceneConfigurations
+        .UIWindowSceneSessionRoleApplication,
+    ).toEqual([
+      expect.objectContaining({
+        UISceneDelegateClassName: expect.stringContaining('SceneDelegate'),
+      }),
+    ]);
   });
 
   test('it may work in the background, and has no push entitlement', () => {

@@ -8,15 +8,26 @@ const ENVELOPES = {
   heic: ['\0\0\0\x18ftypheic', ''],
 };
 
-const temporaryFolder = () => new Directory(Paths.cache, 'temporary');
+const TEMPORARY_FOLDERS = [
+  'ImagePicker',
+  'ImageManipulator',
+  'InterruptedPick',
+  'ReactNative',
+];
 
 /** What the picker, the manipulator and the capture have left in the cache. */
 export const temporaryFiles = () =>
-  temporaryFolder().exists ? temporaryFolder().list() : [];
+  TEMPORARY_FOLDERS.map(name => new Directory(Paths.cache, name)).flatMap(
+    folder => (folder.exists ? folder.list() : []),
+  );
 
-export function writeTemporary(content: Uint8Array): string {
-  temporaryFolder().create({ idempotent: true });
-  const file = new File(temporaryFolder(), `${randomUUID()}.jpg`);
+export function writeTemporary(
+  content: Uint8Array,
+  folderName = 'ReactNative',
+): string {
+  const folder = new Directory(Paths.cache, folderName);
+  folder.create({ idempotent: true });
+  const file = new File(folder, `${randomUUID()}.jpg`);
   file.write(content);
   return file.uri;
 }

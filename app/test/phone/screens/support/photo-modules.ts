@@ -1,4 +1,5 @@
 // The native sides of the picker, the manipulator and view-shot, as their sources describe them.
+import { File } from 'expo-file-system';
 import { Children } from 'react';
 import { PixelRatio, Platform, StyleSheet } from 'react-native';
 import { imageAt, imageBytes, writeTemporary } from './image-files';
@@ -13,7 +14,9 @@ const NOTHING_YET = {
   cameraAllowed: true,
   /** What the user chooses when the picker next opens. A promise keeps it open. */
   chosen: [],
-  /** What the picker kept when the system ended the app. */
+  /** The call that has opened the camera or gallery: its file, if any, and how to end it. */
+  open: null,
+  /** What the picker got while the app had no activity. It does not outlive the process. */
   kept: null,
   /** What each decoded file shows. */
   decoded: [],
@@ -24,16 +27,51 @@ const NOTHING_YET = {
 
 export const photoSystem = {
   ...NOTHING_YET,
-  reset: () => Object.assign(photoSystem, NOTHING_YET, { decoded: [] }),
+  reset() {
+    photoSystem.endProcess();
+    Object.assign(photoSystem, NOTHING_YET, { decoded: [] });
+  },
+
+  /** The user finishes while the app has no activity, so the open call never hears of it. */
+  chooseWhileAway(files) {
+    photoSystem.open.cameraFile?.write(files[0].content);
+    photoSystem.kept = files;
+  },
+
+  /** Files stay. The open call ends only because these tests keep one set of modules across restarts. */
+  endProcess() {
+    photoSystem.open?.end();
+    Object.assign(photoSystem, { open: null, kept: null });
+  },
+
+  /** Cancels the open call, whose `finally` deletes the camera's file. */
+  reloadModules() {
+    photoSystem.open?.cameraFile?.delete();
+    photoSystem.endProcess();
+  },
 };
 
 function resultOf(files) {
   if (files.length === 0) return { canceled: true, assets: null };
   const assets = files.map(({ name, content }) => ({
     fileName: name,
-    uri: writeTemporary(content),
+    uri: writeTemporary(content, 'ImagePicker'),
   }));
   return { canceled: false, assets };
+}
+
+async function launch(withCamera: boolean) {
+  if (photoSystem.open) return resultOf([]);
+  const cameraFile =
+    withCamera && Platform.OS === 'android'
+      ? new File(writeTemporary(new Uint8Array(), 'ImagePicker'))
+      : null;
+  const ended = new Promise(end => (photoSystem.open = { cameraFile, end }));
+  const files = await Promise.race([photoSystem.chosen, ended]);
+  if (!files) return resultOf([]);
+  cameraFile?.delete();
+  photoSystem.open = null;
+  return resultOf(files);
 }
 
 export const imagePicker = {
@@ -41,12 +79,13 @@ export const imagePicker = {
   requestCameraPermissionsAsync: async () => ({
     granted: photoSystem.cameraAllowed,
   }),
-  launchCameraAsync: jest.fn(async () => resultOf(await photoSystem.chosen)),
-  launchImageLibraryAsync: jest.fn(async () =>
-    resultOf(await photoSystem.chosen),
-  ),
-  getPendingResultAsync: async () =>
-    photoSystem.kept && resultOf(photoSystem.kept),
+  launchCameraAsync: jest.fn(() => launch(true)),
+  launchImageLibraryAsync: jest.fn(() => launch(false)),
+  async getPendingResultAsync() {
+    const { kept } = photoSystem;
+    photoSystem.kept = null;
+    return kept && resultOf(kept);
+  },
 };
 
 function rendered(image) {
@@ -56,7 +95,10 @@ function rendered(image) {
     width,
     height,
     async saveAsync({ format, compress }) {
-      const uri = writeTemporary(imageBytes({ ...image, format, compress }));
+      const uri = writeTemporary(
+        imageBytes({ ...image, format, compress }),
+        'ImageManipulator',
+      );
       return { uri, width, height };
     },
     release: () => photoSystem.unreleasedImages--,

@@ -67,9 +67,13 @@ export async function openAppAs(userId: string, props = {}) {
 }
 
 /** The system ends the app, which gets no chance to store anything, and the user opens it again. */
-export async function killAndReopenApp(props = {}) {
+export async function killAndReopenApp(
+  props = {},
+  endNativeSide = photoSystem.endProcess,
+) {
   const stored = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
   screen.unmount();
+  endNativeSide();
   await act(() => sessions.suspend());
   await AsyncStorage.clear();
   await AsyncStorage.multiSet(stored);

@@ -1,0 +1,12 @@
+import { useSyncExternalStore } from 'react';
+import { Keyboard } from 'react-native';
+
+function subscribe(onChange: () => void): () => void {
+  const listeners = (['keyboardDidShow', 'keyboardDidHide'] as const).map(
+    event => Keyboard.addListener(event, onChange),
+  );
+  return () => listeners.forEach(listener => listener.remove());
+}
+
+export const useKeyboardShown = (): boolean =>
+  useSyncExternalStore(subscribe, () => Keyboard.isVisible());
