@@ -13,7 +13,7 @@ import {
 import { ApiOkResponse } from '@nestjs/swagger';
 import type { Response } from 'express';
 import type { SettingMember, SettingVisitor } from '../access/callers';
-import { Caller, OpenTo } from '../access/open-to';
+import { AlsoAfterSwitchUser, Caller, OpenTo } from '../access/open-to';
 import { Replies } from '../http/replies';
 import {
   ApprovalDto,
@@ -38,6 +38,7 @@ export class StaffMessagesController {
 
   @Post()
   @OpenTo('setting_visitor')
+  @AlsoAfterSwitchUser()
   @Replies('Send a message; repeating it is safe', StaffMessageDto, 201)
   @ApiOkResponse({
     type: StaffMessageDto,

@@ -1,4 +1,4 @@
-import { ERROR_STATUS, type ErrorCode } from '@care/contract';
+import { ERROR_STATUS, SERVER_HEADER, type ErrorCode } from '@care/contract';
 import type {
   IncomingMessage,
   RequestListener,
@@ -33,7 +33,10 @@ function answerAsPortal(response: ServerResponse, status: number): void {
 function answerAsServer(response: ServerResponse, code: ErrorCode): void {
   if (code === 'slow_down') response.setHeader('Retry-After', 1);
   response
-    .writeHead(ERROR_STATUS[code], { 'Content-Type': 'application/json' })
+    .writeHead(ERROR_STATUS[code], {
+      'Content-Type': 'application/json',
+      [SERVER_HEADER]: '1',
+    })
     .end(JSON.stringify(new ApiError(code).body));
 }
 

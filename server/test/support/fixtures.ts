@@ -114,7 +114,6 @@ const EMPTIED = [
   'photos',
   'signIns',
   'resetLinks',
-  'strikes',
   'feedKeys',
   'residents',
   'families',

@@ -8,9 +8,7 @@
 //   await standIn.reset();
 
 import type { ResidentStatus, Role, StaffMessage } from '@care/contract';
-import { rmSync } from 'node:fs';
 import { timestamp } from '../../src/common/time';
-import { dataPaths } from '../../src/config/data-dir';
 import {
   readServerConfig,
   type ServerConfig,
@@ -28,7 +26,7 @@ import { startServer, type RunningServer } from '../../src/start-server';
 import { HttpCaller, signInAt, type StaffCaller } from './caller';
 import { FaultLayer } from './fault-layer';
 import { resetToFixtures, type TestUser } from './fixtures';
-import { freshStorage, type TestStorage } from './test-storage';
+import { emptyDataDir, freshStorage, type TestStorage } from './test-storage';
 
 export type { Fault, FaultPlan } from './fault-layer';
 export { PASSWORD, RESIDENTS, SETTINGS, STAFF } from './fixtures';
@@ -60,9 +58,7 @@ export class StandIn {
     this.faults.clear();
     this.issuedTokens.clear();
     await resetToFixtures(this.database);
-    const { photos, mail } = dataPaths(this.storage.dataDir);
-    for (const folder of [photos, mail])
-      rmSync(folder, { recursive: true, force: true });
+    emptyDataDir(this.storage.dataDir);
     this.logLines.length = 0;
   }
 
