@@ -7,14 +7,14 @@ import {
 } from 'react-native-safe-area-context';
 import { ErrorBoundary } from './src/components/layout/ErrorBoundary';
 import { QuestionDialog } from './src/components/overlays/QuestionDialog';
-import { Toast } from './src/components/overlays/Toast';
+import { DefaultToastSlot } from './src/components/overlays/ToastSlot';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import { sessions } from './src/services/sessions';
 import {
   localPushGateway,
   type PushGateway,
 } from './src/services/push-gateway';
-import { hideToast, useOverlayStore } from './src/stores/overlays';
+import { useOverlayStore } from './src/stores/overlays';
 import { startUp, wireStores } from './src/stores/wiring';
 import { colors, sizes } from './src/theme';
 
@@ -41,20 +41,16 @@ export function CareApp({ push = LOCAL_PUSH }: CareAppProps) {
         <ErrorBoundary>
           <RootNavigator />
         </ErrorBoundary>
-        <Overlays />
+        <DefaultToastSlot />
+        <OpenDialog />
       </View>
     </SafeAreaProvider>
   );
 }
 
-function Overlays() {
-  const { toast, dialog } = useOverlayStore();
-  return (
-    <>
-      <Toast toast={toast} onDone={hideToast} />
-      {dialog && <QuestionDialog key={dialog.question.title} {...dialog} />}
-    </>
-  );
+function OpenDialog() {
+  const dialog = useOverlayStore(state => state.dialog);
+  return dialog && <QuestionDialog key={dialog.question.title} {...dialog} />;
 }
 
 const styles = StyleSheet.create({

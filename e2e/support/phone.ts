@@ -29,6 +29,15 @@ const FAKE_CONNECTION = `
   Object.defineProperty(connection, 'type', { get: () => localStorage.getItem('test-network') ?? 'wifi' });
   Object.defineProperty(navigator, 'connection', { value: connection });`;
 
+/**
+ * Tests press faster than anyone reads, so a guarded control would ignore them. Their clicks therefore
+ * lose their click count, which makes them a keyboard's, until `useFingers` is called.
+ */
+const CLICKS_AS_KEYS = `
+  addEventListener('click', click => {
+    if (!window.usesFingers) Object.defineProperty(click, 'detail', { value: 0 });
+  }, { capture: true });`;
+
 const startingWith = (label: string) =>
   new RegExp(`^${label.replace(/[^\w ]/g, '\\$&')}`);
 
@@ -44,7 +53,7 @@ export class Phone {
     context: BrowserContext,
     serverUrl: string,
   ): Promise<Phone> {
-    await context.addInitScript(FAKE_CONNECTION);
+    await context.addInitScript(FAKE_CONNECTION + CLICKS_AS_KEYS);
     const phone = new Phone(context, await context.newPage(), serverUrl);
     await phone.page.goto(serverUrl);
     return phone;
@@ -64,6 +73,11 @@ export class Phone {
         navigator.serviceWorker.controller &&
         Object.keys(localStorage).some(key => key.endsWith('/roster/')),
     );
+  }
+
+  /** From now until the page is loaded again, clicks are a finger's, which guarded controls may ignore. */
+  async useFingers(on = true): Promise<void> {
+    await this.page.evaluate(`window.usesFingers = ${on}`);
   }
 
   async setNetwork(type: Network): Promise<void> {

@@ -4,6 +4,7 @@ import { useNavigationState } from '@react-navigation/native';
 import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScreenFrame } from '../components/layout/ScreenFrame';
+import { ToastSlot } from '../components/overlays/ToastSlot';
 import { useChosenMembership } from '../hooks/useSignedIn';
 import { useReviewCount, useUnsentCounts } from '../hooks/useCounts';
 import { refreshCounts, useWhileShown } from '../hooks/useWhileShown';
@@ -53,7 +54,12 @@ export function PendingTabs() {
         screenLayout={({ route, children }) => (
           <WhileChosen tabKey={route.key}>{children}</WhileChosen>
         )}
-        tabBar={props => <FloatingTabs {...props} looks={looks} />}
+        tabBar={props => (
+          <>
+            <ToastSlot />
+            <FloatingTabs {...props} looks={looks} />
+          </>
+        )}
       >
         <Screen name="Outbox" component={AwaitingConnection} />
         {moderates && <Screen name="Review" component={PendingReview} />}

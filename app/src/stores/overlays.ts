@@ -1,23 +1,45 @@
 import { create } from 'zustand';
-import type { Question, ToastNote } from '../types/overlays';
+import type { Question, ToastAction, ToastNote } from '../types/overlays';
 import type { Tone } from '../theme';
 
 interface OverlayState {
-  toast: ToastNote | null;
+  /** At most two: bad news, and the latest of what came after it. */
+  toasts: ToastNote[];
+  /** The slots that screens offer for toasts. The last one shows them. */
+  toastSlots: string[];
   dialog: { question: Question; answer(value: string | null): void } | null;
 }
 
 export const useOverlayStore = create<OverlayState>(() => ({
-  toast: null,
+  toasts: [],
+  toastSlots: [],
   dialog: null,
 }));
 
-export function showToast(text: string, tone: Tone = 'good'): void {
-  useOverlayStore.setState({ toast: { text, tone } });
+let lastToastId = 0;
+
+/** Replaces the toast on show, except that only bad news replaces bad news. */
+export function showToast(
+  text: string,
+  tone: Tone = 'good',
+  { action }: { action?: ToastAction } = {},
+): void {
+  const stays = (old: ToastNote) => old.tone === 'bad' && tone !== 'bad';
+  useOverlayStore.setState(({ toasts }) => ({
+    toasts: [
+      ...toasts.filter(stays),
+      { id: ++lastToastId, text, tone, action },
+    ],
+  }));
 }
 
-export function hideToast(): void {
-  useOverlayStore.setState({ toast: null });
+/** Hides the toast with this text if it is on show. Without a text, hides every toast. */
+export function hideToast(text?: string): void {
+  const { toasts } = useOverlayStore.getState();
+  const rest = toasts.filter(
+    toast => text !== undefined && toast.text !== text,
+  );
+  if (rest.length < toasts.length) useOverlayStore.setState({ toasts: rest });
 }
 
 /** Resolves to what was typed (empty without a field) if the user agrees, else to null. */

@@ -2,7 +2,7 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import { colors, tones, radii, sizes } from '../../theme';
 import type { IconName } from '../../theme/icons';
 import { AppIcon } from './AppIcon';
-import { Tappable } from './Tappable';
+import { Tappable, type GuardProps } from './Tappable';
 import { AppText } from './AppText';
 
 const LOOKS = {
@@ -14,13 +14,13 @@ const LOOKS = {
   off: { background: colors.hairline, foreground: colors.secondary },
 };
 
-interface ActionButtonProps {
+interface ActionButtonProps extends GuardProps {
   label: string;
   onPress(): unknown;
   look?: Exclude<keyof typeof LOOKS, 'off'>;
   icon?: IconName;
   disabled?: boolean;
-  /** Ignores taps for a moment, without looking any different. */
+  /** Off while another action is under way, without looking any different. */
   paused?: boolean;
   busy?: boolean;
   /** Shares the width of a `ButtonRow`. */
@@ -36,11 +36,13 @@ export function ActionButton({
   paused,
   busy,
   grow,
+  ...guard
 }: ActionButtonProps) {
   const isLink = look === 'link';
   const { background, foreground } = LOOKS[disabled && !isLink ? 'off' : look];
   return (
     <Tappable
+      {...guard}
       onPress={onPress}
       disabled={disabled || paused || busy}
       aria-busy={busy}

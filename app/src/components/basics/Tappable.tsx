@@ -1,24 +1,51 @@
+import type { Ref } from 'react';
 import {
   Pressable,
   StyleSheet,
   type PressableProps,
   type StyleProp,
+  type View,
   type ViewStyle,
 } from 'react-native';
+import { useTapGuard } from '../../hooks/useTapGuard';
 
-export interface TappableProps extends Omit<
-  PressableProps,
-  'style' | 'onPress'
-> {
+export interface GuardProps {
+  /**
+   * For a control that publishes or destroys. It ignores a touch or click that begins within about
+   * 0.6 s of its appearing, moving, becoming enabled or being pressed.
+   */
+  guarded?: boolean;
+  /** Names what a guarded control acts on, where that can change while it stays in its place. */
+  actsOn?: string;
+}
+
+interface SurfaceProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
+  ref?: Ref<View>;
+}
+
+export interface TappableProps
+  extends Omit<SurfaceProps, 'onPress' | 'ref'>, GuardProps {
   onPress(): unknown;
 }
 
-export function Tappable({ style, onPress, ...rest }: TappableProps) {
+export function Tappable({ guarded, actsOn, onPress, ...rest }: TappableProps) {
+  return guarded ? (
+    <GuardedSurface {...rest} actsOn={actsOn} onPress={onPress} />
+  ) : (
+    <Surface {...rest} onPress={() => onPress()} />
+  );
+}
+
+function GuardedSurface({ actsOn, onPress, ...rest }: TappableProps) {
+  const guard = useTapGuard({ onPress, actsOn, disabled: rest.disabled });
+  return <Surface {...rest} {...guard} />;
+}
+
+function Surface({ style, ...rest }: SurfaceProps) {
   return (
     <Pressable
       role="button"
-      onPress={() => onPress()}
       style={({ pressed }) => [style, pressed && styles.pressed]}
       {...rest}
     />

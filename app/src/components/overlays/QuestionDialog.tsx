@@ -2,6 +2,8 @@ import { countCharacters } from '@care/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useCoversControls } from '../../hooks/useTapGuard';
 import { colors, sizes } from '../../theme';
 import type { Question } from '../../types/overlays';
 import { ActionButton } from '../basics/ActionButton';
@@ -21,11 +23,17 @@ export function QuestionDialog({ question, answer }: QuestionDialogProps) {
   const { title, body, action, decline, harmless, field } = question;
   const [typed, setTyped] = useState(field?.initial ?? '');
   const excess = field ? countCharacters(typed) - field.maxCharacters : 0;
+  const { top, bottom } = useSafeAreaInsets();
+  useCoversControls();
 
   return (
     <Modal transparent aria-label={title} onRequestClose={() => answer(null)}>
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-        <Scroller tabIndex={-1} contentContainerStyle={styles.centre}>
+        <Scroller
+          tabIndex={-1}
+          style={{ marginTop: top, marginBottom: bottom }}
+          contentContainerStyle={styles.centre}
+        >
           <Panel style={styles.dialog}>
             <AppText face="heading" role="heading">
               {title}
@@ -49,12 +57,14 @@ export function QuestionDialog({ question, answer }: QuestionDialogProps) {
             <ButtonRow>
               <ActionButton
                 grow
+                guarded
                 look="soft"
                 label={decline ?? t('common.cancel')}
                 onPress={() => answer(null)}
               />
               <ActionButton
                 grow
+                guarded
                 look={harmless ? 'filled' : 'danger'}
                 label={action}
                 disabled={excess > 0}
@@ -74,7 +84,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     justifyContent: 'center',
     alignItems: 'center',
-    paddingVertical: 48,
+    paddingTop: sizes.edge,
   },
   dialog: { width: '100%', maxWidth: 400, padding: sizes.edge + 4, gap: 14 },
   field: { height: 96 },

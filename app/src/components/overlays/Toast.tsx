@@ -1,66 +1,57 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, tones, radii, shadows, sizes } from '../../theme';
+import { StyleSheet, View } from 'react-native';
+import { colors, tones, radii, sizes } from '../../theme';
 import type { ToastNote } from '../../types/overlays';
 import { AppIcon } from '../basics/AppIcon';
 import { TONE_ICONS } from '../basics/Notice';
 import { AppText } from '../basics/AppText';
-
-const SHOWN_FOR = 4500;
-/** Above the tab bar and the composer's button. */
-const LIFT = 84;
+import { Tappable } from '../basics/Tappable';
 
 interface ToastProps {
-  toast: ToastNote | null;
-  onDone(): void;
+  toast: ToastNote;
+  onAction(): void;
 }
 
-export function Toast({ toast, onDone }: ToastProps) {
-  const { bottom } = useSafeAreaInsets();
-  useEffect(() => {
-    if (!toast) return undefined;
-    // Phones speak this; a browser reads the live region.
-    AccessibilityInfo.announceForAccessibility(toast.text);
-    const timer = setTimeout(onDone, SHOWN_FOR);
-    return () => clearTimeout(timer);
-  }, [toast, onDone]);
-
+export function Toast({ toast: { text, tone, action }, onAction }: ToastProps) {
   return (
-    <View role="status" style={[styles.strip, { bottom: bottom + LIFT }]}>
-      {toast && (
-        <View style={styles.toast}>
-          <AppIcon
-            name={TONE_ICONS[toast.tone]}
-            color={tones[toast.tone].icon}
-          />
-          <AppText inBar face="label" color={colors.onDark} style={styles.text}>
-            {toast.text}
+    <View style={styles.toast}>
+      <AppIcon name={TONE_ICONS[tone]} color={tones[tone].icon} />
+      <AppText inBar face="label" color={colors.onDark} style={styles.text}>
+        {text}
+      </AppText>
+      {action && (
+        <Tappable guarded onPress={onAction} style={styles.action}>
+          <AppText
+            inBar
+            face="label"
+            color={colors.accentBackground}
+            style={styles.actionLabel}
+          >
+            {action.label}
           </AppText>
-        </View>
+        </Tappable>
       )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  strip: {
-    position: 'absolute',
-    left: sizes.edge,
-    right: sizes.edge,
-    alignItems: 'center',
-    pointerEvents: 'none',
-  },
   toast: {
-    maxWidth: '100%',
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
     alignItems: 'center',
-    gap: 10,
-    paddingHorizontal: 16,
-    paddingVertical: 12,
+    columnGap: 10,
+    marginHorizontal: sizes.edge,
+    marginVertical: 4,
+    paddingHorizontal: 14,
     borderRadius: radii.card,
     backgroundColor: colors.text,
-    boxShadow: shadows.floating,
   },
-  text: { flexShrink: 1 },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: 130, paddingVertical: 12 },
+  action: {
+    minHeight: sizes.target,
+    minWidth: sizes.target,
+    justifyContent: 'center',
+  },
+  actionLabel: { textDecorationLine: 'underline' },
 });

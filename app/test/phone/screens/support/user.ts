@@ -5,17 +5,21 @@ import {
   screen,
   waitFor,
 } from '@testing-library/react-native';
-import { Image } from 'react-native';
+import { Image, View } from 'react-native';
 import { photoSystem } from './photo-modules';
 
 // Only there to end a wait that fails.
 configure({ asyncUtilTimeout: 30_000 });
+
+// The presets' views lack this method of a phone's, by which guarded controls see whether they have moved.
+View.prototype.getBoundingClientRect = () => ({ left: 0, top: 0 });
 
 type Name = string | RegExp;
 
 export const control = (name: Name, role = 'button', area = screen) =>
   area.findByRole(role, { name, disabled: false });
 
+/** A press without a touch, as from a screen reader, which guarded controls take at once. */
 export async function tap(name: Name, area = screen) {
   fireEvent.press(await control(name, 'button', area));
 }
