@@ -6,8 +6,11 @@ export type Queries = Kysely<Tables>;
 
 export type Work<Result> = (tx: Queries) => Promise<Result>;
 
-/** Any number of transactions may hold a lock `shared`, while none holds it `exclusive`. */
-export type LockMode = 'exclusive' | 'shared';
+/** Names of locks. Any number of transactions may hold one `shared`, while none holds it `exclusive`. */
+export interface Locks {
+  shared?: string;
+  exclusive: string[];
+}
 
 /** All that differs between SQLite and PostgreSQL. */
 export interface Engine {
@@ -15,11 +18,8 @@ export interface Engine {
   readonly queries: Queries;
   /** The column type of text that is compared and sorted byte by byte. */
   readonly keyType: RawBuilder<unknown>;
-  transact<Result>(
-    work: Work<Result>,
-    lock?: string,
-    mode?: LockMode,
-  ): Promise<Result>;
+  /** A string is one exclusive lock. */
+  transact<Result>(work: Work<Result>, locks?: Locks | string): Promise<Result>;
   /** For work of one statement, which is atomic by itself. */
   runStatement<Result>(work: Work<Result>): Promise<Result>;
   /** From now on this SQL is parsed and planned once per connection. */

@@ -27,20 +27,23 @@ export async function migrate(engine: Engine): Promise<void> {
     (await checkedVersion(engine.queries)) === MIGRATIONS.length;
   if (isCurrent) return;
 
-  await engine.transact(async tx => {
-    await tx.schema
-      .createTable('migrations')
-      .ifNotExists()
-      .addColumn('version', 'integer', column => column.primaryKey())
-      .addColumn('appliedAt', 'text', column => column.notNull())
-      .execute();
-    let version = await checkedVersion(tx);
-    for (const apply of MIGRATIONS.slice(version)) {
-      await apply(tx, engine.keyType);
-      await tx
-        .insertInto('migrations')
-        .values({ version: ++version, appliedAt: timestamp() })
+  await engine.transact(
+    async tx => {
+      await tx.schema
+        .createTable('migrations')
+        .ifNotExists()
+        .addColumn('version', 'integer', column => column.primaryKey())
+        .addColumn('appliedAt', 'text', column => column.notNull())
         .execute();
-    }
-  }, 'migrations');
+      let version = await checkedVersion(tx);
+      for (const apply of MIGRATIONS.slice(version)) {
+        await apply(tx, engine.keyType);
+        await tx
+          .insertInto('migrations')
+          .values({ version: ++version, appliedAt: timestamp() })
+          .execute();
+      }
+    },
+    { exclusive: ['migrations'] },
+  );
 }

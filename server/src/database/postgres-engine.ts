@@ -1,8 +1,14 @@
-import { Kysely, PostgresDialect, sql, type PostgresPoolClient } from 'kysely';
+import {
+  CompiledQuery,
+  Kysely,
+  PostgresDialect,
+  sql,
+  type PostgresPoolClient,
+} from 'kysely';
 import { DatabaseError, Pool, TypeOverrides, types, type ClientBase } from 'pg';
 import { ApiError } from '../common/api-error';
 import { MINUTE, SECOND } from '../common/time';
-import type { Engine, LockMode, Queries, Work } from './engine';
+import type { Engine, Locks, Queries, Work } from './engine';
 import type { Tables } from './tables';
 
 /** In milliseconds; 0 for no limit. */
@@ -34,10 +40,15 @@ export const COMMAND_LIMITS: TimeLimits = {
 /** SQLSTATEs that pass by themselves: connection, deadlock, resources other than disk, shutdown, a read-only standby, a time limit. */
 const PASSING_TROUBLE = /^(08|40|53[2-4]|57|25006|25P03|55P03)/;
 
-const TAKE_LOCK = {
-  exclusive: sql`pg_advisory_xact_lock`,
-  shared: sql`pg_advisory_xact_lock_shared`,
-};
+const TAKE_LOCKS = `select case when shared then pg_advisory_xact_lock_shared(key) else pg_advisory_xact_lock(key) end
+  from (select hashtextextended(name, 0) as key, place <= $2 as shared from unnest($1::text[]) with ordinality as wanted (name, place)) as locks`;
+
+/** The shared lock first, then the others in one order, so that no two transactions wait for each other. */
+function takeLocks({ shared, exclusive }: Locks): CompiledQuery {
+  const first = shared === undefined ? [] : [shared];
+  const names = [...first, ...[...exclusive].sort()];
+  return CompiledQuery.raw(TAKE_LOCKS, [names, first.length]);
+}
 
 /** An error without an SQLSTATE comes from the connection. */
 const meansUnavailable = (error: unknown): boolean =>
@@ -85,17 +96,17 @@ export class PostgresEngine implements Engine {
   constructor(url: string, limits: TimeLimits) {
     this.queries = this.queriesOn(openPool(url, limits));
     this.writes = this.queriesOn(openPool(url, limits));
+    this.keepPrepared(TAKE_LOCKS);
   }
 
   transact<Result>(
     work: Work<Result>,
-    lock?: string,
-    mode: LockMode = 'exclusive',
+    locks?: Locks | string,
   ): Promise<Result> {
     return this.writes.transaction().execute(async tx => {
-      if (lock !== undefined)
-        await sql`select ${TAKE_LOCK[mode]}(hashtextextended(${lock}, 0))`.execute(
-          tx,
+      if (locks)
+        await tx.executeQuery(
+          takeLocks(typeof locks === 'string' ? { exclusive: [locks] } : locks),
         );
       return work(tx);
     });

@@ -2,7 +2,7 @@ import { Controller, Get, Param, Post, Query, Req } from '@nestjs/common';
 import { ApiBody, ApiConsumes } from '@nestjs/swagger';
 import type { Request } from 'express';
 import type { SettingMember } from '../access/callers';
-import { Caller, OpenTo } from '../access/open-to';
+import { AlsoAfterSwitchUser, Caller, OpenTo } from '../access/open-to';
 import { Replies } from '../http/replies';
 import {
   PhotoParamDto,
@@ -23,6 +23,7 @@ export class MediaController {
 
   @Post()
   @OpenTo('take_part')
+  @AlsoAfterSwitchUser()
   @ApiConsumes('multipart/form-data')
   @ApiBody({ type: PhotoUploadDto })
   @Replies('Upload a JPEG for a message', UploadedPhotoDto, 201)
