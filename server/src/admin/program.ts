@@ -2,6 +2,8 @@
 import { ROLES } from '@care/contract';
 import { normalizeEncoding } from '@exodus/bytes/encoding.js';
 import { Command, InvalidArgumentError, Option } from 'commander';
+import { version } from '../../package.json';
+import { defineStorageCommands } from './commands/define-storage';
 import { choice, setCommand, SETTING } from './flags';
 import { typedPath } from './input-file';
 import {
@@ -203,19 +205,6 @@ function defineData(program: Command): void {
     .action(async file =>
       (await import('./commands/import-records')).importRecords(file),
     );
-  program
-    .command('backup')
-    .description('copy SQLite and the photos, also while the server runs')
-    .argument('<folder>', 'a new or empty folder', typedPath)
-    .action(async folder => (await import('./commands/backup')).backUp(folder));
-  program
-    .command('restore')
-    .description('fill a new or empty DATA_DIR from a backup')
-    .argument('<folder>', 'made by "backup"', typedPath)
-    .option('--allow-missing-photos', 'restore a backup that has lost photos')
-    .action(async (folder, flags) =>
-      (await import('./commands/backup')).restore(folder, flags),
-    );
 }
 
 export function operatorProgram(): Command {
@@ -223,6 +212,7 @@ export function operatorProgram(): Command {
     .description(
       'Manages care settings, staff and residents. Give it the same DATA_DIR and DATABASE_URL as the server.',
     )
+    .version(version)
     .showHelpAfterError('Add --help to see the flags.');
   for (const define of [
     defineSetting,
@@ -230,6 +220,7 @@ export function operatorProgram(): Command {
     defineResident,
     defineFeedKey,
     defineData,
+    defineStorageCommands,
   ])
     define(program);
   return program;
