@@ -1,5 +1,6 @@
 import { useShallow } from 'zustand/react/shallow';
-import { isDraft } from '../services/outbox/item';
+import { countItems } from '../services/outbox/counts';
+import { isCorrection, isDraft } from '../services/outbox/item';
 import { useAccountStore } from '../stores/account';
 import { useOutboxStore } from '../stores/outbox';
 
@@ -9,29 +10,28 @@ export const useReviewCount = (settingId = ''): number =>
 /** What this device holds for the user, in one setting or in all. */
 export function useUnsentCounts(settingId?: string) {
   return useOutboxStore(
-    useShallow(({ items, unreadableIds }) => {
-      const counts = { draft_local: 0, queued: 0, rejected: 0 };
-      for (const item of items)
-        if (!settingId || item.settingId === settingId) counts[item.status]++;
-      return {
-        drafts: counts.draft_local,
-        unsent: counts.queued,
-        refused: counts.rejected + (settingId ? 0 : unreadableIds.length),
-      };
-    }),
+    useShallow(({ items, unreadable }) =>
+      settingId
+        ? countItems(items.filter(item => item.settingId === settingId))
+        : countItems(items, unreadable.length),
+    ),
   );
 }
 
-/** The families of a setting for which there is a draft. Null stands for all families. */
+/** The families of a setting for which there is a draft of a new message. Null stands for all families. */
 export function useDraftFamilyIds(settingId: string): (string | null)[] {
   return useOutboxStore(
     useShallow(({ items }) =>
       items
-        .filter(
-          item =>
-            isDraft(item) && !item.resendOf && item.settingId === settingId,
-        )
+        .filter(item => item.settingId === settingId)
+        .filter(item => isDraft(item) && !isCorrection(item))
         .map(item => item.recipient?.familyId ?? null),
     ),
   );
 }
+
+/** Whether this device holds a correction of this message, as a draft or on its way. */
+export const useHasCorrection = (messageId: string): boolean =>
+  useOutboxStore(({ items }) =>
+    items.some(item => item.replaces.includes(messageId)),
+  );

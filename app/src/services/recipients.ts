@@ -15,11 +15,10 @@ export function familyOf(resident: Resident): Recipient {
 
 /** A new message to one resident's family or, without a resident, to all. */
 export const targetFor = (
-  { settingId, settingName }: Membership,
+  { settingId, settingName }: Pick<Membership, 'settingId' | 'settingName'>,
   resident?: Resident,
 ): DraftTarget => ({
   settingId,
   settingName,
   recipient: resident ? familyOf(resident) : null,
-  resendOf: null,
 });

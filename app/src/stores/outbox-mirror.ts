@@ -1,5 +1,7 @@
 import i18next from 'i18next';
+import { describeFailure } from '../i18n';
 import type { Session } from '../services/account/session';
+import { Failure, isConnectionFailure } from '../services/failure';
 import type { TryResult } from '../services/outbox/sender';
 import { useOutboxStore } from './outbox';
 import { showToast } from './overlays';
@@ -13,7 +15,10 @@ export function mirrorOutbox({ outbox, http }: Session): () => void {
     outbox.onTried(({ result }) => announce(result)),
     http.outcomes.listen(code => {
       if (code === 'cancelled') return;
-      useOutboxStore.setState({ reachable: code !== 'unreachable' });
+      useOutboxStore.setState({
+        reachable: !isConnectionFailure(code),
+        loginPage: code === 'login_page',
+      });
     }),
   ];
   return () => stops.forEach(stop => stop());
@@ -25,7 +30,7 @@ function announce(result: TryResult): void {
     const isGone = status === 'rejected' || status === 'removed';
     showToast(i18next.t(`sent.${status}`), isGone ? 'bad' : 'good');
   } else if (result.outcome === 'refused') {
-    const reason = i18next.t(`errors.${result.reason}`);
+    const reason = describeFailure(new Failure(result.reason, result));
     showToast(i18next.t('sent.refused', { reason }), 'bad');
   }
 }

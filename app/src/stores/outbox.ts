@@ -4,13 +4,18 @@ import type { OutboxView } from '../services/outbox';
 interface OutboxState extends OutboxView {
   /** Whether the last request was answered by our server. */
   reachable: boolean;
+  /** A Wi-Fi login page answered it instead. */
+  loginPage: boolean;
 }
 
 /** A mirror for the screens. The outbox itself holds the truth. */
 export const useOutboxStore = create<OutboxState>(() => ({
   items: [],
-  unreadableIds: [],
-  sendingId: null,
+  unreadable: [],
+  tries: new Map(),
+  backoffIds: new Set(),
+  heldBackIds: new Set(),
   connection: null,
   reachable: true,
+  loginPage: false,
 }));

@@ -22,6 +22,5 @@ export function targetFor(to: string) {
     settingId,
     settingName: SETTINGS[settingId].name,
     recipient: recipient ?? null,
-    resendOf: null,
   };
 }

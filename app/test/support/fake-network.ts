@@ -1,3 +1,4 @@
+import { SERVER_HEADER } from '@care/contract';
 import axios from 'axios';
 import { Agent } from 'node:http';
 
@@ -9,13 +10,15 @@ const page = status => () => ({
   headers: { 'content-type': 'text/html' },
   data: '<html><h1>Guest Wi-Fi</h1>Please accept the terms.</html>',
 });
-const json = (status, body) => ({
+const json = (status, body, headers = {}) => ({
   status,
-  headers: { 'content-type': 'application/json' },
+  headers: { 'content-type': 'application/json', ...headers },
   data: JSON.stringify(body),
 });
-const serverError = (status, code) => () =>
-  json(status, { code, message: 'Try later' });
+const serverError =
+  (status, code, message = 'Try later') =>
+  () =>
+    json(status, { code, message }, { [SERVER_HEADER.toLowerCase()]: '1' });
 
 /** What a Wi-Fi login page may answer in place of our server. */
 export const PORTALS = {
@@ -41,6 +44,11 @@ export const MISHAPS = {
   'server 429': serverError(429, 'slow_down'),
   'server 500': serverError(500, 'internal'),
   'server 507': serverError(507, 'storage_full'),
+};
+
+/** What a later release of the server might answer. */
+const REFUSALS = {
+  'unknown refusal': serverError(422, 'quiet_hours', 'No posts after 10 pm.'),
 };
 
 /** The phone's connection, and all that lies between it and the stand-in. */
@@ -98,7 +106,9 @@ export class FakeNetwork {
       const travel = () => {
         if (this.connection === 'none') throw new Error('No network');
         const mishap = this.mishap(request);
-        return mishap ? MISHAPS[mishap](request, forward) : forward();
+        return mishap
+          ? (MISHAPS[mishap] ?? REFUSALS[mishap])(request, forward)
+          : forward();
       };
       return perform(request.route, travel, signal);
     };

@@ -1,3 +1,4 @@
+import { withPhoto } from '../../src/services/outbox/content';
 import { plainJpeg } from '../../../server/test/support/pictures';
 
 const HEIGHT = 8;
@@ -9,3 +10,11 @@ export const picture = async (width: number) => ({
   height: HEIGHT,
   isCollage: false,
 });
+
+/** Adds a `picture` to a draft, as the composer does. */
+export async function attach(draft, { source, ...photo }) {
+  const file = await draft.keepPhoto(source);
+  await draft.change(content =>
+    withPhoto(content, { ...photo, file, path: null }),
+  );
+}

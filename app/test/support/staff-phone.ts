@@ -1,6 +1,6 @@
 import { emailOf, PASSWORD, targetFor } from './cast';
 import { FakePhone } from './fake-phone';
-import { picture } from './pictures';
+import { attach, picture } from './pictures';
 
 /** A fake phone with the things that people do on it. Each resolves once the app has come to rest. */
 export class StaffPhone extends FakePhone {
@@ -30,7 +30,7 @@ export class StaffPhone extends FakePhone {
   async write({ to = 'maple', text = 'Tea in the garden', photos = [] } = {}) {
     const draft = this.draftFor(to);
     await draft.setText(text);
-    for (const width of photos) await draft.addPhoto(await picture(width));
+    for (const width of photos) await attach(draft, await picture(width));
     return draft;
   }
 

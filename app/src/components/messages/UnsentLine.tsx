@@ -1,40 +1,100 @@
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { useUnsentCounts } from '../../hooks/useCounts';
+import { StyleSheet, View } from 'react-native';
+import { useChosenMembership, useSignedIn } from '../../hooks/useSignedIn';
+import {
+  unsentBySetting,
+  type SettingCounts,
+} from '../../services/outbox/counts';
+import { activateSetting } from '../../stores/active-setting';
+import { useOutboxStore } from '../../stores/outbox';
 import { tones, radii, sizes } from '../../theme';
 import { AppIcon } from '../basics/AppIcon';
 import { TONE_ICONS } from '../basics/Notice';
 import { Tappable } from '../basics/Tappable';
 import { AppText } from '../basics/AppText';
+import { StorageWarning } from './StorageWarning';
+import { UploadProgressBar } from './UploadProgressBar';
 
 interface UnsentLineProps {
-  /** Rejections by an administrator that the author has not seen. */
-  unseenRejections: number;
   onOpen(tab: 'Outbox' | 'Mine'): void;
 }
 
-/** "2 unsent · 1 not delivered", until each is dealt with or seen. */
-export function UnsentLine({ unseenRejections, onOpen }: UnsentLineProps) {
-  const { t } = useTranslation();
-  const { unsent, refused } = useUnsentCounts();
-  const undelivered = refused + unseenRejections;
-  if (unsent + undelivered === 0) return null;
+/** "2 unsent · 1 not delivered", until each is dealt with or seen. Another setting's counts have a line with its name. */
+export function UnsentLine({ onOpen }: UnsentLineProps) {
+  const { user } = useSignedIn();
+  const activeId = useChosenMembership()?.settingId;
+  const items = useOutboxStore(state => state.items);
+  const unreadable = useOutboxStore(state => state.unreadable.length);
+  const lines = useMemo(
+    () => unsentBySetting({ items, unreadable }, user.memberships, activeId),
+    [items, unreadable, user.memberships, activeId],
+  );
 
+  /** Leads to what was not delivered, before what only waits. */
+  function open({ settingId, refused, unseenRejections }: SettingCounts) {
+    if (refused > 0 || unseenRejections === 0) return onOpen('Outbox');
+    // My messages lists the active setting only.
+    activateSetting(settingId);
+    onOpen('Mine');
+  }
+
+  return (
+    <>
+      {lines.map(counts => (
+        <SettingLine
+          key={counts.settingId}
+          counts={counts}
+          onPress={() => open(counts)}
+        />
+      ))}
+      {lines.some(({ unsent, refused }) => unsent + refused > 0) && (
+        <StorageWarning />
+      )}
+    </>
+  );
+}
+
+interface SettingLineProps {
+  counts: SettingCounts;
+  onPress(): void;
+}
+
+function SettingLine({ counts, onPress }: SettingLineProps) {
+  const { t } = useTranslation();
+  const { settingId, otherSettingName, unsent } = counts;
+  const progress = useOutboxStore(({ items, tries }) =>
+    items
+      .filter(item => tries.has(item.id) && item.settingId === settingId)
+      .map(item => tries.get(item.id)?.upload)
+      .find(Boolean),
+  );
+
+  const undelivered = counts.refused + counts.unseenRejections;
   const tone = undelivered > 0 ? 'bad' : 'waiting';
   const { background, text: foreground } = tones[tone];
-  const parts = [
+  const text = [
     unsent > 0 && t('dashboard.unsent', { count: unsent }),
     undelivered > 0 && t('dashboard.notDelivered', { count: undelivered }),
-  ];
+  ]
+    .filter(Boolean)
+    .join(' · ');
+
   return (
     <Tappable
-      onPress={() => onOpen(unsent + refused > 0 ? 'Outbox' : 'Mine')}
+      onPress={onPress}
       style={[styles.line, { backgroundColor: background }]}
     >
       <AppIcon name={TONE_ICONS[tone]} size={20} color={foreground} />
-      <AppText face="label" color={foreground} style={styles.text}>
-        {parts.filter(Boolean).join(' · ')}
-      </AppText>
+      <View style={styles.text}>
+        <AppText face="label" color={foreground}>
+          {text}
+        </AppText>
+        {!!otherSettingName && (
+          <AppText face="detail">{otherSettingName}</AppText>
+        )}
+        {progress && <UploadProgressBar progress={progress} />}
+      </View>
       <AppIcon name="chevron-right" color={foreground} />
     </Tappable>
   );
@@ -49,5 +109,5 @@ const styles = StyleSheet.create({
     padding: 12,
     borderRadius: radii.field,
   },
-  text: { flex: 1 },
+  text: { flex: 1, gap: 2 },
 });

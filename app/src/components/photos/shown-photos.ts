@@ -1,5 +1,5 @@
 import { photoUrlOf, type MediaRef } from '@care/contract';
-import type { OutboxPhoto } from '../../services/outbox/item';
+import type { ContentPhoto } from '../../services/outbox/content';
 import type { ShownPhoto } from '../../types/photos';
 
 export const serverPhotos = (
@@ -12,7 +12,7 @@ export const serverPhotos = (
     source: { settingId, url: photoUrlOf(path) },
   }));
 
-export const outboxPhotos = (photos: readonly OutboxPhoto[]): ShownPhoto[] =>
+export const outboxPhotos = (photos: readonly ContentPhoto[]): ShownPhoto[] =>
   photos.map(({ file, width, height, isCollage }) => ({
     key: file,
     source: { file },

@@ -6,24 +6,36 @@ import { Notice } from '../../components/basics/Notice';
 import { Panel } from '../../components/basics/Panel';
 import { CardList } from '../../components/layout/CardList';
 import { Placeholder } from '../../components/layout/Placeholder';
+import { StorageWarning } from '../../components/messages/StorageWarning';
 import { useNow } from '../../hooks/useNow';
 import { useChosenMembership } from '../../hooks/useSignedIn';
+import {
+  isCorrection,
+  isDraft,
+  type OutboxItem,
+} from '../../services/outbox/item';
 import { useOutboxStore } from '../../stores/outbox';
 import { OutboxCard } from './OutboxCard';
 import { useOutboxActions } from './useOutboxActions';
 
-/** The user's outbox, across all their settings. What needs their hand comes first. */
+/** What was meant to go and will not go by itself comes first. */
+const GROUPS: ((item: OutboxItem) => boolean)[] = [
+  item => item.status === 'rejected',
+  isCorrection,
+  item => item.status === 'queued',
+  item => isDraft(item) && !isCorrection(item),
+];
+
+/** The user's unsent messages and drafts, across all their settings. */
 export function AwaitingConnection() {
   const { t } = useTranslation();
-  const { items, unreadableIds, sendingId, connection } = useOutboxStore();
+  const items = useOutboxStore(state => state.items);
+  const unreadable = useOutboxStore(state => state.unreadable);
   const activeId = useChosenMembership()?.settingId;
   const now = useNow();
   const actions = useOutboxActions();
   const shown = useMemo(
-    () =>
-      ['rejected', 'queued'].flatMap(status =>
-        items.filter(item => item.status === status),
-      ),
+    () => GROUPS.flatMap(belongs => items.filter(belongs)),
     [items],
   );
 
@@ -32,10 +44,15 @@ export function AwaitingConnection() {
       data={shown}
       ListHeaderComponent={
         <>
-          {unreadableIds.map(id => (
+          {items.length > 0 && <StorageWarning />}
+          {unreadable.map(({ id, isNewer }) => (
             <Panel key={id} role="article" style={styles.unreadable}>
-              <Notice tone="bad" text={t('outbox.unreadable')} />
+              <Notice
+                tone="bad"
+                text={t(isNewer ? 'outbox.newer' : 'outbox.unreadable')}
+              />
               <ActionButton
+                guarded
                 look="softDanger"
                 label={t('common.delete')}
                 onPress={() => actions.remove(id)}
@@ -45,7 +62,7 @@ export function AwaitingConnection() {
         </>
       }
       ListEmptyComponent={
-        unreadableIds.length === 0 ? (
+        unreadable.length === 0 ? (
           <Placeholder
             icon="cloud-upload-outline"
             title={t('pending.nothing')}
@@ -57,8 +74,6 @@ export function AwaitingConnection() {
         <OutboxCard
           item={item}
           now={now}
-          sending={item.id === sendingId}
-          onWifi={connection === 'wifi'}
           elsewhere={item.settingId !== activeId}
           actions={actions}
         />

@@ -1,5 +1,6 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useShallow } from 'zustand/react/shallow';
 import { ActionButton } from '../../components/basics/ActionButton';
 import { ButtonRow } from '../../components/basics/ButtonRow';
 import { Notice } from '../../components/basics/Notice';
@@ -7,24 +8,46 @@ import { Panel } from '../../components/basics/Panel';
 import { Pill } from '../../components/basics/Pill';
 import { AppText } from '../../components/basics/AppText';
 import { MessageBody } from '../../components/messages/MessageBody';
+import {
+  CorrectionNotices,
+  LastErrorNotice,
+} from '../../components/messages/OutboxNotices';
 import { RecipientLine } from '../../components/messages/RecipientLine';
+import { UploadProgressBar } from '../../components/messages/UploadProgressBar';
+import { PhotoGrid } from '../../components/photos/PhotoGrid';
 import { outboxPhotos } from '../../components/photos/shown-photos';
 import { formatAgo, formatClock } from '../../i18n/dates';
-import type { OutboxItem } from '../../services/outbox/item';
+import type { OutboxView } from '../../services/outbox';
+import {
+  isCorrection,
+  isDraft,
+  type OutboxItem,
+} from '../../services/outbox/item';
+import { useOutboxStore } from '../../stores/outbox';
 import type { OutboxActions } from './useOutboxActions';
 
 const STATUS_TONES = {
-  queued: 'waiting',
-  inLine: 'waiting',
-  uploading: 'info',
-  rejected: 'bad',
+  draft: 'quiet',
+  unfinished: 'waiting',
+  waitingForWifi: 'waiting',
+  waitingToSend: 'waiting',
+  sending: 'info',
+  refused: 'bad',
 } as const;
+
+function statusOf(
+  item: OutboxItem,
+  { tries, connection }: OutboxView,
+): keyof typeof STATUS_TONES {
+  if (isDraft(item)) return isCorrection(item) ? 'unfinished' : 'draft';
+  if (item.status === 'rejected') return 'refused';
+  if (tries.has(item.id)) return 'sending';
+  return connection === 'wifi' ? 'waitingToSend' : 'waitingForWifi';
+}
 
 interface OutboxCardProps {
   item: OutboxItem;
   now: number;
-  sending: boolean;
-  onWifi: boolean;
   /** It is for a setting other than the active one. */
   elsewhere: boolean;
   actions: OutboxActions;
@@ -33,16 +56,20 @@ interface OutboxCardProps {
 export const OutboxCard = memo(function OutboxCard({
   item,
   now,
-  sending,
-  onWifi,
   elsewhere,
   actions,
 }: OutboxCardProps) {
   const { t } = useTranslation();
-  const { id, recipient, lastError, nextTryAt } = item;
-  const refused = item.status === 'rejected';
-  const waiting = onWifi ? 'inLine' : 'queued';
-  const status = refused ? 'rejected' : sending ? 'uploading' : waiting;
+  const { id, recipient, content, nextTryAt } = item;
+  const { status, underWay, hasFailed, isHeldBack } = useOutboxStore(
+    useShallow(view => ({
+      status: statusOf(item, view),
+      underWay: view.tries.get(id),
+      hasFailed: view.backoffIds.has(id),
+      isHeldBack: view.connection === 'wifi' && view.heldBackIds.has(id),
+    })),
+  );
+  const isRefused = status === 'refused';
 
   return (
     <Panel role="article">
@@ -55,43 +82,51 @@ export const OutboxCard = memo(function OutboxCard({
           <AppText face="detail">{item.settingName}</AppText>
         )}
       </RecipientLine>
-      <MessageBody
-        preview
-        text={item.text}
-        photos={outboxPhotos(item.photos)}
-      />
-      {lastError && (
-        <Notice
-          tone={refused ? 'bad' : 'waiting'}
-          text={t(`errors.${lastError}`)}
-        >
-          {status === 'inLine' && nextTryAt !== null && (
+      <MessageBody preview={isDraft(item)} text={content.text} photos={[]} />
+      <PhotoGrid small photos={outboxPhotos(content.photos)} />
+      {underWay?.upload && <UploadProgressBar progress={underWay.upload} />}
+      <CorrectionNotices item={item} />
+      {(isRefused || hasFailed) && (
+        <LastErrorNotice item={item}>
+          {status === 'waitingToSend' && nextTryAt !== null && (
             <AppText face="detail">
               {t('outbox.nextTry', { time: formatClock(nextTryAt) })}
             </AppText>
           )}
+        </LastErrorNotice>
+      )}
+      {isHeldBack && (
+        <Notice tone="waiting" text={t('outbox.heldBack')}>
+          <ButtonRow>
+            <ActionButton
+              guarded
+              look="link"
+              label={t('outbox.sendFirst')}
+              onPress={() => actions.sendFirst(id)}
+            />
+          </ButtonRow>
         </Notice>
       )}
       <ButtonRow>
         <ActionButton
           grow
+          guarded
           look="softDanger"
           label={t('common.delete')}
           onPress={() => actions.remove(id)}
         />
-        {refused ? (
-          <ActionButton
-            grow
-            look="soft"
-            label={t('outbox.resend')}
-            onPress={() => actions.resend(item)}
-          />
-        ) : (
+        <ActionButton
+          grow
+          look="soft"
+          label={t(isRefused ? 'outbox.resend' : 'common.edit')}
+          onPress={() => actions.edit(item)}
+        />
+        {item.status === 'queued' && (
           <ActionButton
             grow
             look="soft"
             label={t('common.retry')}
-            busy={sending}
+            busy={underWay && !underWay.isStalled}
             onPress={() => actions.retry(id)}
           />
         )}

@@ -1,35 +1,38 @@
-import { useNavigation } from '@react-navigation/native';
 import i18next from 'i18next';
 import { useMemo } from 'react';
+import { useOpenComposer } from '../../hooks/useOpenComposer';
 import { useSession } from '../../hooks/useSignedIn';
 import { describeFailure } from '../../i18n';
-import type { StaffNavigation } from '../../navigation/routes';
-import { targetOf, type OutboxItem } from '../../services/outbox/item';
+import { isDraft, type OutboxItem } from '../../services/outbox/item';
+import {
+  deletionWarning,
+  offerToSendFirst,
+} from '../../stores/outbox-questions';
 import { confirm, showToast } from '../../stores/overlays';
 
 export type OutboxActions = ReturnType<typeof useOutboxActions>;
 
+const showFailure = (error: unknown) =>
+  showToast(describeFailure(error), 'bad');
+
 export function useOutboxActions() {
   const { outbox } = useSession();
-  const navigation = useNavigation<StaffNavigation>();
+  const composer = useOpenComposer();
 
   return useMemo(() => {
     const { t } = i18next;
 
-    function deleteWarning(id: string): string | null {
-      const { items, unreadableIds } = outbox.view();
-      if (unreadableIds.includes(id)) return t('outbox.deleteUnreadable');
+    /** Null once the item has gone. */
+    function warningFor(id: string): string | null {
+      const { items, unreadable } = outbox.view();
+      if (unreadable.some(record => record.id === id))
+        return t('outbox.deleteUnreadable');
       const item = items.find(candidate => candidate.id === id);
-      if (!item) return null;
-      return t(
-        item.mayHaveArrived
-          ? 'outbox.deleteMayHaveArrived'
-          : 'outbox.deleteBody',
-      );
+      return item ? (deletionWarning(item) ?? t('outbox.deleteBody')) : null;
     }
 
     async function remove(id: string): Promise<void> {
-      const body = deleteWarning(id);
+      const body = warningFor(id);
       if (body === null) return;
       const question = {
         title: t('outbox.deleteQuestion'),
@@ -39,12 +42,10 @@ export function useOutboxActions() {
       if (!(await confirm(question))) return;
 
       // Sending goes on while the question is open.
-      const now = deleteWarning(id);
-      if (now === null) return showToast(t('outbox.alreadySent'), 'waiting');
+      const now = warningFor(id);
+      if (now === null) return showToast(t('outbox.alreadySent'), 'bad');
       if (now !== body) return remove(id);
-      await outbox
-        .delete(id)
-        .catch(error => showToast(describeFailure(error), 'bad'));
+      await outbox.delete(id).catch(showFailure);
     }
 
     async function retry(id: string): Promise<void> {
@@ -52,21 +53,26 @@ export function useOutboxActions() {
       if (connection === 'none')
         return showToast(t('outbox.noNetwork'), 'waiting');
       const onMobileData = connection === 'mobile';
+      const passesOthers = outbox.view().heldBackIds.has(id);
       const question = {
         title: t('outbox.mobileQuestion'),
-        body: t('outbox.mobileBody'),
+        body: t(passesOthers ? 'outbox.mobileFirstBody' : 'outbox.mobileBody'),
         action: t('outbox.send'),
         harmless: true,
       };
       if (!onMobileData || (await confirm(question)))
-        await outbox.retry(id, { onMobileData });
+        await outbox.retry(id, { onMobileData }).catch(showFailure);
     }
 
-    function resend(item: OutboxItem): void {
-      const draft = outbox.drafts.resendRefused(item);
-      navigation.navigate('Composer', { target: targetOf(draft.item) });
+    function edit(item: OutboxItem): Promise<void> {
+      if (isDraft(item)) return composer.openDraft(item.id);
+      return item.status === 'queued'
+        ? composer.editQueued(item)
+        : composer.editAndResend(item);
     }
 
-    return { remove, retry, resend };
-  }, [navigation, outbox]);
+    const sendFirst = (id: string) => offerToSendFirst(outbox, id);
+
+    return { remove, retry, edit, sendFirst };
+  }, [composer, outbox]);
 }

@@ -1,16 +1,24 @@
-import { contentProblem, LIMITS, type Recipient } from '@care/contract';
+import { contentProblem, type Recipient } from '@care/contract';
 import { Emitter } from '../../utils/emitter';
 import { tolerate } from '../../utils/log';
 import { SerialQueue } from '../../utils/serial-queue';
-import type { Clock } from '../device/ports';
+import type { Device } from '../device/ports';
 import { Failure } from '../failure';
-import { filesOf, type OutboxItem, type OutboxPhoto } from './item';
+import {
+  filesOf,
+  isSameContent,
+  withoutUploads,
+  type ContentChange,
+} from './content';
+import { asNewVersion } from './corrections';
+import {
+  isCorrection,
+  isWorthKeeping,
+  NO_FAILURE,
+  recipientKey,
+  type OutboxItem,
+} from './item';
 import type { OutboxStorage } from './storage';
-
-export interface NewPhoto extends Omit<OutboxPhoto, 'file' | 'path'> {
-  /** A temporary address, or the JPEG itself. */
-  source: string | Uint8Array<ArrayBuffer>;
-}
 
 export interface DraftState {
   item: OutboxItem;
@@ -18,23 +26,41 @@ export interface DraftState {
   unsaved: boolean;
 }
 
+/** What a draft was made from, which matters until its composer closes. */
+export type DraftOrigin =
+  /** Left unchanged, the draft becomes this queued or refused item again. `resume` lets the queue go on. */
+  | { kind: 'reopened'; item: OutboxItem; resume(): void }
+  /** Left unchanged, the draft is deleted. */
+  | { kind: 'copied'; item: OutboxItem };
+
+const isSameMessage = (one: OutboxItem, other: OutboxItem): boolean =>
+  isSameContent(one.content, other.content) &&
+  recipientKey(one) === recipientKey(other);
+
 /** A message being written. Every change shows at once and is stored straight after. */
 export class Draft {
   readonly changed = new Emitter();
-  /** Published or discarded, or on the way there: it takes no more changes. */
+  /** Its record is no longer a draft. */
+  readonly finished = new Emitter();
+  /** Finished, or on the way there: it takes no more changes. */
   frozen = false;
 
   private current: DraftState;
   private readonly queue = new SerialQueue();
   private waitingSave: Promise<void> | null = null;
   private publishing: Promise<void> | null = null;
+  /** Every file that it has had since its composer opened, so that removing one can be undone. */
+  private readonly files: Set<string>;
 
   constructor(
     item: OutboxItem,
     private readonly storage: OutboxStorage,
-    private readonly clock: Clock,
+    private readonly device: Pick<Device, 'clock' | 'newUuid'>,
+    private origin?: DraftOrigin,
   ) {
     this.current = { item, unsaved: false };
+    this.files = new Set(filesOf(item.content));
+    this.finished.listen(storage.reserveFiles(this.files));
   }
 
   readonly state = (): DraftState => this.current;
@@ -43,35 +69,28 @@ export class Draft {
     return this.current.item;
   }
 
-  setText(text: string): Promise<void> {
-    return this.edit({ text });
+  change(change: ContentChange): Promise<void> {
+    return this.edit({ content: change(this.item.content) });
   }
 
-  /** For a resent message only: every other draft belongs to its recipient. */
-  readdress(recipient: Recipient | null): Promise<void> {
-    if (!this.item.resendOf) throw new Failure('invalid');
+  setText(text: string): Promise<void> {
+    return this.change(content => ({ ...content, text }));
+  }
+
+  /** To another family of its setting or, with null, to all. */
+  changeRecipient(recipient: Recipient | null): Promise<void> {
     return this.edit({ recipient });
   }
 
-  /** Adds a photo, in place of the files named if it is their collage. */
-  async addPhoto(
-    { source, ...photo }: NewPhoto,
-    replacing: string[] = [],
-  ): Promise<void> {
+  /** Copies an image, from a temporary address or as JPEG bytes, and returns the file name for the content. */
+  async keepPhoto(source: string | Uint8Array<ArrayBuffer>): Promise<string> {
     const file = await this.storage.keepPhoto(source);
-    const kept = this.photosWithout(replacing);
-    if (this.frozen || kept.length >= LIMITS.photosPerMessage) {
+    if (this.frozen) {
       await this.storage.releasePhotos([file]);
-      throw new Failure(this.frozen ? 'cancelled' : 'invalid');
+      throw new Failure('cancelled');
     }
-    await this.edit({ photos: [...kept, { ...photo, file, path: null }] });
-    await this.storage.releasePhotos(replacing);
-  }
-
-  async removePhoto(file: string): Promise<void> {
-    if (this.frozen) return;
-    await this.edit({ photos: this.photosWithout([file]) });
-    await this.storage.releasePhotos([file]);
+    this.files.add(file);
+    return file;
   }
 
   /** The one write that turns the draft into a queued message. If it fails, the draft is as it was. */
@@ -83,9 +102,23 @@ export class Draft {
   }
 
   async discard(): Promise<void> {
-    if (this.frozen) return;
-    await this.finish(() => this.storage.remove(this.item.id));
-    await this.storage.releasePhotos(filesOf(this.item));
+    if (!this.frozen)
+      await this.finish(() => this.storage.remove(this.item.id));
+  }
+
+  /** For when its composer closes. It never fails: what cannot be stored stays a draft. */
+  async leave(): Promise<void> {
+    const { item } = this;
+    const untouched = this.untouchedOrigin();
+    if (this.frozen) await this.settled();
+    else if (untouched?.kind === 'reopened')
+      await tolerate(
+        'Queueing again',
+        this.finish(() => this.storage.put(untouched.item)),
+      );
+    else if (untouched || (isCorrection(item) && !isWorthKeeping(item)))
+      await tolerate('Dropping a draft', this.discard());
+    await this.release();
   }
 
   /** Resolves once the changes so far are stored, or have failed to be. */
@@ -93,42 +126,71 @@ export class Draft {
     return this.queue.idle();
   }
 
+  private untouchedOrigin(): DraftOrigin | undefined {
+    const { origin } = this;
+    return origin && isSameMessage(origin.item, this.item) ? origin : undefined;
+  }
+
   private async enqueue(): Promise<void> {
-    const { text, photos } = this.item;
-    if (this.frozen || contentProblem(text, photos.length))
+    const { item, storage } = this;
+    const { content } = item;
+    if (this.frozen || contentProblem(content.text, content.photos.length))
       throw new Failure('invalid');
-    await this.finish(() =>
-      this.storage.put({
-        ...this.item,
-        status: 'queued',
-        createdAt: new Date(this.clock.now()).toISOString(),
-        position: (this.storage.items.at(-1)?.position ?? 0) + 1,
-      }),
-    );
-    await tolerate(
-      'Dropping a replaced message',
-      this.storage.dropReplaced({ ...this.item, status: 'queued' }),
-    );
+    const unchanged = this.untouchedOrigin()?.item;
+    const queued: OutboxItem =
+      unchanged?.status === 'queued'
+        ? unchanged
+        : {
+            ...item,
+            ...NO_FAILURE,
+            status: 'queued',
+            // An upload belongs to the first message that names it.
+            content:
+              item.replaces.length > 0 ? withoutUploads(content) : content,
+            position: item.position ?? storage.nextPosition(),
+            createdAt: this.writtenAt(),
+          };
+    await this.finish(() => storage.put(queued));
+  }
+
+  private writtenAt(): string {
+    return this.item.position === null
+      ? new Date(this.device.clock.now()).toISOString()
+      : this.item.createdAt;
   }
 
   private async finish(lastWrite: () => Promise<void>): Promise<void> {
     this.frozen = true;
-    try {
-      await this.queue.run(lastWrite);
-    } catch (error) {
-      this.frozen = false;
-      throw error;
-    }
+    await this.queue.run(async () => {
+      try {
+        await lastWrite();
+      } catch (error) {
+        this.frozen = false;
+        throw error;
+      }
+      this.finished.emit();
+    });
+    await this.release();
   }
 
-  private photosWithout(files: string[]): OutboxPhoto[] {
-    return this.item.photos.filter(photo => !files.includes(photo.file));
+  /** Gives up what only an open composer needs: the place in the queue, and the photos that were removed. */
+  private async release(): Promise<void> {
+    if (this.origin?.kind === 'reopened') this.origin.resume();
+    this.origin = undefined;
+    const files = [...this.files];
+    this.files.clear();
+    for (const file of filesOf(this.item.content)) this.files.add(file);
+    await this.storage.releasePhotos(files);
   }
 
   /** Changes made during one save share the next. */
   private async edit(patch: Partial<OutboxItem>): Promise<void> {
     if (this.frozen) return;
-    this.set({ item: { ...this.item, ...patch } });
+    const edited = { ...this.item, ...patch, createdAt: this.writtenAt() };
+    // The server would answer an id that it knows with the old text.
+    const needsNewId =
+      edited.mayHaveArrived && !isSameMessage(edited, this.item);
+    this.set({ item: needsNewId ? asNewVersion(edited, this.device) : edited });
     await (this.waitingSave ??= this.queue.run(() => {
       this.waitingSave = null;
       return this.save();
@@ -137,10 +199,9 @@ export class Draft {
 
   private async save(): Promise<void> {
     const { item } = this;
-    const isEmpty = item.text === '' && item.photos.length === 0;
-    const write = isEmpty
-      ? this.storage.remove(item.id)
-      : this.storage.put(item);
+    const write = isWorthKeeping(item)
+      ? this.storage.put(item)
+      : this.storage.remove(item.id);
     const unsaved = await write.then(
       () => false,
       () => true,

@@ -1,23 +1,30 @@
 import type { StaffUser } from '@care/contract';
 import type { StaffApi } from '../api';
 import type { Connection, Device } from '../device/ports';
-import { OutboxSender, type TryResult } from './sender';
+import { Failure } from '../failure';
 import type { Draft } from './draft';
 import { Drafts } from './drafts';
-import type { OutboxItem } from './item';
-import { OutboxStorage, type CacheEvictors } from './storage';
+import { isDraft, type OutboxItem } from './item';
+import { OutboxSender, type SenderView, type TryResult } from './sender';
+import {
+  OutboxStorage,
+  type CacheEvictors,
+  type UnreadableRecord,
+} from './storage';
 
 /** How long Publish waits for the server's answer. */
 const PUBLISH_WAIT = 5000;
+/** How long it waits for earlier messages to the same recipient. */
+const EARLIER_MESSAGES_WAIT = 1500;
 
-export interface OutboxView {
-  /** Drafts, then queued and refused messages in the order they were published. */
+export interface OutboxView extends SenderView {
+  /** Drafts that were never queued, then the rest in queue order. */
   items: readonly OutboxItem[];
-  unreadableIds: string[];
-  sendingId: string | null;
-  /** Null until the system has answered. */
-  connection: Connection | null;
+  unreadable: readonly UnreadableRecord[];
 }
+
+/** `held_back`: on Wi-Fi, but behind an earlier message to the same recipient. */
+export type PublishResult = TryResult | { outcome: 'held_back' };
 
 export interface OutboxParts {
   device: Device;
@@ -31,14 +38,16 @@ export interface OutboxParts {
 export class Outbox {
   readonly drafts: Drafts;
   private readonly sender: OutboxSender;
+  private closing: { erase: boolean } | null = null;
 
   private constructor(
     private readonly storage: OutboxStorage,
     private readonly parts: OutboxParts,
   ) {
     const { device, api, author } = parts;
-    this.drafts = new Drafts(device, storage, api.media, author);
-    this.sender = new OutboxSender(device, storage, api);
+    const sender = (this.sender = new OutboxSender(device, storage, api));
+    const { media } = api;
+    this.drafts = new Drafts({ device, storage, sender, media, author });
   }
 
   static async open(parts: OutboxParts): Promise<Outbox> {
@@ -52,9 +61,8 @@ export class Outbox {
   }
 
   view(): OutboxView {
-    const { items, unreadableIds } = this.storage;
-    const { sendingId, connection } = this.sender;
-    return { items, unreadableIds, sendingId, connection };
+    const { items, unreadable } = this.storage;
+    return { items, unreadable, ...this.sender.view() };
   }
 
   onChange(listener: () => void): () => void {
@@ -77,21 +85,41 @@ export class Outbox {
    * Queues a draft, and throws if that could not be stored. On Wi-Fi it then waits a
    * moment for the server's answer; sending goes on after that wait.
    */
-  async publish(draft: Draft): Promise<TryResult> {
+  async publish(draft: Draft): Promise<PublishResult> {
+    if (this.closing) throw new Failure('cancelled');
+    const { id } = draft.item;
     const { clock } = this.parts.device;
-    let settle: (result: TryResult) => void;
-    const answer = new Promise<TryResult>(resolve => (settle = resolve));
-    const giveUp = () => settle({ outcome: 'waiting' });
-    const unwatch = this.onTried(({ id, result }) => {
-      if (id === draft.item.id) settle(result);
-    });
+    let settle: (result: PublishResult) => void;
+    const answer = new Promise<PublishResult>(resolve => (settle = resolve));
+    const reportIfHeldBack = () => {
+      const { connection, heldBackIds } = this.sender.view();
+      if (connection === 'wifi' && heldBackIds.has(id))
+        settle({ outcome: 'held_back' });
+    };
+    const giveUp = () => {
+      reportIfHeldBack();
+      settle({ outcome: 'waiting' });
+    };
+    const stops = [
+      this.onTried(({ id: tried, result }) => {
+        if (tried !== id) return;
+        if (result.outcome === 'waiting') giveUp();
+        else settle(result);
+      }),
+    ];
     try {
       await draft.publish();
-      const cancelTimer = clock.after(PUBLISH_WAIT, giveUp);
-      void this.sender.run().then(giveUp);
-      return await answer.finally(cancelTimer);
+      stops.push(
+        clock.after(EARLIER_MESSAGES_WAIT, reportIfHeldBack),
+        clock.after(PUBLISH_WAIT, giveUp),
+      );
+      void this.sender.runUpTo(id).then(giveUp);
+      const result = await answer;
+      if (this.isErased() && result.outcome !== 'delivered')
+        throw new Failure('cancelled');
+      return result;
     } finally {
-      unwatch();
+      stops.forEach(stop => stop());
     }
   }
 
@@ -105,22 +133,48 @@ export class Outbox {
     return this.sender.checkConnection();
   }
 
-  retry(id: string, options?: { onMobileData: boolean }): Promise<void> {
-    return this.sender.retry(id, options);
+  /** For when any request gets through again: sends what waited for the connection. */
+  serverAnswered(): Promise<void> {
+    return this.sender.serverAnswered();
   }
 
-  /** Also takes the id of an unreadable entry. */
+  /** Mobile data carries this one message alone, so there it passes earlier ones. */
+  async retry(id: string, { onMobileData = false } = {}): Promise<void> {
+    if (onMobileData) await this.moveToFront(id);
+    await this.sender.retry(id, { onMobileData });
+  }
+
+  /** Sends a message ahead of the earlier ones that hold it back. */
+  async sendFirst(id: string): Promise<void> {
+    await this.moveToFront(id);
+    await this.sender.retry(id);
+  }
+
+  /** Deletes a draft, a message or an unreadable record. No request for it leaves once this is called, unless the deletion fails. */
   async delete(id: string): Promise<void> {
     const item = this.storage.get(id);
-    if (item?.status === 'rejected') await this.drafts.discardResendOf(item);
-    await this.sender.withdraw(id);
+    if (item && isDraft(item)) return this.drafts.get(id)?.discard();
+    const resume = item && this.sender.pause(item);
+    await this.storage.remove(id).finally(resume);
   }
 
-  /** Stops sending and awaits every write. With `erase`, the drafts and messages go too. */
+  /** Takes no new message, stops sending and awaits every write. With `erase`, the drafts and messages go too. */
   async close({ erase }: { erase: boolean }): Promise<void> {
+    this.closing = { erase };
     await this.sender.stop();
     await this.drafts.settled();
     await this.storage.close();
     if (erase) await this.storage.erase();
+  }
+
+  private isErased(): boolean {
+    return this.closing?.erase === true;
+  }
+
+  private async moveToFront(id: string): Promise<void> {
+    if (!this.sender.view().heldBackIds.has(id)) return;
+    await this.storage.update(id, () => ({
+      position: this.storage.firstPosition() - 1,
+    }));
   }
 }

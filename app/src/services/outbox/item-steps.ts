@@ -19,9 +19,23 @@ export function recipientFromFormat1(addressee: unknown) {
   return { id, ...rest, knownAs: null, status: 'active', photoConsent: 'all' };
 }
 
-const toFormat2: FormatStep = ({ addressee, ...item }) => ({
+const toFormat2: FormatStep = ({
+  addressee,
+  text,
+  photos,
+  resendOf,
+  ...item
+}) => ({
   ...item,
+  messageId: item.id,
   recipient: recipientFromFormat1(addressee),
+  content: { text, photos },
+  position: item.status === 'draft_local' ? null : item.position,
+  serverMessage: null,
+  replaces: resendOf === null ? [] : [resendOf],
+  originalMayHaveArrived: false,
+  earlierReason: null,
+  supersededRecord: resendOf ?? undefined,
 });
 
 export const ITEM_STEPS = [toFormat2];

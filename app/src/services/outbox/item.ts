@@ -7,6 +7,7 @@ import {
 import * as v from 'valibot';
 import { FAILURE_CODES } from '../failure';
 import { storedFormat } from '../stored-format';
+import { ContentSchema, isEmpty } from './content';
 import { ITEM_STEPS } from './item-steps';
 
 const RecipientSchema = v.object({
@@ -19,19 +20,11 @@ const RecipientSchema = v.object({
   photoConsent: v.picklist(PHOTO_CONSENTS),
 }) satisfies v.GenericSchema<Recipient>;
 
-const PhotoSchema = v.object({
-  /** Its name in the owner's photo folder. */
-  file: v.string(),
-  width: v.number(),
-  height: v.number(),
-  isCollage: v.boolean(),
-  /** The server's path, once uploaded. */
-  path: v.nullable(v.string()),
-});
-
 const ItemSchema = v.object({
-  /** The message's id on the server too. */
+  /** Names the record, from the first key typed until delivery. */
   id: v.string(),
+  /** The id on the server. It equals `id` until a message that may have left is changed. */
+  messageId: v.string(),
   status: v.picklist(['draft_local', 'queued', 'rejected']),
   settingId: v.string(),
   settingName: v.string(),
@@ -39,40 +32,75 @@ const ItemSchema = v.object({
   authorName: v.string(),
   /** Null for a message to all. */
   recipient: v.nullable(RecipientSchema),
-  text: v.string(),
-  photos: v.array(PhotoSchema),
-  /** The id of the rejected message that this one replaces. */
-  resendOf: v.nullable(v.string()),
+  content: ContentSchema,
+  /** When it was queued or, for a draft that never was, last changed. */
   createdAt: v.string(),
-  /** The place in the queue. The clock can be changed, so it orders nothing. */
-  position: v.number(),
+  /** The place in the queue, which an edited message keeps. The clock can be changed, so it orders nothing. */
+  position: v.nullable(v.number()),
   attempts: v.number(),
   lastError: v.nullable(v.fallback(v.picklist(FAILURE_CODES), 'unexpected')),
+  /** The server's words for a refusal that this release has no words for. */
+  serverMessage: v.nullable(v.string()),
   /** For display; a timer does the waiting. */
   nextTryAt: v.nullable(v.number()),
-  /** A `POST /messages` was begun and the server has not refused it since. */
+  /** A `POST /messages` under `messageId` was begun and never answered. */
   mayHaveArrived: v.boolean(),
+  /** The ids of the earlier versions that the server may have, oldest first. */
+  replaces: v.array(v.string()),
+  /** One of those may be waiting for review, or published. */
+  originalMayHaveArrived: v.boolean(),
+  /** Why an administrator rejected or removed the message that this one corrects. */
+  earlierReason: v.nullable(v.string()),
+  /** Format 1 kept a refused message in a record beside its resend. That record is hidden, and goes with this one. */
+  supersededRecord: v.optional(v.string()),
 });
 
-/** What a draft is for. A user has one draft for each. */
+/** Whom a message is for. */
 export const DraftTargetSchema = v.pick(ItemSchema, [
   'settingId',
   'settingName',
   'recipient',
-  'resendOf',
 ]);
 
 export type DraftTarget = v.InferOutput<typeof DraftTargetSchema>;
-export type OutboxPhoto = v.InferOutput<typeof PhotoSchema>;
 export type OutboxItem = v.InferOutput<typeof ItemSchema>;
 
 export const itemFormat = storedFormat(ItemSchema, ITEM_STEPS);
 
+/** The fields of an item that has not been tried. */
+export const NO_FAILURE = {
+  attempts: 0,
+  lastError: null,
+  serverMessage: null,
+  nextTryAt: null,
+} satisfies Partial<OutboxItem>;
+
 export const isDraft = (item: OutboxItem): boolean =>
   item.status === 'draft_local';
 
-export const filesOf = (item?: OutboxItem): string[] =>
-  item?.photos.map(photo => photo.file) ?? [];
+/** A queued message that its author has opened to edit. */
+export const isEditOfQueued = (item: OutboxItem): boolean =>
+  isDraft(item) && item.position !== null;
+
+/** A draft that takes the place of a message which was queued, refused or sent. It counts as unsent. */
+export const isCorrection = (item: OutboxItem): boolean =>
+  isEditOfQueued(item) ||
+  (isDraft(item) && (item.lastError !== null || item.replaces.length > 0));
+
+/** Whether deleting the item could leave some version of it on its way to a family. */
+export const anyVersionMayHaveArrived = (item: OutboxItem): boolean =>
+  item.mayHaveArrived || item.originalMayHaveArrived;
+
+/** An empty draft is kept only to warn of a version that may have arrived. */
+export const isWorthKeeping = (item: OutboxItem): boolean =>
+  !isEmpty(item.content) || anyVersionMayHaveArrived(item);
+
+/** Equal for two messages to the same family, or to all families of the same setting. */
+export const recipientKey = ({
+  settingId,
+  recipient,
+}: Omit<DraftTarget, 'settingName'>): string =>
+  `${settingId} ${recipient?.familyId ?? ''}`;
 
 export const targetOf = (item: OutboxItem): DraftTarget =>
   v.parse(DraftTargetSchema, item);

@@ -4,7 +4,9 @@ import { SerialQueue } from '../../utils/serial-queue';
 import type { Device, PhotoFolder } from '../device/ports';
 import { Failure } from '../failure';
 import { keysUnder, OUTBOX_AREA, removeKeys } from '../storage-layout';
-import { filesOf, isDraft, itemFormat, type OutboxItem } from './item';
+import { filesOf } from './content';
+import { isWorthKeeping, itemFormat, type OutboxItem } from './item';
+import { byPosition } from './order';
 
 type CacheEvictor = () => Promise<unknown>;
 
@@ -14,6 +16,12 @@ export type CacheEvictors = Record<
   readonly CacheEvictor[]
 >;
 
+/** A record that is damaged, or that a newer release wrote. */
+export interface UnreadableRecord {
+  id: string;
+  isNewer: boolean;
+}
+
 /**
  * One user's drafts and unsent messages on disk: a key for each, and their photo files.
  * Changes happen one at a time, and show in memory only once they are stored.
@@ -21,14 +29,20 @@ export type CacheEvictors = Record<
 export class OutboxStorage {
   readonly changed = new Emitter();
   readonly photos: PhotoFolder;
+  /** They stay on disk untouched, with their photos. */
+  unreadable: readonly UnreadableRecord[] = [];
 
   private readonly byId = new Map<string, OutboxItem>();
-  private readonly damaged = new Set<string>();
-  /** Items whose latest note the disk did not take. */
-  private readonly notedOnly = new Set<string>();
+  /** Each with its stored text, if that could be read. */
+  private readonly unreadableById = new Map<
+    string,
+    UnreadableRecord & { text: string }
+  >();
+  private readonly filesInUse = new Set<ReadonlySet<string>>();
   private readonly queue = new SerialQueue();
   private readonly prefix: string;
   private ordered: OutboxItem[] | null = null;
+  private lastPosition = 0;
   private closed = false;
 
   constructor(
@@ -40,21 +54,26 @@ export class OutboxStorage {
     this.photos = device.keptPhotos(owner);
   }
 
-  /** In queue order, without those whose replacement is already queued. */
+  /** Drafts that were never queued, then the rest in queue order. */
   get items(): readonly OutboxItem[] {
     if (!this.ordered) {
       const all = [...this.byId.values()];
-      const replaced = new Set(all.map(replacedId));
+      const superseded = new Set(all.map(item => item.supersededRecord));
       this.ordered = all
-        .filter(({ id }) => !replaced.has(id))
-        .sort((a, b) => a.position - b.position);
+        .filter(({ id }) => !superseded.has(id))
+        .sort(byPosition);
     }
     return this.ordered;
   }
 
-  /** Entries that cannot be read. They stay on disk untouched. */
-  get unreadableIds(): string[] {
-    return [...this.damaged];
+  firstPosition(): number {
+    return this.items.find(item => item.position !== null)?.position ?? 0;
+  }
+
+  /** The place behind every other, including one that is still being written. */
+  nextPosition(): number {
+    const lastStored = this.items.at(-1)?.position ?? 0;
+    return (this.lastPosition = Math.max(this.lastPosition, lastStored) + 1);
   }
 
   get(id: string): OutboxItem | undefined {
@@ -65,45 +84,45 @@ export class OutboxStorage {
   async open(): Promise<void> {
     const keys = await keysUnder(this.device.store, this.prefix);
     await this.read(keys.map(key => key.slice(this.prefix.length)));
-    for (const item of this.items)
-      await tolerate('Dropping a replaced message', this.dropReplaced(item));
+    for (const item of this.items) {
+      const spare = isWorthKeeping(item) ? item.supersededRecord : item.id;
+      if (spare && this.byId.has(spare))
+        await tolerate('Removing a spare record', this.remove(spare));
+    }
     await tolerate('Removing unused photos', this.sweepPhotos());
   }
 
   /** Storage may have failed only for the moment. */
   async rereadUnreadable(): Promise<void> {
-    if (this.damaged.size > 0) await this.read(this.unreadableIds);
+    const ids = [...this.unreadableById.keys()];
+    if (ids.length > 0) await this.read(ids);
   }
 
   put(item: OutboxItem): Promise<void> {
     return this.change(async () => {
-      // Otherwise a refused message would be queued again after a restart, beside its replacement.
-      for (const noted of this.items)
-        if (this.notedOnly.has(noted.id)) await this.write(noted);
-      const earlierFiles = filesOf(this.byId.get(item.id));
+      const earlierFiles = this.filesOfRecord(item.id);
       await this.write(item);
       await this.removeUnused(earlierFiles);
     });
   }
 
-  /** Stores a change. An item that was removed meanwhile stays removed, and the result is undefined. */
+  /** Stores a change to the item as it is by then. One that was removed meanwhile stays removed, and the result is undefined. */
   update(
     id: string,
-    patch: Partial<OutboxItem>,
+    patchFor: (item: OutboxItem) => Partial<OutboxItem>,
   ): Promise<OutboxItem | undefined> {
     return this.change(async () => {
       const item = this.byId.get(id);
-      if (item) await this.write({ ...item, ...patch });
+      if (item) await this.write({ ...item, ...patchFor(item) });
       return this.byId.get(id);
     });
   }
 
   /** Like `update`, for what must show even when the disk is full: why a try failed. */
-  note(id: string, patch: Partial<OutboxItem>): Promise<void> {
+  noteFailure(id: string, patch: Partial<OutboxItem>): Promise<void> {
     return this.queue.run(async () => {
       const item = this.byId.get(id);
       if (!item || this.closed) return;
-      this.notedOnly.add(id);
       this.show({ ...item, ...patch });
       await tolerate('Noting a failure', this.write({ ...item, ...patch }));
     });
@@ -112,23 +131,10 @@ export class OutboxStorage {
   /** The record goes first: a crash then leaves a spare file, never a message without its photo. */
   remove(id: string): Promise<void> {
     return this.change(async () => {
-      await removeKeys(this.device.store, [this.prefix + id]).catch(() => {
-        throw new Failure('device_storage');
-      });
-      const files = filesOf(this.byId.get(id));
-      this.byId.delete(id);
-      this.damaged.delete(id);
-      this.notedOnly.delete(id);
-      this.announce();
-      await this.removeUnused(files);
+      const superseded = this.byId.get(id)?.supersededRecord;
+      if (superseded) await this.removeRecord(superseded);
+      await this.removeRecord(id);
     });
-  }
-
-  /** Once a message is queued in place of a refused one, that one must not be sent again. */
-  async dropReplaced(item: OutboxItem): Promise<void> {
-    const id = replacedId(item);
-    if (id && (this.byId.has(id) || this.damaged.has(id)))
-      await this.remove(id);
   }
 
   /** Copies an image into the user's folder and returns its name there. */
@@ -142,9 +148,17 @@ export class OutboxStorage {
     });
   }
 
-  /** Removes those of these files that no item shows. */
-  releasePhotos(files: string[]): Promise<void> {
-    return this.queue.run(() => this.removeUnused(files));
+  /** Keeps the files in this set, which may grow, though no record names them. Returns the function that ends this. */
+  reserveFiles(files: ReadonlySet<string>): () => void {
+    this.filesInUse.add(files);
+    return () => void this.filesInUse.delete(files);
+  }
+
+  /** Removes those of these files that nothing needs. */
+  releasePhotos(files: Iterable<string>): Promise<void> {
+    return this.queue.run(async () => {
+      if (!this.closed) await this.removeUnused(files);
+    });
   }
 
   /** Awaits the changes begun so far and refuses later ones. */
@@ -169,13 +183,15 @@ export class OutboxStorage {
     return this.queue.run(async () => {
       await Promise.all(
         ids.map(async id => {
-          const stored = await this.device.store
+          const text = await this.device.store
             .getItem(this.prefix + id)
             .catch(() => '');
-          const item = itemFormat.parse(stored).value;
-          this.damaged.delete(id);
+          const { state, value: item } = itemFormat.parse(text);
+          this.unreadableById.delete(id);
+          const isNewer = state === 'newer';
           if (item?.id === id) this.byId.set(id, item);
-          else if (stored !== null) this.damaged.add(id);
+          else if (text !== null)
+            this.unreadableById.set(id, { id, isNewer, text });
         }),
       );
       this.announce();
@@ -187,8 +203,23 @@ export class OutboxStorage {
     await writeEvictingCaches(this.cacheEvictors.forRecord, () =>
       this.device.store.setItem(this.prefix + item.id, stored),
     );
-    this.notedOnly.delete(item.id);
     this.show(item);
+  }
+
+  private async removeRecord(id: string): Promise<void> {
+    await removeKeys(this.device.store, [this.prefix + id]).catch(() => {
+      throw new Failure('device_storage');
+    });
+    const files = this.filesOfRecord(id);
+    this.byId.delete(id);
+    this.unreadableById.delete(id);
+    this.announce();
+    await this.removeUnused(files);
+  }
+
+  private filesOfRecord(id: string): string[] {
+    const item = this.byId.get(id);
+    return item ? filesOf(item.content) : [];
   }
 
   private show(item: OutboxItem): void {
@@ -198,27 +229,33 @@ export class OutboxStorage {
 
   private announce(): void {
     this.ordered = null;
+    if (this.unreadable.length + this.unreadableById.size > 0)
+      this.unreadable = [...this.unreadableById.values()].map(
+        ({ id, isNewer }) => ({ id, isNewer }),
+      );
     this.changed.emit();
   }
 
   private async sweepPhotos(): Promise<void> {
     // Any file might belong to an entry that cannot be read.
-    if (this.damaged.size > 0) return;
+    if (this.unreadableById.size > 0) return;
     const files = await this.photos.list();
     await this.releasePhotos(files.map(entry => entry.name));
   }
 
-  private async removeUnused(files: string[]): Promise<void> {
+  private async removeUnused(files: Iterable<string>): Promise<void> {
     const unused = new Set(files);
-    for (const { photos } of this.byId.values())
-      for (const { file } of photos) unused.delete(file);
+    for (const reserved of this.filesInUse)
+      for (const file of reserved) unused.delete(file);
+    if (unused.size === 0) return;
+    for (const { content } of this.byId.values())
+      for (const file of filesOf(content)) unused.delete(file);
+    for (const { text } of this.unreadableById.values())
+      for (const file of unused) if (text.includes(file)) unused.delete(file);
     if (unused.size > 0)
       await tolerate('Removing photos', this.photos.remove([...unused]));
   }
 }
-
-const replacedId = (item: OutboxItem): string | null =>
-  isDraft(item) ? null : item.resendOf;
 
 async function writeEvictingCaches(
   cacheEvictors: readonly CacheEvictor[],

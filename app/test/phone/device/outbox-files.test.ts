@@ -19,7 +19,7 @@ describe('a queued photo', () => {
   beforeEach(async () => {
     await signIn();
     phoneSystem.connect('none');
-    [{ file }] = (await postPhoto('tulips')).photos;
+    [{ file }] = (await postPhoto('tulips')).content.photos;
   });
 
   async function joinWifi() {

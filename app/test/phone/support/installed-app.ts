@@ -56,11 +56,10 @@ export async function postPhoto(content = 'a photo') {
     settingId: 'maple',
     settingName: 'Maple Example House',
     recipient: null,
-    resendOf: null,
   });
-  await draft.setText('Tea in the garden');
-  const size = { width: 8, height: 8, isCollage: false };
-  await draft.addPhoto({ source: picked.uri, ...size });
+  const file = await draft.keepPhoto(picked.uri);
+  const photo = { file, width: 8, height: 8, isCollage: false, path: null };
+  await draft.change(() => ({ text: 'Tea in the garden', photos: [photo] }));
   await outbox.publish(draft);
   return draft.item;
 }

@@ -1,0 +1,57 @@
+import type { PropsWithChildren } from 'react';
+import { useTranslation } from 'react-i18next';
+import { describeFailure } from '../../i18n';
+import { Failure } from '../../services/failure';
+import { canOnlyGoAsNew } from '../../services/outbox/corrections';
+import {
+  anyVersionMayHaveArrived,
+  isDraft,
+  type OutboxItem,
+} from '../../services/outbox/item';
+import { AppText } from '../basics/AppText';
+import { Notice } from '../basics/Notice';
+
+interface ItemProps extends PropsWithChildren {
+  item: OutboxItem;
+}
+
+/** Why the last try at sending an item failed. Children are further lines. */
+export function LastErrorNotice({ item, children }: ItemProps) {
+  const { t } = useTranslation();
+  const { lastError, serverMessage, status } = item;
+  if (!lastError) return null;
+  const failure = new Failure(lastError, {
+    serverMessage: serverMessage ?? undefined,
+  });
+  return (
+    <Notice
+      tone={status === 'queued' ? 'waiting' : 'bad'}
+      text={describeFailure(failure)}
+    >
+      {canOnlyGoAsNew(item) && (
+        <AppText face="detail">{t('outbox.goesAsNew')}</AppText>
+      )}
+      {children}
+    </Notice>
+  );
+}
+
+/** What the author of a correction must know of the message that it corrects. For any other item it shows nothing. */
+export function CorrectionNotices({ item }: ItemProps) {
+  const { t } = useTranslation();
+  if (!isDraft(item)) return null;
+  return (
+    <>
+      <LastErrorNotice item={item} />
+      {!!item.earlierReason && (
+        <Notice
+          tone="info"
+          text={t('outbox.earlierReason', { reason: item.earlierReason })}
+        />
+      )}
+      {anyVersionMayHaveArrived(item) && (
+        <Notice tone="waiting" text={t('outbox.originalMayHaveArrived')} />
+      )}
+    </>
+  );
+}

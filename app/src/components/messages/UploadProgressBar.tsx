@@ -1,0 +1,45 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { UploadProgress } from '../../services/outbox/delivery';
+import { colors } from '../../theme';
+import { AppText } from '../basics/AppText';
+
+interface UploadProgressBarProps {
+  progress: UploadProgress;
+}
+
+/** "Photo 2 of 6", and a bar for all six. */
+export function UploadProgressBar({ progress }: UploadProgressBarProps) {
+  const { t } = useTranslation();
+  const { photo, photos, fraction } = progress;
+  const label = t('outbox.photoProgress', { photo, photos });
+  const percent = Math.round(fraction * 100);
+  return (
+    <View style={styles.progress}>
+      <AppText face="detail">{label}</AppText>
+      <View
+        role="progressbar"
+        aria-label={label}
+        aria-valuemin={0}
+        aria-valuemax={100}
+        aria-valuenow={percent}
+        style={styles.track}
+      >
+        <View style={[styles.done, { width: `${percent}%` }]} />
+      </View>
+    </View>
+  );
+}
+
+const BAR_HEIGHT = 6;
+
+const styles = StyleSheet.create({
+  progress: { gap: 4 },
+  track: {
+    height: BAR_HEIGHT,
+    borderRadius: BAR_HEIGHT / 2,
+    overflow: 'hidden',
+    backgroundColor: colors.hairline,
+  },
+  done: { height: BAR_HEIGHT, backgroundColor: colors.brand },
+});

@@ -1,0 +1,47 @@
+// The questions about an outbox item that both its card and the composer ask.
+import i18next from 'i18next';
+import { describeFailure } from '../i18n';
+import type { Outbox, PublishResult } from '../services/outbox';
+import type { OutboxItem } from '../services/outbox/item';
+import { confirm, showToast } from './overlays';
+
+/** For a message that an earlier one holds back. */
+export async function offerToSendFirst(
+  outbox: Outbox,
+  id: string,
+): Promise<void> {
+  const { t } = i18next;
+  const agreed = await confirm({
+    title: t('outbox.sendFirstQuestion'),
+    body: t('outbox.sendFirstBody'),
+    action: t('outbox.sendFirst'),
+    decline: t('outbox.keepOrder'),
+    harmless: true,
+  });
+  if (agreed)
+    outbox
+      .sendFirst(id)
+      .catch(error => showToast(describeFailure(error), 'bad'));
+}
+
+/** Tells the author why a message that they have just published waits. The server's answer has its own toast, whenever it comes. */
+export function announceWaiting(
+  outbox: Outbox,
+  id: string,
+  { outcome }: PublishResult,
+): void {
+  if (outcome === 'waiting') showToast(i18next.t('sent.waiting'), 'waiting');
+  else if (outcome === 'held_back') void offerToSendFirst(outbox, id);
+}
+
+/** What deleting this item leaves behind that its author might not expect, or null. */
+export function deletionWarning(item: OutboxItem): string | null {
+  const { t } = i18next;
+  if (item.lastError === 'original_published')
+    return t('outbox.deleteOriginalStays');
+  if (item.mayHaveArrived) return t('outbox.deleteMayHaveArrived');
+  if (item.originalMayHaveArrived) return t('outbox.deleteOriginalMayStay');
+  const replacesUnsent = item.position !== null || item.lastError !== null;
+  if (replacesUnsent) return t('outbox.deleteBody');
+  return item.replaces.length > 0 ? t('outbox.deleteCorrection') : null;
+}
