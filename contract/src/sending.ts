@@ -20,14 +20,24 @@ export const recipientOf = (
 /** Each is also the error code with which the server refuses. */
 export type SendProblem = 'resident_deactivated' | 'photos_not_allowed';
 
+type Restrictions =
+  Pick<Recipient, 'status' | 'photoConsent'> | null | undefined;
+
 /** Why content with this many photos may not go to this recipient, or null. Without a recipient it goes to all families. */
 export function sendProblem(
   photoCount: number,
-  recipient: Pick<Recipient, 'status' | 'photoConsent'> | null | undefined,
+  recipient: Restrictions,
 ): SendProblem | null {
-  if (!recipient) return null;
-  if (recipient.status !== 'active') return 'resident_deactivated';
-  return photoCount > 0 && recipient.photoConsent === 'none'
+  if (recipient && recipient.status !== 'active') return 'resident_deactivated';
+  return editProblem(photoCount, recipient);
+}
+
+/** The same for an edit, which stays possible after the resident is deactivated. */
+export function editProblem(
+  photoCount: number,
+  recipient: Restrictions,
+): 'photos_not_allowed' | null {
+  return photoCount > 0 && recipient?.photoConsent === 'none'
     ? 'photos_not_allowed'
     : null;
 }

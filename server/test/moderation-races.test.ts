@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { MessageHistoryService } from '../src/messages/message-history.service';
+import { historyOf } from '../src/messages/message-history';
 import { RESIDENTS } from './support/fixtures';
 import { homeForEachTest } from './support/suite';
 
@@ -100,8 +100,8 @@ async function expectOneWinnerPerRace(player: Player): Promise<void> {
   for (const { read, body } of player.won('approve'))
     expect(body.text).toBe(read.text);
 
-  const history = home.standIn.app.get(MessageHistoryService);
-  const recorded = (await history.entriesOf(player.draft.id)) ?? [];
+  const recorded =
+    (await historyOf(home.standIn.database.read, player.draft.id)) ?? [];
   const done = player.wins.filter(
     win => win.action !== 'submit' || win.status === 201,
   );

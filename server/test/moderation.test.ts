@@ -1,4 +1,3 @@
-import { MessageHistoryService } from '../src/messages/message-history.service';
 import { RESIDENTS } from './support/fixtures';
 import {
   atOnce,
@@ -29,6 +28,7 @@ test('an edit keeps the author, the status and the recipient; approval publishes
     text: 'Better words',
     version: 2,
     editedBy: 'ada',
+    editedByName: 'Ada Example',
     editedAt: expect.any(String),
   });
 
@@ -228,12 +228,14 @@ test('the record has who did what, and nothing of refused attempts or repeats', 
   const { publishedAt } = (await home.admin.approve(id)).body;
   await home.secondAdmin.remove(id);
 
-  const history = home.standIn.app.get(MessageHistoryService);
-  expect(await history.entriesOf(id)).toMatchObject([
+  const history = await home.admin.get(`/messages/${id}/history`);
+  expect(history.body.items).toMatchObject([
     { action: 'submit', actorName: 'Rita Example', at: submittedAt },
     { action: 'edit', actorId: 'ada', at: editedAt, textBefore: 'First words' },
     { action: 'approve', actorId: 'ada', at: publishedAt, textBefore: null },
     { action: 'remove', actorId: 'ben', actorName: 'Ben Example' },
   ]);
-  expect(await history.entriesOf(crypto.randomUUID())).toBeNull();
+  expect(await home.willowAdmin.get(`/messages/${id}/history`)).toMatchObject(
+    refused('not_found'),
+  );
 });

@@ -54,6 +54,13 @@ describe('a new message', () => {
       editedAt: null,
       handledBy: null,
       rejectionSeen: false,
+      removeReason: null,
+      earlierReason: null,
+      replaces: null,
+      replacedBy: null,
+      editedByName: null,
+      handledByName: null,
+      handledAt: null,
     });
     expect(body.submittedAt >= before).toBe(true);
     expect((await home.regular.get(`/messages/${body.id}`)).body).toEqual(body);

@@ -1,45 +1,59 @@
-import type { Compilable, CompiledQuery } from 'kysely';
-import type { Engine, Queries, Work } from './engine';
+import { AsyncLocalStorage } from 'node:async_hooks';
+import type { Engine, Locks, Queries, Work } from './engine';
+import { PreparedQuery, type QueryTemplate } from './prepared-query';
 
-/** Stands where a prepared query takes an argument. */
-class Slot {
-  constructor(readonly name: string) {}
+/** The operator's commands hold it alone. Writes to messages share it, so that neither runs during the other. */
+export const OPERATOR_LOCK = 'operator';
+
+const runningWrite = new AsyncLocalStorage<{ isOpen: boolean }>();
+
+const tracked =
+  <Result>(work: Work<Result>): Work<Result> =>
+  async tx => {
+    const write = { isOpen: true };
+    try {
+      return await runningWrite.run(write, work, tx);
+    } finally {
+      write.isOpen = false;
+    }
+  };
+
+/** Such a query would wait for ever on SQLite, and miss the transaction on PostgreSQL. */
+function refuseInsideWrite(): void {
+  if (runningWrite.getStore()?.isOpen)
+    throw new Error('A query inside a write must use the write’s `tx`.');
 }
 
-const SLOTS = new Proxy({}, { get: (_, name: string) => new Slot(name) });
-
-/** Gets placeholders for `args`: it may hand them to the query as values, but not compute with them. */
-export type QueryTemplate<Args, Row> = (
-  db: Queries,
-  args: Args,
-) => Compilable<Row>;
-
 export class Database {
-  /** For reading. Writes go through `write`, and never use this inside it: on SQLite it would wait for ever. */
-  readonly read: Queries;
-  private readonly compiled = new WeakMap<object, CompiledQuery>();
+  private readonly prepared = new WeakMap<object, unknown>();
 
-  constructor(private readonly engine: Engine) {
-    this.read = engine.queries;
+  constructor(private readonly engine: Engine) {}
+
+  /** For reading outside a write. Inside one it throws, as a second write does. */
+  get read(): Queries {
+    refuseInsideWrite();
+    return this.engine.queries;
   }
 
   get engineName(): Engine['name'] {
     return this.engine.name;
   }
 
-  /** One transaction, on disk when it resolves. By itself it stops no race: use a conditional statement or `writeLocked`. */
-  write<Result>(work: Work<Result>): Promise<Result> {
-    return this.engine.transact(work);
+  /** One transaction, on disk when it resolves. Without locks it stops no race: use a conditional statement then. */
+  write<Result>(work: Work<Result>, locks?: Locks): Promise<Result> {
+    refuseInsideWrite();
+    return this.engine.transact(tracked(work), locks);
   }
 
   /** A transaction that first waits for all others with the same lock name, in any process. */
   writeLocked<Result>(lock: string, work: Work<Result>): Promise<Result> {
-    return this.engine.transact(work, lock);
+    return this.write(work, { exclusive: [lock] });
   }
 
   /** Like `write` for work of exactly one statement, without PostgreSQL's round trips to begin and commit. */
   writeStatement<Result>(work: Work<Result>): Promise<Result> {
-    return this.engine.runStatement(work);
+    refuseInsideWrite();
+    return this.engine.runStatement(tracked(work));
   }
 
   /** For busy queries. Each template, a module-level constant, is built, compiled and planned once. */
@@ -48,20 +62,22 @@ export class Database {
     args: NoInfer<Args>,
     tx = this.read,
   ): Promise<Row[]> {
-    let query = this.compiled.get(template);
-    if (!query) {
-      query = template(this.read, SLOTS as Args).compile();
-      this.engine.keepPrepared(query.sql);
-      this.compiled.set(template, query);
-    }
-    const parameters = query.parameters.map(value =>
-      value instanceof Slot ? args[value.name as keyof Args] : value,
-    );
-    const { rows } = await tx.executeQuery({ ...query, parameters });
-    return rows as Row[];
+    const query = this.prepare(template).withArgs(args);
+    return (await tx.executeQuery(query)).rows;
   }
 
   close(): Promise<void> {
     return this.engine.close();
+  }
+
+  private prepare<Args extends object, Row>(
+    template: QueryTemplate<Args, Row>,
+  ): PreparedQuery<Args, Row> {
+    const known = this.prepared.get(template);
+    if (known) return known as PreparedQuery<Args, Row>;
+    const query = new PreparedQuery(this.engine.queries, template);
+    this.engine.keepPrepared(query.compiled.sql);
+    this.prepared.set(template, query);
+    return query;
   }
 }

@@ -11,7 +11,7 @@ import type { FeedReader } from '../access/callers';
 import { OpenTo } from '../access/open-to';
 import { invalidField } from '../common/api-error';
 import { Replies } from '../http/replies';
-import { PhotoParamDto, PhotoQueryDto } from '../media/dto/photo-requests.dto';
+import { PhotoQueryDto } from '../media/dto/photo-requests.dto';
 import { jpegReply, RepliesWithJpeg } from '../media/jpeg-reply';
 import { FeedPageDto, FeedQueryDto } from './dto/feed.dto';
 import { FamilyFeedService, type FamilyPass } from './family-feed.service';
@@ -42,7 +42,7 @@ export class FamilyFeedController {
   @RepliesWithJpeg("A photo from that family's feed")
   async photo(
     @Pass() pass: FamilyPass,
-    @Param() { path }: PhotoParamDto,
+    @Param('path') path: string,
     @Query() { size }: PhotoQueryDto,
   ) {
     return jpegReply(await this.feed.photo(pass, path, size));

@@ -1,10 +1,11 @@
-import type { Page } from '@care/contract';
+import type { Page, PhotoSize } from '@care/contract';
 import { Injectable } from '@nestjs/common';
 import { ApiError } from '../common/api-error';
 import { Database } from '../database/database';
+import { isFeedPaused } from '../database/feed-pause';
 import type { MessageRow } from '../database/tables';
-import { PhotoFiles, type PhotoSize } from '../media/photo-files';
-import { toStaffMessage } from '../messages/message-view';
+import { PhotoSizesService } from '../media/photo-sizes.service';
+import { toStaffMessage } from '../messages/message-row';
 import { NEWEST, startAt, toPage } from '../messages/paging';
 import { listCommunityWall, listFamilyWall } from '../walls/wall-queries';
 import { FEED_FIELDS, type FeedPostDto } from './dto/feed.dto';
@@ -13,6 +14,9 @@ export interface FamilyPass {
   settingId: string;
   familyCode: string;
 }
+
+const PAUSED =
+  'The family feed is paused after a restore, and families see nothing. The operator ends the pause with "feed resume"';
 
 function toFeedPost(row: MessageRow): FeedPostDto {
   const message = toStaffMessage(row);
@@ -27,7 +31,7 @@ const newestFirst = (a: MessageRow, b: MessageRow): number =>
 export class FamilyFeedService {
   constructor(
     private readonly database: Database,
-    private readonly files: PhotoFiles,
+    private readonly photos: PhotoSizesService,
   ) {}
 
   /** The community wall and the family's own, as one list. */
@@ -68,16 +72,19 @@ export class FamilyFeedService {
       .limit(1)
       .executeTakeFirst();
     if (!shown) throw new ApiError('not_found');
-    return this.files.read(shown.path, size);
+    return this.photos.read(shown.path, size);
   }
 
   /** Whose posts the code opens, and the time from which it opens none. */
   private async scopeOf({ settingId, familyCode }: FamilyPass) {
+    if (await isFeedPaused(this.database.read))
+      throw new ApiError('unavailable', { message: PAUSED });
     const resident = await this.database.read
       .selectFrom('residents')
       .select(['familyId', 'deactivatedAt'])
       .where('settingId', '=', settingId)
       .where('familyCode', '=', familyCode)
+      .where('erasedAt', 'is', null)
       .executeTakeFirst();
     if (!resident)
       throw new ApiError('not_found', { message: 'Unknown family code' });

@@ -1,30 +1,13 @@
+import { sql, type SqlBool } from 'kysely';
 import type { Queries } from '../database/engine';
-import type { MessageRow } from '../database/tables';
+import { MESSAGE_COLUMNS } from './message-row';
 
-/** Named one by one: PostgreSQL refuses a prepared `select *` once a migration adds a column. */
-export const MESSAGE_COLUMNS = [
-  'id',
-  'settingId',
-  'authorId',
-  'authorName',
-  'kind',
-  'familyId',
-  'text',
-  'media',
-  'status',
-  'rejectReason',
-  'version',
-  'createdAt',
-  'submittedAt',
-  'publishedAt',
-  'editedBy',
-  'editedAt',
-  'handledBy',
-  'rejectionSeen',
-] as const satisfies (keyof MessageRow)[];
-
+/** Names the columns: PostgreSQL refuses a prepared `select *` once a migration adds one. */
 export const selectMessages = (db: Queries) =>
   db.selectFrom('messages').select(MESSAGE_COLUMNS);
 
 export const findMessage = (db: Queries, { id }: { id: string }) =>
   selectMessages(db).where('id', '=', id);
+
+/** Spelled as in the index `unseenBadNews`, or SQLite would not use that index. */
+export const IS_UNSEEN_BAD_NEWS = sql<SqlBool>`status in ('rejected', 'removed') and "rejectionSeen" = 0`;

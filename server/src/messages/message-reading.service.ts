@@ -1,39 +1,21 @@
-import { can, type Page, type StaffMessage } from '@care/contract';
+import {
+  can,
+  type HistoryEntry,
+  type Page,
+  type StaffMessage,
+} from '@care/contract';
 import { Injectable } from '@nestjs/common';
-import { sql } from 'kysely';
 import type { SettingMember } from '../access/callers';
 import { ApiError } from '../common/api-error';
-import { Database, type QueryTemplate } from '../database/database';
-import type { Queries } from '../database/engine';
+import { Database } from '../database/database';
 import type { MessageRow } from '../database/tables';
-import { findMessage, selectMessages } from './message-queries';
-import {
-  NEWEST,
-  OLDEST,
-  pageFrom,
-  startAt,
-  toPage,
-  type Position,
-} from './paging';
+import type { MessageListQueryDto } from './dto/message-requests.dto';
+import { readableBy } from './message-access';
+import { historyOf } from './message-history';
+import { MESSAGE_LISTS } from './message-lists';
+import { findMessage } from './message-queries';
+import { NEWEST, OLDEST, startAt, toPage } from './paging';
 import { RecipientsService } from './recipients.service';
-
-type ListArgs = Position & Pick<SettingMember, 'settingId' | 'userId'>;
-
-const listReviewQueue = (db: Queries, args: ListArgs) =>
-  pageFrom(selectMessages(db), 'submittedAt', 'asc', args)
-    .where('settingId', '=', args.settingId)
-    .where('status', '=', sql.lit('pending_review'));
-
-const listOwnMessages = (db: Queries, args: ListArgs) =>
-  pageFrom(selectMessages(db), 'submittedAt', 'desc', args)
-    .where('settingId', '=', args.settingId)
-    .where('authorId', '=', args.userId);
-
-const mayRead = (member: SettingMember, row: MessageRow): boolean =>
-  row.settingId === member.settingId &&
-  (row.status === 'published' ||
-    row.authorId === member.userId ||
-    can(member.role, 'moderate'));
 
 @Injectable()
 export class MessageReadingService {
@@ -42,54 +24,34 @@ export class MessageReadingService {
     private readonly recipients: RecipientsService,
   ) {}
 
-  reviewQueue(member: SettingMember, after?: string) {
-    if (!can(member.role, 'moderate')) throw new ApiError('forbidden');
-    return this.list(listReviewQueue, { ...member, ...startAt(after, OLDEST) });
-  }
-
-  ownMessages(member: SettingMember, before?: string) {
-    const start = startAt(before, NEWEST);
-    return this.list(listOwnMessages, { ...member, ...start });
+  async list(
+    member: SettingMember,
+    { view, after, before }: MessageListQueryDto,
+  ): Promise<Page<StaffMessage>> {
+    const { ability, column, direction, template } = MESSAGE_LISTS[view];
+    if (!can(member.role, ability)) throw new ApiError('forbidden');
+    const start =
+      direction === 'asc' ? startAt(after, OLDEST) : startAt(before, NEWEST);
+    const args = { ...member, ...start };
+    const rows = await this.database.runPrepared(template, args);
+    const { items, next } = toPage(rows, column);
+    return { items: await this.recipients.present(items), next };
   }
 
   async one(member: SettingMember, id: string): Promise<StaffMessage> {
     return this.recipients.presentOne(await this.readable(member, id));
   }
 
-  /** Does nothing to a message that is not rejected, so a later rejection still shows as new. */
-  async markRejectionSeen(member: SettingMember, id: string): Promise<void> {
-    const row = await this.readable(member, id);
-    if (row.authorId !== member.userId)
-      throw new ApiError('forbidden', {
-        message: 'Only its author can mark a rejection as seen',
-      });
-    if (row.status !== 'rejected') return;
-    await this.database.writeStatement(tx =>
-      tx
-        .updateTable('messages')
-        .set({ rejectionSeen: 1 })
-        .where('id', '=', row.id)
-        .execute(),
-    );
+  async history(admin: SettingMember, id: string): Promise<HistoryEntry[]> {
+    await this.readable(admin, id);
+    return (await historyOf(this.database.read, id)) ?? [];
   }
 
   private async readable(
     member: SettingMember,
     id: string,
   ): Promise<MessageRow> {
-    const [row] = await this.database.runPrepared(findMessage, {
-      id: id.toLowerCase(),
-    });
-    if (row && mayRead(member, row)) return row;
-    throw new ApiError('not_found');
-  }
-
-  private async list(
-    template: QueryTemplate<ListArgs, MessageRow>,
-    args: ListArgs,
-  ): Promise<Page<StaffMessage>> {
-    const rows = await this.database.runPrepared(template, args);
-    const { items, next } = toPage(rows, 'submittedAt');
-    return { items: await this.recipients.present(items), next };
+    const [row] = await this.database.runPrepared(findMessage, { id });
+    return readableBy(member, row);
   }
 }

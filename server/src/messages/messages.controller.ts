@@ -10,7 +10,7 @@ import {
   Query,
   Res,
 } from '@nestjs/common';
-import { ApiOkResponse } from '@nestjs/swagger';
+import { ApiBody, ApiOkResponse } from '@nestjs/swagger';
 import type { Response } from 'express';
 import type { SettingMember, SettingVisitor } from '../access/callers';
 import { AlsoAfterSwitchUser, Caller, OpenTo } from '../access/open-to';
@@ -19,13 +19,19 @@ import {
   ApprovalDto,
   EditDto,
   MessageListQueryDto,
-  MessageParamDto,
   RejectionDto,
+  RemovalQueryDto,
   SubmissionDto,
 } from './dto/message-requests.dto';
-import { MessagePageDto, StaffMessageDto } from './dto/staff-message.dto';
+import {
+  HistoryDto,
+  MessagePageDto,
+  StaffMessageDto,
+} from './dto/staff-message.dto';
+import { MessageIdPipe } from './message-id.pipe';
 import { MessageReadingService } from './message-reading.service';
 import { ModerationService } from './moderation.service';
+import { OwnMessagesService } from './own-messages.service';
 import { SubmissionService } from './submission.service';
 
 @Controller('messages')
@@ -33,6 +39,7 @@ export class StaffMessagesController {
   constructor(
     private readonly submission: SubmissionService,
     private readonly moderation: ModerationService,
+    private readonly ownMessages: OwnMessagesService,
     private readonly reading: MessageReadingService,
   ) {}
 
@@ -43,7 +50,7 @@ export class StaffMessagesController {
   @ApiOkResponse({
     type: StaffMessageDto,
     description:
-      'Already stored. An author who has left gets only `id` and `status`.',
+      'Already stored. Only `id` and `status` if the author has left, or the message was erased or corrected before it arrived.',
   })
   async submit(
     @Caller() author: SettingVisitor,
@@ -58,27 +65,48 @@ export class StaffMessagesController {
   @Get()
   @OpenTo('take_part')
   @Replies(
-    "The review queue (administrators; `after`) or one's own messages (`before`)",
+    'A list of messages. `review` pages by `after`, the others by `before`',
     MessagePageDto,
   )
   list(@Caller() member: SettingMember, @Query() query: MessageListQueryDto) {
-    return query.view === 'review'
-      ? this.reading.reviewQueue(member, query.after)
-      : this.reading.ownMessages(member, query.before);
+    return this.reading.list(member, query);
   }
 
   @Get(':id')
   @OpenTo('take_part')
   @Replies('One message', StaffMessageDto)
-  one(@Caller() member: SettingMember, @Param() { id }: MessageParamDto) {
+  one(@Caller() member: SettingMember, @Param('id', MessageIdPipe) id: string) {
     return this.reading.one(member, id);
+  }
+
+  @Get(':id/history')
+  @OpenTo('moderate')
+  @Replies('Who did what to a message, oldest first', HistoryDto)
+  async history(
+    @Caller() admin: SettingMember,
+    @Param('id', MessageIdPipe) id: string,
+  ) {
+    return { items: await this.reading.history(admin, id) };
+  }
+
+  @Post(':id/withdraw')
+  @OpenTo('take_part')
+  @Replies("Take back one's own pending message", StaffMessageDto)
+  withdraw(
+    @Caller() author: SettingMember,
+    @Param('id', MessageIdPipe) id: string,
+  ) {
+    return this.ownMessages.withdraw(author, id);
   }
 
   @Post(':id/seen')
   @OpenTo('take_part')
-  @Replies('Note that the author has seen the rejection')
-  seen(@Caller() author: SettingMember, @Param() { id }: MessageParamDto) {
-    return this.reading.markRejectionSeen(author, id);
+  @Replies('Note that the author has seen the rejection or removal')
+  seen(
+    @Caller() author: SettingMember,
+    @Param('id', MessageIdPipe) id: string,
+  ) {
+    return this.ownMessages.markSeen(author, id);
   }
 
   @Patch(':id')
@@ -86,7 +114,7 @@ export class StaffMessagesController {
   @Replies('Edit a pending or published message', StaffMessageDto)
   edit(
     @Caller() admin: SettingMember,
-    @Param() { id }: MessageParamDto,
+    @Param('id', MessageIdPipe) id: string,
     @Body() edit: EditDto,
   ) {
     return this.moderation.edit(admin, id, edit);
@@ -97,10 +125,10 @@ export class StaffMessagesController {
   @Replies('Publish a pending message', StaffMessageDto)
   approve(
     @Caller() admin: SettingMember,
-    @Param() { id }: MessageParamDto,
+    @Param('id', MessageIdPipe) id: string,
     @Body() approval: ApprovalDto,
   ) {
-    return this.moderation.approve(admin, id, approval);
+    return this.moderation.decide(admin, id, 'approve', approval);
   }
 
   @Post(':id/reject')
@@ -108,16 +136,25 @@ export class StaffMessagesController {
   @Replies('Reject a pending message', StaffMessageDto)
   reject(
     @Caller() admin: SettingMember,
-    @Param() { id }: MessageParamDto,
+    @Param('id', MessageIdPipe) id: string,
     @Body() rejection: RejectionDto,
   ) {
-    return this.moderation.reject(admin, id, rejection);
+    return this.moderation.decide(admin, id, 'reject', rejection);
   }
 
   @Delete(':id')
   @OpenTo('moderate')
   @Replies('Take a published message off its wall', StaffMessageDto)
-  takeDown(@Caller() admin: SettingMember, @Param() { id }: MessageParamDto) {
-    return this.moderation.remove(admin, id);
+  @ApiBody({ type: RejectionDto, required: false })
+  takeDown(
+    @Caller() admin: SettingMember,
+    @Param('id', MessageIdPipe) id: string,
+    @Query() query: RemovalQueryDto,
+    @Body() { version, reason }: RejectionDto,
+  ) {
+    return this.moderation.decide(admin, id, 'remove', {
+      version: query.version ? Number(query.version) : version,
+      reason,
+    });
   }
 }

@@ -1,18 +1,22 @@
 import { Module } from '@nestjs/common';
-import { MessageHistoryService } from './message-history.service';
+import { MediaModule } from '../media/media.module';
 import { MessageReadingService } from './message-reading.service';
+import { MessageTransactions } from './message-transactions.service';
 import { StaffMessagesController } from './messages.controller';
 import { ModerationService } from './moderation.service';
+import { OwnMessagesService } from './own-messages.service';
 import { RecipientsService } from './recipients.service';
 import { SubmissionService } from './submission.service';
 
 @Module({
+  imports: [MediaModule],
   controllers: [StaffMessagesController],
   providers: [
     SubmissionService,
     ModerationService,
     MessageReadingService,
-    MessageHistoryService,
+    OwnMessagesService,
+    MessageTransactions,
     RecipientsService,
   ],
   exports: [RecipientsService],

@@ -1,153 +1,129 @@
 import {
+  contentOf,
   EDITABLE_STATUSES,
+  editProblem,
   isBlank,
+  sendProblem,
   TRANSITIONS,
   type MessageStatus,
   type StaffMessage,
+  type Verdict,
 } from '@care/contract';
 import { Injectable } from '@nestjs/common';
 import type { SettingMember } from '../access/callers';
 import { invalidField, ApiError } from '../common/api-error';
-import { timestamp } from '../common/time';
-import { Database } from '../database/database';
 import type { Queries } from '../database/engine';
-import type { MessageEventRow, MessageRow } from '../database/tables';
+import type { MessageRow } from '../database/tables';
 import { claimPhotos, linkPhotos } from '../media/photo-attachment';
-import type {
-  ApprovalDto,
-  EditDto,
-  RejectionDto,
-} from './dto/message-requests.dto';
-import { refuseIfEmpty } from './message-content';
-import { MessageHistoryService } from './message-history.service';
-import { findMessage } from './message-queries';
-import { photosOf } from './message-view';
+import { PhotoFiles } from '../media/photo-files';
+import { refuseIf, refuseIfEmpty } from './content-rules';
+import type { EditDto, RejectionDto } from './dto/message-requests.dto';
+import { changeContent, changeStatus } from './message-changes';
+import { photosOf, toStaffMessage } from './message-row';
+import { MessageTransactions } from './message-transactions.service';
 import { RecipientsService } from './recipients.service';
 
-type Changes = Partial<MessageRow>;
-
-interface Moderation {
-  action: MessageEventRow['action'];
+interface Attempt {
+  action: 'edit' | Verdict;
   /** The version that the administrator read, if they say. */
   version?: number | null;
-  /** Beside the status. It may refuse. */
-  changes?(row: MessageRow, now: string, tx: Queries): Promise<Changes>;
 }
 
-const allowedStatuses = ({ action }: Moderation): readonly MessageStatus[] =>
+const allowedStatuses = ({ action }: Attempt): readonly MessageStatus[] =>
   action === 'edit' ? EDITABLE_STATUSES : [TRANSITIONS[action].from];
 
-/** An approval that names no version must not publish a colleague's edit unread. */
-function hasRead(
+/** Why the message is no longer what the administrator read, or null. */
+function conflictOf(
   admin: SettingMember,
   row: MessageRow,
-  { action, version }: Moderation,
-): boolean {
-  if (typeof version === 'number') return version === row.version;
-  return (
-    action !== 'approve' ||
-    row.editedBy === null ||
-    row.editedBy === admin.userId
-  );
+  attempt: Attempt,
+): 'already_handled' | 'changed' | null {
+  const { action, version } = attempt;
+  if (!allowedStatuses(attempt).includes(row.status)) return 'already_handled';
+  if (typeof version === 'number') {
+    // Never `changed` across a change of status: a client may answer that by saving again.
+    if (version < row.statusVersion) return 'already_handled';
+    return version === row.version ? null : 'changed';
+  }
+  // An approval that names no version must not publish a colleague's edit unread.
+  const editedByColleague = (row.editedBy ?? admin.userId) !== admin.userId;
+  return action === 'approve' && editedByColleague ? 'changed' : null;
 }
 
 /** What administrators do to stored messages. */
 @Injectable()
 export class ModerationService {
   constructor(
-    private readonly database: Database,
+    private readonly transactions: MessageTransactions,
     private readonly recipients: RecipientsService,
-    private readonly history: MessageHistoryService,
+    private readonly files: PhotoFiles,
   ) {}
 
-  approve(admin: SettingMember, id: string, { version }: ApprovalDto) {
-    return this.moderate(admin, id, {
-      action: 'approve',
-      version,
-      changes: async ({ settingId, familyId }, now, tx) => {
-        if (familyId !== null)
-          await this.recipients.reachable(settingId, familyId, tx);
-        return { publishedAt: now };
-      },
-    });
-  }
-
-  reject(admin: SettingMember, id: string, { version, reason }: RejectionDto) {
-    const rejectReason = reason && !isBlank(reason) ? reason : null;
-    return this.moderate(admin, id, {
-      action: 'reject',
-      version,
-      changes: async () => ({ rejectReason, rejectionSeen: 0 }),
-    });
-  }
-
-  remove(admin: SettingMember, id: string) {
-    return this.moderate(admin, id, { action: 'remove' });
-  }
-
-  edit(admin: SettingMember, id: string, edit: EditDto) {
-    if ((edit.text ?? edit.media ?? null) === null)
-      throw invalidField('text', 'or media is required');
-    return this.moderate(admin, id, {
-      action: 'edit',
-      version: edit.version,
-      changes: async (row, now, tx) => {
-        const text = edit.text ?? row.text;
-        let photos = photosOf(row);
-        refuseIfEmpty(text, edit.media ?? photos);
-        if (edit.media) {
-          photos = await claimPhotos(tx, admin, row.id, edit.media);
-          await linkPhotos(tx, row.id, photos, photosOf(row));
-        }
-        return {
-          text,
-          media: JSON.stringify(photos),
-          version: row.version + 1,
-          editedBy: admin.userId,
-          editedAt: now,
-        };
-      },
-    });
-  }
-
-  /** Reads, judges, changes and records under the message's lock, so each race has one winner. */
-  private async moderate(
-    admin: SettingMember,
-    typedId: string,
-    moderation: Moderation,
+  decide(
+    caller: SettingMember,
+    id: string,
+    action: Verdict,
+    { version, reason }: RejectionDto,
   ): Promise<StaffMessage> {
-    const id = typedId.toLowerCase();
-    const { action } = moderation;
-    const after = await this.database.writeLocked(`message ${id}`, async tx => {
-      const [row] = await this.database.runPrepared(findMessage, { id }, tx);
-      if (row?.settingId !== admin.settingId) throw new ApiError('not_found');
-      if (!allowedStatuses(moderation).includes(row.status))
-        throw new ApiError('already_handled');
-      if (!hasRead(admin, row, moderation)) throw new ApiError('changed');
-
-      const now = timestamp();
-      const changes: Changes = {
-        ...(await moderation.changes?.(row, now, tx)),
-        ...(action !== 'edit' && {
-          status: TRANSITIONS[action].to,
-          handledBy: admin.userId,
-        }),
-      };
-      await tx
-        .updateTable('messages')
-        .set(changes)
-        .where('id', '=', id)
-        .execute();
-      await this.history.record(tx, {
-        messageId: id,
-        action,
-        actorId: admin.userId,
-        actorName: admin.displayName,
-        at: now,
-        textBefore: action === 'edit' ? row.text : null,
-      });
-      return { ...row, ...changes };
+    const given = reason && !isBlank(reason) ? reason : null;
+    const attempt = { action, version };
+    return this.moderate(caller, id, attempt, async (tx, admin, row) => {
+      if (action === 'approve') {
+        const recipient = await this.recipients.linked(tx, row);
+        refuseIf(sendProblem(photosOf(row).length, recipient));
+      }
+      return changeStatus(tx, row, admin, action, given);
     });
+  }
+
+  /** Fields that the edit leaves out stay as they are. */
+  edit(
+    caller: SettingMember,
+    id: string,
+    { version, ...fields }: EditDto,
+  ): Promise<StaffMessage> {
+    const changes = Object.entries(fields).filter(
+      ([, value]) => (value ?? null) !== null,
+    );
+    if (changes.length === 0)
+      throw invalidField('text', 'or media is required');
+    const attempt = { action: 'edit', version } as const;
+    return this.moderate(caller, id, attempt, async (tx, admin, row) => {
+      const before = toStaffMessage(row);
+      const wanted = { ...contentOf(before), ...Object.fromEntries(changes) };
+      refuseIfEmpty(wanted);
+      const recipient = await this.recipients.of(tx, row);
+      refuseIf(editProblem(wanted.media.length, recipient));
+      let { media } = before;
+      if (fields.media) {
+        media = await claimPhotos(tx, admin, id, fields.media, this.files);
+        await linkPhotos(tx, id, media, before.media);
+      }
+      return changeContent(tx, row, admin, { ...wanted, media });
+    });
+  }
+
+  /** Reads, judges and changes under the message's lock, so each race has one winner. */
+  private async moderate(
+    caller: SettingMember,
+    id: string,
+    attempt: Attempt,
+    change: (
+      tx: Queries,
+      admin: SettingMember,
+      row: MessageRow,
+    ) => Promise<MessageRow>,
+  ): Promise<StaffMessage> {
+    const after = await this.transactions.withMessage(
+      caller,
+      'moderate',
+      id,
+      (tx, admin, row) => {
+        const conflict = conflictOf(admin, row, attempt);
+        if (conflict) throw new ApiError(conflict);
+        return change(tx, admin, row);
+      },
+    );
     return this.recipients.presentOne(after);
   }
 }

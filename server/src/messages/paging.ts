@@ -13,7 +13,7 @@ export interface Position {
 export const NEWEST: Position = { time: '~', id: '' };
 export const OLDEST: Position = { time: '', id: '' };
 
-type TimeColumn = 'publishedAt' | 'submittedAt';
+export type TimeColumn = 'publishedAt' | 'submittedAt' | 'handledAt';
 
 const CURSOR_TEXT = /^(\d{4}-\d\d-\d\dT[\d:.]{12}Z) ([\da-f-]{36})$/;
 

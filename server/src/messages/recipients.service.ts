@@ -1,21 +1,19 @@
-import {
-  recipientOf,
-  recipientProblem,
-  type Recipient,
-  type StaffMessage,
-} from '@care/contract';
+import { recipientOf, type Recipient, type StaffMessage } from '@care/contract';
 import { Injectable } from '@nestjs/common';
 import { ApiError } from '../common/api-error';
 import { Database } from '../database/database';
 import type { Queries } from '../database/engine';
 import type { MessageRow } from '../database/tables';
-import { toStaffMessage } from './message-view';
+import { toStaffMessage } from './message-row';
+
+type Address = Pick<MessageRow, 'settingId' | 'familyId'>;
 
 const residentsOfFamilies = (db: Queries) =>
   db
     .selectFrom('families')
     .innerJoin('residents', 'residents.id', 'residentId')
     .select([
+      'families.id as family',
       'residents.id',
       'firstName',
       'lastName',
@@ -23,7 +21,8 @@ const residentsOfFamilies = (db: Queries) =>
       'room',
       'status',
       'photoConsent',
-    ]);
+    ])
+    .where('erasedAt', 'is', null);
 
 const findResident = (
   db: Queries,
@@ -34,37 +33,29 @@ const findResident = (
     .where('families.id', '=', args.familyId)
     .where('settingId', '=', args.settingId);
 
-/** Finds the resident behind a family id. */
+/** Finds the resident behind a family id. A message to all has none. */
 @Injectable()
 export class RecipientsService {
   constructor(private readonly database: Database) {}
 
   /** Refuses a family that is not in the setting. */
-  async of(settingId: string, familyId: string): Promise<Recipient> {
-    return recipientOf(await this.resident(settingId, familyId), familyId);
+  async of(db: Queries, address: Address): Promise<Recipient | undefined> {
+    const resident = await this.resident(db, address);
+    return resident && recipientOf(resident, resident.family);
   }
 
-  /** Also refuses a family that may not get new messages. */
-  async reachable(
-    settingId: string,
-    familyId: string,
-    tx?: Queries,
-  ): Promise<Recipient> {
-    const resident = await this.resident(settingId, familyId, tx);
-    if (recipientProblem(resident) === 'deactivated')
-      throw new ApiError('resident_deactivated');
-    if (resident.familyId !== familyId)
+  /** Also refuses a family that the resident no longer has. */
+  async linked(db: Queries, address: Address): Promise<Recipient | undefined> {
+    const resident = await this.resident(db, address);
+    if (resident && resident.familyId !== resident.family)
       throw new ApiError('not_found', {
         message: 'This family is no longer linked to the resident',
       });
-    return recipientOf(resident, familyId);
+    return resident && recipientOf(resident, resident.family);
   }
 
   async presentOne(row: MessageRow): Promise<StaffMessage> {
-    const { settingId, familyId } = row;
-    const recipient =
-      familyId === null ? undefined : await this.of(settingId, familyId);
-    return toStaffMessage(row, recipient);
+    return toStaffMessage(row, await this.of(this.database.read, row));
   }
 
   /** One query, however many rows. */
@@ -74,7 +65,6 @@ export class RecipientsService {
       familyIds.size === 0
         ? []
         : await residentsOfFamilies(this.database.read)
-            .select('families.id as family')
             .where('families.id', 'in', [...familyIds])
             .execute();
     const byFamily = new Map<string | null, Recipient>(
@@ -86,9 +76,10 @@ export class RecipientsService {
     return rows.map(row => toStaffMessage(row, byFamily.get(row.familyId)));
   }
 
-  private async resident(settingId: string, familyId: string, tx?: Queries) {
+  private async resident(db: Queries, { settingId, familyId }: Address) {
+    if (familyId === null) return undefined;
     const args = { settingId, familyId };
-    const [resident] = await this.database.runPrepared(findResident, args, tx);
+    const [resident] = await this.database.runPrepared(findResident, args, db);
     if (resident) return resident;
     throw new ApiError('not_found', { message: 'Family not found' });
   }

@@ -1,6 +1,7 @@
 import {
+  contentOf,
+  sendProblem,
   statusOnSubmit,
-  type MediaChoice,
   type MessageReceipt,
   type NewMessage,
   type StaffMessage,
@@ -17,9 +18,12 @@ import { Database } from '../database/database';
 import type { Queries } from '../database/engine';
 import type { MessageRow } from '../database/tables';
 import { claimPhotos, linkPhotos } from '../media/photo-attachment';
-import { refuseIfEmpty } from './message-content';
-import { findMessage, MESSAGE_COLUMNS } from './message-queries';
-import { toStaffMessage } from './message-view';
+import { PhotoFiles } from '../media/photo-files';
+import { refuseIf, refuseIfEmpty } from './content-rules';
+import { earlierIdsOf, extendChain, replaceEarlier } from './corrections';
+import { findMessage } from './message-queries';
+import { MESSAGE_COLUMNS, newMessageRow, toStaffMessage } from './message-row';
+import { MessageTransactions } from './message-transactions.service';
 import { RecipientsService } from './recipients.service';
 
 export interface SubmissionResult {
@@ -48,100 +52,98 @@ function checkFields(author: SettingMember, sent: NewMessage): void {
     throw invalidField('familyId', 'must not be set on a message to all');
   if (sent.kind === 'personal' && !hasFamily)
     throw invalidField('familyId', 'is required on a personal message');
-  refuseIfEmpty(sent.text, sent.media);
-}
-
-/** The server alone decides the status, the author's name and the times that order lists. */
-function newRow(
-  id: string,
-  author: SettingMember,
-  sent: NewMessage,
-): MessageRow {
-  const status = statusOnSubmit(author.role);
-  const now = timestamp();
-  return {
-    id,
-    settingId: author.settingId,
-    authorId: author.userId,
-    authorName: author.displayName,
-    kind: sent.kind,
-    familyId: sent.familyId ?? null,
-    text: sent.text,
-    media: '[]',
-    status,
-    rejectReason: null,
-    version: 1,
-    createdAt: new Date(sent.createdAt).toISOString(),
-    submittedAt: now,
-    publishedAt: status === 'published' ? now : null,
-    editedBy: null,
-    editedAt: null,
-    handledBy: null,
-    rejectionSeen: 0,
-  };
+  if (sent.alsoReplaces?.length && !sent.replaces)
+    throw invalidField('replaces', 'is required beside alsoReplaces');
+  if (earlierIdsOf(sent).includes(sent.id))
+    throw invalidField('replaces', 'must name other messages than this one');
+  refuseIfEmpty(sent);
 }
 
 @Injectable()
 export class SubmissionService {
   constructor(
     private readonly database: Database,
+    private readonly transactions: MessageTransactions,
     private readonly recipients: RecipientsService,
+    private readonly files: PhotoFiles,
   ) {}
 
-  /** Only ever inserts. Whatever stands against a new message, one that this author has stored already is answered as it stands. */
+  /** Whatever stands against a new message, one that this author has stored already is answered as it stands. */
   async submit(
     visitor: SettingVisitor,
     sent: NewMessage,
   ): Promise<SubmissionResult> {
-    const id = sent.id.toLowerCase();
+    const { id } = sent;
     try {
-      return { isNew: true, message: await this.create(id, visitor, sent) };
+      const message = await this.transactions.withIds(
+        visitor,
+        'take_part',
+        [id, ...earlierIdsOf(sent)],
+        (tx, author) => this.create(tx, author, sent),
+      );
+      return { isNew: true, message };
     } catch (obstacle) {
       const [stored] = await this.database.runPrepared(findMessage, { id });
       if (stored?.authorId !== visitor.userId) throw obstacle;
-      const message =
-        isMember(visitor) && visitor.settingId === stored.settingId
-          ? await this.recipients.presentOne(stored)
-          : { id, status: stored.status };
+      const message = await this.answerRepeat(visitor, sent, stored);
       return { isNew: false, message };
     }
   }
 
+  /** The server alone decides the status, the author's name and the times that order lists. */
   private async create(
-    id: string,
-    author: SettingVisitor,
+    tx: Queries,
+    author: SettingMember,
     sent: NewMessage,
   ): Promise<StaffMessage> {
-    if (!isMember(author)) throw new ApiError('not_member');
     checkFields(author, sent);
-    const row = newRow(id, author, sent);
-    const recipient =
-      row.familyId === null
-        ? undefined
-        : await this.recipients.reachable(row.settingId, row.familyId);
-    const stored = await (sent.media.length === 0
-      ? this.database.writeStatement(tx => this.insert(tx, row))
-      : this.insertWithPhotos(author, row, sent.media));
-    return toStaffMessage(stored, recipient);
-  }
+    const { id, settingId, familyId = null } = sent;
+    const reason = await replaceEarlier(tx, author, id, earlierIdsOf(sent));
+    const recipient = await this.recipients.linked(tx, { settingId, familyId });
+    refuseIf(sendProblem(sent.media.length, recipient));
+    const media = await claimPhotos(tx, author, id, sent.media, this.files);
 
-  private insertWithPhotos(
-    author: SettingMember,
-    row: MessageRow,
-    choices: MediaChoice[],
-  ): Promise<MessageRow> {
-    return this.database.write(async tx => {
-      const photos = await claimPhotos(tx, author, row.id, choices);
-      const media = JSON.stringify(photos);
-      const stored = await this.insert(tx, { ...row, media });
-      await linkPhotos(tx, row.id, photos);
-      return stored;
+    const status = statusOnSubmit(author.role);
+    const now = timestamp();
+    const row = newMessageRow({
+      ...contentOf(sent),
+      media,
+      id,
+      settingId,
+      familyId,
+      authorId: author.userId,
+      authorName: author.displayName,
+      status,
+      replaces: sent.replaces,
+      earlierReason: status === 'published' ? null : reason,
+      createdAt: sent.createdAt,
+      submittedAt: now,
+      publishedAt: status === 'published' ? now : null,
     });
-  }
-
-  private async insert(tx: Queries, row: MessageRow): Promise<MessageRow> {
     const added = await this.database.runPrepared(insertUnlessKnown, row, tx);
     if (added.length === 0) throw new ApiError('id_taken');
-    return row;
+    await linkPhotos(tx, id, media);
+    return toStaffMessage(row, recipient);
+  }
+
+  private async answerRepeat(
+    visitor: SettingVisitor,
+    sent: NewMessage,
+    stored: MessageRow,
+  ): Promise<StaffMessage | MessageReceipt> {
+    const { id, status, replacedBy } = stored;
+    if (!isMember(visitor) || visitor.settingId !== stored.settingId)
+      return { id, status };
+    if (stored.idOnly === 0) return this.recipients.presentOne(stored);
+
+    const earlierIds = earlierIdsOf(sent);
+    if (replacedBy !== null && earlierIds.length > 0)
+      await this.transactions.withIds(
+        visitor,
+        'take_part',
+        earlierIds,
+        (tx, author) => extendChain(tx, author, replacedBy, earlierIds),
+      );
+    return { id, status };
   }
 }

@@ -1,9 +1,16 @@
-import { can, type Membership, type StaffUser } from '@care/contract';
+import {
+  can,
+  seesFamilyCodes,
+  type Membership,
+  type StaffUser,
+} from '@care/contract';
 import { Injectable } from '@nestjs/common';
 import { sql } from 'kysely';
 import { ApiError } from '../common/api-error';
 import { Database } from '../database/database';
 import type { Queries } from '../database/engine';
+import { isFeedPaused } from '../database/feed-pause';
+import { IS_UNSEEN_BAD_NEWS } from '../messages/message-queries';
 
 interface OfUser {
   userId: string;
@@ -19,7 +26,13 @@ const listMemberships = (db: Queries, { userId }: OfUser) =>
   db
     .selectFrom('memberships')
     .innerJoin('careSettings', 'careSettings.id', 'settingId')
-    .select(['userId', 'settingId', 'name as settingName', 'role'])
+    .select([
+      'userId',
+      'settingId',
+      'name as settingName',
+      'role',
+      'contributorSeesCodes',
+    ])
     .select(({ selectFrom, fn }) => {
       const count = fn.countAll<number>();
       const here = selectFrom('messages').whereRef(
@@ -32,8 +45,7 @@ const listMemberships = (db: Queries, { userId }: OfUser) =>
       const own = count.filterWhere(sql.ref('authorId'), '=', userId);
       const unseen = here
         .where('authorId', '=', userId)
-        .where('status', '=', sql.lit('rejected'))
-        .where('rejectionSeen', '=', sql.lit(0));
+        .where(IS_UNSEEN_BAD_NEWS);
       return [
         queue.select(count.as('n')).$asScalar().$notNull().as('allPending'),
         queue.select(own.as('n')).$asScalar().$notNull().as('ownPending'),
@@ -47,6 +59,16 @@ const listMemberships = (db: Queries, { userId }: OfUser) =>
     .where('userId', '=', userId)
     .where('active', '=', sql.lit(1));
 
+const listApprovers = (db: Queries, { userId }: OfUser) =>
+  db
+    .selectFrom('memberships as own')
+    .innerJoin('memberships as theirs', 'theirs.settingId', 'own.settingId')
+    .innerJoin('users', 'users.id', 'theirs.userId')
+    .select(['own.settingId', 'displayName'])
+    .where('own.userId', '=', userId)
+    .where('theirs.role', '=', sql.lit('admin'))
+    .where('theirs.active', '=', sql.lit(1));
+
 @Injectable()
 export class StaffService {
   constructor(private readonly database: Database) {}
@@ -55,12 +77,32 @@ export class StaffService {
     const [user] = await this.database.runPrepared(findUser, { userId });
     if (!user) throw new ApiError('signed_out');
     const rows = await this.database.runPrepared(listMemberships, { userId });
+    const approvers = await this.database.runPrepared(listApprovers, {
+      userId,
+    });
+    const feedPaused = await isFeedPaused(this.database.read);
     const memberships = rows
-      .map(({ allPending, ownPending, ...row }): Membership => ({
-        ...row,
-        active: true,
-        pendingCount: can(row.role, 'moderate') ? allPending : ownPending,
-      }))
+      .map(
+        ({
+          allPending,
+          ownPending,
+          contributorSeesCodes,
+          ...row
+        }): Membership => ({
+          ...row,
+          active: true,
+          pendingCount: can(row.role, 'moderate') ? allPending : ownPending,
+          approverNames: approvers
+            .filter(({ settingId }) => settingId === row.settingId)
+            .map(({ displayName }) => displayName)
+            .sort((a, b) => a.localeCompare(b)),
+          seesFamilyCodes: seesFamilyCodes(
+            row.role,
+            contributorSeesCodes === 1,
+          ),
+          feedPaused,
+        }),
+      )
       .sort((a, b) => a.settingName.localeCompare(b.settingName));
     return { ...user, memberships };
   }

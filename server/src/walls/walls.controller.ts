@@ -3,7 +3,7 @@ import type { SettingMember } from '../access/callers';
 import { Caller, OpenTo } from '../access/open-to';
 import { Replies } from '../http/replies';
 import { MessagePageDto } from '../messages/dto/staff-message.dto';
-import { FamilyParamDto, WallQueryDto } from './dto/wall-requests.dto';
+import { WallQueryDto } from './dto/wall-requests.dto';
 import { WallsService } from './walls.service';
 
 @Controller('walls')
@@ -25,7 +25,7 @@ export class WallsController {
   @Replies("A family's published personal messages", MessagePageDto)
   family(
     @Caller() { settingId }: SettingMember,
-    @Param() { familyId }: FamilyParamDto,
+    @Param('familyId') familyId: string,
     @Query() query: WallQueryDto,
   ) {
     return this.walls.family(settingId, familyId, query);

@@ -8,7 +8,7 @@ import { Injectable } from '@nestjs/common';
 import { invalidField } from '../common/api-error';
 import { Database } from '../database/database';
 import type { Queries } from '../database/engine';
-import { toStaffMessage } from '../messages/message-view';
+import { toStaffMessage } from '../messages/message-row';
 import { NEWEST, startAt, toPage, type Position } from '../messages/paging';
 import { RecipientsService } from '../messages/recipients.service';
 import type { WallQueryDto } from './dto/wall-requests.dto';
@@ -31,7 +31,10 @@ export class WallsService {
   }
 
   async family(settingId: string, familyId: string, query: WallQueryDto) {
-    const recipient = await this.recipients.of(settingId, familyId);
+    const recipient = await this.recipients.of(this.database.read, {
+      settingId,
+      familyId,
+    });
     return this.page(listFamilyWall, { familyId }, query, recipient);
   }
 

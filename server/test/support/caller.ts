@@ -125,8 +125,17 @@ export class StaffCaller extends HttpCaller {
     return this.call('PATCH', `/messages/${id}`, body);
   }
 
-  remove(id: string): Promise<Reply> {
-    return this.call('DELETE', `/messages/${id}`);
+  remove(
+    id: string,
+    { version, reason }: { version?: number; reason?: string } = {},
+  ): Promise<Reply> {
+    const query = version === undefined ? '' : `?version=${version}`;
+    const body = reason === undefined ? undefined : { reason };
+    return this.call('DELETE', `/messages/${id}${query}`, body);
+  }
+
+  withdraw(id: string): Promise<Reply> {
+    return this.post(`/messages/${id}/withdraw`);
   }
 }
 

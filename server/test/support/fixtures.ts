@@ -5,6 +5,7 @@ import bcrypt from 'bcrypt';
 import { randomUUID } from 'node:crypto';
 import type { Database } from '../../src/database/database';
 import type { MessageRow, ResidentRow } from '../../src/database/tables';
+import { newMessageRow } from '../../src/messages/message-row';
 
 export const PASSWORD = randomUUID();
 /** At bcrypt's lowest cost, so that a sign-in takes a millisecond. */
@@ -81,29 +82,25 @@ export const RESIDENTS = {
 };
 
 /** A published message to all, unless `fields` say otherwise. */
-export function messageRow(fields: Partial<MessageRow> = {}): MessageRow {
+export function messageRow({
+  media = '[]',
+  ...fields
+}: Partial<MessageRow> = {}): MessageRow {
   const time = fields.publishedAt ?? '2020-01-01T10:00:00.000Z';
-  return {
+  return newMessageRow({
     id: randomUUID(),
     settingId: 'maple',
     authorId: STAFF.admin.id,
     authorName: STAFF.admin.displayName,
-    kind: fields.familyId ? 'personal' : 'all',
-    familyId: null,
     text: 'News from earlier',
-    media: '[]',
+    media: JSON.parse(media),
     status: 'published',
-    rejectReason: null,
-    version: 1,
     createdAt: time,
     submittedAt: time,
     publishedAt: time,
-    editedBy: null,
-    editedAt: null,
-    handledBy: null,
     rejectionSeen: 1,
     ...fields,
-  };
+  });
 }
 
 /** In an order that no foreign key objects to. */

@@ -19,7 +19,7 @@ import { IN_MEMORY, SqliteEngine } from '../../src/database/sqlite-engine';
 import type { MessageRow } from '../../src/database/tables';
 import { openServerLog } from '../../src/logging/server-log';
 import { PhotoFiles } from '../../src/media/photo-files';
-import { toStaffMessage } from '../../src/messages/message-view';
+import { toStaffMessage } from '../../src/messages/message-row';
 import { AccessTokenService } from '../../src/sign-in/access-token.service';
 import { endSignIns } from '../../src/sign-in/account-access';
 import { startServer, type RunningServer } from '../../src/start-server';
@@ -121,6 +121,7 @@ export class StandIn {
     const rows = await this.database.read
       .selectFrom('messages')
       .selectAll()
+      .where('idOnly', '=', 0)
       .orderBy('submittedAt')
       .orderBy('id')
       .execute();

@@ -1,43 +1,29 @@
-import type { MessageKind, MessageStatus, Verdict } from '@care/contract';
+import type { HistoryAction, HistoryEntry, StaffMessage } from '@care/contract';
 import type { Flag } from './flag';
 
-export interface MessageRow {
-  /** A UUID in lower case. */
-  id: string;
-  settingId: string;
-  /** Imported history may name an author who has no account. */
-  authorId: string;
-  authorName: string;
-  kind: MessageKind;
-  /** Set exactly when the kind is `personal`. */
-  familyId: string | null;
-  text: string;
+/**
+ * A column for each field of the API's message, and two more.
+ * The id is in lower case. Imported history may name an author who has no account.
+ */
+export interface MessageRow extends Omit<
+  StaffMessage,
+  'recipient' | 'media' | 'rejectionSeen'
+> {
   /** JSON: `MediaRef[]`. `messagePhotos` lists the same paths. */
   media: string;
-  status: MessageStatus;
-  rejectReason: string | null;
-  version: number;
-  createdAt: string;
-  submittedAt: string;
-  /** Required while the status is `published`. */
-  publishedAt: string | null;
-  editedBy: string | null;
-  editedAt: string | null;
-  handledBy: string | null;
   rejectionSeen: Flag;
+  /** The version with which it got its present status. */
+  statusVersion: number;
+  /** 1 for a row that only keeps its id from being used: the message was erased, or corrected before it arrived. */
+  idOnly: Flag;
 }
 
-/** What an administrator did to a message. Who submitted it, and when, is in the message's own row. */
-export interface MessageEventRow {
+/** What was done to a stored message. Who submitted it, and when, is in the message's own row. */
+export interface MessageEventRow extends HistoryEntry {
   messageId: string;
   /** From 1, in the order of events. */
   step: number;
-  action: 'edit' | Verdict;
-  actorId: string;
-  actorName: string;
-  at: string;
-  /** Edits only. */
-  textBefore: string | null;
+  action: Exclude<HistoryAction, 'submit'>;
 }
 
 export interface MessageTables {

@@ -1,59 +1,47 @@
-import { LIMITS, type MediaChoice } from '@care/contract';
-import { ApiProperty } from '@nestjs/swagger';
-import { isISO8601 } from 'class-validator';
-import { isStorableText } from '../../common/storable-text';
+import { LIMITS } from '@care/contract';
+import { Transform } from 'class-transformer';
+import { parseTime } from '../../common/time';
 import { UUID_PATTERN } from '../../common/uuid';
-import {
-  Field,
-  PatternField,
-  Rule,
-  type FieldOptions,
-} from '../../http/fields';
+import { Field, Rule, type FieldOptions } from '../../http/fields';
 import { positionOf } from '../paging';
 
-const TIME_WITH_ZONE = /^\d{4}-\d\d-\d\dT.+(Z|[+-]\d\d:\d\d)$/;
+const isId = (value: unknown): value is string =>
+  typeof value === 'string' && UUID_PATTERN.test(value);
 
-class MediaChoiceDto implements MediaChoice {
-  @ApiProperty({ description: 'From POST /media' }) path!: string;
-  @ApiProperty({ required: false }) isCollage?: boolean;
-}
+/** Ids are stored in lower case. Anything else is left for the rule to refuse. */
+const asStoredId = (value: unknown): unknown =>
+  isId(value) ? value.toLowerCase() : value;
 
-function isMediaChoice(value: unknown): boolean {
-  const { path, isCollage } = (value ?? {}) as Record<string, unknown>;
-  return (
-    typeof path === 'string' &&
-    isStorableText(path) &&
-    typeof (isCollage ?? false) === 'boolean'
+export const MessageIdField = (options: FieldOptions = {}): PropertyDecorator =>
+  Field(
+    options,
+    { type: String, format: 'uuid' },
+    Transform(({ value }) => asStoredId(value)),
+    Rule('must be a UUID', isId),
   );
-}
 
-const isTime = (value: unknown): boolean =>
-  typeof value === 'string' &&
-  TIME_WITH_ZONE.test(value) &&
-  isISO8601(value, { strict: true }) &&
-  !Number.isNaN(Date.parse(value));
-
-export const UuidField = (): PropertyDecorator =>
-  PatternField(UUID_PATTERN, 'must be a UUID');
+export const EarlierIdsField = (options: FieldOptions): PropertyDecorator =>
+  Field(
+    options,
+    { type: [String], maxItems: LIMITS.earlierCorrections },
+    Transform(({ value }) =>
+      Array.isArray(value) ? value.map(asStoredId) : value,
+    ),
+    Rule(
+      `must be a list of at most ${LIMITS.earlierCorrections} UUIDs`,
+      value =>
+        Array.isArray(value) &&
+        value.length <= LIMITS.earlierCorrections &&
+        value.every(isId),
+    ),
+  );
 
 export const TimeField = (): PropertyDecorator =>
   Field(
     {},
     { type: String, format: 'date-time' },
-    Rule('must be an ISO 8601 time with its zone', isTime),
-  );
-
-export const MediaField = (options: FieldOptions = {}): PropertyDecorator =>
-  Field(
-    options,
-    { type: [MediaChoiceDto], maxItems: LIMITS.photosPerMessage },
-    Rule(
-      `must be a list of at most ${LIMITS.photosPerMessage} photos, each {path, isCollage?}`,
-      value =>
-        Array.isArray(value) &&
-        value.length <= LIMITS.photosPerMessage &&
-        value.every(isMediaChoice),
-    ),
+    Transform(({ value }) => typeof value === 'string' && parseTime(value)),
+    Rule('must be an ISO 8601 time with its zone', Boolean),
   );
 
 export const VersionField = (): PropertyDecorator =>

@@ -1,39 +1,50 @@
 import {
   LIMITS,
   MESSAGE_KINDS,
-  type MediaChoice,
   type MessageKind,
   type NewMessage,
 } from '@care/contract';
-import { ChoiceField, KeyField, TextField } from '../../http/fields';
+import { PartialType } from '@nestjs/swagger';
+import {
+  ChoiceField,
+  KeyField,
+  PatternField,
+  TextField,
+} from '../../http/fields';
+import { MESSAGE_LISTS, type ListView } from '../message-lists';
+import { MessageContentDto } from './message-content.dto';
 import {
   CursorField,
-  MediaField,
+  EarlierIdsField,
+  MessageIdField,
   TimeField,
-  UuidField,
   VersionField,
 } from './message-fields';
 
-export class MessageParamDto {
-  @UuidField() id!: string;
-}
-
 export class MessageListQueryDto {
-  @ChoiceField(['review', 'mine']) view!: 'review' | 'mine';
+  @ChoiceField(Object.keys(MESSAGE_LISTS)) view!: ListView;
   @CursorField() after?: string;
   @CursorField() before?: string;
 }
 
-export class SubmissionDto implements NewMessage {
-  @UuidField() id!: string;
+export class SubmissionDto extends MessageContentDto implements NewMessage {
+  @MessageIdField() id!: string;
   @KeyField() settingId!: string;
   @KeyField() authorId!: string;
   @ChoiceField(MESSAGE_KINDS) kind!: MessageKind;
   @KeyField({ optional: true, description: 'Personal messages only' })
   familyId?: string | null;
-  @TextField(LIMITS.messageCharacters) text!: string;
-  @MediaField() media!: MediaChoice[];
   @TimeField() createdAt!: string;
+  @MessageIdField({
+    optional: true,
+    description: "The author's own message that this one corrects",
+  })
+  replaces?: string | null;
+  @EarlierIdsField({
+    optional: true,
+    description: 'The earlier members of a chain of corrections',
+  })
+  alsoReplaces?: string[] | null;
 }
 
 export class ApprovalDto {
@@ -45,8 +56,14 @@ export class RejectionDto extends ApprovalDto {
   reason?: string | null;
 }
 
-export class EditDto extends ApprovalDto {
-  @TextField(LIMITS.messageCharacters, { optional: true })
-  text?: string | null;
-  @MediaField({ optional: true }) media?: MediaChoice[] | null;
+export class RemovalQueryDto {
+  @PatternField(/^[1-9]\d{0,8}$/, 'must be a whole number from 1', {
+    optional: true,
+    description: 'The version that the caller read',
+  })
+  version?: string;
+}
+
+export class EditDto extends PartialType(MessageContentDto) {
+  @VersionField() version?: number | null;
 }

@@ -1,8 +1,11 @@
 import {
+  HISTORY_ACTIONS,
   MESSAGE_KINDS,
   MESSAGE_STATUSES,
   PHOTO_CONSENTS,
   RESIDENT_STATUSES,
+  type HistoryAction,
+  type HistoryEntry,
   type PhotoConsent,
   type MessageKind,
   type MessageStatus,
@@ -10,9 +13,10 @@ import {
   type ResidentStatus,
   type StaffMessage,
 } from '@care/contract';
-import { ApiProperty } from '@nestjs/swagger';
+import { ApiProperty, OmitType } from '@nestjs/swagger';
 import { OneOf, PageOf, TextOrNull } from '../../http/reply-fields';
 import { MediaRefDto } from '../../media/dto/photo.dto';
+import { MessageContentDto } from './message-content.dto';
 
 class RecipientDto implements Recipient {
   @ApiProperty() id!: string;
@@ -24,7 +28,10 @@ class RecipientDto implements Recipient {
   @OneOf(RESIDENT_STATUSES) status!: ResidentStatus;
 }
 
-export class StaffMessageDto implements StaffMessage {
+export class StaffMessageDto
+  extends OmitType(MessageContentDto, ['media'])
+  implements StaffMessage
+{
   @ApiProperty({ format: 'uuid' }) id!: string;
   @ApiProperty() settingId!: string;
   @ApiProperty() authorId!: string;
@@ -32,18 +39,36 @@ export class StaffMessageDto implements StaffMessage {
   @OneOf(MESSAGE_KINDS) kind!: MessageKind;
   @TextOrNull() familyId!: string | null;
   @ApiProperty({ required: false }) recipient?: RecipientDto;
-  @ApiProperty() text!: string;
   @ApiProperty({ type: [MediaRefDto] }) media!: MediaRefDto[];
   @OneOf(MESSAGE_STATUSES) status!: MessageStatus;
   @TextOrNull() rejectReason!: string | null;
+  @TextOrNull() removeReason!: string | null;
+  @TextOrNull() earlierReason!: string | null;
+  @TextOrNull('uuid') replaces!: string | null;
+  @TextOrNull('uuid') replacedBy!: string | null;
   @ApiProperty() version!: number;
   @ApiProperty({ format: 'date-time' }) createdAt!: string;
   @ApiProperty({ format: 'date-time' }) submittedAt!: string;
   @TextOrNull('date-time') publishedAt!: string | null;
   @TextOrNull() editedBy!: string | null;
+  @TextOrNull() editedByName!: string | null;
   @TextOrNull('date-time') editedAt!: string | null;
   @TextOrNull() handledBy!: string | null;
+  @TextOrNull() handledByName!: string | null;
+  @TextOrNull('date-time') handledAt!: string | null;
   @ApiProperty() rejectionSeen!: boolean;
 }
 
 export class MessagePageDto extends PageOf(StaffMessageDto) {}
+
+class HistoryEntryDto implements HistoryEntry {
+  @OneOf(HISTORY_ACTIONS) action!: HistoryAction;
+  @ApiProperty() actorId!: string;
+  @ApiProperty() actorName!: string;
+  @ApiProperty({ format: 'date-time' }) at!: string;
+  @TextOrNull() textBefore!: string | null;
+}
+
+export class HistoryDto {
+  @ApiProperty({ type: [HistoryEntryDto] }) items!: HistoryEntryDto[];
+}

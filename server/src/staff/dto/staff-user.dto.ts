@@ -15,6 +15,9 @@ class MembershipDto implements Membership {
   @ApiProperty() active!: boolean;
   @ApiProperty() pendingCount!: number;
   @ApiProperty() unseenRejections!: number;
+  @ApiProperty({ type: [String] }) approverNames!: string[];
+  @ApiProperty() seesFamilyCodes!: boolean;
+  @ApiProperty() feedPaused!: boolean;
 }
 
 export class StaffUserDto implements StaffUser {

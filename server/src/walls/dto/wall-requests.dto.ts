@@ -1,9 +1,5 @@
-import { KeyField, PatternField } from '../../http/fields';
+import { PatternField } from '../../http/fields';
 import { CursorField } from '../../messages/dto/message-fields';
-
-export class FamilyParamDto {
-  @KeyField() familyId!: string;
-}
 
 export class WallQueryDto {
   @PatternField(/^([1-9]\d{0,8})?$/, 'must be a whole number from 1', {
