@@ -1,96 +1,168 @@
-import { plainWords, spelledOutWords } from './spelling';
-import type { Resident } from './wire';
+import { HAS_DIGIT, slipCounter } from './resident-slips';
+import {
+  residentTerms,
+  type Description,
+  type Searchable,
+} from './resident-terms';
+import { inRoomOrder } from './residents';
+import { spellings } from './spelling';
+import type { Resident, SearchMatch } from './wire';
 
-type Searchable = Pick<Resident, 'id' | 'firstName' | 'lastName' | 'room'>;
-
-/** One resident's terms. Each list is joined by spaces, with one at both ends, so a lookup is one `includes`. */
-interface Entry<Item> {
+export interface Found<Item> {
   resident: Item;
-  /** The room, each name, and the full name in both orders. */
-  whole: string;
-  /** The above, and each word of them. */
-  starts: string;
-  /** The room and each name. */
-  fields: string;
-  order: string;
+  /** Absent when the query asks for nothing. */
+  match?: SearchMatch;
 }
 
-const SPELLINGS = [plainWords, spelledOutWords];
-const joined = (terms: string[]): string => ` ${terms.join(' ')} `;
+const wordSet = (words: string) => new Set(words.split(' '));
+const TITLES = wordSet(
+  'mr mrs ms miss mx dr doctor prof professor sir dame lady lord rev reverend father sister ' +
+    'herr herrn hr frau fr doktor pfarrer pater schwester',
+);
+const ROOM_WORDS = wordSet(
+  'room rm number no zimmer zi zimmernummer nummer nr',
+);
+const ROOM_WORD_WITH_NUMBER = /^(room|rm|zimmer|zi)(\d.*)/;
 
-/** By room, 2 before 10 and no room last, then by name. It avoids `Intl`, whose order differs between devices. */
-function orderKey({ room, lastName, firstName, id }: Searchable): string {
-  const roomKey = plainWords(room ?? '')
-    .join(' ')
-    .replace(/ ?(\d+) ?/g, (_, digits: string) => digits.padStart(12, '0'));
-  const name = plainWords(`${lastName} ${firstName}`).join(' ');
-  return [roomKey || '\uffff', name, id].join('\t');
+/** One spelling of a query. */
+interface Query {
+  /** All that was typed, without spaces. Herr and Sister are last names too. */
+  typed: string;
+  /** Without titles and words for room. */
+  words: string[];
+  /** The number after a word for room. */
+  room?: string;
 }
 
-function toEntry<Item extends Searchable>(resident: Item): Entry<Item> {
-  const fields: string[] = [];
-  const fullNames: string[] = [];
-  const words: string[] = [];
-  for (const spell of SPELLINGS) {
-    const parts = [resident.firstName, resident.lastName, resident.room ?? ''];
-    const spelled = parts.map(part => spell(part));
-    const [first = '', last = '', room = ''] = spelled.map(w => w.join(''));
-    fields.push(first, last, room);
-    fullNames.push(first + last, last + first);
-    words.push(...spelled.flat());
-  }
-  return {
-    resident,
-    whole: joined([...fields, ...fullNames]),
-    starts: joined([...fields, ...fullNames, ...words]),
-    fields: joined(fields),
-    order: orderKey(resident),
-  };
+function readQuery(typed: string[]): Query {
+  const all = typed.flatMap(
+    word => ROOM_WORD_WITH_NUMBER.exec(word)?.slice(1) ?? word,
+  );
+  const words = all.filter(word => !TITLES.has(word) && !ROOM_WORDS.has(word));
+  const room = words.find(
+    word =>
+      HAS_DIGIT.test(word) && ROOM_WORDS.has(all[all.indexOf(word) - 1] ?? ''),
+  );
+  return { typed: typed.join(''), words: [...new Set(words)], room };
 }
 
-const EXACT = 0;
-const STARTS = 1;
-const INSIDE = 2;
-const NONE = 3;
+/** Lower is better, and Infinity is no match. */
+type Ranker = (description: Description) => number;
 
-function matcher(words: string[]): (entry: Entry<unknown>) => number {
-  const whole = ` ${words.join('')} `;
-  const terms = words.map(word => ({ word, start: ` ${word}` }));
-  return entry => {
-    if (entry.whole.includes(whole)) return EXACT;
-    let rank = STARTS;
-    for (const { word, start } of terms) {
-      if (entry.starts.includes(start)) continue;
-      if (!entry.fields.includes(word)) return NONE;
-      rank = INSIDE;
+const [AS_TYPED, WHOLE, STARTS, INSIDE] = [0, 1, 2, 3];
+const isOwnName = ({ field }: Description) =>
+  field === 'name' || field === 'knownAs';
+
+/** Whether the word starts a term, or runs on from a first name into a last. */
+const startsIn = ({ terms, wholes }: Description, word: string) => {
+  const starts = (term: string) => term.startsWith(word);
+  return terms.some(starts) || wholes.some(starts);
+};
+
+function trueRanker({ typed, words }: Query): Ranker {
+  const whole = words.join('');
+  function rank(description: Description): number {
+    if (description.wholes.includes(typed)) return AS_TYPED;
+    if (description.wholes.includes(whole)) return WHOLE;
+    let worst = STARTS;
+    for (const word of words) {
+      if (startsIn(description, word)) continue;
+      // Room 4 is not room 14.
+      const isInside =
+        isOwnName(description) &&
+        !HAS_DIGIT.test(word) &&
+        description.terms.some(term => term.includes(word));
+      if (!isInside) return Infinity;
+      worst = INSIDE;
     }
-    return rank;
+    return worst;
+  }
+  // A unit or a relative ranks behind every match on a resident's own name or room.
+  return description =>
+    rank(description) + (isOwnName(description) ? 0 : INSIDE + 1);
+}
+
+function nearRanker({ words }: Query): Ranker {
+  const counters = words.map(word => ({ word, count: slipCounter(word) }));
+  const countWhole = slipCounter(words.join(''));
+  const fewest = (terms: string[], count: (term: string) => number) =>
+    terms.reduce((least, term) => Math.min(least, count(term)), Infinity);
+
+  return description => {
+    let slips = 0;
+    for (const { word, count } of counters) {
+      if (!startsIn(description, word))
+        slips += fewest(description.terms, count);
+      if (slips === Infinity) break;
+    }
+    // The slip may be in a space: "Mc Donald".
+    if (slips === Infinity) slips = fewest(description.wholes, countWhole);
+    return slips + (isOwnName(description) ? 0 : 0.75);
   };
+}
+
+function rankAll<Item extends Searchable>(
+  residents: readonly Item[],
+  queries: Query[],
+  near: boolean,
+): Found<Item>[] {
+  const rankers = queries.map(near ? nearRanker : trueRanker);
+  const room = queries[0]?.room;
+  const ranked: (Found<Item> & { rank: number })[] = [];
+  for (const resident of residents) {
+    const { descriptions, roomTerms } = residentTerms(resident);
+    if (room && !roomTerms.some(term => term.startsWith(room))) continue;
+    let best: Description | undefined;
+    let rank = Infinity;
+    for (const description of descriptions)
+      for (const ranker of rankers) {
+        const itsRank = ranker(description);
+        if (itsRank >= rank) continue;
+        best = description;
+        rank = itsRank;
+      }
+    if (best) {
+      const match = { field: best.field, text: best.text, near };
+      ranked.push({ resident, match, rank });
+    }
+  }
+  return ranked.sort((a, b) => a.rank - b.rank);
 }
 
 /**
- * Prepares a roster for searching by first name, last name and room, with words in any order.
- * Exact matches come first, then those at the start of a word, then the rest; each group in room order.
+ * Searches names, known-as names, rooms, units and relatives, with words in any order. Better matches come first,
+ * and equal ones keep the roster's order.
+ *
+ * Slips are forgiven only when nobody truly matches. So pass the whole roster and narrow the result:
+ * a search for a deactivated Mary Smyth must not offer the active Mary Smith.
  */
-export function residentFinder<Item extends Searchable>(
+export function searchResidents<Item extends Searchable>(
   residents: readonly Item[],
-): (query: string) => Item[] {
-  const entries = residents
-    .map(toEntry)
-    .sort((a, b) => (a.order < b.order ? -1 : 1));
-  const everyone = entries.map(entry => entry.resident);
+  text: string,
+): Found<Item>[] {
+  const queries = spellings(text).map(readQuery);
+  const everyone = () => residents.map(resident => ({ resident }));
+  if (queries.some(query => query.words.length > 0)) {
+    const found = rankAll(residents, queries, false);
+    return found.length > 0 ? found : rankAll(residents, queries, true);
+  }
+  if (queries.every(query => query.typed === '')) return everyone();
 
-  return query => {
-    if (plainWords(query).length === 0) return everyone;
-    // Most queries have one spelling only.
-    const spellings = new Set(SPELLINGS.map(spell => spell(query).join(' ')));
-    const matchers = [...spellings].map(words => matcher(words.split(' ')));
-    const groups: Item[][] = [[], [], []];
-    for (const entry of entries) {
-      let rank = NONE;
-      for (const match of matchers) rank = Math.min(rank, match(entry));
-      groups[rank]?.push(entry.resident);
-    }
-    return ([] as Item[]).concat(...groups);
-  };
+  // A title alone may be the start of a name, as "Frau" is of Frauke. Otherwise the name is still to come.
+  const asNames = queries.map(({ typed }) => ({ typed, words: [typed] }));
+  const found = rankAll(residents, asNames, false);
+  return found.length > 0 ? found : everyone();
 }
+
+/** Does ahead of time what the first search of these residents would have to do. */
+export function prepareSearch(residents: readonly Searchable[]): void {
+  residents.forEach(residentTerms);
+}
+
+/** Use `inRoomOrder`. */
+export const residentFinder =
+  <Item extends Pick<Resident, 'id' | 'firstName' | 'lastName' | 'room'>>(
+    residents: readonly Item[],
+  ) =>
+  (_: '') =>
+    inRoomOrder(residents);

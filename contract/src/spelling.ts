@@ -35,12 +35,17 @@ const MARKS = /[\p{M}\u0640]/gu;
 /** Both Arabic sets of digits. The last four bits of each are its value. */
 const ARABIC_DIGITS = /[٠-٩۰-۹]/g;
 const WORD = /[\p{L}\p{N}]+/gu;
+/** Most names and rooms, which need none of the above. */
+const SIMPLE_TEXT = /^[a-zA-Z\d -]*$/;
+const SIMPLE_WORD = /[a-z\d]+/g;
 
 const swap = (text: string, table: Record<string, string>): string =>
   text.replace(NOT_ASCII, letter => table[letter] ?? letter);
 
 /** The words of a text without case, accents, apostrophes or punctuation. */
 export function plainWords(text: string): string[] {
+  if (SIMPLE_TEXT.test(text))
+    return text.toLowerCase().match(SIMPLE_WORD) ?? [];
   const bare = text
     .replace(APOSTROPHES, '')
     .normalize('NFKD')
@@ -50,7 +55,11 @@ export function plainWords(text: string): string[] {
   return swap(bare, PLAIN_LETTERS).match(WORD) ?? [];
 }
 
-/** Like `plainWords`, with ü as ue, ø as oe and so on. */
-export function spelledOutWords(text: string): string[] {
-  return plainWords(swap(text.normalize('NFC').toLowerCase(), SPELLED_OUT));
+/** The words of a text in each way that it is typed: plain and, where that differs, with ü as ue, ø as oe and so on. */
+export function spellings(text: string): string[][] {
+  const plain = plainWords(text);
+  if (SIMPLE_TEXT.test(text)) return [plain];
+  const lower = text.normalize('NFC').toLowerCase();
+  const spelledOut = swap(lower, SPELLED_OUT);
+  return spelledOut === lower ? [plain] : [plain, plainWords(spelledOut)];
 }

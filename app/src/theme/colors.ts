@@ -38,3 +38,15 @@ export const tones = {
 } as const;
 
 export type Tone = keyof typeof tones;
+
+/** For the initials of residents without a portrait. Each pair has a contrast of at least 4.5. */
+export const avatarColors = [
+  { background: '#DCEBFF', text: '#0D4C92' },
+  { background: '#DDF3E2', text: '#17622F' },
+  { background: '#FDE9CF', text: '#7F4500' },
+  { background: '#EBE1FB', text: '#5A31A0' },
+  { background: '#FCE0EA', text: '#9B1F50' },
+  { background: '#D4F1F1', text: '#0A5C61' },
+  { background: '#F3F0C6', text: '#5C5600' },
+  { background: '#E3E7EE', text: '#37445A' },
+] as const;

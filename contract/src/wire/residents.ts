@@ -26,6 +26,33 @@ export interface Resident {
   memberNames: string[];
 }
 
+/** What a resident's family has been told. */
+export interface ResidentNews {
+  /** When their newest published personal message was published. */
+  lastMessageAt: string | null;
+  /** A personal message to them awaits review. */
+  awaitsReview: boolean;
+  /** Null for a resident who was added before this was recorded. */
+  addedAt: string | null;
+}
+
+export const MATCH_FIELDS = ['name', 'knownAs', 'unit', 'relative'] as const;
+
+/** Why a search found a resident. */
+export interface SearchMatch {
+  /** `name` stands for the name, the room or both. */
+  field: (typeof MATCH_FIELDS)[number];
+  /** The value of that field, such as the one relative who matched. */
+  text: string;
+  /** It matches only when slips are forgiven, so this may be someone else. */
+  near: boolean;
+}
+
+export interface RosterEntry extends Resident, ResidentNews {
+  /** In replies to a search. */
+  match?: SearchMatch;
+}
+
 /** The resident whose family a personal message goes to. */
 export interface Recipient extends Pick<
   Resident,

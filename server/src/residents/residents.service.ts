@@ -1,5 +1,11 @@
-import { residentFinder, seesFamilyCodes, type Resident } from '@care/contract';
+import {
+  inRoomOrder,
+  searchResidents,
+  seesFamilyCodes,
+  type RosterEntry,
+} from '@care/contract';
 import { Injectable } from '@nestjs/common';
+import { sql } from 'kysely';
 import type { SettingMember } from '../access/callers';
 import { ApiError } from '../common/api-error';
 import { Database } from '../database/database';
@@ -15,13 +21,16 @@ export class ResidentsService {
   /** The whole roster or all matches, in the order of the app's own search. */
   async search(
     viewer: Viewer,
-    { status, q }: RosterQueryDto,
-  ): Promise<Resident[]> {
-    const residents = await this.load(viewer, status ? { status } : {});
-    return residentFinder(residents)(q ?? '');
+    { status, q = '' }: RosterQueryDto,
+  ): Promise<RosterEntry[]> {
+    return searchResidents(inRoomOrder(await this.load(viewer)), q)
+      .filter(({ resident }) => !status || resident.status === status)
+      .map(({ resident, match }) =>
+        match ? { ...resident, match } : resident,
+      );
   }
 
-  async profile(viewer: Viewer, id: string): Promise<Resident> {
+  async profile(viewer: Viewer, id: string): Promise<RosterEntry> {
     const [resident] = await this.load(viewer, { 'residents.id': id });
     if (!resident) throw new ApiError('not_found');
     return resident;
@@ -29,20 +38,49 @@ export class ResidentsService {
 
   private async load(
     { settingId, role }: Viewer,
-    filter: { status?: Resident['status']; 'residents.id'?: string },
-  ): Promise<Resident[]> {
-    const rows = await this.database.read
-      .selectFrom('residents')
-      .innerJoin('careSettings', 'careSettings.id', 'settingId')
-      .leftJoin('families', 'families.id', 'familyId')
-      .selectAll('residents')
-      .select(['memberNames', 'contributorSeesCodes'])
-      .where(eb => eb.and({ settingId, ...filter }))
+    filter: { 'residents.id'?: string } = {},
+  ): Promise<RosterEntry[]> {
+    const rows = await rosterQuery(this.database.read, settingId)
+      .where(eb => eb.and(filter))
       .execute();
-    return rows.map(row =>
-      seesFamilyCodes(role, row.contributorSeesCodes === 1)
-        ? toResident(row)
-        : { ...toResident(row), familyCode: undefined },
-    );
+    return rows.map(row => ({
+      ...toResident(row),
+      familyCode: seesFamilyCodes(role, row.contributorSeesCodes === 1)
+        ? row.familyCode
+        : undefined,
+      lastMessageAt: row.lastMessageAt,
+      awaitsReview: row.waitingFor !== null,
+      addedAt: row.addedAt,
+    }));
   }
+}
+
+/** It reads one index entry for each family's wall, and the review queue once, so older messages cost it nothing. */
+export function rosterQuery(db: Database['read'], settingId: string) {
+  const waiting = db
+    .selectFrom('messages')
+    .select('familyId as waitingFor')
+    .distinct()
+    .where('settingId', '=', settingId)
+    .where('status', '=', sql.lit('pending_review'));
+  return db
+    .selectFrom('residents')
+    .innerJoin('careSettings', 'careSettings.id', 'settingId')
+    .leftJoin('families', 'families.id', 'familyId')
+    .leftJoin(waiting.as('waiting'), 'waitingFor', 'familyId')
+    .selectAll('residents')
+    .select(['memberNames', 'contributorSeesCodes', 'waitingFor'])
+    .select(eb =>
+      eb
+        .selectFrom('messages')
+        .select('publishedAt')
+        .whereRef('messages.familyId', '=', 'residents.familyId')
+        .where('messages.status', '=', sql.lit('published'))
+        .where('kind', '=', sql.lit('personal'))
+        .orderBy('publishedAt', 'desc')
+        .limit(sql.lit(1))
+        .as('lastMessageAt'),
+    )
+    .where('settingId', '=', settingId)
+    .where('erasedAt', 'is', null);
 }

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { ServerList } from '../../hooks/useServerList';
 import { describeFailure } from '../../i18n';
 import { formatMoment } from '../../i18n/dates';
+import type { ServerStatus } from '../../queries/server-data';
 import { ActionButton } from '../basics/ActionButton';
 import { Notice } from '../basics/Notice';
 import { Spinner } from '../basics/Spinner';
@@ -11,15 +11,15 @@ import { RoundButton } from '../basics/RoundButton';
 import { Placeholder } from './Placeholder';
 
 interface ListStatusProps {
-  list: ServerList<unknown>;
+  list: ServerStatus;
 }
 
 /** What a list says about itself: that it is loading, has failed, or how old it is. */
 export function ListStatus({ list }: ListStatusProps) {
   const { t } = useTranslation();
-  const { items, error, updatedAt, busy, reload } = list;
+  const { error, updatedAt, busy, reload } = list;
 
-  if (!items || updatedAt === undefined)
+  if (updatedAt === undefined)
     return error ? (
       <Placeholder
         icon="wifi-off"

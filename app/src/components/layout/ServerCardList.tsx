@@ -1,16 +1,30 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ServerList } from '../../hooks/useServerList';
+import { StyleSheet, View } from 'react-native';
+import { describeFailure } from '../../i18n';
+import { RETRY_INTERVAL } from '../../queries/client';
+import type { ServerList } from '../../queries/messages';
+import type { ServerStatus } from '../../queries/server-data';
 import { ActionButton } from '../basics/ActionButton';
+import { AppText } from '../basics/AppText';
 import { CardList, type CardListProps } from './CardList';
 import { ListStatus } from './ListStatus';
 import { Placeholder, type PlaceholderProps } from './Placeholder';
 
-interface ServerCardListProps<Item> extends Omit<CardListProps<Item>, 'data'> {
-  list: ServerList<Item>;
+type WholeList<Item> = ServerStatus & Pick<ServerList<Item>, 'items'>;
+
+export interface ServerCardListProps<Item> extends Omit<
+  CardListProps<Item>,
+  'data'
+> {
+  list: ServerList<Item> | WholeList<Item>;
   /** The part of the list to show, if not all of it. */
   shown?: Item[];
-  empty: PlaceholderProps;
+  /** Null where the footer says why the list is empty. */
+  empty: PlaceholderProps | null;
+  /** It scrolls with the list, so that large text leaves the cards room. */
+  header?: ReactNode;
+  footer?: ReactNode;
 }
 
 /** A list from the server with its loading, empty, error and offline states, refresh and paging. */
@@ -18,11 +32,13 @@ export function ServerCardList<Item extends { id: string }>({
   list,
   shown = list.items,
   empty,
+  header,
+  footer,
   renderItem,
   ...rest
 }: ServerCardListProps<Item>) {
-  const { t } = useTranslation();
   const [pulled, setPulled] = useState(false);
+  const unfinished = 'hasMore' in list && list.hasMore ? list : null;
   const last = shown?.at(-1);
 
   return (
@@ -36,33 +52,72 @@ export function ServerCardList<Item extends { id: string }>({
       renderItem={info => (
         <>
           {renderItem?.(info)}
-          {list.hasMore && info.item === last && (
-            <EndOfList onReached={list.loadMore} />
-          )}
+          {unfinished && info.item === last && <EndOfList list={unfinished} />}
         </>
       )}
-      ListHeaderComponent={<ListStatus list={list} />}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          {header}
+          <ListStatus list={list} />
+        </View>
+      }
       ListEmptyComponent={
-        list.items && !list.hasMore ? <Placeholder {...empty} /> : null
+        unfinished ? (
+          <EndOfList list={unfinished} />
+        ) : (
+          <>{list.items && empty && <Placeholder {...empty} />}</>
+        )
       }
       ListFooterComponent={
-        list.hasMore ? (
-          <ActionButton
-            look="link"
-            label={t('common.loadMore')}
-            busy={list.busy}
-            onPress={list.loadMore}
-          />
-        ) : null
+        <>
+          {unfinished && <ShowMore list={unfinished} />}
+          {footer}
+        </>
       }
       {...rest}
     />
   );
 }
 
-/** Mounts with the last card, as that nears the screen. FlatList's `onEndReached` can miss the end after a fast scroll. */
-function EndOfList({ onReached }: { onReached(): unknown }) {
-  const report = useEffectEvent(onReached);
-  useEffect(() => void report(), []);
+interface PagingProps {
+  list: ServerList<unknown>;
+}
+
+/**
+ * Mounted with the last card, as that nears the screen. For as long as it is, the next page is asked for whenever
+ * the list is idle, so neither a request under way nor a failed one ends the paging. FlatList's `onEndReached` reports only once.
+ */
+function EndOfList({ list }: PagingProps) {
+  const { busy, error, updatedAt } = list;
+  const loadMore = useEffectEvent(list.loadMore);
+  useEffect(() => {
+    if (busy) return undefined;
+    const timer = setTimeout(() => void loadMore(), error ? RETRY_INTERVAL : 0);
+    return () => clearTimeout(timer);
+  }, [busy, error, updatedAt]);
   return null;
 }
+
+function ShowMore({ list: { busy, error, loadMore } }: PagingProps) {
+  const { t } = useTranslation();
+  return (
+    <>
+      {!!error && (
+        <AppText face="detail" centered style={styles.failure}>
+          {describeFailure(error)}
+        </AppText>
+      )}
+      <ActionButton
+        look="link"
+        label={t('common.loadMore')}
+        busy={busy}
+        onPress={loadMore}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: 8 },
+  failure: { paddingTop: 12 },
+});

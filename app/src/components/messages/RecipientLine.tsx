@@ -1,12 +1,17 @@
-import { recipientOf, type Recipient } from '@care/contract';
-import type { PropsWithChildren, ReactNode } from 'react';
+import { shownName, type Recipient } from '@care/contract';
+import { useState, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { namesakesOf, residentsById, useRoster } from '../../hooks/useRoster';
-import { tones } from '../../theme';
-import { Pill } from '../basics/Pill';
+import { StyleSheet } from 'react-native';
+import { useResidents } from '../../queries/residents';
+import { namesakesOf, residentsById } from '../../services/roster';
+import { colors, sizes, tones } from '../../theme';
 import { AppText } from '../basics/AppText';
+import { Pill } from '../basics/Pill';
+import { Tappable } from '../basics/Tappable';
 import { ProfileAvatar } from '../photos/ProfileAvatar';
+import { AvatarLine } from '../residents/AvatarLine';
+import { RELATIVES_IN_FULL, shortFamily } from '../residents/resident-texts';
+import { ResidentAvatar } from '../residents/ResidentAvatar';
 
 const AVATAR_SIZE = 42;
 
@@ -14,64 +19,51 @@ interface RecipientLineProps extends PropsWithChildren {
   setting: { settingId: string; settingName: string };
   /** As the server or the outbox names them. Without one, the message goes to all. */
   recipient: Recipient | null | undefined;
+  /** For a screen that shows the warning in a place of its own. */
+  withoutNamesakeWarning?: boolean;
 }
 
 /** Who gets a message. Children are further lines beneath the name. */
-export function RecipientLine({
-  setting,
-  recipient,
-  children,
-}: RecipientLineProps) {
+export function RecipientLine({ recipient, ...props }: RecipientLineProps) {
   const { t } = useTranslation();
-  if (recipient)
-    return (
-      <OneFamily settingId={setting.settingId} recipient={recipient}>
-        {children}
-      </OneFamily>
-    );
+  if (recipient) return <OneFamily recipient={recipient} {...props} />;
   return (
-    <Line
+    <AvatarLine
       avatar={
         <ProfileAvatar name="" icon="bullhorn-outline" size={AVATAR_SIZE} />
       }
     >
       <AppText face="label">
-        {t('message.allFamilies', { setting: setting.settingName })}
+        {t('message.allFamilies', { setting: props.setting.settingName })}
       </AppText>
-      {children}
-    </Line>
+      {props.children}
+    </AvatarLine>
   );
 }
 
-interface OneFamilyProps extends PropsWithChildren {
-  settingId: string;
-  recipient: Recipient;
-}
-
-function OneFamily({ settingId, recipient, children }: OneFamilyProps) {
+function OneFamily({
+  setting,
+  recipient,
+  withoutNamesakeWarning,
+  children,
+}: RecipientLineProps & { recipient: Recipient }) {
   const { t } = useTranslation();
-  const { items } = useRoster(settingId);
-  const { id, familyId } = recipient;
-  const resident = residentsById(items).get(id);
+  const residents = useResidents(setting.settingId);
+  const resident = residentsById(residents).get(recipient.id);
   // The roster is newer than what a draft remembers.
-  const { name, room, status } = resident
-    ? recipientOf(resident, familyId)
-    : recipient;
-  const members = resident?.memberNames.join(', ');
+  const current = resident ?? recipient;
+  const { room, status } = current;
+  const name = shownName(current);
 
   return (
-    <Line
-      avatar={<ProfileAvatar name={name} photo={resident} size={AVATAR_SIZE} />}
+    <AvatarLine
+      avatar={<ResidentAvatar resident={current} size={AVATAR_SIZE} />}
     >
       <AppText face="label">
         {room ? `${name} · ${t('residents.room', { room })}` : name}
       </AppText>
-      <AppText face="detail">
-        {members
-          ? t('residents.family', { names: members })
-          : t('message.personal')}
-      </AppText>
-      {namesakesOf(items).has(id) && (
+      <Relatives memberNames={resident?.memberNames ?? []} />
+      {!withoutNamesakeWarning && namesakesOf(residents).has(recipient.id) && (
         <AppText face="small" color={tones.waiting.text}>
           {t('residents.namesake')}
         </AppText>
@@ -80,20 +72,32 @@ function OneFamily({ settingId, recipient, children }: OneFamilyProps) {
         <Pill tone="bad" label={t('residents.deactivated')} />
       )}
       {children}
-    </Line>
+    </AvatarLine>
   );
 }
 
-function Line({ avatar, children }: PropsWithChildren<{ avatar: ReactNode }>) {
-  return (
-    <View style={styles.line}>
-      {avatar}
-      <View style={styles.text}>{children}</View>
-    </View>
+/** A large family is shortened until it is tapped. */
+function Relatives({ memberNames }: { memberNames: string[] }) {
+  const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+  const names = isOpen ? memberNames.join(', ') : shortFamily(t, memberNames);
+  const text = names ? t('residents.family', { names }) : t('message.personal');
+
+  return memberNames.length <= RELATIVES_IN_FULL ? (
+    <AppText face="detail">{text}</AppText>
+  ) : (
+    <Tappable
+      aria-expanded={isOpen}
+      onPress={() => setIsOpen(!isOpen)}
+      style={styles.relatives}
+    >
+      <AppText face="detail" color={colors.brand}>
+        {text}
+      </AppText>
+    </Tappable>
   );
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', alignItems: 'center', gap: 10 },
-  text: { flex: 1, gap: 1 },
+  relatives: { minHeight: sizes.target, justifyContent: 'center' },
 });

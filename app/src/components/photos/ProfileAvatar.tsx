@@ -1,5 +1,5 @@
 import { StyleSheet, Text, View } from 'react-native';
-import { colors, radii } from '../../theme';
+import { radii, tones } from '../../theme';
 import type { IconName } from '../../theme/icons';
 import { AppIcon } from '../basics/AppIcon';
 import { Picture } from './Picture';
@@ -11,6 +11,7 @@ interface ProfileAvatarProps {
   photo?: { settingId: string; photoUrl: string | null };
   /** In place of initials. */
   icon?: IconName;
+  palette?: { background: string; text: string };
 }
 
 function initials(name: string): string {
@@ -23,15 +24,25 @@ export function ProfileAvatar({
   size = 48,
   photo,
   icon,
+  palette = tones.info,
 }: ProfileAvatarProps) {
   return (
-    <View style={[styles.disc, { width: size, height: size }]} aria-hidden>
+    <View
+      style={[
+        styles.disc,
+        { width: size, height: size, backgroundColor: palette.background },
+      ]}
+      aria-hidden
+    >
       {icon ? (
         <AppIcon name={icon} size={size * 0.55} />
       ) : (
         <Text
           allowFontScaling={false}
-          style={[styles.initials, { fontSize: size * 0.36 }]}
+          style={[
+            styles.initials,
+            { fontSize: size * 0.36, color: palette.text },
+          ]}
         >
           {initials(name)}
         </Text>
@@ -53,7 +64,6 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     alignItems: 'center',
     justifyContent: 'center',
-    backgroundColor: colors.accentBackground,
   },
-  initials: { color: colors.brand, fontWeight: '600' },
+  initials: { fontWeight: '600' },
 });

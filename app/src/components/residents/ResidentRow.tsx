@@ -1,21 +1,26 @@
-import { fullName, recipientProblem, type Resident } from '@care/contract';
+import { recipientProblem, shownName, type SearchMatch } from '@care/contract';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import type { RosterResident } from '../../services/cache/roster';
 import { colors, tones } from '../../theme';
-import { AppIcon } from '../basics/AppIcon';
+import { AppText } from '../basics/AppText';
 import { panelStyles } from '../basics/Panel';
 import { Tappable } from '../basics/Tappable';
-import { AppText } from '../basics/AppText';
-import { ProfileAvatar } from '../photos/ProfileAvatar';
+import { AvatarLine } from './AvatarLine';
+import { lastMessageText, shortFamily } from './resident-texts';
+import { ResidentAvatar } from './ResidentAvatar';
 
-interface ResidentRowProps {
-  resident: Resident;
+/** A search's match is spread into the props, so that a row is drawn again only when it reads differently. */
+interface ResidentRowProps extends Partial<SearchMatch> {
+  resident: RosterResident;
   /** The row chooses a recipient, rather than opening a profile. */
   picking: boolean;
   hasNamesake: boolean;
   hasDraft: boolean;
-  onPress(resident: Resident): void;
+  hasQueued: boolean;
+  now: number;
+  onPress(resident: RosterResident): unknown;
 }
 
 export const ResidentRow = memo(function ResidentRow({
@@ -23,11 +28,16 @@ export const ResidentRow = memo(function ResidentRow({
   picking,
   hasNamesake,
   hasDraft,
+  hasQueued,
+  field,
+  text = '',
+  near,
+  now,
   onPress,
 }: ResidentRowProps) {
   const { t } = useTranslation();
-  const { room, status, memberNames } = resident;
-  const name = fullName(resident);
+  const { room, status, memberNames, photoConsent } = resident;
+  const name = shownName(resident);
   const blocked = picking && recipientProblem(resident) === 'no_family';
 
   const facts = [
@@ -35,41 +45,60 @@ export const ResidentRow = memo(function ResidentRow({
     (!picking || status !== 'active') && t(`residents.${status}`),
     (picking || hasNamesake) &&
       memberNames.length > 0 &&
-      t('residents.family', { names: memberNames.join(', ') }),
-  ].filter(Boolean);
+      t('residents.family', { names: shortFamily(t, memberNames) }),
+  ];
+  const news = [lastMessageText(t, resident, now)];
+  const notes = [
+    field && field !== 'name' && t(`match.${field}`, { text }),
+    hasQueued && t('news.queued'),
+    resident.awaitsReview && t('news.awaitsReview'),
+  ];
   const warnings = [
+    near && t('match.near'),
     blocked && t('residents.no_family'),
     hasNamesake && t('residents.namesake'),
+    picking && photoConsent !== 'all' && t(`consent.${photoConsent}`),
     hasDraft && t('dashboard.draft'),
-  ].filter(Boolean);
+  ];
 
   return (
     <Tappable
-      aria-label={[name, ...facts, ...warnings].join(', ')}
+      aria-label={joined(
+        [name, ...facts, ...warnings, ...notes, ...news],
+        ', ',
+      )}
       disabled={blocked}
       onPress={() => onPress(resident)}
       style={[panelStyles.panel, styles.row]}
     >
-      <ProfileAvatar name={name} photo={resident} />
-      <View style={styles.text}>
+      <AvatarLine avatar={<ResidentAvatar resident={resident} />}>
         <AppText face="label" color={blocked ? colors.secondary : colors.text}>
           {name}
         </AppText>
-        {facts.length > 0 && (
-          <AppText face="detail">{facts.join(' · ')}</AppText>
-        )}
-        {warnings.length > 0 && (
-          <AppText face="small" color={tones.waiting.text}>
-            {warnings.join(' · ')}
-          </AppText>
-        )}
-      </View>
-      {!blocked && <AppIcon name="chevron-right" color={colors.outline} />}
+        {line(facts)}
+        {line(news)}
+        {line(notes, colors.brand)}
+        {line(warnings, tones.waiting.text)}
+      </AvatarLine>
     </Tappable>
   );
 });
 
+type Parts = (string | false | null | undefined)[];
+
+const joined = (parts: Parts, separator: string) =>
+  parts.filter(Boolean).join(separator);
+
+/** With a colour, the line stands out. */
+function line(parts: Parts, color?: string) {
+  const text = joined(parts, ' · ');
+  return text === '' ? null : (
+    <AppText face={color ? 'small' : 'detail'} color={color}>
+      {text}
+    </AppText>
+  );
+}
+
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', paddingVertical: 12 },
-  text: { flex: 1, gap: 2 },
+  row: { paddingVertical: 12 },
 });

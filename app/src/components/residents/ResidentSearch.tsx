@@ -1,89 +1,173 @@
-import type { Resident, ResidentStatus } from '@care/contract';
+import {
+  RESIDENT_STATUSES,
+  type Resident,
+  type ResidentStatus,
+} from '@care/contract';
 import { useEffect, useRef, useState, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type FlatList } from 'react-native';
-import { finderOf, namesakesOf, useRoster } from '../../hooks/useRoster';
-import type { ServerList } from '../../hooks/useServerList';
-import { useWhileShown } from '../../hooks/useWhileShown';
+import { useRoster } from '../../queries/residents';
+import type { ServerData } from '../../queries/server-data';
+import type { RosterResident } from '../../services/cache/roster';
+import { unitsOf } from '../../services/roster';
 import { sizes } from '../../theme';
-import { ServerCardList } from '../layout/ServerCardList';
-import { ResidentRow } from './ResidentRow';
+import { ActionButton } from '../basics/ActionButton';
+import { AppText } from '../basics/AppText';
+import { Chips } from '../basics/Chips';
+import { Notice } from '../basics/Notice';
+import { RoundButton } from '../basics/RoundButton';
+import { ArrangeOptions } from './ArrangeOptions';
+import { ResidentList, type ListedResident } from './ResidentList';
 import { SearchBox } from './SearchBox';
+import { useResidentSearch, type Arrangement } from './useResidentSearch';
 
 interface ResidentSearchProps extends PropsWithChildren {
   settingId: string;
   status: ResidentStatus;
+  /** With it, chips choose the status. */
+  onStatusChange?(status: ResidentStatus): void;
   /** Given when a recipient is being chosen: the families for which there is a draft. */
   draftFamilyIds?: readonly (string | null)[];
-  onPress(resident: Resident): void;
+  onPress(resident: Resident): unknown;
 }
 
-const placeOf = (_: Resident, index: number) => String(index);
-
-/** The search field and list of both the residents screen and the composer's picker. */
+/** The search field and list of both the residents screen and the composer's picker. Children stand above the list. */
 export function ResidentSearch(props: ResidentSearchProps) {
-  const roster = useRoster(props.settingId);
-  useWhileShown(roster.refetch);
-  return <Matches {...props} roster={roster} />;
+  return <Matches {...props} roster={useRoster(props.settingId)} />;
 }
 
 /** It holds the query, so that a key redraws nothing that depends on the roster alone. */
 function Matches({
+  settingId,
   roster,
   status,
+  onStatusChange,
   draftFamilyIds,
   onPress,
   children,
-}: ResidentSearchProps & { roster: ServerList<Resident> }) {
+}: ResidentSearchProps & { roster: ServerData<RosterResident[]> }) {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
-  const hasDraft = ({ familyId }: Resident) =>
-    !!familyId && !!draftFamilyIds?.includes(familyId);
-  // A draft stays within reach when its resident is deactivated.
-  const found = finderOf(roster.items)(query).filter(
-    resident => resident.status === status || hasDraft(resident),
-  );
-  const namesakes = namesakesOf(roster.items);
+  const [isArranging, setIsArranging] = useState(false);
+  const [arrangement, setArrangement] = useState<Arrangement>({
+    order: 'byRoom',
+    unit: null,
+  });
+  const { shown, otherStatus, otherUnits } = useResidentSearch(roster.data, {
+    query,
+    status,
+    draftFamilyIds,
+    ...arrangement,
+  });
+  const other = status === 'active' ? 'deactivated' : 'active';
 
-  const list = useRef<FlatList<Resident>>(null);
+  function arrange(change: Partial<Arrangement>) {
+    setArrangement({ ...arrangement, ...change });
+    setIsArranging(false);
+  }
+
+  const list = useRef<FlatList<ListedResident>>(null);
   useEffect(
     () => list.current?.scrollToOffset({ offset: 0, animated: false }),
-    [query, status],
+    [query, status, arrangement, isArranging],
+  );
+
+  const header = (
+    <>
+      {children}
+      {onStatusChange && (
+        <Chips
+          options={RESIDENT_STATUSES.map(value => ({
+            value,
+            label: t(`residents.${value}`),
+          }))}
+          chosen={status}
+          onChoose={onStatusChange}
+        />
+      )}
+      <ArrangeOptions
+        open={isArranging}
+        units={unitsOf(roster.data)}
+        arrangement={arrangement}
+        onChange={arrange}
+      />
+      {shown[0]?.match?.near && (
+        <Notice tone="waiting" icon="magnify" text={t('match.nearHint')} />
+      )}
+    </>
+  );
+  const footer = (
+    <>
+      {otherUnits > 0 && (
+        <ActionButton
+          look="link"
+          label={t('match.otherUnits', { count: otherUnits })}
+          onPress={() => arrange({ unit: null })}
+        />
+      )}
+      {otherStatus > 0 &&
+        (onStatusChange ? (
+          <ActionButton
+            look="link"
+            label={t('match.otherStatus', {
+              count: otherStatus,
+              status: t(`residents.${other}`),
+            })}
+            onPress={() => {
+              arrange({ unit: null });
+              onStatusChange(other);
+            }}
+          />
+        ) : (
+          <AppText face="detail" centered style={styles.mention}>
+            {t('match.deactivated', { count: otherStatus })}
+          </AppText>
+        ))}
+    </>
   );
 
   return (
     <>
       <View style={styles.controls}>
         <SearchBox value={query} onChange={setQuery} />
-        {children}
+        <RoundButton
+          icon="sort"
+          label={t('residents.arrange')}
+          aria-expanded={isArranging}
+          onPress={() => setIsArranging(!isArranging)}
+        />
       </View>
-      <ServerCardList
+      <ResidentList
         ref={list}
-        list={roster}
-        shown={found}
-        initialNumToRender={8}
-        // Each key redraws every mounted row, so a search keeps few mounted and reuses them.
+        settingId={settingId}
+        roster={roster}
+        shown={shown}
+        draftFamilyIds={draftFamilyIds}
+        onPress={onPress}
+        header={header}
+        footer={footer}
+        // Each key redraws every mounted row, so a search keeps few mounted.
         windowSize={query ? 1.4 : 5}
-        keyExtractor={placeOf}
-        empty={{
-          icon: 'account-group-outline',
-          title: t('residents.none'),
-          hint: query ? t('residents.noMatchHint') : undefined,
-        }}
-        renderItem={({ item }) => (
-          <ResidentRow
-            resident={item}
-            picking={draftFamilyIds !== undefined}
-            hasNamesake={namesakes.has(item.id)}
-            hasDraft={hasDraft(item)}
-            onPress={onPress}
-          />
-        )}
+        empty={
+          otherStatus + otherUnits > 0
+            ? null
+            : {
+                icon: 'account-group-outline',
+                title: t('residents.none'),
+                hint: query ? t('residents.noMatchHint') : undefined,
+              }
+        }
       />
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  controls: { paddingHorizontal: sizes.edge, paddingBottom: 4, gap: 8 },
+  controls: {
+    flexDirection: 'row',
+    gap: 8,
+    paddingHorizontal: sizes.edge,
+    paddingBottom: 4,
+  },
+  mention: { padding: 12 },
 });

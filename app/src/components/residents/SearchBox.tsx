@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
-import { colors, radii, sizes, typefaces } from '../../theme';
+import { BAR_TEXT_CAP, barTypefaces, colors, radii, sizes } from '../../theme';
 import { AppIcon } from '../basics/AppIcon';
 import { RoundButton } from '../basics/RoundButton';
 
@@ -22,7 +22,8 @@ export function SearchBox({ value, onChange }: SearchBoxProps) {
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
-        style={styles.input}
+        maxFontSizeMultiplier={BAR_TEXT_CAP}
+        style={[styles.input, value !== '' && styles.filled]}
       />
       <View style={styles.lens}>
         <AppIcon name="magnify" color={colors.secondary} />
@@ -41,16 +42,17 @@ export function SearchBox({ value, onChange }: SearchBoxProps) {
 }
 
 const styles = StyleSheet.create({
-  box: { justifyContent: 'center' },
+  box: { flex: 1, justifyContent: 'center' },
   input: {
     minHeight: sizes.target,
-    paddingLeft: 42,
-    paddingRight: sizes.target,
+    paddingLeft: 38,
+    paddingRight: 4,
     borderRadius: radii.field,
     backgroundColor: colors.searchField,
     color: colors.text,
-    fontSize: typefaces.body.fontSize,
+    fontSize: barTypefaces.body.fontSize,
   },
-  lens: { position: 'absolute', left: 12, pointerEvents: 'none' },
+  filled: { paddingRight: sizes.target },
+  lens: { position: 'absolute', left: 10, pointerEvents: 'none' },
   clear: { position: 'absolute', right: 0 },
 });

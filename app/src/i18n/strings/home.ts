@@ -18,6 +18,8 @@ export const en = {
     unsent: '{{count}} unsent',
     notDelivered: '{{count}} not delivered',
     draft: 'Draft',
+    feedPaused:
+      'Families see no messages at the moment. The server was restored from a backup, and whoever runs it must resume the family feed.',
   },
   wall: {
     community: 'Community wall',
@@ -55,6 +57,8 @@ export const de: Translation<typeof en> = {
     unsent: '{{count}} ungesendet',
     notDelivered: '{{count}} nicht zugestellt',
     draft: 'Entwurf',
+    feedPaused:
+      'Familien sehen zurzeit keine Nachrichten. Der Server wurde aus einer Sicherung geladen. Wer ihn betreibt, muss die Nachrichten wieder freigeben.',
   },
   wall: {
     community: 'Pinnwand für alle',

@@ -7,23 +7,14 @@ import { RowGroup } from '../../components/layout/RowGroup';
 import { ScreenFrame } from '../../components/layout/ScreenFrame';
 import { Scroller } from '../../components/layout/Scroller';
 import { Picture } from '../../components/photos/Picture';
-import { useServerList } from '../../hooks/useServerList';
-import { useActiveMembership, useSession } from '../../hooks/useSignedIn';
+import { useActiveMembership } from '../../hooks/useSignedIn';
+import { useCommunityProfile } from '../../queries/care-setting';
 import { radii } from '../../theme';
 
 export function CommunityProfile() {
   const { t } = useTranslation();
-  const { api } = useSession();
   const { settingId } = useActiveMembership();
-  const list = useServerList({
-    settingId,
-    name: 'profile',
-    fetchPage: async () => ({
-      items: [await api.directory.careSetting(settingId)],
-      next: null,
-    }),
-  });
-  const setting = list.items?.[0];
+  const { data: setting, ...status } = useCommunityProfile(settingId);
   const notSet = t('community.notSet');
 
   return (
@@ -62,7 +53,7 @@ export function CommunityProfile() {
             </RowGroup>
           </>
         )}
-        <ListStatus list={list} />
+        <ListStatus list={status} />
       </Scroller>
     </ScreenFrame>
   );

@@ -1,17 +1,18 @@
 import { can } from '@care/contract';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { Notice } from '../../components/basics/Notice';
 import { ScreenBackground } from '../../components/layout/ScreenBackground';
 import { Scroller } from '../../components/layout/Scroller';
 import { UnsentLine } from '../../components/messages/UnsentLine';
 import { useDraftFamilyIds, useReviewCount } from '../../hooks/useCounts';
-import { useRoster } from '../../hooks/useRoster';
+import { useOpenComposer } from '../../hooks/useOpenComposer';
 import { useActiveMembership, useSignedIn } from '../../hooks/useSignedIn';
-import { refreshCounts, useWhileShown } from '../../hooks/useWhileShown';
 import type { StaffScreenProps } from '../../navigation/routes';
-import { targetFor } from '../../services/recipients';
+import { useCountsOnFocus } from '../../queries/account';
 import { ConnectionBanner } from './ConnectionBanner';
 import { Greeting } from './Greeting';
+import { NoNewsCard } from './NoNewsCard';
 import { Tile } from './Tile';
 import { TileGroup } from './TileGroup';
 
@@ -19,15 +20,14 @@ export function Dashboard({ navigation }: StaffScreenProps<'Dashboard'>) {
   const { t } = useTranslation();
   const { user } = useSignedIn();
   const membership = useActiveMembership();
-  const { settingId, role, unseenRejections } = membership;
+  const { settingId, role } = membership;
+  const composer = useOpenComposer();
   const reviewCount = useReviewCount(settingId);
   const drafts = useDraftFamilyIds(settingId);
   const draftNote = (exists: boolean) =>
     exists ? t('dashboard.draft') : undefined;
 
-  useWhileShown(refreshCounts, true);
-  // Cached now, for the corridor without a signal.
-  useWhileShown(useRoster(settingId).refetch);
+  useCountsOnFocus();
 
   return (
     <ScreenBackground>
@@ -39,8 +39,10 @@ export function Dashboard({ navigation }: StaffScreenProps<'Dashboard'>) {
           onPreferences={() => navigation.navigate('Preferences')}
         />
         <ConnectionBanner />
+        {membership.feedPaused && can(role, 'moderate') && (
+          <Notice tone="bad" text={t('dashboard.feedPaused')} />
+        )}
         <UnsentLine
-          unseenRejections={unseenRejections}
           onOpen={screen => navigation.navigate('Pending', { screen })}
         />
         <TileGroup title={t('dashboard.write')}>
@@ -48,11 +50,7 @@ export function Dashboard({ navigation }: StaffScreenProps<'Dashboard'>) {
             icon="bullhorn-outline"
             label={t('message.toAll')}
             note={draftNote(drafts.includes(null))}
-            onPress={() =>
-              navigation.navigate('Composer', {
-                target: targetFor(membership),
-              })
-            }
+            onPress={() => composer.write()}
           />
           <Tile
             icon="account-heart-outline"
@@ -89,6 +87,10 @@ export function Dashboard({ navigation }: StaffScreenProps<'Dashboard'>) {
             />
           )}
         </TileGroup>
+        <NoNewsCard
+          settingId={settingId}
+          onPress={() => navigation.navigate('NoNews')}
+        />
       </Scroller>
     </ScreenBackground>
   );

@@ -1,11 +1,5 @@
-import {
-  fullName,
-  recipientOf,
-  recipientProblem,
-  type Resident,
-} from '@care/contract';
+import { recipientOf, recipientProblem, shownName } from '@care/contract';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { ButtonRow } from '../../components/basics/ButtonRow';
 import { Pill } from '../../components/basics/Pill';
 import { AppText } from '../../components/basics/AppText';
@@ -14,15 +8,24 @@ import { Placeholder } from '../../components/layout/Placeholder';
 import { RowGroup } from '../../components/layout/RowGroup';
 import { ScreenFrame } from '../../components/layout/ScreenFrame';
 import { Scroller } from '../../components/layout/Scroller';
-import { ProfileAvatar } from '../../components/photos/ProfileAvatar';
-import { namesakesOf, residentsById, useRoster } from '../../hooks/useRoster';
+import { AvatarLine } from '../../components/residents/AvatarLine';
+import { lastMessageText } from '../../components/residents/resident-texts';
+import { ResidentAvatar } from '../../components/residents/ResidentAvatar';
+import { useNow } from '../../hooks/useNow';
+import { useOpenComposer } from '../../hooks/useOpenComposer';
 import { useActiveMembership } from '../../hooks/useSignedIn';
 import { formatDay } from '../../i18n/dates';
 import type {
   StaffNavigation,
   StaffScreenProps,
 } from '../../navigation/routes';
-import { targetFor } from '../../services/recipients';
+import {
+  useResidentProfile,
+  type CodeState,
+} from '../../queries/resident-profile';
+import { useResidents } from '../../queries/residents';
+import type { RosterResident } from '../../services/cache/roster';
+import { namesakesOf } from '../../services/roster';
 import { FamilyCode } from './FamilyCode';
 
 export function ResidentProfile({
@@ -30,14 +33,16 @@ export function ResidentProfile({
   route,
 }: StaffScreenProps<'ResidentProfile'>) {
   const { t } = useTranslation();
-  const { items } = useRoster(useActiveMembership().settingId);
-  const resident = residentsById(items).get(route.params.residentId);
+  const { resident, familyCode } = useResidentProfile(
+    useActiveMembership(),
+    route.params.residentId,
+  );
   return (
     <ScreenFrame title={t('profile.title')}>
       {resident ? (
         <ProfileBody
           resident={resident}
-          hasNamesake={namesakesOf(items).has(resident.id)}
+          familyCode={familyCode}
           navigation={navigation}
         />
       ) : (
@@ -51,41 +56,48 @@ export function ResidentProfile({
 }
 
 interface ProfileBodyProps {
-  resident: Resident;
-  hasNamesake: boolean;
+  resident: RosterResident;
+  familyCode: CodeState | null;
   navigation: StaffNavigation;
 }
 
-function ProfileBody({ resident, hasNamesake, navigation }: ProfileBodyProps) {
+function ProfileBody({ resident, familyCode, navigation }: ProfileBodyProps) {
   const { t } = useTranslation();
-  const membership = useActiveMembership();
-  const { room, birthDate, status, familyId, familyCode } = resident;
-  const name = fullName(resident);
+  const { settingId, settingName } = useActiveMembership();
+  const composer = useOpenComposer();
+  const now = useNow();
+  const hasNamesake = namesakesOf(useResidents(settingId)).has(resident.id);
+  const { room, unit, birthDate, status, familyId, photoConsent } = resident;
+  const name = shownName(resident);
   const members = resident.memberNames.join(', ');
 
   return (
     <Scroller>
-      <View style={styles.top}>
-        <ProfileAvatar name={name} photo={resident} size={84} />
-        <View style={styles.names}>
-          <AppText face="heading" role="heading" aria-level={2}>
-            {name}
-          </AppText>
-          <ButtonRow>
-            <Pill
-              tone={status === 'active' ? 'good' : 'quiet'}
-              label={t(`residents.${status}`)}
-            />
-            {hasNamesake && (
-              <Pill tone="waiting" label={t('residents.namesake')} />
-            )}
-          </ButtonRow>
-        </View>
-      </View>
+      <AvatarLine avatar={<ResidentAvatar resident={resident} size={84} />}>
+        <AppText face="heading" role="heading" aria-level={2}>
+          {name}
+        </AppText>
+        <ButtonRow>
+          <Pill
+            tone={status === 'active' ? 'good' : 'quiet'}
+            label={t(`residents.${status}`)}
+          />
+          {hasNamesake && (
+            <Pill tone="waiting" label={t('residents.namesake')} />
+          )}
+        </ButtonRow>
+      </AvatarLine>
 
       <RowGroup title={t('profile.details')}>
         {!!room && (
           <GroupRow icon="door" label={t('profile.room')} detail={room} />
+        )}
+        {!!unit && (
+          <GroupRow
+            icon="map-marker-outline"
+            label={t('residents.unit')}
+            detail={unit}
+          />
         )}
         {!!birthDate && (
           <GroupRow
@@ -105,15 +117,23 @@ function ProfileBody({ resident, hasNamesake, navigation }: ProfileBodyProps) {
               : t('residents.no_family')
           }
         />
+        <GroupRow
+          icon={
+            photoConsent === 'all' ? 'camera-outline' : 'camera-off-outline'
+          }
+          tone={photoConsent === 'all' ? 'quiet' : 'bad'}
+          label={t('consent.title')}
+          detail={t(`consent.${photoConsent}`)}
+        />
       </RowGroup>
 
       <RowGroup title={t('profile.code')}>
         {!!familyCode && (
           <FamilyCode
-            code={familyCode}
+            state={familyCode}
             residentName={name}
             members={members}
-            settingName={membership.settingName}
+            settingName={settingName}
           />
         )}
       </RowGroup>
@@ -123,6 +143,7 @@ function ProfileBody({ resident, hasNamesake, navigation }: ProfileBodyProps) {
           <GroupRow
             icon="newspaper-variant-outline"
             label={t('wall.family')}
+            detail={lastMessageText(t, resident, now)}
             onPress={() =>
               navigation.navigate('Wall', {
                 familyId,
@@ -135,19 +156,10 @@ function ProfileBody({ resident, hasNamesake, navigation }: ProfileBodyProps) {
           <GroupRow
             icon="account-heart-outline"
             label={t('profile.write')}
-            onPress={() =>
-              navigation.navigate('Composer', {
-                target: targetFor(membership, resident),
-              })
-            }
+            onPress={() => composer.write(resident)}
           />
         )}
       </RowGroup>
     </Scroller>
   );
 }
-
-const styles = StyleSheet.create({
-  top: { flexDirection: 'row', alignItems: 'center', gap: 16 },
-  names: { flex: 1, gap: 6 },
-});

@@ -6,8 +6,8 @@ import { ScreenFrame } from '../../components/layout/ScreenFrame';
 import { Scroller } from '../../components/layout/Scroller';
 import { UnsentLine } from '../../components/messages/UnsentLine';
 import { useChosenMembership, useSignedIn } from '../../hooks/useSignedIn';
-import { refreshCounts, useWhileShown } from '../../hooks/useWhileShown';
 import type { StaffScreenProps } from '../../navigation/routes';
+import { useCountsOnFocus, useRefreshCounts } from '../../queries/account';
 import { activateSetting } from '../../stores/active-setting';
 import { SettingChoice } from './SettingChoice';
 
@@ -19,7 +19,8 @@ export function SettingPicker({
   const activeId = useChosenMembership()?.settingId;
   const markedId = activeId ?? session.preferences.get().lastSettingId;
   const mark = t(activeId ? 'settingPicker.current' : 'settingPicker.lastUsed');
-  useWhileShown(refreshCounts, true);
+  const refreshCounts = useRefreshCounts();
+  useCountsOnFocus();
 
   return (
     <ScreenFrame
@@ -37,10 +38,7 @@ export function SettingPicker({
     >
       <Scroller>
         {!activeId && (
-          <UnsentLine
-            unseenRejections={0}
-            onOpen={() => navigation.navigate('Pending')}
-          />
+          <UnsentLine onOpen={() => navigation.navigate('Pending')} />
         )}
         {user.memberships.map(membership => (
           <SettingChoice

@@ -1,5 +1,5 @@
 // Who and where: the signed-in user, their care settings and the residents.
-import type { CareSetting, Resident, StaffUser } from '@care/contract';
+import type { CareSetting, RosterEntry, StaffUser } from '@care/contract';
 import { carries, type Send } from './request';
 
 export function directoryRoutes(send: Send) {
@@ -15,7 +15,13 @@ export function directoryRoutes(send: Send) {
         id,
       ),
     residents: async (settingId: string) =>
-      (await get<{ items: Resident[] }>('/residents', 'items', settingId))
+      (await get<{ items: RosterEntry[] }>('/residents', 'items', settingId))
         .items,
+    resident: (settingId: string, id: string) =>
+      get<RosterEntry>(
+        `/residents/${encodeURIComponent(id)}`,
+        'memberNames',
+        settingId,
+      ),
   };
 }

@@ -37,35 +37,36 @@ export class ListCache {
 
   /** Null when there is none, or it cannot be read whole. */
   read<Item>(settingId: string, name: string): Promise<SavedList<Item> | null> {
-    const readJson = (key: string) =>
-      this.device.store.getItem(key).then(parseJson, () => undefined);
-    return this.queue.run(async () => {
-      const head = await readJson(this.keyOf(settingId, name));
-      if (!v.is(HeadSchema, head)) return null;
-      const parts = await Promise.all(head.parts.map(readJson));
-      return parts.every(Array.isArray)
-        ? { items: parts.flat() as Item[], savedAt: head.savedAt }
-        : null;
-    });
+    return this.queue.run(() => this.load(this.keyOf(settingId, name)));
   }
 
   /** Replaces a list whole or, returning false, leaves the earlier one. */
   write(settingId: string, name: string, items: unknown[]): Promise<boolean> {
+    const savedAt = this.device.clock.now();
+    return this.queue.run(() =>
+      this.save(this.keyOf(settingId, name), { items, savedAt }),
+    );
+  }
+
+  /** Corrects a list and keeps its age. `correct` returns null for no change. A list that cannot be corrected is removed. */
+  correct<Item>(
+    settingId: string,
+    name: string,
+    correct: (items: Item[]) => Item[] | null,
+  ): Promise<void> {
     const headKey = this.keyOf(settingId, name);
     return this.queue.run(async () => {
-      if (this.closed) return false;
-      if (await this.replace(headKey, items)) return true;
-      await tolerate(
-        'Making room',
-        this.remove('', key => !isRoster(key)),
-      );
-      return this.replace(headKey, items);
+      const saved = await this.load<Item>(headKey);
+      if (saved) {
+        const items = correct(saved.items);
+        if (!items || (await this.save(headKey, { ...saved, items }))) return;
+      }
+      await this.remove(headKey.slice(this.prefix.length));
     });
   }
 
-  forget(settingId: string, name?: string): Promise<void> {
-    const scope = `${safeName(settingId)}/${name ? `${safeName(name)}/` : ''}`;
-    return this.queue.run(() => this.remove(scope));
+  forget(settingId: string): Promise<void> {
+    return this.queue.run(() => this.remove(`${safeName(settingId)}/`));
   }
 
   forgetAllButRosters(): Promise<void> {
@@ -86,9 +87,36 @@ export class ListCache {
     return `${this.prefix}${safeName(settingId)}/${safeName(name)}/`;
   }
 
+  private async load<Item>(headKey: string): Promise<SavedList<Item> | null> {
+    const readJson = (key: string) =>
+      this.device.store.getItem(key).then(parseJson, () => undefined);
+    const head = await readJson(headKey);
+    if (!v.is(HeadSchema, head)) return null;
+    const parts = await Promise.all(head.parts.map(readJson));
+    return parts.every(Array.isArray)
+      ? { items: parts.flat() as Item[], savedAt: head.savedAt }
+      : null;
+  }
+
+  private async save(
+    headKey: string,
+    list: SavedList<unknown>,
+  ): Promise<boolean> {
+    if (this.closed) return false;
+    if (await this.replace(headKey, list)) return true;
+    await tolerate(
+      'Making room',
+      this.remove('', key => !isRoster(key)),
+    );
+    return this.replace(headKey, list);
+  }
+
   /** New parts go under new keys and the head is written last, so a failure part-way changes nothing. */
-  private async replace(headKey: string, items: unknown[]): Promise<boolean> {
-    const { store, clock, newUuid } = this.device;
+  private async replace(
+    headKey: string,
+    { items, savedAt }: SavedList<unknown>,
+  ): Promise<boolean> {
+    const { store, newUuid } = this.device;
     const batch = headKey + newUuid();
     const parts: string[] = [];
     let written = false;
@@ -99,7 +127,7 @@ export class ListCache {
         const part = items.slice(start, start + ITEMS_PER_PART);
         await store.setItem(key, JSON.stringify(part));
       }
-      const head = { format: 1, savedAt: clock.now(), parts };
+      const head = { format: 1, savedAt, parts };
       await store.setItem(headKey, JSON.stringify(head));
       written = true;
     } catch (cause) {

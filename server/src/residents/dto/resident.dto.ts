@@ -1,14 +1,23 @@
 import {
+  MATCH_FIELDS,
   PHOTO_CONSENTS,
   RESIDENT_STATUSES,
   type PhotoConsent,
-  type Resident,
   type ResidentStatus,
+  type RosterEntry,
+  type SearchMatch,
 } from '@care/contract';
 import { ApiProperty } from '@nestjs/swagger';
 import { OneOf, TextOrNull } from '../../http/reply-fields';
 
-export class ResidentDto implements Resident {
+class SearchMatchDto implements SearchMatch {
+  @OneOf(MATCH_FIELDS) field!: SearchMatch['field'];
+  @ApiProperty() text!: string;
+  @ApiProperty({ description: 'Nobody truly matches; this name is close' })
+  near!: boolean;
+}
+
+export class ResidentDto implements RosterEntry {
   @ApiProperty() id!: string;
   @ApiProperty() settingId!: string;
   @ApiProperty() firstName!: string;
@@ -27,6 +36,11 @@ export class ResidentDto implements Resident {
   familyCode?: string;
   @TextOrNull() familyId!: string | null;
   @ApiProperty({ type: [String] }) memberNames!: string[];
+  @TextOrNull('date-time') lastMessageAt!: string | null;
+  @ApiProperty() awaitsReview!: boolean;
+  @TextOrNull('date-time') addedAt!: string | null;
+  @ApiProperty({ required: false, description: 'In replies to `q`' })
+  match?: SearchMatchDto;
 }
 
 export class RosterDto {

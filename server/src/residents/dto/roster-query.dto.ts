@@ -6,6 +6,9 @@ export class RosterQueryDto {
   @ChoiceField([...RESIDENT_STATUSES, ''], { optional: true })
   status?: ResidentStatus | '';
 
-  @TextField(200, { optional: true, description: 'Words of a name or room' })
+  @TextField(200, {
+    optional: true,
+    description: 'Words of a name, room, unit or relative',
+  })
   q?: string;
 }

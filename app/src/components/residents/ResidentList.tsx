@@ -1,0 +1,75 @@
+import type { Found } from '@care/contract';
+import { useMemo } from 'react';
+import { useNow } from '../../hooks/useNow';
+import { useQueuedFamilyIds } from '../../hooks/useQueuedFamilyIds';
+import type { ServerData } from '../../queries/server-data';
+import type { RosterResident } from '../../services/cache/roster';
+import { namesakesOf } from '../../services/roster';
+import {
+  ServerCardList,
+  type ServerCardListProps,
+} from '../layout/ServerCardList';
+import { ResidentRow } from './ResidentRow';
+
+export type ListedResident = Found<RosterResident> & { id: string };
+
+interface ResidentListProps extends Pick<
+  ServerCardListProps<ListedResident>,
+  'ref' | 'header' | 'footer' | 'empty' | 'windowSize'
+> {
+  settingId: string;
+  roster: ServerData<RosterResident[]>;
+  shown: Found<RosterResident>[];
+  /** Given when a recipient is being chosen: the families for which there is a draft. */
+  draftFamilyIds?: readonly (string | null)[];
+  onPress(resident: RosterResident): unknown;
+}
+
+/** A search changes which residents are listed, and rows that keep their place are quicker to draw than new ones. */
+const placeOf = (_: ListedResident, index: number) => String(index);
+
+export function ResidentList({
+  settingId,
+  roster,
+  shown,
+  draftFamilyIds,
+  onPress,
+  ...rest
+}: ResidentListProps) {
+  const now = useNow();
+  const queuedFamilyIds = useQueuedFamilyIds(settingId);
+  const namesakes = namesakesOf(roster.data);
+  const items = useMemo(
+    () =>
+      shown.map(({ resident, match }) => ({
+        id: resident.id,
+        resident,
+        match,
+      })),
+    [shown],
+  );
+
+  return (
+    <ServerCardList
+      list={{ ...roster, items: roster.data && items }}
+      initialNumToRender={7}
+      keyExtractor={placeOf}
+      renderItem={({ item: { resident, match } }) => {
+        const { id, familyId } = resident;
+        return (
+          <ResidentRow
+            resident={resident}
+            {...match}
+            picking={draftFamilyIds !== undefined}
+            hasNamesake={namesakes.has(id)}
+            hasDraft={!!familyId && !!draftFamilyIds?.includes(familyId)}
+            hasQueued={!!familyId && queuedFamilyIds.has(familyId)}
+            now={now}
+            onPress={onPress}
+          />
+        );
+      }}
+      {...rest}
+    />
+  );
+}

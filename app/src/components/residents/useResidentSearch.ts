@@ -1,0 +1,69 @@
+import {
+  prepareSearch,
+  searchResidents,
+  type Found,
+  type ResidentStatus,
+} from '@care/contract';
+import { useEffect, useMemo } from 'react';
+import type { RosterResident } from '../../services/cache/roster';
+import { longestWithoutNews } from '../../services/roster';
+
+/** Few enough for a slow phone to prepare between two frames. */
+const PREPARED_AT_ONCE = 100;
+
+export interface Arrangement {
+  order: 'byRoom' | 'byNews';
+  /** Null for all units. */
+  unit: string | null;
+}
+
+interface Search extends Arrangement {
+  query: string;
+  status: ResidentStatus;
+  /** Their residents are listed under either status, so that a draft stays within reach. */
+  draftFamilyIds?: readonly (string | null)[];
+}
+
+/** Who is listed, and how many more match the query under the other status or in other units. */
+export function useResidentSearch(
+  residents: RosterResident[] | undefined,
+  { query, status, order, unit, draftFamilyIds }: Search,
+) {
+  // The list is drawn first, and the search is ready by the first key.
+  useEffect(() => {
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    function prepareFrom(start: number) {
+      if (!residents || start >= residents.length) return;
+      timer = setTimeout(() => {
+        prepareSearch(residents.slice(start, start + PREPARED_AT_ONCE));
+        prepareFrom(start + PREPARED_AT_ONCE);
+      });
+    }
+    prepareFrom(0);
+    return () => clearTimeout(timer);
+  }, [residents]);
+
+  const ordered = useMemo(
+    () =>
+      order === 'byNews'
+        ? residents?.slice().sort(longestWithoutNews)
+        : residents,
+    [residents, order],
+  );
+
+  return useMemo(() => {
+    const shown: Found<RosterResident>[] = [];
+    const hidden = { otherStatus: 0, otherUnits: 0 };
+    for (const found of searchResidents(ordered ?? [], query)) {
+      const { resident, match } = found;
+      const hasDraft =
+        !!resident.familyId && draftFamilyIds?.includes(resident.familyId);
+      if (resident.status !== status && !hasDraft)
+        hidden.otherStatus += match ? 1 : 0;
+      else if (unit !== null && resident.unit !== unit)
+        hidden.otherUnits += match ? 1 : 0;
+      else shown.push(found);
+    }
+    return { shown, ...hidden };
+  }, [ordered, query, status, unit, draftFamilyIds]);
+}

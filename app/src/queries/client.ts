@@ -1,0 +1,42 @@
+import {
+  focusManager,
+  onlineManager,
+  QueryClient,
+} from '@tanstack/react-query';
+import { AppState } from 'react-native';
+import { useOutboxStore } from '../stores/outbox';
+
+export const POLL_INTERVAL = 30_000;
+/** How soon a request is repeated while the server does not answer. */
+export const RETRY_INTERVAL = 4000;
+
+/** Tells TanStack Query when the app is in the foreground and when the device has a connection. */
+function connectManagers(): void {
+  focusManager.setEventListener(setFocused => {
+    const watch = AppState.addEventListener('change', state =>
+      setFocused(state === 'active'),
+    );
+    return () => watch.remove();
+  });
+  onlineManager.setEventListener(setOnline =>
+    useOutboxStore.subscribe(({ connection }) =>
+      setOnline(connection !== 'none'),
+    ),
+  );
+}
+
+export function newQueryClient(): QueryClient {
+  connectManagers();
+  return new QueryClient({
+    defaultOptions: {
+      queries: {
+        // Offline, a request fails at once instead of waiting, so that its screen can say so.
+        networkMode: 'always',
+        retry: false,
+        refetchOnReconnect: true,
+        gcTime: 0,
+      },
+      mutations: { networkMode: 'always' },
+    },
+  });
+}

@@ -1,0 +1,149 @@
+import type { Membership, MessageStatus, Recipient } from '@care/contract';
+import {
+  queryOptions,
+  skipToken,
+  useQueries,
+  useQuery,
+  type QueryClient,
+} from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { useSession, useSignedIn } from '../hooks/useSignedIn';
+import type { Session } from '../services/account/session';
+import {
+  dropCodes,
+  keepRoster,
+  readRoster,
+  type RosterResident,
+} from '../services/cache/roster';
+import { useAccountStore } from '../stores/account';
+import { POLL_INTERVAL } from './client';
+import { useRefetchOnFocus } from './screen-focus';
+import { fetchWithCache, serverData, type ServerData } from './server-data';
+
+/** How old the roster of a setting that is not on screen may be, when the app returns to the foreground. */
+const BACKGROUND_STALE_TIME = 5 * 60_000;
+
+/** What the user may see of a setting's roster. Undefined without a membership. */
+type Access = `${Membership['role']} ${'with' | 'without'} codes` | undefined;
+
+const accessOf = (membership?: Membership): Access =>
+  membership &&
+  `${membership.role} ${membership.seesFamilyCodes ? 'with' : 'without'} codes`;
+
+export const residentKeys = {
+  rosters: (settingId: string) => ['residents', settingId, 'roster'] as const,
+  /** When the access changes, the roster in memory is dropped and a new one is read. */
+  roster: (settingId: string, access: Access) =>
+    [...residentKeys.rosters(settingId), access] as const,
+  profiles: (settingId: string) => ['residents', settingId, 'profile'] as const,
+  profile: (settingId: string, id: string) =>
+    [...residentKeys.profiles(settingId), id] as const,
+};
+
+function rosterOptions(
+  { api, lists }: Session,
+  settingId: string,
+  access: Access,
+) {
+  return queryOptions({
+    queryKey: residentKeys.roster(settingId, access),
+    queryFn: access
+      ? context =>
+          fetchWithCache<RosterResident[], RosterResident>(context, {
+            fetch: () => api.directory.residents(settingId),
+            async readCache() {
+              if (access.endsWith('without codes'))
+                await dropCodes(lists, settingId);
+              return readRoster(lists, settingId);
+            },
+            fromCache: residents => residents,
+            writeCache: residents => keepRoster(lists, settingId, residents),
+          })
+      : skipToken,
+  });
+}
+
+export function useRosterOptions(settingId: string) {
+  const access = useAccountStore(({ sessionState }) =>
+    sessionState.phase === 'signed_in'
+      ? accessOf(
+          sessionState.user.memberships.find(m => m.settingId === settingId),
+        )
+      : undefined,
+  );
+  return rosterOptions(useSession(), settingId, access);
+}
+
+/** Keeps the roster of each of the user's settings in memory and on the device, for the corridor without a signal. */
+export function useAllRosters(): void {
+  const { session, user } = useSignedIn();
+  useQueries({
+    queries: user.memberships.map(membership => ({
+      ...rosterOptions(session, membership.settingId, accessOf(membership)),
+      staleTime: BACKGROUND_STALE_TIME,
+    })),
+    combine: () => null,
+  });
+}
+
+/** A setting's residents in room order, read again whenever the screen is shown. */
+export function useRoster(settingId: string): ServerData<RosterResident[]> {
+  const query = useQuery(useRosterOptions(settingId));
+  useRefetchOnFocus(
+    useMemo(() => residentKeys.rosters(settingId), [settingId]),
+  );
+  return serverData(query, query.refetch);
+}
+
+/** The roster as it was last read. It asks the server for nothing, so every card of a list can use it. */
+export const useResidents = (settingId: string): RosterResident[] | undefined =>
+  useQuery({ ...useRosterOptions(settingId), enabled: false }).data;
+
+/** The roster, read again if it is older than one poll. */
+export function useRecentResidents(settingId: string) {
+  const { data, isError } = useQuery({
+    ...useRosterOptions(settingId),
+    staleTime: POLL_INTERVAL,
+  });
+  return { residents: data, isUnavailable: !data && isError };
+}
+
+/** Changes one resident of the roster in memory, which keeps its age. */
+export function updateResident(
+  client: QueryClient,
+  { settingId, id }: Pick<RosterResident, 'settingId' | 'id'>,
+  change: Partial<RosterResident>,
+): void {
+  const queryKey = residentKeys.rosters(settingId);
+  for (const query of client.getQueryCache().findAll({ queryKey }))
+    client.setQueryData<RosterResident[]>(
+      query.queryKey,
+      residents =>
+        residents?.map(one => (one.id === id ? { ...one, ...change } : one)),
+      { updatedAt: query.state.dataUpdatedAt },
+    );
+}
+
+/** Notes a delivered message in the roster. Reading that again after each one would take a weak link from the outbox. */
+export async function showDelivery(
+  client: QueryClient,
+  { settingId, recipient }: { settingId: string; recipient: Recipient | null },
+  status: MessageStatus,
+): Promise<void> {
+  if (!recipient) return;
+  // A roster that is on its way may not have the message yet.
+  await client.refetchQueries(
+    { queryKey: residentKeys.rosters(settingId), fetchStatus: 'fetching' },
+    { cancelRefetch: false },
+  );
+  const resident = { settingId, id: recipient.id };
+  if (status === 'pending_review')
+    updateResident(client, resident, { awaitsReview: true });
+  if (status === 'published')
+    updateResident(client, resident, {
+      lastMessageAt: new Date().toISOString(),
+    });
+  await client.invalidateQueries({
+    queryKey: residentKeys.profile(settingId, recipient.id),
+  });
+}
