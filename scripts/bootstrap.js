@@ -41,6 +41,14 @@ function checkNode() {
   );
 }
 
+/**
+ * Whether npm may leave this package out here. SQLite's newer driver is optional only because Node 20 cannot have it.
+ * @param {{ name?: string, optional?: boolean, engines: { node: string } }} entry
+ */
+const isSpare = entry =>
+  entry.optional &&
+  !(entry.name === 'better-sqlite3' && nodeFits(entry.engines.node));
+
 /** Compares the lockfile with the record that npm writes at the end of an install. */
 function isInstalled() {
   const record = 'node_modules/.package-lock.json';
@@ -50,7 +58,7 @@ function isInstalled() {
   return Object.keys(wanted).every(
     name =>
       !name.includes('node_modules/') ||
-      wanted[name].optional ||
+      isSpare(wanted[name]) ||
       (name in present && present[name].version === wanted[name].version),
   );
 }

@@ -55,9 +55,12 @@ export class Home {
   }
 
   /** At the same address as before. */
-  async start(): Promise<void> {
+  async start(env = {}): Promise<void> {
     const PORT = new URL(this.url).port;
-    this.server = await new ServerProcess(this.storage, { PORT }).ready();
+    this.server = await new ServerProcess(this.storage, {
+      PORT,
+      ...env,
+    }).ready();
   }
 
   async close(): Promise<void> {

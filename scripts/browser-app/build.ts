@@ -49,7 +49,15 @@ async function build(): Promise<void> {
   const { warnings } = await generateSW({
     globDirectory: staging,
     globPatterns: ['**/*.{html,js,css,ttf,ico,webmanifest}'],
-    globIgnores: [],
+    // The HEIC decoder is several times the app's size, so it is kept only once it has been needed.
+    globIgnores: ['**/heic-to-*.js'],
+    runtimeCaching: [
+      {
+        urlPattern: /\/heic-to-[^/]*\.js$/,
+        handler: 'CacheFirst',
+        options: { cacheName: 'heic-decoder', expiration: { maxEntries: 1 } },
+      },
+    ],
     swDest: join(staging, 'sw.js'),
     maximumFileSizeToCacheInBytes: 8 * 1024 * 1024,
     ignoreURLParametersMatching: [/.*/],

@@ -15,11 +15,11 @@ export function useNewRelease(
     () =>
       takeNewReleasesWhen(() => {
         const { toast, dialog } = useOverlayStore.getState();
-        const { sendingId } = useOutboxStore.getState();
+        const { tries } = useOutboxStore.getState();
         return (
           !toast &&
           !dialog &&
-          !sendingId &&
+          tries.size === 0 &&
           navigation.isReady() &&
           !navigation.canGoBack()
         );

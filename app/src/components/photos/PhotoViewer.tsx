@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePhoto } from '../../hooks/usePhotoUri';
+import { useCoversControls } from '../../hooks/useTapGuard';
 import { describeFailure } from '../../i18n';
 import { colors, sizes } from '../../theme';
 import type { ShownPhoto } from '../../types/photos';
@@ -20,6 +21,7 @@ interface PhotoViewerProps {
 export function PhotoViewer({ photos, index, onIndex }: PhotoViewerProps) {
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
+  useCoversControls();
   const photo = photos[index];
   if (!photo) return null;
 
