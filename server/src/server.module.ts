@@ -10,6 +10,7 @@ import { HousekeepingModule } from './housekeeping/housekeeping.module';
 import { ServerLog } from './logging/server-log';
 import { MediaModule } from './media/media.module';
 import { StaffMessagesModule } from './messages/messages.module';
+import { RemindersModule } from './reminders/reminders.module';
 import { ResidentsModule } from './residents/residents.module';
 import { SignInModule } from './sign-in/sign-in.module';
 import { StaffModule } from './staff/staff.module';
@@ -36,6 +37,7 @@ export interface ServerDependencies {
     HealthModule,
     AccessModule,
     HousekeepingModule,
+    RemindersModule,
   ],
 })
 export class ServerModule {

@@ -14,6 +14,7 @@ import { LeanExpressAdapter } from './http/lean-express-adapter';
 import { listeningUrl } from './http/listening-url';
 import { ApiErrorFilter } from './http/api-error.filter';
 import { securityHeaders } from './http/security-headers';
+import { nestLogger } from './logging/nest-logger';
 import { requestLog } from './logging/request-log';
 import { ServerModule, type ServerDependencies } from './server.module';
 
@@ -36,7 +37,7 @@ async function assemble(
   const app = await NestFactory.create<NestExpressApplication>(
     ServerModule.within(dependencies),
     new LeanExpressAdapter(),
-    { bodyParser: false, logger: false, abortOnError: false },
+    { bodyParser: false, logger: nestLogger(log), abortOnError: false },
   );
   app.disable('etag').disable('x-powered-by');
   app.use(requestLog(log), securityHeaders, jsonBody);

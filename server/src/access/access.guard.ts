@@ -1,32 +1,28 @@
 import { can, SETTING_HEADER } from '@care/contract';
-import {
-  Injectable,
-  type CanActivate,
-  type ExecutionContext,
-} from '@nestjs/common';
+import { Injectable, type ExecutionContext } from '@nestjs/common';
 import { Reflector } from '@nestjs/core';
+import { AuthGuard } from '@nestjs/passport';
 import type { Request } from 'express';
 import { invalidField, ApiError } from '../common/api-error';
-import { FeedKeyService } from '../family-feed/feed-key.service';
-import {
-  AccessTokenService,
-  bearerTokenOf,
-} from '../sign-in/access-token.service';
-import { SignInService } from '../sign-in/sign-in.service';
+import type { AccessTokenClaims } from './access-token.service';
+import { bearerTokenOf } from './access-token.strategy';
+import { CallerService } from './caller.service';
 import { isMember, type FeedReader, type SettingVisitor } from './callers';
-import { AUDIENCE, type Audience } from './open-to';
+import { FeedKeyService } from './feed-key.service';
+import { ADMITS_SEND_ONLY, AUDIENCE, type Audience } from './open-to';
 
 /** Stands before every route. It reads the sign-in, the membership and the role from the database each time. */
 @Injectable()
-export class AccessGuard implements CanActivate {
+export class AccessGuard extends AuthGuard('jwt') {
   constructor(
     private readonly reflector: Reflector,
-    private readonly accessTokens: AccessTokenService,
-    private readonly signIns: SignInService,
+    private readonly callers: CallerService,
     private readonly feedKeys: FeedKeyService,
-  ) {}
+  ) {
+    super();
+  }
 
-  async canActivate(context: ExecutionContext): Promise<boolean> {
+  override async canActivate(context: ExecutionContext): Promise<boolean> {
     const audience = this.reflector.get<Audience | undefined>(
       AUDIENCE,
       context.getHandler(),
@@ -40,7 +36,8 @@ export class AccessGuard implements CanActivate {
       return true;
     }
 
-    const visitor = await this.visitor(request);
+    await super.canActivate(context);
+    const visitor = await this.visitor(request, context);
     request.user = visitor;
     if (audience === 'signed_in') return true;
     if (!visitor.settingId) throw invalidField(SETTING_HEADER, 'is required');
@@ -50,12 +47,29 @@ export class AccessGuard implements CanActivate {
     return true;
   }
 
-  private async visitor(request: Request): Promise<SettingVisitor> {
-    const signInId = await this.accessTokens.signInIdOf(request);
+  /** Passport's verdict on the access token. What is returned becomes `request.user`. */
+  override handleRequest<Claims>(
+    error: unknown,
+    claims: Claims | false,
+  ): Claims {
+    if (error) throw error;
+    if (!claims) throw new ApiError('signed_out');
+    return claims;
+  }
+
+  private async visitor(
+    request: Request,
+    context: ExecutionContext,
+  ): Promise<SettingVisitor> {
+    const { sid } = request.user as AccessTokenClaims;
     const settingId = request.header(SETTING_HEADER) ?? '';
-    const visitor = signInId && (await this.signIns.who(signInId, settingId));
-    if (!visitor) throw new ApiError('signed_out');
-    return visitor;
+    const found = await this.callers.visitorOf(sid, settingId);
+    const isAdmitted =
+      found &&
+      (!found.sendOnly ||
+        this.reflector.get(ADMITS_SEND_ONLY, context.getHandler()));
+    if (!isAdmitted) throw new ApiError('signed_out');
+    return found.visitor;
   }
 
   private async feedReader(request: Request): Promise<FeedReader> {

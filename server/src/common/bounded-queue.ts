@@ -17,3 +17,24 @@ export function boundedQueue({ running, waiting }: QueueSize) {
     });
   };
 }
+
+/** A `boundedQueue` for each key, kept only while it has jobs. */
+export function boundedQueuePerKey(size: QueueSize) {
+  const queues = new Map<
+    string,
+    { run: ReturnType<typeof boundedQueue>; jobs: number }
+  >();
+  return async <Result>(
+    key: string,
+    job: () => Promise<Result>,
+  ): Promise<Result> => {
+    const queue = queues.get(key) ?? { run: boundedQueue(size), jobs: 0 };
+    queues.set(key, queue);
+    queue.jobs++;
+    try {
+      return await queue.run(job);
+    } finally {
+      if (--queue.jobs === 0) queues.delete(key);
+    }
+  };
+}

@@ -1,8 +1,4 @@
-import {
-  Injectable,
-  type OnApplicationBootstrap,
-  type OnModuleDestroy,
-} from '@nestjs/common';
+import { Injectable, type OnApplicationBootstrap } from '@nestjs/common';
 import { BackgroundWork } from '../common/background-work';
 import { HOUR, timestamp } from '../common/time';
 import { Database } from '../database/database';
@@ -11,11 +7,7 @@ import { PhotoSweepService } from '../media/photo-sweep.service';
 
 /** Clears away what has expired, every hour. Several servers may do so at once. */
 @Injectable()
-export class HousekeepingService
-  implements OnApplicationBootstrap, OnModuleDestroy
-{
-  private timer?: NodeJS.Timeout;
-
+export class HousekeepingService implements OnApplicationBootstrap {
   constructor(
     private readonly database: Database,
     private readonly photos: PhotoSweepService,
@@ -24,19 +16,13 @@ export class HousekeepingService
   ) {}
 
   onApplicationBootstrap(): void {
-    this.timer = setInterval(
-      () =>
-        this.background.start('Housekeeping', stopping => this.tidy(stopping)),
-      HOUR,
+    this.background.repeat('Housekeeping', HOUR, stopping =>
+      this.tidy(stopping),
     );
   }
 
-  onModuleDestroy(): void {
-    clearInterval(this.timer);
-  }
-
   async tidy(stopping?: AbortSignal): Promise<void> {
-    for (const table of ['signIns', 'resetLinks', 'strikes'] as const)
+    for (const table of ['signIns', 'resetLinks', 'attempts'] as const)
       await this.database.writeStatement(tx =>
         tx.deleteFrom(table).where('expiresAt', '<', timestamp()).execute(),
       );

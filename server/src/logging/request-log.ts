@@ -1,5 +1,4 @@
 import type { RequestHandler } from 'express';
-import type { SignedInStaff } from '../access/callers';
 import type { ServerLog } from './server-log';
 
 /** One line per request. It names the route, not the URL, whose query may hold a resident's name. */
@@ -14,7 +13,7 @@ export const requestLog =
           route: (request.route as { path: string } | undefined)?.path,
           status: response.writableFinished ? response.statusCode : null,
           ms: Math.round(performance.now() - start),
-          userId: (request.user as Partial<SignedInStaff> | undefined)?.userId,
+          userId: (request.user as { userId?: string } | undefined)?.userId,
         },
         'request',
       ),

@@ -1,9 +1,10 @@
 import pino from 'pino';
 import type { LogLevel } from '../config/server-config';
+import { droppingWhenFull } from './log-output';
 
 type LogLine = (fields: object, message: string) => void;
 
-/** JSON lines. Give it no token, password, family code or message text. A class, so that Nest can inject it. */
+/** JSON lines. Give it no token, password, e-mail address, family code or message text. A class, so that Nest can inject it. */
 export abstract class ServerLog {
   abstract info: LogLine;
   abstract warn: LogLine;
@@ -15,15 +16,9 @@ function describeError({ code, message, stack }: NodeJS.ErrnoException) {
   return { code, message, stack };
 }
 
-/** When its disk is full, lines are dropped and the server carries on. */
-function standardOutput(): pino.DestinationStream {
-  const output = pino.destination({ sync: true, maxLength: 1024 * 1024 });
-  return output.on('error', () => {});
-}
-
 export function openServerLog(
   level: LogLevel,
-  destination = standardOutput(),
+  destination = droppingWhenFull(process.stdout),
 ): ServerLog {
   return pino(
     {

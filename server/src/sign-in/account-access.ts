@@ -1,12 +1,21 @@
 import type { Queries } from '../database/engine';
 import { forgetFailedSignIns } from './rate-limit';
 
-/** Signs the user out on every device. */
+/** In this order, so that an e-mail which is being sent just now leaves no working link. */
+const WAYS_IN = ['queuedMail', 'resetLinks', 'signIns'] as const;
+
+/** Signs the user out on every device, also where they chose Switch user, and ends their reset links and queued e-mails. */
 export async function endSignIns(tx: Queries, userId: string): Promise<void> {
-  await tx.deleteFrom('signIns').where('userId', '=', userId).execute();
+  for (const table of WAYS_IN)
+    await tx.deleteFrom(table).where('userId', '=', userId).execute();
 }
 
-/** Also ends the user's sign-ins and reset links, and lifts a pause. */
+/** `endSignIns` for every user. */
+export async function endAllSignIns(tx: Queries): Promise<void> {
+  for (const table of WAYS_IN) await tx.deleteFrom(table).execute();
+}
+
+/** Also does `endSignIns`, and lifts a pause. */
 export async function replacePassword(
   tx: Queries,
   userId: string,
@@ -19,6 +28,5 @@ export async function replacePassword(
     .returning('email')
     .executeTakeFirstOrThrow();
   await endSignIns(tx, userId);
-  await tx.deleteFrom('resetLinks').where('userId', '=', userId).execute();
   await forgetFailedSignIns(tx, email);
 }

@@ -1,19 +1,25 @@
 import { canonicalEmail, RESET_LINK_PREFIX } from '@care/contract';
-import { Injectable } from '@nestjs/common';
+import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { HttpAdapterHost } from '@nestjs/core';
-import { BackgroundWork } from '../common/background-work';
 import { invalidField } from '../common/api-error';
+import { boundedQueue } from '../common/bounded-queue';
 import { digestOf, newSecretToken } from '../common/secret-token';
 import { HOUR, timestamp } from '../common/time';
 import { ServerConfig } from '../config/server-config';
 import { Database } from '../database/database';
 import type { Queries } from '../database/engine';
 import { listeningUrl } from '../http/listening-url';
+import { MailQueue } from '../mail/mail-queue';
+import type { MailContent } from '../mail/mailer';
 import { replacePassword } from './account-access';
-import { Mailer } from './mailer';
 import { passwordHashOf } from './password-hash';
-import { resetLetter } from './reset-letter';
-import { recordAttempt, refuseIfPaused, rateLimitLock } from './rate-limit';
+import {
+  ALL_ADDRESSES,
+  rateLimitLock,
+  recordAttempt,
+  refuseIfPaused,
+} from './rate-limit';
+import { resetMail } from './reset-mail';
 
 async function ownerOfLink(db: Queries, token: string) {
   const owner = await db
@@ -28,23 +34,36 @@ async function ownerOfLink(db: Queries, token: string) {
 }
 
 @Injectable()
-export class PasswordResetService {
+export class PasswordResetService implements OnModuleInit {
+  /** All requests take one lock, and must not use up the database's connections while they wait for it. */
+  private readonly oneAtATime = boundedQueue({ running: 1, waiting: 100 });
+
   constructor(
     private readonly config: ServerConfig,
     private readonly database: Database,
-    private readonly mailer: Mailer,
-    private readonly background: BackgroundWork,
+    private readonly mail: MailQueue,
     private readonly http: HttpAdapterHost,
   ) {}
 
-  /** Looks for the account only in the background, so neither the reply nor its timing tells whether there is one. */
+  onModuleInit(): void {
+    this.mail.register('reset_link', (tx, { userId }) =>
+      this.writeLink(tx, userId),
+    );
+  }
+
+  /** The reply is the same whether or not there is such an account, and does not wait for the mail server. */
   async requestLink(typedEmail: string): Promise<void> {
     const email = canonicalEmail(typedEmail);
-    await this.database.writeLocked(rateLimitLock(email), async tx => {
-      await refuseIfPaused(tx, 'reset_request', email);
-      await recordAttempt(tx, 'reset_request', email);
-    });
-    this.background.start('Sending a reset e-mail', () => this.sendLink(email));
+    await this.oneAtATime(() =>
+      this.database.writeLocked(rateLimitLock(ALL_ADDRESSES), tx =>
+        this.queueMail(tx, email),
+      ),
+    );
+    this.mail.sendDue();
+  }
+
+  async checkLink(token: string): Promise<void> {
+    await ownerOfLink(this.database.read, token);
   }
 
   async redeemLink(token: string, password: string): Promise<void> {
@@ -56,29 +75,34 @@ export class PasswordResetService {
     });
   }
 
-  private async sendLink(email: string): Promise<void> {
-    const address =
-      this.config.publicUrl ??
-      listeningUrl(this.http.httpAdapter.getHttpServer());
-    const user = await this.database.read
+  /** Only real e-mails count towards the overall limit, so that made-up addresses cannot use it up. */
+  private async queueMail(tx: Queries, email: string): Promise<void> {
+    await refuseIfPaused(tx, 'reset_request', email);
+    await refuseIfPaused(tx, 'reset_mail', ALL_ADDRESSES);
+    await recordAttempt(tx, 'reset_request', email);
+    const user = await tx
       .selectFrom('users')
       .select('id')
       .where('email', '=', email)
       .executeTakeFirst();
     if (!user) return;
-
-    const token = newSecretToken();
-    await this.database.writeStatement(tx =>
-      tx
-        .insertInto('resetLinks')
-        .values({
-          digest: digestOf(token),
-          userId: user.id,
-          expiresAt: timestamp(HOUR),
-        })
-        .execute(),
+    await recordAttempt(tx, 'reset_mail', ALL_ADDRESSES);
+    await this.mail.add(
+      tx,
+      { kind: 'reset_link', userId: user.id, settingId: null },
+      HOUR,
     );
-    const link = address + RESET_LINK_PREFIX + token;
-    await this.mailer.send(email, resetLetter(link));
+  }
+
+  private async writeLink(tx: Queries, userId: string): Promise<MailContent> {
+    const token = newSecretToken();
+    await tx
+      .insertInto('resetLinks')
+      .values({ digest: digestOf(token), userId, expiresAt: timestamp(HOUR) })
+      .execute();
+    const address =
+      this.config.publicUrl ??
+      listeningUrl(this.http.httpAdapter.getHttpServer());
+    return resetMail(address + RESET_LINK_PREFIX + token);
   }
 }

@@ -11,11 +11,15 @@ type AttemptKind = AttemptRow['kind'];
 const ALLOWANCE: Record<AttemptKind, { count: number; within: number }> = {
   failed_sign_in: { count: 10, within: 15 * MINUTE },
   reset_request: { count: 5, within: HOUR },
+  reset_mail: { count: 200, within: HOUR },
 };
+
+/** Stands in place of an address for an allowance that all of them share. */
+export const ALL_ADDRESSES = '*';
 
 /** Held while an attempt is judged, so that attempts made at once count one after the other. */
 export const rateLimitLock = (email: string): string =>
-  `strikes ${digestOf(email)}`;
+  `attempts ${digestOf(email)}`;
 
 /** Throws `slow_down` while the address has used up its allowance. */
 export async function refuseIfPaused(
@@ -23,17 +27,17 @@ export async function refuseIfPaused(
   kind: AttemptKind,
   email: string,
 ): Promise<void> {
-  const strikes = await db
-    .selectFrom('strikes')
+  const newestFirst = await db
+    .selectFrom('attempts')
     .select('expiresAt')
     .where('emailDigest', '=', digestOf(email))
     .where('kind', '=', kind)
     .where('expiresAt', '>', timestamp())
     .orderBy('expiresAt', 'desc')
     .execute();
-  const decisive = strikes[ALLOWANCE[kind].count - 1];
-  if (!decisive) return;
-  const wait = Date.parse(decisive.expiresAt) - Date.now();
+  const oldestCounted = newestFirst[ALLOWANCE[kind].count - 1];
+  if (!oldestCounted) return;
+  const wait = Date.parse(oldestCounted.expiresAt) - Date.now();
   throw new ApiError('slow_down', {
     retryAfterSeconds: Math.max(1, Math.ceil(wait / SECOND)),
   });
@@ -46,7 +50,7 @@ export async function recordAttempt(
 ): Promise<void> {
   const expiresAt = timestamp(ALLOWANCE[kind].within);
   await tx
-    .insertInto('strikes')
+    .insertInto('attempts')
     .values({ kind, emailDigest: digestOf(email), expiresAt })
     .execute();
 }
@@ -56,7 +60,7 @@ export async function forgetFailedSignIns(
   email: string,
 ): Promise<void> {
   await tx
-    .deleteFrom('strikes')
+    .deleteFrom('attempts')
     .where('emailDigest', '=', digestOf(email))
     .where('kind', '=', 'failed_sign_in')
     .execute();

@@ -7,6 +7,9 @@ import {
   EmailDto,
   NewPasswordDto,
   RefreshTokenBodyDto,
+  ResetTokenDto,
+  SendTokenDto,
+  SignInIdDto,
 } from './dto/sign-in-requests.dto';
 import { PasswordResetService } from './password-reset.service';
 import { SignInService } from './sign-in.service';
@@ -39,11 +42,35 @@ export class SignInController {
     return this.signIns.signOut(refreshToken);
   }
 
+  @Post('end-sign-in')
+  @OpenTo('anyone')
+  @Replies('End a sign-in whose tokens the device no longer has')
+  endSignIn(@Body() { signInId }: SignInIdDto) {
+    return this.signIns.end(signInId);
+  }
+
+  @Post('switch-user')
+  @OpenTo('anyone')
+  @Replies(
+    'Limit a sign-in to sending, and get an access token for that',
+    AccessTokenDto,
+  )
+  switchUser(@Body() { sendToken }: SendTokenDto) {
+    return this.signIns.switchUser(sendToken);
+  }
+
   @Post('forgot-password')
   @OpenTo('anyone')
   @Replies('E-mail a reset link, if the account exists')
   requestResetLink(@Body() { email }: EmailDto) {
     return this.resets.requestLink(email);
+  }
+
+  @Post('check-reset-link')
+  @OpenTo('anyone')
+  @Replies('Find out whether a reset link still works')
+  checkResetLink(@Body() { token }: ResetTokenDto) {
+    return this.resets.checkLink(token);
   }
 
   @Post('reset-password')

@@ -1,27 +1,14 @@
 import { Module } from '@nestjs/common';
-import { Database } from '../database/database';
+import { AccessModule } from '../access/access.module';
+import { MailModule } from '../mail/mail.module';
 import { StaffModule } from '../staff/staff.module';
-import { AccessTokenService } from './access-token.service';
-import { Mailer } from './mailer';
 import { PasswordResetService } from './password-reset.service';
 import { SignInController } from './sign-in.controller';
 import { SignInService } from './sign-in.service';
-import { loadSigningKey } from './signing-key';
 
 @Module({
-  imports: [StaffModule],
+  imports: [AccessModule, MailModule, StaffModule],
   controllers: [SignInController],
-  providers: [
-    SignInService,
-    PasswordResetService,
-    Mailer,
-    {
-      provide: AccessTokenService,
-      inject: [Database],
-      useFactory: async (database: Database) =>
-        new AccessTokenService(await loadSigningKey(database)),
-    },
-  ],
-  exports: [SignInService, AccessTokenService],
+  providers: [SignInService, PasswordResetService],
 })
 export class SignInModule {}

@@ -1,16 +1,15 @@
 import { canonicalEmail, type SignInReply } from '@care/contract';
 import { Injectable } from '@nestjs/common';
-import { sql } from 'kysely';
 import { randomUUID } from 'node:crypto';
-import type { SettingVisitor } from '../access/callers';
+import { AccessTokenService } from '../access/access-token.service';
 import { ApiError } from '../common/api-error';
+import { boundedQueuePerKey } from '../common/bounded-queue';
 import { digestOf, newSecretToken } from '../common/secret-token';
 import { DAY, timestamp } from '../common/time';
 import { Database } from '../database/database';
 import type { Queries } from '../database/engine';
 import { StaffService } from '../staff/staff.service';
-import { AccessTokenService } from './access-token.service';
-import { passwordFits } from './password-hash';
+import { passwordFits, waitAsIfChecking } from './password-hash';
 import {
   recordAttempt,
   forgetFailedSignIns,
@@ -20,23 +19,8 @@ import {
 
 /** Counted from a refresh token's last use. */
 const SIGN_IN_LIFETIME = 30 * DAY;
-
-const findVisitor = (
-  db: Queries,
-  args: { signInId: string; settingId: string; now: string },
-) =>
-  db
-    .selectFrom('signIns')
-    .innerJoin('users', 'users.id', 'signIns.userId')
-    .leftJoin('memberships', join =>
-      join
-        .onRef('memberships.userId', '=', 'users.id')
-        .on('memberships.settingId', '=', args.settingId)
-        .on('memberships.active', '=', sql.lit(1)),
-    )
-    .select(['signIns.userId', 'displayName', 'role'])
-    .where('signIns.id', '=', args.signInId)
-    .where('expiresAt', '>', args.now);
+/** After Switch user, counted from the same moment: a phone that is offline cannot prove when it was handed on. */
+const SEND_ONLY_LIFETIME = 7 * DAY;
 
 const findAccount = (db: Queries, email: string) =>
   db
@@ -47,17 +31,89 @@ const findAccount = (db: Queries, email: string) =>
 
 @Injectable()
 export class SignInService {
+  /** Guesses at one address take one place in the line for password checks, however many there are. */
+  private readonly perAddress = boundedQueuePerKey({ running: 1, waiting: 50 });
+
   constructor(
     private readonly database: Database,
     private readonly accessTokens: AccessTokenService,
     private readonly staff: StaffService,
   ) {}
 
-  async signIn(typedEmail: string, password: string): Promise<SignInReply> {
+  signIn(typedEmail: string, password: string): Promise<SignInReply> {
     const email = canonicalEmail(typedEmail);
+    return this.perAddress(email, () => this.checkAndSignIn(email, password));
+  }
+
+  /** The refresh token stays the same, so a lost reply signs nobody out. */
+  async refresh(refreshToken: string): Promise<{ accessToken: string }> {
+    const signIn = await this.database.writeStatement(tx =>
+      tx
+        .updateTable('signIns')
+        .set({ expiresAt: timestamp(SIGN_IN_LIFETIME) })
+        .where('refreshDigest', '=', digestOf(refreshToken))
+        .where('expiresAt', '>', timestamp())
+        .where('sendOnly', '=', 0)
+        .returning('id')
+        .executeTakeFirst(),
+    );
+    if (!signIn) throw new ApiError('signed_out');
+    return { accessToken: this.accessTokens.issue(signIn.id) };
+  }
+
+  async signOut(refreshToken: string): Promise<void> {
+    await this.database.writeStatement(tx =>
+      tx
+        .deleteFrom('signIns')
+        .where('refreshDigest', '=', digestOf(refreshToken))
+        .execute(),
+    );
+  }
+
+  /** For a phone that must tell of a sign-out later: the id can do nothing else. */
+  async end(signInId: string): Promise<void> {
+    await this.database.writeStatement(tx =>
+      tx.deleteFrom('signIns').where('id', '=', signInId).execute(),
+    );
+  }
+
+  /**
+   * Limits a sign-in to uploading and submitting, for good, and gives an access token for that.
+   * The send token is the digest of the refresh token, so a phone can make it without the network.
+   */
+  async switchUser(sendToken: string): Promise<{ accessToken: string }> {
+    const signIn = await this.database.write(async tx => {
+      const found = await tx
+        .selectFrom('signIns')
+        .select(['id', 'expiresAt', 'sendOnly'])
+        .where('refreshDigest', '=', sendToken)
+        .executeTakeFirst();
+      if (!found || found.sendOnly) return found;
+      const lastRefresh = Date.parse(found.expiresAt) - SIGN_IN_LIFETIME;
+      const expiresAt = new Date(
+        lastRefresh + SEND_ONLY_LIFETIME,
+      ).toISOString();
+      await tx
+        .updateTable('signIns')
+        .set({ sendOnly: 1, expiresAt })
+        .where('id', '=', found.id)
+        .execute();
+      return { ...found, expiresAt };
+    });
+    if (!signIn || signIn.expiresAt <= timestamp())
+      throw new ApiError('signed_out');
+    return { accessToken: this.accessTokens.issue(signIn.id) };
+  }
+
+  private async checkAndSignIn(
+    email: string,
+    password: string,
+  ): Promise<SignInReply> {
     await refuseIfPaused(this.database.read, 'failed_sign_in', email);
     const hash = (await findAccount(this.database.read, email))?.passwordHash;
-    const fits = await passwordFits(password, hash ?? null);
+    const fits = hash
+      ? await passwordFits(password, hash)
+      : await waitAsIfChecking().then(() => false);
 
     const id = randomUUID();
     const refreshToken = newSecretToken();
@@ -87,39 +143,5 @@ export class SignInService {
     if (userId === null) throw new ApiError('bad_credentials');
     const user = await this.staff.describe(userId);
     return { accessToken: this.accessTokens.issue(id), refreshToken, user };
-  }
-
-  /** The refresh token stays the same, so a lost reply signs nobody out. */
-  async refresh(refreshToken: string): Promise<{ accessToken: string }> {
-    const signIn = await this.database.writeStatement(tx =>
-      tx
-        .updateTable('signIns')
-        .set({ expiresAt: timestamp(SIGN_IN_LIFETIME) })
-        .where('refreshDigest', '=', digestOf(refreshToken))
-        .where('expiresAt', '>', timestamp())
-        .returning('id')
-        .executeTakeFirst(),
-    );
-    if (!signIn) throw new ApiError('signed_out');
-    return { accessToken: this.accessTokens.issue(signIn.id) };
-  }
-
-  async signOut(refreshToken: string): Promise<void> {
-    await this.database.writeStatement(tx =>
-      tx
-        .deleteFrom('signIns')
-        .where('refreshDigest', '=', digestOf(refreshToken))
-        .execute(),
-    );
-  }
-
-  /** Whose sign-in it is, and their role in the setting; null once it has ended. */
-  async who(
-    signInId: string,
-    settingId: string,
-  ): Promise<SettingVisitor | null> {
-    const args = { signInId, settingId, now: timestamp() };
-    const [found] = await this.database.runPrepared(findVisitor, args);
-    return found ? { ...found, settingId } : null;
   }
 }

@@ -16,9 +16,22 @@ export class RefreshTokenBodyDto {
   @KeyField() refreshToken!: string;
 }
 
-export class NewPasswordDto {
-  @KeyField({ description: 'From the reset link' }) token!: string;
+export class SendTokenDto {
+  @KeyField({
+    description: 'The SHA-256 of the refresh token, in lower-case hex',
+  })
+  sendToken!: string;
+}
 
+export class SignInIdDto {
+  @KeyField({ description: "An access token's `sid` claim" }) signInId!: string;
+}
+
+export class ResetTokenDto {
+  @KeyField({ description: 'From the reset link' }) token!: string;
+}
+
+export class NewPasswordDto extends ResetTokenDto {
   @Rule(
     `must have at least ${LIMITS.passwordCharactersMin} characters and at most ${LIMITS.passwordBytes} bytes`,
     value => passwordProblem(String(value)) === null,

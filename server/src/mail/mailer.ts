@@ -9,19 +9,24 @@ import { dataPaths, OWNER_ONLY } from '../config/data-dir';
 import { ServerConfig } from '../config/server-config';
 import { ServerLog } from '../logging/server-log';
 
-export interface Letter {
+export interface MailContent {
   subject: string;
-  /** ASCII only. They go out unencoded, so that a link stays in one piece when the file is read in an editor. */
   lines: string[];
 }
 
-const SMTP_PATIENCE = {
+const SMTP_TIMEOUTS = {
   dnsTimeout: 10 * SECOND,
   connectionTimeout: 10 * SECOND,
   greetingTimeout: 10 * SECOND,
   socketTimeout: 20 * SECOND,
 };
 
+const LOOPBACK = /^(localhost|127(\.\d+){3}|\[::1\])$/i;
+
+/** As an object it is one address, whatever it contains. */
+const oneAddress = (address: string) => ({ name: '', address });
+
+/** One try at sending an e-mail. Features use `MailQueue`. */
 @Injectable()
 export class Mailer {
   constructor(
@@ -29,26 +34,36 @@ export class Mailer {
     private readonly log: ServerLog,
   ) {}
 
-  async send(to: string, { subject, lines }: Letter): Promise<void> {
+  async send(to: string, content: MailContent): Promise<void> {
     const { smtp } = this.config;
-    const head = new MimeNode('text/plain; charset=us-ascii').setHeader({
-      From: smtp?.from ?? 'care-home-messaging@localhost',
-      // As an object it is one address, whatever it contains.
-      To: { name: '', address: to },
-      Subject: subject,
-    });
-    const raw = [head.buildHeaders(), '', ...lines, ''].join('\r\n');
-    if (!smtp) return this.saveAsFile(raw);
+    if (!smtp) return this.saveAsFile(to, content);
 
-    const transport = createTransport({ url: smtp.url, ...SMTP_PATIENCE });
+    const transport = createTransport({
+      url: smtp.url,
+      requireTLS: !LOOPBACK.test(new URL(smtp.url).hostname),
+      ...SMTP_TIMEOUTS,
+    });
     try {
-      await transport.sendMail({ envelope: head.getEnvelope(), raw });
+      await transport.sendMail({
+        from: smtp.from,
+        to: oneAddress(to),
+        subject: content.subject,
+        text: content.lines.join('\n'),
+      });
     } finally {
       transport.close();
     }
   }
 
-  private async saveAsFile(raw: string): Promise<void> {
+  /** The text is not encoded, so that a link stays in one piece when the file is read in an editor. */
+  private async saveAsFile(to: string, { subject, lines }: MailContent) {
+    const head = new MimeNode('text/plain; charset=utf-8').setHeader({
+      From: 'care-home-messaging@localhost',
+      To: oneAddress(to),
+      Subject: subject,
+      'Content-Transfer-Encoding': '8bit',
+    });
+    const raw = [head.buildHeaders(), '', ...lines, ''].join('\r\n');
     const folder = dataPaths(this.config.dataDir).mail;
     const file = join(folder, `${Date.now()}-${randomUUID()}.eml`);
     await mkdir(folder, { recursive: true, mode: OWNER_ONLY.folder });

@@ -2,6 +2,8 @@ import { createSecretKey, type KeyObject } from 'node:crypto';
 import { newSecretToken } from '../common/secret-token';
 import type { Database } from '../database/database';
 
+export const SIGNING_KEY = Symbol('signing key');
+
 /** Made at the first start and shared through the database, so a token outlives a restart and works on every server. */
 export async function loadSigningKey(database: Database): Promise<KeyObject> {
   const stored = database.read

@@ -1,7 +1,7 @@
-import type { Letter } from './mailer';
+import type { MailContent } from '../mail/mailer';
 
 /** In both of the app's languages, because the server does not know the reader's. */
-export const resetLetter = (link: string): Letter => ({
+export const resetMail = (link: string): MailContent => ({
   subject: 'Care Home Messaging: new password / neues Passwort',
   lines: [
     'Open this link to choose a new password. It works once, for one hour.',
