@@ -1,51 +1,92 @@
 import type { Resident, StaffMessage } from '@care/contract';
 import { useNavigation, type NavigationProp } from '@react-navigation/native';
+import i18next from 'i18next';
 import { useMemo } from 'react';
 import { describeFailure } from '../i18n';
+import { useShowCurrent } from '../queries/messages';
+import { failureCode } from '../services/failure';
 import type { Draft } from '../services/outbox/draft';
 import type { OutboxItem } from '../services/outbox/item';
 import { targetFor } from '../services/recipients';
-import { showToast } from '../stores/overlays';
-import type { ComposerRoutes } from '../types/composer-routes';
+import { hideToast, showToast } from '../stores/overlays';
+import type { ComposerRoutes, Copying } from '../types/composer-routes';
 import { useChosenMembership, useSession } from './useSignedIn';
+
+/** The second tap of a double tap gets the draft that the first has opened. */
+const shownDrafts = new WeakSet<Draft>();
 
 /** Every way into the composer. Each says in a toast why it failed, and never throws. */
 export function useOpenComposer() {
   const navigation = useNavigation<NavigationProp<ComposerRoutes>>();
-  const { outbox } = useSession();
+  const { outbox, moderation } = useSession();
   const { settingId = '', settingName = '' } = useChosenMembership() ?? {};
+  const showCurrent = useShowCurrent();
 
   return useMemo(() => {
-    async function open(find: () => Draft | Promise<Draft>): Promise<void> {
+    const { t } = i18next;
+    const { drafts } = outbox;
+    const setting = { settingId, settingName };
+    const sayWhy = (error: unknown) =>
+      void showToast(describeFailure(error), 'bad');
+
+    function show(draft: Draft, copying?: Copying): void {
+      const { id: draftId } = draft.item;
+      if (navigation.isFocused()) {
+        // The last message's "Published" would seem to be about this one.
+        hideToast();
+        navigation.navigate('Composer', { draftId, copying });
+        shownDrafts.add(draft);
+      } else if (!shownDrafts.has(draft))
+        // The user went elsewhere while it was being made.
+        void draft.leave();
+    }
+
+    async function edit(id: string): Promise<void> {
       try {
-        const { item } = await find();
-        navigation.navigate('Composer', { target: item } as never);
+        show(await drafts.edit(id));
       } catch (error) {
-        showToast(describeFailure(error), 'bad');
+        if (failureCode(error) !== 'not_found') return sayWhy(error);
+        showToast(t('composer.alreadySent'), 'waiting');
       }
     }
-    const stored = (id: string) => () => {
-      const item = outbox.view().items.find(candidate => candidate.id === id);
-      if (!item) throw new Error('No such draft');
-      return outbox.drafts.open(item);
-    };
+
+    async function correct(shown: StaffMessage): Promise<void> {
+      if (shown.status !== 'pending_review')
+        return show(await drafts.correctSent(shown, settingName));
+      const { outcome, message } = await moderation.withdraw(shown);
+      void showCurrent(message);
+      if (message.status === 'published')
+        return void showToast(t('composer.alreadyPublished'), 'bad');
+      const justWithdrawn = outcome === 'done';
+      show(await drafts.correctSent(message, settingName, { justWithdrawn }));
+      if (justWithdrawn) showToast(t('composer.withdrawn'), 'waiting');
+    }
 
     return {
       /** To a resident's family or, without one, to all. */
       write: (resident?: Resident) =>
-        open(() =>
-          outbox.drafts.open(targetFor({ settingId, settingName }, resident)),
-        ),
-      openDraft: (id: string) => open(stored(id)),
-      editQueued: (item: OutboxItem) => open(stored(item.id)),
+        show(drafts.open(targetFor(setting, resident))),
+      openDraft: edit,
+      editQueued: ({ id }: OutboxItem) => edit(id),
+      /** A message that awaits review is withdrawn first. */
       editAndResend: (original: StaffMessage | OutboxItem) =>
-        open(() =>
-          'version' in original
-            ? outbox.drafts.resendRejected(original, settingName)
-            : outbox.drafts.resendRefused(original),
-        ),
+        'version' in original
+          ? correct(original).catch(sayWhy)
+          : edit(original.id),
       sendToAnotherFamily: (message: StaffMessage) =>
-        navigation.navigate('RecipientPicker', { copyOf: message }),
+        navigation.navigate('RecipientPicker', { message, sentTo: [] }),
+
+      async writeCopy(
+        copying: Copying,
+        resident: Resident,
+        { withPhotos }: { withPhotos: boolean },
+      ): Promise<void> {
+        const { message } = copying;
+        const source = withPhotos ? message : { ...message, media: [] };
+        await drafts
+          .copyTo(source, targetFor(setting, resident))
+          .then(copy => show(copy, copying), sayWhy);
+      },
     };
-  }, [navigation, outbox, settingId, settingName]);
+  }, [moderation, navigation, outbox, settingId, settingName, showCurrent]);
 }

@@ -1,14 +1,16 @@
 import { can, type Membership } from '@care/contract';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useIconBadge } from '../hooks/useIconBadge';
 import { useChosenMembership, useSession } from '../hooks/useSignedIn';
 import { useAutoSync } from '../hooks/useAutoSync';
+import { useMembershipChanges } from '../hooks/useMembershipChanges';
+import { QueryProvider } from '../queries/QueryProvider';
 import { CommunityProfile } from '../screens/CommunityProfile';
 import { Composer } from '../screens/Composer';
 import { EditMessage } from '../screens/Composer/EditMessage';
 import { Dashboard } from '../screens/Dashboard';
+import { NoNews } from '../screens/NoNews';
 import { Preferences } from '../screens/Preferences';
 import { RecipientPicker } from '../screens/RecipientPicker';
 import { ResidentProfile } from '../screens/ResidentProfile';
@@ -18,80 +20,72 @@ import { Wall } from '../screens/Wall';
 import { NavigatorContainer, NO_HEADER } from './NavigatorContainer';
 import { PendingTabs } from './PendingTabs';
 import type { StaffRoutes } from './routes';
+import { interruptedPick, useWritingRoute } from './writing-route';
 
 const { Navigator, Screen, Group } = createNativeStackNavigator<StaffRoutes>();
 
-/** The screens decide when to read again, and our own requests decide whether we are online. */
-const newQueryClient = () =>
-  new QueryClient({
-    defaultOptions: {
-      queries: {
-        networkMode: 'always',
-        retry: false,
-        retryOnMount: false,
-        staleTime: Infinity,
-        gcTime: 0,
-        refetchOnWindowFocus: false,
-      },
-    },
-  });
+/** Since iOS 26 a swipe anywhere goes back, which would take the collage's drag. */
+const WRITING = { fullScreenGestureEnabled: false };
 
-/** The screens of a signed-in user. What they hold in memory goes when the user, setting or role changes. */
+/** The screens of a signed-in user. They begin anew when the setting or role changes, but for what is being written. */
 export function SignedInNavigator() {
   const membership = useChosenMembership();
   const key = JSON.stringify([membership?.settingId, membership?.role]);
+  const { writingRoute, listeners } = useWritingRoute();
   useIconBadge();
-  return <WithOwnLists key={key} membership={membership} />;
-}
-
-interface FlowProps {
-  membership: Membership | undefined;
-}
-
-function WithOwnLists({ membership }: FlowProps) {
-  const [client] = useState(newQueryClient);
+  useMembershipChanges(membership);
   return (
-    <QueryClientProvider client={client}>
-      <StaffScreens membership={membership} />
-    </QueryClientProvider>
+    <QueryProvider>
+      <StaffScreens
+        key={key}
+        membership={membership}
+        writingRoute={writingRoute}
+        listeners={listeners}
+      />
+    </QueryProvider>
   );
 }
 
-function StaffScreens({ membership }: FlowProps) {
+interface StaffScreensProps extends ReturnType<typeof useWritingRoute> {
+  membership: Membership | undefined;
+}
+
+function StaffScreens({
+  membership,
+  writingRoute,
+  listeners,
+}: StaffScreensProps) {
   useAutoSync();
-  const { preferences } = useSession();
+  const session = useSession();
   const [initialState] = useState(() => {
-    const target = preferences.get().pickingFor;
-    if (!target || !membership) return undefined;
-    const composer = {
-      name: 'Composer',
-      params: { target, recovering: true },
-    };
-    return { index: 1, routes: [{ name: 'Dashboard' }, composer] };
+    const resumed = writingRoute ?? interruptedPick(session);
+    const first = { name: membership ? 'Dashboard' : 'SettingPicker' };
+    return resumed && { index: 1, routes: [first, resumed] };
   });
 
   return (
     <NavigatorContainer initialState={initialState}>
-      <Navigator screenOptions={NO_HEADER}>
+      <Navigator screenOptions={NO_HEADER} screenListeners={listeners}>
         {membership && (
           <Group>
             <Screen name="Dashboard" component={Dashboard} />
+            <Screen name="RecipientPicker" component={RecipientPicker} />
             <Screen name="Wall" component={Wall} />
             <Screen name="Residents" component={Residents} />
+            <Screen name="NoNews" component={NoNews} />
             <Screen name="ResidentProfile" component={ResidentProfile} />
           </Group>
-        )}
-        {membership && can(membership.role, 'moderate') && (
-          <Screen name="EditMessage" component={EditMessage} />
         )}
         {membership && can(membership.role, 'view_community_profile') && (
           <Screen name="CommunityProfile" component={CommunityProfile} />
         )}
-        {/* These need no active setting: a refused message stays reachable without one. */}
+        {/* These need no active setting: what the user has written stays reachable without one. */}
         <Screen name="SettingPicker" component={SettingPicker} />
         <Screen name="Pending" component={PendingTabs} />
-        <Screen name="Composer" component={Composer} />
-        <Screen name="RecipientPicker" component={RecipientPicker} />
+        <Group screenOptions={WRITING}>
+          <Screen name="Composer" component={Composer} />
+          <Screen name="EditMessage" component={EditMessage} />
+        </Group>
         <Screen name="Preferences" component={Preferences} />
       </Navigator>
     </NavigatorContainer>

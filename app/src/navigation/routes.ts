@@ -1,7 +1,7 @@
 import type { Recipient, StaffMessage } from '@care/contract';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { DraftTarget } from '../services/outbox/item';
+import type { ComposerRoutes } from '../types/composer-routes';
 
 export type SignedOutRoutes = {
   SignIn: undefined;
@@ -14,23 +14,15 @@ export type PendingRoutes = {
   Mine: undefined;
 };
 
-export type StaffRoutes = {
+export type StaffRoutes = ComposerRoutes & {
   Dashboard: undefined;
   SettingPicker: undefined;
-  /** With `resend`, it changes that draft's recipient and goes back. */
-  RecipientPicker: { resend: DraftTarget } | undefined;
-  Composer: {
-    target: DraftTarget;
-    /** The system ended the app while the camera or gallery was open. */
-    recovering?: boolean;
-    /** The draft is a copy made just now, which goes again if it is left unchanged. */
-    copied?: boolean;
-  };
   EditMessage: { message: StaffMessage };
   Pending: NavigatorScreenParams<PendingRoutes> | undefined;
   /** Without a resident, the community wall. */
   Wall: { familyId: string; recipient: Recipient } | undefined;
   Residents: undefined;
+  NoNews: undefined;
   ResidentProfile: { residentId: string };
   CommunityProfile: undefined;
   Preferences: undefined;

@@ -1,18 +1,17 @@
 import type { Recipient, StaffMessage } from '@care/contract';
 
+/** A message that is being sent to further families, one after another. */
+export interface Copying {
+  message: StaffMessage;
+  sentTo: Recipient[];
+}
+
 export type ComposerRoutes = {
-  /** Without parameters, it begins a personal message. */
-  RecipientPicker:
-    | undefined
-    /** Changes this draft's recipient. */
-    | { draftId: string }
-    /** Begins copies of this message, one family after another. */
-    | { copyOf: StaffMessage; sentTo?: Recipient[] };
+  RecipientPicker: Copying | undefined;
   Composer: {
     draftId: string;
-    /** The picker below waits for the next family. */
-    copying?: { copyOf: StaffMessage; sentTo?: Recipient[] };
-    /** When the camera or gallery was opened, if the system ended the app meanwhile. */
-    pickStartedAt?: number;
+    copying?: Copying;
+    /** The system ended the app while the camera or gallery was open. */
+    recovering?: boolean;
   };
 };

@@ -26,7 +26,11 @@ export const en = {
     editTitle: 'Edit message',
     save: 'Save changes',
     saved: 'Changes saved',
-    newerText: 'It now reads:',
+    newerText: '{{name}} has edited it. It now reads:',
+    notInLivePost:
+      'Your changes are not in the post. Families see them at once if you change it.',
+    changeLive: 'Change the live post',
+    noLongerEditable: 'This message can no longer be changed.',
     leaveQuestion: 'Discard your changes?',
     leavePreparing: 'Discard the photos that are still being prepared?',
     keepEditing: 'Keep editing',
@@ -37,15 +41,55 @@ export const en = {
       gallery:
         'The app may not open your photos. You can allow it in the system settings, or send text only.',
     },
-    refused: {
-      empty: '{{name}} was not added: the file is empty.',
-      too_large: '{{name}} was not added: it is over {{megabytes}} MB.',
-      cut_short: '{{name}} was not added: the file is incomplete.',
-      not_an_image:
-        '{{name}} was not added: it is not an image that this device can open.',
-      too_many: '{{name}} was not added: the limit is {{max}} photos.',
-      failed: '{{name}} was not added. {{reason}}',
+    lost: 'The app was closed meanwhile. If you took or chose a photo, it was lost: please add it again.',
+    refused_one: '{{name}} was not added: {{reason}}.',
+    refused_other: '{{count}} photos were not added: {{reason}}.',
+    refusedSeveral: '{{number}} photos were not added.',
+    andMore: '{{names}} and {{count}} more',
+    fault: {
+      empty: 'the file is empty',
+      too_large: 'it is over {{megabytes}} MB',
+      cut_short: 'the file is incomplete',
+      not_an_image: 'it is not an image that this device can open',
+      needs_connection: 'the first HEIC photo needs a connection',
+      too_many: 'the limit is {{max}}',
+      not_kept: 'this device could not save it. Free some space and try again',
     },
+    dismiss: 'Dismiss',
+    removed_one: 'Photo removed',
+    removed_other: '{{count}} photos removed',
+    undo: 'Undo',
+    noPhotos: 'There is no photo consent for {{name}}. You can send text only.',
+    removePhotos: 'Remove photos',
+    removePhotosFirst: 'Remove the photos to send this.',
+    familyGone: 'This family is no longer on the list of residents.',
+    heldWhileEditing: 'It is not sent while you edit it.',
+    widenQuestion: 'Write to all families instead?',
+    widenBody:
+      'It was meant for the family of {{name}}. Every family at {{setting}} will be able to read it.',
+    widen: 'All families',
+    photosAlongQuestion: 'Take the photos along?',
+    photosAlongBody: {
+      family_only:
+        'Photos of {{name}} may go to their own family only. Take these along only if {{name}} is not in them.',
+      none: 'Photos of {{name}} may not be sent. Take these along only if {{name}} is not in them.',
+    },
+    takePhotos: 'Take photos along',
+    textOnly: 'Text only',
+    anotherFamily: 'Send to another family',
+    copiedFrom: 'Copied from the message for {{name}}. Check names and photos.',
+    copiedTo_one: 'Written for {{name}}.',
+    copiedTo_other: 'Written for {{count}} more families, last for {{name}}.',
+    againQuestion: 'Write to this family again?',
+    againBody: 'You have already sent this message to the family of {{name}}.',
+    writeAgain: 'Write again',
+    done: 'Done',
+    withdrawn: 'Withdrawn. Submit it again when you are ready.',
+    alreadyPublished:
+      'It has been published meanwhile. Only an administrator can change it now.',
+    alreadySent: 'It was sent before it could be opened. See My messages.',
+    roleChanged: 'Your role at {{setting}} is now: {{role}}',
+    membershipEnded: 'You are no longer a member of {{setting}}.',
   },
   collage: {
     hint: 'Drag a photo onto another to swap them.',
@@ -60,7 +104,13 @@ export const en = {
     earlier: 'Move photo {{number}} earlier',
     later: 'Move photo {{number}} later',
     use: 'Use collage',
-    discardQuestion: 'Discard this collage?',
+    takeApart: 'Take apart',
+    edit: 'Edit collage',
+    editNumbered: 'Edit collage {{number}}',
+    unfinished: 'Collage not finished',
+    continue: 'Continue',
+    leftOut: 'Also attached',
+    include: 'Add to collage',
   },
 } as const;
 
@@ -92,7 +142,11 @@ export const de: Translation<typeof en> = {
     editTitle: 'Nachricht bearbeiten',
     save: 'Änderungen speichern',
     saved: 'Änderungen gespeichert',
-    newerText: 'Der Text lautet jetzt:',
+    newerText: '{{name}} hat sie bearbeitet. Sie lautet jetzt:',
+    notInLivePost:
+      'Ihre Änderungen fehlen im Beitrag. Wenn Sie ihn ändern, sehen die Familien sie sofort.',
+    changeLive: 'Sichtbaren Beitrag ändern',
+    noLongerEditable: 'Diese Nachricht lässt sich nicht mehr ändern.',
     leaveQuestion: 'Ihre Änderungen verwerfen?',
     leavePreparing: 'Die Fotos verwerfen, die noch vorbereitet werden?',
     keepEditing: 'Weiter bearbeiten',
@@ -103,18 +157,61 @@ export const de: Translation<typeof en> = {
       gallery:
         'Die App darf Ihre Fotos nicht öffnen. Sie können das in den Systemeinstellungen erlauben oder nur Text senden.',
     },
-    refused: {
-      empty: '{{name}} wurde nicht hinzugefügt: Die Datei ist leer.',
-      too_large:
-        '{{name}} wurde nicht hinzugefügt: Die Datei ist größer als {{megabytes}} MB.',
-      cut_short:
-        '{{name}} wurde nicht hinzugefügt: Die Datei ist unvollständig.',
-      not_an_image:
-        '{{name}} wurde nicht hinzugefügt: Das ist kein Bild, das dieses Gerät öffnen kann.',
-      too_many:
-        '{{name}} wurde nicht hinzugefügt: Es sind höchstens {{max}} Fotos möglich.',
-      failed: '{{name}} wurde nicht hinzugefügt. {{reason}}',
+    lost: 'Die App wurde inzwischen beendet. Falls Sie ein Foto aufgenommen oder gewählt haben, ist es verloren: Bitte fügen Sie es erneut hinzu.',
+    refused_one: '{{name}} wurde nicht hinzugefügt: {{reason}}.',
+    refused_other: '{{count}} Fotos wurden nicht hinzugefügt: {{reason}}.',
+    refusedSeveral: '{{number}} Fotos wurden nicht hinzugefügt.',
+    andMore: '{{names}} und {{count}} mehr',
+    fault: {
+      empty: 'Die Datei ist leer',
+      too_large: 'Die Datei ist größer als {{megabytes}} MB',
+      cut_short: 'Die Datei ist unvollständig',
+      not_an_image: 'Das ist kein Bild, das dieses Gerät öffnen kann',
+      needs_connection: 'Das erste HEIC-Foto braucht eine Verbindung',
+      too_many: 'Höchstens {{max}} sind möglich',
+      not_kept:
+        'Das Gerät konnte nicht speichern. Schaffen Sie Platz und versuchen Sie es erneut',
     },
+    dismiss: 'Ausblenden',
+    removed_one: 'Foto entfernt',
+    removed_other: '{{count}} Fotos entfernt',
+    undo: 'Rückgängig',
+    noPhotos:
+      'Für {{name}} sind keine Fotos erlaubt. Sie können nur Text senden.',
+    removePhotos: 'Fotos entfernen',
+    removePhotosFirst: 'Entfernen Sie zuerst die Fotos.',
+    familyGone: 'Diese Familie steht nicht mehr in der Liste.',
+    heldWhileEditing:
+      'Während Sie sie bearbeiten, wird die Nachricht nicht gesendet.',
+    widenQuestion: 'An alle Familien schreiben?',
+    widenBody:
+      'Die Nachricht war für die Familie von {{name}} gedacht. Alle Familien von {{setting}} können sie dann lesen.',
+    widen: 'Alle Familien',
+    photosAlongQuestion: 'Fotos mitnehmen?',
+    photosAlongBody: {
+      family_only:
+        'Fotos von {{name}} dürfen nur an die eigene Familie gehen. Nehmen Sie diese nur mit, wenn {{name}} nicht darauf ist.',
+      none: 'Fotos von {{name}} dürfen nicht gesendet werden. Nehmen Sie diese nur mit, wenn {{name}} nicht darauf ist.',
+    },
+    takePhotos: 'Fotos mitnehmen',
+    textOnly: 'Nur Text',
+    anotherFamily: 'An weitere Familie',
+    copiedFrom: 'Kopie der Nachricht für {{name}}. Prüfen Sie Namen und Fotos.',
+    copiedTo_one: 'Für {{name}} geschrieben.',
+    copiedTo_other:
+      'Für {{count}} weitere Familien geschrieben, zuletzt für {{name}}.',
+    againQuestion: 'Dieser Familie noch einmal schreiben?',
+    againBody:
+      'Sie haben diese Nachricht schon an die Familie von {{name}} gesendet.',
+    writeAgain: 'Noch einmal',
+    done: 'Fertig',
+    withdrawn: 'Zurückgezogen. Senden Sie sie erneut, wenn sie fertig ist.',
+    alreadyPublished:
+      'Sie wurde inzwischen veröffentlicht. Nur ein Admin kann sie jetzt ändern.',
+    alreadySent:
+      'Sie wurde schon gesendet. Sehen Sie unter „Meine Nachrichten“ nach.',
+    roleChanged: 'Ihre Rolle bei {{setting}} ist jetzt: {{role}}',
+    membershipEnded: 'Sie sind kein Mitglied von {{setting}} mehr.',
   },
   collage: {
     hint: 'Ziehen Sie ein Foto auf ein anderes, um beide zu tauschen.',
@@ -129,6 +226,12 @@ export const de: Translation<typeof en> = {
     earlier: 'Foto {{number}} nach vorn',
     later: 'Foto {{number}} nach hinten',
     use: 'Collage verwenden',
-    discardQuestion: 'Diese Collage verwerfen?',
+    takeApart: 'Auflösen',
+    edit: 'Collage bearbeiten',
+    editNumbered: 'Collage {{number}} bearbeiten',
+    unfinished: 'Collage nicht fertig',
+    continue: 'Weiter',
+    leftOut: 'Auch angehängt',
+    include: 'In die Collage',
   },
 };

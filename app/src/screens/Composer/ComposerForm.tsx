@@ -1,8 +1,7 @@
-import { contentProblem, LIMITS } from '@care/contract';
+import { contentProblem, editProblem, LIMITS, shownName } from '@care/contract';
 import {
   lazy,
   Suspense,
-  useRef,
   useEffect,
   useEffectEvent,
   useState,
@@ -10,24 +9,32 @@ import {
   type ReactNode,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type ScrollView } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '../../components/basics/ActionButton';
+import { AppText } from '../../components/basics/AppText';
 import { ButtonRow } from '../../components/basics/ButtonRow';
 import { ScreenBackground } from '../../components/layout/ScreenBackground';
 import { ScreenFrame } from '../../components/layout/ScreenFrame';
 import { Scroller } from '../../components/layout/Scroller';
-import { releaseImage } from '../../services/device/jpeg';
-import { hideToast } from '../../stores/overlays';
+import { PhotoConsentLine } from '../../components/residents/PhotoConsentLine';
+import { useCopy } from '../../hooks/useCopy';
+import { withText } from '../../services/outbox/content';
+import { confirm } from '../../stores/overlays';
+import { tones } from '../../theme';
 import { ActionFooter } from './ActionFooter';
 import { Attachments } from './Attachments';
 import { useCollage } from './Collage/useCollage';
-import { IntakeNotices } from './IntakeNotices';
+import { IntakeNotice } from './IntakeNotice';
 import { MessageField } from './MessageField';
+import { NoPhotosNotice } from './NoPhotosNotice';
 import { ToolButton } from './ToolButton';
 import type { Composition } from './types';
+import type { CurrentRecipient } from '../../hooks/useCurrentRecipient';
 import { useLeaveGuard } from './useLeaveGuard';
 import { usePhotoIntake, type PhotoTarget } from './usePhotoIntake';
-import { useOffscreenCapture } from './useOffscreenCapture';
+import type { PhotoRemoval } from './usePhotoRemoval';
+import { useSceneDrawing } from './useSceneDrawing';
+import { useScrollToNews } from './useScrollToNews';
 
 // The gesture and animation libraries are a third of the app, and only the collage needs them.
 const CollageEditor = lazy(() => import('./Collage'));
@@ -36,128 +43,195 @@ interface ComposerFormProps extends PropsWithChildren {
   title: string;
   titleActions?: ReactNode;
   composition: Composition;
-  /** Who gets it and who writes it. */
-  recipient: ReactNode;
+  removal: PhotoRemoval;
+  settingId: string;
+  to: CurrentRecipient;
+  /** Shows who gets it and who writes it. */
+  recipientBlock: ReactNode;
   action: {
     label: string;
     busy: boolean;
-    blocked: boolean;
+    disabled?: boolean;
+    /** Why no change to the content would let it go. Its text can then be copied. */
+    obstacle: string | null;
     onPress(): unknown;
   };
+  /** A view that takes the form's place until it is closed. */
+  cover?: { view: ReactNode; close(): void } | null;
   /** Going back would lose changes. */
   hasUnsavedChanges: boolean;
   /** Set once the work is finished; it leaves the screen. */
   leave: (() => void) | null;
-  /** The system ended the app while the camera or gallery was open. */
-  recovering?: boolean;
+  /** When the camera or gallery was opened, if the system ended the app meanwhile. */
+  pickStartedAt?: number;
 }
 
-/** The one form for a new message, a resent one and an edit. Children are notices above the text. */
+/** The one form for a new message, a correction and an edit. Children are notices above the text. */
 export function ComposerForm(props: ComposerFormProps) {
-  const { composition, action } = props;
-  const { text, photos } = composition;
+  const { composition, removal, action, cover, to, pickStartedAt } = props;
+  const { text, photos } = composition.content;
   const { t } = useTranslation();
-  const { capture, offscreenView } = useOffscreenCapture();
-  const intake = usePhotoIntake(capture, composition.notePicking);
-  const collage = useCollage(composition, intake, capture);
+  const { drawScene, offscreenView } = useSceneDrawing();
+  const intake = usePhotoIntake(composition, drawScene);
+  const collage = useCollage(composition, intake, removal, drawScene);
+  const copyText = useCopy(text, t('composer.copied'));
   const [space, setSpace] = useState(Infinity);
+  // Whatever stops the action is said at the top.
+  const scroller = useScrollToNews(action.busy || intake.problem);
 
   const isPreparing = intake.preparing > 0;
   const isLocked = action.busy || !!props.leave;
+  const withoutConsent = editProblem(1, to.recipient) && to.recipient;
   const message: PhotoTarget = {
     room: LIMITS.photosPerMessage - photos.length,
-    accept: image =>
-      composition
-        .addPhoto(image, false, [])
-        .finally(() => releaseImage(image.uri)),
+    change: composition.change,
   };
-  const cannotPick = isLocked || isPreparing || message.room === 0;
+  const cannotPick = isLocked || isPreparing || message.room <= 0;
 
-  const recover = useEffectEvent(() => intake.recover(message));
+  const recover = useEffectEvent((startedAt: number) =>
+    intake.recover(startedAt, message),
+  );
   useEffect(() => {
-    if (props.recovering) void recover();
-  }, [props.recovering]);
+    if (pickStartedAt !== undefined) void recover(pickStartedAt);
+  }, [pickStartedAt]);
 
-  // The last message's "Published" would cover this one's recipient, and seem to be about it.
-  useEffect(hideToast, []);
-
-  // Whatever stopped the action is said at the top.
-  const scroller = useRef<ScrollView>(null);
-  useEffect(() => {
-    if (action.busy) scroller.current?.scrollTo({ y: 0 });
-  }, [action.busy]);
-
-  const unsavedQuestion = props.hasUnsavedChanges
-    ? t('composer.leaveQuestion')
-    : null;
+  async function interceptBack(): Promise<boolean> {
+    if (cover) cover.close();
+    else if (collage.isOpen) await collage.goBack();
+    else
+      return intake.discardIf(
+        confirm({
+          title: props.hasUnsavedChanges
+            ? t('composer.leaveQuestion')
+            : t('composer.leavePreparing'),
+          action: t('common.discard'),
+          decline: t('composer.keepEditing'),
+        }),
+      );
+    return false;
+  }
+  const intercepts =
+    cover || collage.isOpen || props.hasUnsavedChanges || isPreparing;
   useLeaveGuard({
     leave: props.leave,
-    question:
-      unsavedQuestion ?? (isPreparing ? t('composer.leavePreparing') : null),
-    closeInner: collage.isOpen ? collage.cancel : null,
+    intercept: intercepts ? interceptBack : null,
+    onLeft: composition.close,
   });
+
+  function photoObstacle(): string | null {
+    if (withoutConsent && photos.length > 0)
+      return t('composer.removePhotosFirst');
+    return message.room < 0
+      ? t('composer.full', { max: LIMITS.photosPerMessage })
+      : null;
+  }
+  const obstacle = action.obstacle ?? photoObstacle();
+
+  const form = (
+    <ScreenFrame compact title={props.title} actions={props.titleActions}>
+      <Scroller
+        ref={scroller}
+        style={styles.fill}
+        onLayout={event => setSpace(event.nativeEvent.layout.height)}
+      >
+        <IntakeNotice intake={intake} />
+        {props.children}
+        <MessageField
+          text={text}
+          onChange={typed =>
+            composition.change(content => withText(content, typed))
+          }
+          locked={isLocked}
+          space={space}
+        />
+        {!!action.obstacle && text !== '' && (
+          <ActionButton
+            look="soft"
+            label={t('composer.copyText')}
+            onPress={copyText}
+          />
+        )}
+        {!withoutConsent ? (
+          <ButtonRow>
+            <ToolButton
+              icon="camera-outline"
+              label={t('composer.camera')}
+              disabled={cannotPick}
+              onPress={() => intake.pick('camera', message)}
+            />
+            <ToolButton
+              icon="image-outline"
+              label={t('composer.gallery')}
+              disabled={cannotPick}
+              onPress={() => intake.pick('gallery', message)}
+            />
+            <ToolButton
+              icon="view-dashboard-outline"
+              label={t('composer.collage')}
+              disabled={isLocked || isPreparing || !collage.canOpen}
+              onPress={collage.open}
+            />
+          </ButtonRow>
+        ) : (
+          <NoPhotosNotice
+            name={shownName(withoutConsent)}
+            onRemove={
+              photos.length > 0 ? () => removal.remove(photos) : undefined
+            }
+          />
+        )}
+        {!withoutConsent && photos.length > 0 && (
+          <PhotoConsentLine
+            settingId={props.settingId}
+            recipient={to.recipient}
+          />
+        )}
+        <Attachments
+          composition={composition}
+          collage={collage}
+          removal={removal}
+          preparing={intake.preparing}
+          locked={isLocked}
+        />
+      </Scroller>
+      <ActionFooter above={props.recipientBlock}>
+        {obstacle ? (
+          <AppText inBar role="alert" face="small" color={tones.bad.text}>
+            {obstacle}
+          </AppText>
+        ) : (
+          to.hasNamesake && (
+            <AppText inBar face="small" color={tones.waiting.text}>
+              {t('residents.namesake')}
+            </AppText>
+          )
+        )}
+        <ActionButton
+          guarded
+          actsOn={`${action.label} ${to.recipient?.familyId}`}
+          label={action.label}
+          busy={isLocked}
+          disabled={
+            action.disabled ||
+            !!obstacle ||
+            isPreparing ||
+            contentProblem(text, photos.length) !== null
+          }
+          onPress={action.onPress}
+        />
+      </ActionFooter>
+    </ScreenFrame>
+  );
 
   return (
     <View style={styles.fill}>
       {offscreenView}
       {collage.isOpen ? (
         <Suspense fallback={<ScreenBackground />}>
-          <CollageEditor collage={collage} intake={intake} />
+          <CollageEditor collage={collage} intake={intake} removal={removal} />
         </Suspense>
       ) : (
-        <ScreenFrame compact title={props.title} actions={props.titleActions}>
-          <Scroller
-            ref={scroller}
-            style={styles.fill}
-            onLayout={event => setSpace(event.nativeEvent.layout.height)}
-          >
-            {props.children}
-            <MessageField
-              text={text}
-              onChange={composition.setText}
-              locked={isLocked}
-              space={space}
-            />
-            <ButtonRow>
-              <ToolButton
-                icon="camera-outline"
-                label={t('composer.camera')}
-                disabled={cannotPick}
-                onPress={() => intake.pick('camera', message)}
-              />
-              <ToolButton
-                icon="image-outline"
-                label={t('composer.gallery')}
-                disabled={cannotPick}
-                onPress={() => intake.pick('gallery', message)}
-              />
-              <ToolButton
-                icon="view-dashboard-outline"
-                label={t('composer.collage')}
-                disabled={isLocked || isPreparing || !collage.canOpen}
-                onPress={collage.open}
-              />
-            </ButtonRow>
-            <IntakeNotices intake={intake} />
-            <Attachments
-              photos={photos}
-              preparing={intake.preparing}
-              onRemove={composition.removePhoto}
-            />
-          </Scroller>
-          <ActionFooter above={props.recipient}>
-            <ActionButton
-              label={action.label}
-              busy={isLocked}
-              disabled={
-                action.blocked ||
-                isPreparing ||
-                contentProblem(text, photos.length) !== null
-              }
-              onPress={action.onPress}
-            />
-          </ActionFooter>
-        </ScreenFrame>
+        (cover?.view ?? form)
       )}
     </View>
   );

@@ -1,73 +1,115 @@
+import { can, contentChanges, type StaffMessage } from '@care/contract';
 import { useTranslation } from 'react-i18next';
-import { Notice } from '../../components/basics/Notice';
 import { AppText } from '../../components/basics/AppText';
+import { Notice } from '../../components/basics/Notice';
 import { MessageBody } from '../../components/messages/MessageBody';
-import { RecipientLine } from '../../components/messages/RecipientLine';
 import { serverPhotos } from '../../components/photos/shown-photos';
+import { useCurrentRecipient } from '../../hooks/useCurrentRecipient';
 import { describeConflict } from '../../hooks/useModeration';
 import { useOnline } from '../../hooks/useOnline';
-import { useActiveMembership } from '../../hooks/useSignedIn';
+import { useMembershipOf, useSignedIn } from '../../hooks/useSignedIn';
 import { useSubmission } from '../../hooks/useSubmission';
 import { describeFailure } from '../../i18n';
 import type { StaffScreenProps } from '../../navigation/routes';
 import { showToast } from '../../stores/overlays';
 import { ComposerForm } from './ComposerForm';
+import { RecipientBlock } from './RecipientBlock';
 import { useEdit } from './useEdit';
+import { usePhotoRemoval } from './usePhotoRemoval';
 
 export function EditMessage({
   navigation,
   route,
 }: StaffScreenProps<'EditMessage'>) {
   const { t } = useTranslation();
-  const membership = useActiveMembership();
+  const { user } = useSignedIn();
   const online = useOnline();
-  const { composition, base, outcome, isChanged, save } = useEdit(
-    route.params.message,
+  const { composition, base, lastSave, isChanged, save } = useEdit(
+    route.params,
   );
+  const { settingId, status } = base;
+  const membership = useMembershipOf(settingId);
+  const to = useCurrentRecipient(settingId, base.recipient);
+  const removal = usePhotoRemoval(composition);
   const { busy, error, submit } = useSubmission();
+
+  const wentLive =
+    status === 'published' && status !== route.params.message.status;
+
+  function obstacle(): string | null {
+    if (!membership) return t('errors.not_member');
+    if (!can(membership.role, 'moderate')) return t('errors.forbidden');
+    const isGone = status === 'rejected' || status === 'removed';
+    return isGone ? t('composer.noLongerEditable') : null;
+  }
 
   return (
     <ComposerForm
       title={t('composer.editTitle')}
       composition={composition}
-      recipient={
-        <RecipientLine setting={membership} recipient={base.recipient}>
-          <AppText face="detail">
-            {t('composer.writtenBy', { name: base.authorName })}
-          </AppText>
-        </RecipientLine>
+      removal={removal}
+      settingId={settingId}
+      to={to}
+      recipientBlock={
+        <RecipientBlock
+          settingId={settingId}
+          settingName={membership?.settingName ?? '…'}
+          recipient={base.recipient ?? null}
+          byline={t('composer.writtenBy', { name: base.authorName })}
+        />
       }
       action={{
-        label: t('composer.save'),
+        label: t(wentLive ? 'composer.changeLive' : 'composer.save'),
         busy,
-        blocked: !online || !isChanged || outcome === 'already_handled',
+        disabled: !online || !isChanged,
+        obstacle: obstacle(),
         onPress: () =>
           submit(async () => {
             if ((await save()) === 'done') showToast(t('composer.saved'));
           }),
       }}
       hasUnsavedChanges={isChanged}
-      leave={outcome === 'done' ? navigation.goBack : null}
+      leave={lastSave?.outcome === 'done' ? navigation.goBack : null}
     >
       {!online && (
         <Notice tone="waiting" icon="wifi-off" text={t('review.connect')} />
       )}
       {!!error && online && <Notice tone="bad" text={describeFailure(error)} />}
-      {outcome === 'already_handled' && (
-        <Notice tone="bad" text={t('errors.already_handled')} />
-      )}
-      {outcome === 'changed' && (
+      {lastSave && lastSave.outcome !== 'done' && (
         <Notice
           tone="bad"
-          text={describeConflict(outcome, base, membership.userId)}
+          text={describeConflict(lastSave.outcome, base, user.id)}
         >
-          <AppText face="detail">{t('composer.newerText')}</AppText>
-          <MessageBody
-            text={base.text}
-            photos={serverPhotos(base.settingId, base.media)}
-          />
+          {wentLive && (
+            <AppText face="detail">{t('composer.notInLivePost')}</AppText>
+          )}
+          <NewerContent read={lastSave.from} current={base} />
         </Notice>
       )}
     </ComposerForm>
+  );
+}
+
+interface NewerContentProps {
+  read: StaffMessage;
+  current: StaffMessage;
+}
+
+/** What a colleague's edit has made of the message, if there was one. */
+function NewerContent({ read, current }: NewerContentProps) {
+  const { t } = useTranslation();
+  if (Object.keys(contentChanges(read, current)).length === 0) return null;
+  return (
+    <>
+      <AppText face="detail">
+        {t('composer.newerText', {
+          name: current.editedByName ?? t('roles.admin'),
+        })}
+      </AppText>
+      <MessageBody
+        text={current.text}
+        photos={serverPhotos(current.settingId, current.media)}
+      />
+    </>
   );
 }

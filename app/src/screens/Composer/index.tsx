@@ -1,75 +1,120 @@
-import { can } from '@care/contract';
-import { useCallback, useState } from 'react';
+import { can, sendProblem, shownName } from '@care/contract';
+import { useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionButton } from '../../components/basics/ActionButton';
-import { ButtonRow } from '../../components/basics/ButtonRow';
 import { Notice } from '../../components/basics/Notice';
 import { RoundButton } from '../../components/basics/RoundButton';
-import { AppText } from '../../components/basics/AppText';
-import { RecipientLine } from '../../components/messages/RecipientLine';
-import { useCopy } from '../../hooks/useCopy';
+import { CorrectionNotices } from '../../components/messages/OutboxNotices';
+import { useCurrentRecipient } from '../../hooks/useCurrentRecipient';
 import {
-  useChosenMembership,
   useMembershipOf,
+  useSession,
   useSignedIn,
 } from '../../hooks/useSignedIn';
 import { useSubmission } from '../../hooks/useSubmission';
 import { describeFailure } from '../../i18n';
 import type { StaffScreenProps } from '../../navigation/routes';
-import { targetOf } from '../../services/outbox/item';
-import { confirm, showToast } from '../../stores/overlays';
+import { isEmpty } from '../../services/outbox/content';
+import type { Draft } from '../../services/outbox/draft';
+import { isCorrection, isEditOfQueued } from '../../services/outbox/item';
+import {
+  announceWaiting,
+  deletionWarning,
+} from '../../stores/outbox-questions';
+import { confirm } from '../../stores/overlays';
+import { ChangeRecipient } from './ChangeRecipient';
 import { ComposerForm } from './ComposerForm';
+import { RecipientBlock } from './RecipientBlock';
 import { useDraft } from './useDraft';
+import { usePhotoRemoval } from './usePhotoRemoval';
 
-export function Composer(props: StaffScreenProps<'Composer'>) {
-  // Other parameters mean another draft, never the same text under a new recipient.
-  return (
-    <DraftComposer key={JSON.stringify(props.route.params.target)} {...props} />
-  );
+type ComposerProps = StaffScreenProps<'Composer'>;
+
+export function Composer(props: ComposerProps) {
+  // Another draft means another form, never the same text under a new recipient.
+  return <DraftLookup key={props.route.params.draftId} {...props} />;
 }
 
-function DraftComposer({ navigation, route }: StaffScreenProps<'Composer'>) {
+function DraftLookup(props: ComposerProps) {
+  const { navigation, route } = props;
+  const { outbox } = useSession();
+  const [draft] = useState(() => outbox.drafts.get(route.params.draftId));
+  // The browser's Forward button can lead to a draft that has been sent since.
+  useEffect(() => {
+    if (!draft) navigation.goBack();
+  }, [draft, navigation]);
+  return draft && <DraftComposer {...props} draft={draft} />;
+}
+
+function DraftComposer({
+  navigation,
+  route,
+  draft,
+}: ComposerProps & { draft: Draft }) {
+  const { copying, recovering } = route.params;
   const { t } = useTranslation();
   const { user, session } = useSignedIn();
-  const { draft, item, unsaved, composition } = useDraft(route.params);
-  const membership = useMembershipOf(item.settingId);
-  const isElsewhere = useChosenMembership()?.settingId !== item.settingId;
+  const { outbox, preferences } = session;
+  const [pickStartedAt] = useState(() =>
+    recovering ? preferences.get().picking?.startedAt : undefined,
+  );
+  const { item, unsaved, composition } = useDraft(draft);
+  const { settingId, content, lastError } = item;
+  const membership = useMembershipOf(settingId);
+  const to = useCurrentRecipient(settingId, item.recipient);
+  const removal = usePhotoRemoval(composition);
   const { busy, error, submit } = useSubmission();
-  const copyText = useCopy(item.text, t('composer.copied'));
 
-  const [exit, setExit] = useState<'popToTop' | 'goBack' | null>(null);
+  const [isMoving, setIsMoving] = useState(false);
+  const startMoving = useCallback(() => setIsMoving(!draft.frozen), [draft]);
+  const stopMoving = () => setIsMoving(false);
+
+  const [exit, setExit] = useState<'published' | 'discarded' | null>(null);
   const leave = useCallback(() => {
-    if (exit && navigation.isFocused()) navigation[exit]();
-  }, [exit, navigation]);
+    const { recipient } = draft.item;
+    if (!navigation.isFocused()) return;
+    if (exit === 'discarded') navigation.goBack();
+    else if (!copying || !recipient) navigation.popToTop();
+    else
+      navigation.popTo('RecipientPicker', {
+        ...copying,
+        sentTo: [...copying.sentTo, recipient],
+      });
+  }, [copying, draft, exit, navigation]);
 
   const publish = () =>
     submit(async () => {
-      const { outcome } = await session.outbox.publish(draft);
-      // The server's answer has its own toast, whenever it comes.
-      if (outcome === 'waiting') showToast(t('sent.waiting'), 'waiting');
-      setExit('popToTop');
+      const result = await outbox.publish(draft);
+      announceWaiting(outbox, item.id, result);
+      setExit('published');
     });
 
   async function discard() {
     const question = {
       title: t('composer.discardQuestion'),
-      body: t('composer.discardBody'),
+      body: deletionWarning(item) ?? t('composer.discardBody'),
       action: t('common.discard'),
       decline: t('composer.keepEditing'),
     };
     if (await confirm(question))
-      await submit(() => draft.discard().then(() => setExit('goBack')));
+      await submit(() => draft.discard().then(() => setExit('discarded')));
+  }
+
+  function obstacle(): string | null {
+    if (!membership) return t('errors.not_member');
+    if (to.isGone) return t('composer.familyGone');
+    const problem = sendProblem(0, to.recipient);
+    return problem && t(`errors.${problem}`);
   }
 
   const publishesAtOnce =
     membership && can(membership.role, 'publish_without_review');
-  const hasContent = item.text !== '' || item.photos.length > 0;
+  const copiedFrom = copying?.message.recipient;
 
   return (
     <ComposerForm
       title={t(item.recipient ? 'message.personal' : 'message.toAll')}
       titleActions={
-        hasContent && (
+        (!isEmpty(content) || isCorrection(item)) && (
           <RoundButton
             icon="trash-can-outline"
             label={t('composer.discardDraft')}
@@ -79,51 +124,56 @@ function DraftComposer({ navigation, route }: StaffScreenProps<'Composer'>) {
         )
       }
       composition={composition}
-      recipient={
-        <RecipientLine setting={membership ?? item} recipient={item.recipient}>
-          {isElsewhere && item.recipient && (
-            <AppText face="detail">{item.settingName}</AppText>
-          )}
-          <AppText face="detail">
-            {t('composer.postingAs', { name: user.displayName })}
-          </AppText>
-        </RecipientLine>
+      removal={removal}
+      settingId={settingId}
+      to={to}
+      recipientBlock={
+        <RecipientBlock
+          settingId={settingId}
+          settingName={membership?.settingName ?? item.settingName}
+          recipient={item.recipient}
+          byline={t('composer.postingAs', { name: user.displayName })}
+          onChange={membership && startMoving}
+        />
       }
       action={{
         label: t(publishesAtOnce ? 'composer.publish' : 'composer.submit'),
         busy,
-        blocked: !membership,
+        obstacle: obstacle(),
         onPress: publish,
       }}
+      cover={
+        isMoving
+          ? {
+              close: stopMoving,
+              view: (
+                <ChangeRecipient
+                  draft={draft}
+                  from={to.recipient}
+                  onLeavePhotos={() =>
+                    removal.remove(draft.item.content.photos)
+                  }
+                  onDone={stopMoving}
+                />
+              ),
+            }
+          : null
+      }
       hasUnsavedChanges={unsaved}
       leave={exit && leave}
-      recovering={route.params.recovering}
+      pickStartedAt={pickStartedAt}
     >
-      {!membership && <Notice tone="bad" text={t('errors.not_member')} />}
       {!!error && <Notice tone="bad" text={describeFailure(error)} />}
       {unsaved && !error && <Notice tone="bad" text={t('composer.unsaved')} />}
-      {!!item.resendOf && (
-        <ButtonRow>
-          {membership && (
-            <ActionButton
-              grow
-              look="soft"
-              label={t('composer.changeRecipient')}
-              paused={busy}
-              onPress={() =>
-                navigation.navigate('RecipientPicker', {
-                  resend: targetOf(item),
-                })
-              }
-            />
-          )}
-          <ActionButton
-            grow
-            look="soft"
-            label={t('composer.copyText')}
-            onPress={copyText}
-          />
-        </ButtonRow>
+      <CorrectionNotices item={item} />
+      {isEditOfQueued(item) && !lastError && (
+        <Notice tone="quiet" text={t('composer.heldWhileEditing')} />
+      )}
+      {copiedFrom && (
+        <Notice
+          tone="quiet"
+          text={t('composer.copiedFrom', { name: shownName(copiedFrom) })}
+        />
       )}
     </ComposerForm>
   );

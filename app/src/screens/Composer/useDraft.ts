@@ -1,58 +1,43 @@
-import { useNavigation } from '@react-navigation/native';
-import { useEffect, useMemo, useState, useSyncExternalStore } from 'react';
-import { outboxPhotos } from '../../components/photos/shown-photos';
+import { useSyncExternalStore } from 'react';
 import { useSession } from '../../hooks/useSignedIn';
-import type { StaffRoutes } from '../../navigation/routes';
+import { releaseImage } from '../../services/device/jpeg';
+import type { ContentPhoto } from '../../services/outbox/content';
+import type { Draft } from '../../services/outbox/draft';
 import { targetOf } from '../../services/outbox/item';
-import { tolerate } from '../../utils/log';
 import type { Composition } from './types';
 
-/** The draft for a target, as something that the form can edit. */
-export function useDraft({ target, copied }: StaffRoutes['Composer']) {
-  const { outbox, preferences } = useSession();
-  const [draft] = useState(() => outbox.drafts.open(target));
+const sourceOf = ({ file }: ContentPhoto) => ({ file });
+
+/** A draft, as something that the form can edit. */
+export function useDraft(draft: Draft) {
+  const { preferences } = useSession();
   const { item, unsaved } = useSyncExternalStore(
     draft.changed.listen,
     draft.state,
   );
 
-  const photos = useMemo(() => outboxPhotos(item.photos), [item.photos]);
+  async function notePicking(open: boolean): Promise<void> {
+    await draft.settled();
+    const picking = {
+      draftId: item.id,
+      target: targetOf(draft.item),
+      startedAt: Date.now(),
+    };
+    await preferences.set({ picking: open ? picking : undefined });
+  }
 
   const composition: Composition = {
-    text: item.text,
-    photos,
-    setText: text => void draft.setText(text),
-    addPhoto: ({ uri, width, height }, isCollage, replacing) =>
-      draft.addPhoto({ source: uri, width, height, isCollage }, replacing),
-    removePhoto: file =>
-      void tolerate('Removing a photo', draft.removePhoto(file)),
-    async notePicking(open) {
-      // A resend that has not been changed yet is in memory only.
-      if (open) await draft.setText(draft.item.text);
-      await preferences.set({
-        pickingFor: open ? targetOf(draft.item) : undefined,
-      });
+    content: item.content,
+    change: change => void draft.change(change),
+    keepPhoto: ({ uri }) =>
+      draft.keepPhoto(uri).finally(() => releaseImage(uri)),
+    sourceOf,
+    notePicking,
+    close() {
+      if (preferences.get().picking) void notePicking(false);
+      void draft.leave();
     },
   };
 
-  // Not on unmounting: Android also unmounts the app when it ends the activity behind the camera.
-  const navigation = useNavigation();
-  useEffect(
-    () =>
-      navigation.addListener(
-        'beforeRemove',
-        () => void preferences.set({ pickingFor: undefined }),
-      ),
-    [navigation, preferences],
-  );
-
-  useEffect(() => {
-    const opened = draft.item;
-    return () => {
-      if (copied && draft.item === opened)
-        void tolerate('Dropping a copy', draft.discard());
-    };
-  }, [copied, draft]);
-
-  return { draft, item, unsaved, composition };
+  return { item, unsaved, composition };
 }

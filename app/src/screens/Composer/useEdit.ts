@@ -1,52 +1,106 @@
-import type { StaffMessage } from '@care/contract';
-import { useMemo, useState } from 'react';
-import { serverPhotos } from '../../components/photos/shown-photos';
-import { useShowCurrent } from '../../hooks/useModeration';
+import {
+  photoUrlOf,
+  type MediaChoice,
+  type StaffMessage,
+} from '@care/contract';
+import { useCallback, useEffect, useState } from 'react';
 import { useSession } from '../../hooks/useSignedIn';
-import { uploadPartOf } from '../../services/device/jpeg';
+import type { StaffRoutes } from '../../navigation/routes';
+import { useShowCurrent } from '../../queries/messages';
+import { releaseImage, uploadPartOf } from '../../services/device/jpeg';
+import { editableContent, rebased } from '../../services/edit-content';
 import type { ModerationResult } from '../../services/moderation';
+import {
+  withUpload,
+  type Content,
+  type ContentChange,
+  type ContentPhoto,
+} from '../../services/outbox/content';
 import type { Composition } from './types';
 
+interface Edit {
+  /** The version that the changes apply to: after a lost race, the colleague's. */
+  base: StaffMessage;
+  content: Content;
+  /** How the last save ended, and the version that it had started from. */
+  lastSave?: { outcome: ModerationResult['outcome']; from: StaffMessage };
+  /** The addresses of the photos that were added. They are uploaded on saving. */
+  temporaryImages: string[];
+}
+
+/** By route, since a change of role mounts every screen anew. */
+const openEdits = new WeakMap<StaffRoutes['EditMessage'], Edit>();
+
 /** An administrator's changes to a message. They live here alone, apart from every draft. */
-export function useEdit(opened: StaffMessage) {
+export function useEdit(params: StaffRoutes['EditMessage']) {
   const { api, moderation } = useSession();
   const showCurrent = useShowCurrent();
-  const { settingId } = opened;
-  const [text, setText] = useState(opened.text);
-  const [media, setMedia] = useState(opened.media);
-  const [result, setResult] = useState<ModerationResult | null>(null);
-  const photos = useMemo(
-    () => serverPhotos(settingId, media),
-    [settingId, media],
+  const [edit, setEdit] = useState<Edit>(
+    () =>
+      openEdits.get(params) ?? {
+        base: params.message,
+        content: editableContent(params.message),
+        temporaryImages: [],
+      },
   );
+  useEffect(() => void openEdits.set(params, edit), [edit, params]);
+  const { base, content, lastSave } = edit;
+  const { settingId } = base;
+
+  const change = (apply: ContentChange) =>
+    setEdit(before => ({ ...before, content: apply(before.content) }));
 
   const composition: Composition = {
-    text,
-    photos,
-    setText,
-    async addPhoto({ uri }, isCollage, replacing) {
-      const photo = await api.media.upload(settingId, await uploadPartOf(uri));
-      const dropped = [...replacing, photo.path];
-      setMedia(before => [
-        ...before.filter(ref => !dropped.includes(ref.path)),
-        { ...photo, isCollage },
-      ]);
+    content,
+    change,
+    async keepPhoto({ uri }) {
+      setEdit(before => ({
+        ...before,
+        temporaryImages: [...before.temporaryImages, uri],
+      }));
+      return uri;
     },
-    removePhoto: path =>
-      setMedia(before => before.filter(ref => ref.path !== path)),
+    sourceOf: useCallback(
+      ({ file, path }: ContentPhoto) =>
+        file === path ? { settingId, url: photoUrlOf(file) } : { uri: file },
+      [settingId],
+    ),
+    close() {
+      openEdits.delete(params);
+      edit.temporaryImages.forEach(uri => releaseImage(uri));
+    },
   };
 
-  // After a lost race the next save is based on the colleague's version, which is then on screen.
-  const base = result?.message ?? opened;
+  async function upload(file: string): Promise<string> {
+    const { path } = await api.media.upload(
+      settingId,
+      await uploadPartOf(file),
+    );
+    change(before => withUpload(before, file, path));
+    return path;
+  }
 
   async function save(): Promise<ModerationResult['outcome']> {
-    const saved = await moderation.edit(base, text, media);
-    await showCurrent(saved.message);
-    setResult(saved);
-    return saved.outcome;
+    const media: MediaChoice[] = [];
+    for (const { file, path, isCollage } of content.photos)
+      media.push({ path: path ?? (await upload(file)), isCollage });
+    const { outcome, message } = await moderation.edit(base, {
+      text: content.text,
+      media,
+    });
+    await showCurrent(message);
+    setEdit(before => ({
+      ...before,
+      base: message,
+      content: rebased(before.content, base, message),
+      lastSave: { outcome, from: base },
+    }));
+    return outcome;
   }
 
   const isChanged =
-    text !== base.text || JSON.stringify(media) !== JSON.stringify(base.media);
-  return { composition, base, outcome: result?.outcome, isChanged, save };
+    content.text !== base.text ||
+    content.photos.length !== base.media.length ||
+    content.photos.some(({ path }, index) => path !== base.media[index]?.path);
+  return { composition, base, lastSave, isChanged, save };
 }

@@ -1,35 +1,35 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
-import { confirm } from '../../stores/overlays';
+import { useEffect, useEffectEvent } from 'react';
 
 interface LeaveGuardOptions {
   /** The work is finished: leave now, without a question. */
   leave: (() => void) | null;
-  /** What would be lost by going back, as a question. */
-  question: string | null;
-  /** Takes the place of going back, while an inner view is open. */
-  closeInner: (() => unknown) | null;
+  /** Takes the place of going back, and resolves to whether to go back after all. */
+  intercept: (() => Promise<boolean>) | null;
+  /** Not called on unmounting, which also happens when Android ends the activity behind the camera. */
+  onLeft(): void;
 }
 
 /** Stands between the composer and every way back: button, gesture and browser. */
 export function useLeaveGuard({
   leave,
-  question,
-  closeInner,
+  intercept,
+  onLeft,
 }: LeaveGuardOptions): void {
-  const { t } = useTranslation();
   const navigation = useNavigation();
+  const isGuarded = !leave && !!intercept;
 
-  usePreventRemove(!leave && !!(question ?? closeInner), async ({ data }) => {
-    if (closeInner) return closeInner();
-    const agreed = await confirm({
-      title: question ?? '',
-      action: t('common.discard'),
-      decline: t('composer.keepEditing'),
-    });
-    return agreed && navigation.dispatch(data.action);
+  usePreventRemove(isGuarded, async ({ data }) => {
+    if (!(await intercept?.())) return;
+    onLeft();
+    navigation.dispatch(data.action);
   });
+
+  const beforeRemove = useEffectEvent(() => !isGuarded && onLeft());
+  useEffect(
+    () => navigation.addListener('beforeRemove', () => beforeRemove()),
+    [navigation],
+  );
 
   useEffect(() => leave?.(), [leave]);
 }

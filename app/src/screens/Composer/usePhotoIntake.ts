@@ -1,114 +1,120 @@
-import { LIMITS } from '@care/contract';
-import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { describeFailure } from '../../i18n';
+import { useRef, useState } from 'react';
 import { releaseImage } from '../../services/device/jpeg';
 import {
   pickPhotos,
   recoverPickedPhotos,
 } from '../../services/device/photo-picker';
-import type { LocalImage } from '../../services/device/ports';
+import { withPhoto } from '../../services/outbox/content';
+import type { DrawScene } from '../../services/photos/geometry';
 import type { PhotoOrigin, PickedFile } from '../../services/photos/picked';
 import { preparePhoto } from '../../services/photos/prepare';
+import { logProblem } from '../../utils/log';
 import { SerialQueue } from '../../utils/serial-queue';
+import type { Refusal } from './refusals';
 import type { Composition } from './types';
-import type { Scene } from './useOffscreenCapture';
 
-/** Where prepared photos go: into the message, or into a collage. */
-export interface PhotoTarget {
+/** Where prepared photos go: into the message, or into its collage. */
+export interface PhotoTarget extends Pick<Composition, 'change'> {
   /** How many more it takes. */
   room: number;
-  /** It owns the temporary image from then on. */
-  accept(image: LocalImage): Promise<void> | void;
 }
+
+/** What went wrong with the latest pick. */
+export type IntakeProblem =
+  | { kind: 'refused'; refusals: Refusal[] }
+  | { kind: 'denied'; origin: PhotoOrigin }
+  | { kind: 'failed' | 'lost' };
 
 export type PhotoIntake = ReturnType<typeof usePhotoIntake>;
 
-const FIGURES = {
-  max: LIMITS.photosPerMessage,
-  megabytes: LIMITS.photoBytes / 1024 ** 2,
-};
-
-/** Picks photos and prepares them one at a time. A bad file is refused by name and costs nothing else. */
+/** Picks photos and prepares them one at a time. A bad file is refused and costs nothing else. */
 export function usePhotoIntake(
-  capture: (scene: Scene) => Promise<string>,
-  notePicking: Composition['notePicking'],
+  { keepPhoto, notePicking }: Composition,
+  drawScene: DrawScene,
 ) {
-  const { t } = useTranslation();
   const [queue] = useState(() => new SerialQueue());
   const [preparing, setPreparing] = useState(0);
-  const [refusals, setRefusals] = useState<string[]>([]);
-  const [denied, setDenied] = useState<PhotoOrigin | null>(null);
+  const [problem, setProblem] = useState<IntakeProblem | null>(null);
+  const isDiscarded = useRef(Promise.resolve(false));
+  const openPickers = useRef(0);
 
-  const refuse = (text: string) => setRefusals(before => [...before, text]);
-
-  const putOnWhite = (image: LocalImage) => {
-    const size = { width: image.width, height: image.height };
-    return capture({
-      size,
-      cells: [{ item: image, box: { ...size, left: 0, top: 0 } }],
-    });
-  };
+  async function takeOne(
+    file: PickedFile,
+    { change }: PhotoTarget,
+  ): Promise<Refusal['fault'] | null> {
+    if (await isDiscarded.current) return null;
+    const image = await preparePhoto(file, drawScene);
+    if (typeof image === 'string') return image;
+    const { width, height } = image;
+    const photo = { file: await keepPhoto(image), width, height };
+    if (!(await isDiscarded.current))
+      change(content =>
+        withPhoto(content, { ...photo, isCollage: false, path: null }),
+      );
+    return null;
+  }
 
   async function takeIn(
     files: PickedFile[],
     target: PhotoTarget,
   ): Promise<void> {
     let { room } = target;
-
-    async function takeOne(file: PickedFile): Promise<void> {
-      const result =
-        room > 0 ? await preparePhoto(file, putOnWhite) : 'too_many';
-      if (typeof result === 'string')
-        return refuse(
-          t(`composer.refused.${result}`, { ...FIGURES, name: file.name }),
-        );
-      await target.accept(result);
-      room--;
-    }
-
+    const refusals: Refusal[] = [];
     setPreparing(count => count + files.length);
     for (const file of files) {
-      await queue
-        .run(() => takeOne(file))
-        .catch(error =>
-          refuse(
-            t('composer.refused.failed', {
-              name: file.name,
-              reason: describeFailure(error),
-            }),
-          ),
-        );
+      const fault =
+        room > 0
+          ? await queue
+              .run(() => takeOne(file, target))
+              .catch(() => 'not_kept' as const)
+          : 'too_many';
+      if (fault) refusals.push({ name: file.name, fault });
+      else room--;
       releaseImage(file.uri);
       setPreparing(count => count - 1);
     }
+    if (refusals.length > 0) setProblem({ kind: 'refused', refusals });
   }
 
-  /** Resolves once the picker has closed, to whether anything was picked. The photos follow. */
-  async function pick(
-    origin: PhotoOrigin,
-    target: PhotoTarget,
-  ): Promise<boolean> {
-    setRefusals([]);
-    setDenied(null);
-    await notePicking?.(true);
-    const files = await pickPhotos(origin, target.room).catch(error => {
-      refuse(describeFailure(error));
-      return [];
-    });
-    void notePicking?.(false);
-    if (files === 'denied') {
-      setDenied(origin);
-      return false;
-    }
-    void takeIn(files, target);
-    return files.length > 0;
-  }
+  return {
+    preparing,
+    problem,
+    dismiss: () => setProblem(null),
 
-  async function recover(target: PhotoTarget): Promise<void> {
-    await notePicking?.(false);
-    await takeIn(await recoverPickedPhotos().catch(() => []), target);
-  }
+    /** Resolves once the picker has closed, to whether anything was picked. The photos follow. */
+    async pick(origin: PhotoOrigin, target: PhotoTarget): Promise<boolean> {
+      setProblem(null);
+      openPickers.current++;
+      await notePicking?.(true);
+      const files = await pickPhotos(origin, target.room).catch(cause => {
+        logProblem('Picking photos', cause);
+        setProblem({ kind: 'failed' });
+        return [];
+      });
+      // The second tap of a double tap returns at once, while the first one's picker is still open.
+      if (--openPickers.current === 0) void notePicking?.(false);
+      if (files === 'denied') {
+        setProblem({ kind: 'denied', origin });
+        return false;
+      }
+      void takeIn(files, target);
+      return files.length > 0;
+    },
 
-  return { pick, recover, preparing, refusals, denied };
+    /** Takes in what was picked while the system had ended the app. */
+    async recover(startedAt: number, target: PhotoTarget): Promise<void> {
+      const files = await recoverPickedPhotos(startedAt).catch(
+        () => 'lost' as const,
+      );
+      await notePicking?.(false);
+      if (files === 'lost') setProblem({ kind: 'lost' });
+      else await takeIn(files, target);
+    },
+
+    /** No photo is added until the answer has come, and none after a yes. */
+    discardIf(answer: Promise<boolean>): Promise<boolean> {
+      isDiscarded.current = answer;
+      return answer;
+    },
+  };
 }

@@ -11,19 +11,24 @@ import type { LocalImage, UploadPart } from './ports';
 
 /**
  * An upright JPEG within the size limit, without metadata.
- * The manipulator cannot fill transparency, which Android would turn black: `putOnWhite` does.
+ * The manipulator cannot fill transparency, which Android would turn black: `drawScene` does.
  */
 export async function toJpeg(
   uri: string,
-  { putOnWhite, exactly }: JpegOptions,
+  { kind, drawScene }: JpegOptions,
 ): Promise<LocalImage> {
-  if (!putOnWhite) return shrink(uri, SaveFormat.JPEG, exactly);
+  if (kind !== 'other') return shrink(uri, SaveFormat.JPEG);
   const clear = await shrink(uri, SaveFormat.PNG);
-  const filled = await putOnWhite(clear).finally(() => releaseImage(clear.uri));
-  return shrink(filled, SaveFormat.JPEG, clear).finally(() =>
-    releaseImage(filled),
-  );
+  const size = { width: clear.width, height: clear.height };
+  return drawScene({
+    size,
+    cells: [{ item: clear, box: { ...size, left: 0, top: 0 } }],
+  }).finally(() => releaseImage(clear.uri));
 }
+
+/** For a captured view, which the screen's density can leave a few pixels off its size. */
+export const toJpegOfSize = (uri: string, size: Extent): Promise<LocalImage> =>
+  shrink(uri, SaveFormat.JPEG, size);
 
 async function shrink(
   uri: string,

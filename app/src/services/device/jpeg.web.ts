@@ -2,27 +2,78 @@
 // and turns transparency black. A canvas does the same job several times faster.
 import { LIMITS } from '@care/contract';
 import { PHOTO_BACKDROP } from '../../theme/colors';
-import { fitWithinLimit, type JpegOptions } from '../photos/geometry';
+import { Failure } from '../failure';
+import {
+  coverBox,
+  fitWithinLimit,
+  type Extent,
+  type JpegOptions,
+  type Scene,
+} from '../photos/geometry';
 import type { LocalImage, UploadPart } from './ports';
+
+const blobAt = async (uri: string) => (await fetch(uri)).blob();
 
 export async function toJpeg(
   uri: string,
-  { exactly }: JpegOptions,
+  { kind }: JpegOptions,
 ): Promise<LocalImage> {
-  const bitmap = await createImageBitmap(await (await fetch(uri)).blob());
-  const { width, height } = fitWithinLimit(exactly ?? bitmap);
-  const canvas = new OffscreenCanvas(width, height);
-  const context = canvas.getContext('2d');
+  const blob = await blobAt(uri);
+  const bitmap = await createImageBitmap(blob).catch(error =>
+    kind === 'heic' ? decodeHeic(blob) : Promise.reject(error),
+  );
+  const size = fitWithinLimit(bitmap);
+  const context = whiteCanvas(size);
+  context.drawImage(bitmap, 0, 0, size.width, size.height);
+  bitmap.close();
+  return encode(context.canvas);
+}
+
+/** Only Safari decodes HEIC itself. The library is 3 MB and under the LGPL, so it stays a file of its own. */
+async function decodeHeic(blob: Blob): Promise<ImageBitmap> {
+  const { heicTo } = await import('heic-to/csp').catch(() => {
+    throw new Failure('unreachable');
+  });
+  return heicTo({ blob, type: 'bitmap' });
+}
+
+export async function drawOnCanvas({
+  size,
+  cells,
+}: Scene): Promise<LocalImage> {
+  const context = whiteCanvas(size);
+  await Promise.all(
+    cells.map(async ({ item, box }) => {
+      const bitmap = await createImageBitmap(await blobAt(item.uri));
+      const { left, top, width, height } = coverBox(bitmap, box);
+      context.save();
+      context.translate(Math.round(box.left), Math.round(box.top));
+      context.beginPath();
+      context.rect(0, 0, Math.round(box.width), Math.round(box.height));
+      context.clip();
+      context.drawImage(bitmap, left, top, width, height);
+      context.restore();
+      bitmap.close();
+    }),
+  );
+  return encode(context.canvas);
+}
+
+function whiteCanvas({ width, height }: Extent) {
+  const context = new OffscreenCanvas(width, height).getContext('2d');
   if (!context) throw new Error('The browser gave no canvas');
   context.fillStyle = PHOTO_BACKDROP;
   context.fillRect(0, 0, width, height);
   context.imageSmoothingQuality = 'medium';
-  context.drawImage(bitmap, 0, 0, width, height);
-  bitmap.close();
+  return context;
+}
+
+async function encode(canvas: OffscreenCanvas): Promise<LocalImage> {
   const jpeg = await canvas.convertToBlob({
     type: 'image/jpeg',
     quality: LIMITS.photoQuality,
   });
+  const { width, height } = canvas;
   return { uri: URL.createObjectURL(jpeg), width, height };
 }
 
@@ -30,6 +81,4 @@ export function releaseImage(uri: string): void {
   URL.revokeObjectURL(uri);
 }
 
-export async function uploadPartOf(uri: string): Promise<UploadPart> {
-  return (await fetch(uri)).blob();
-}
+export const uploadPartOf = (uri: string): Promise<UploadPart> => blobAt(uri);

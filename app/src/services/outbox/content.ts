@@ -77,17 +77,12 @@ export const withoutUploads = (content: Content): Content => ({
   photos: content.photos.map(notUploaded),
 });
 
-export const withPhoto = (
-  content: Content,
-  photo: ContentPhoto,
-  index = content.photos.length,
-): Content => ({
+/** Pasted text can hold what no keyboard types and the server refuses: control characters and halves of an emoji. */
+export const withText = (content: Content, text: string): Content => ({
   ...content,
-  photos: [
-    ...content.photos.slice(0, index),
-    photo,
-    ...content.photos.slice(index),
-  ],
+  text: text
+    .replace(/\r\n?|[\v\f\x85]/g, '\n')
+    .replace(/(?![\n\t])[\p{Cc}\p{Cs}]/gu, ''),
 });
 
 export const withoutPhoto = (content: Content, file: string): Content => ({
@@ -95,8 +90,18 @@ export const withoutPhoto = (content: Content, file: string): Content => ({
   photos: content.photos.filter(photo => photo.file !== file),
 });
 
-export const withoutPhotos = ({ text }: Content): Content => ({
-  text,
+export function withPhoto(
+  content: Content,
+  photo: ContentPhoto,
+  index = content.photos.length,
+): Content {
+  const { photos } = withoutPhoto(content, photo.file);
+  photos.splice(index, 0, photo);
+  return { ...content, photos };
+}
+
+export const withoutPhotos = (content: Content): Content => ({
+  ...content,
   photos: [],
 });
 
@@ -144,6 +149,11 @@ export const withCollageLayout = (
   unfinishedCollage: { leftOut: [], ...content.unfinishedCollage, layout },
 });
 
+export const withoutUnfinishedCollage = ({
+  unfinishedCollage: _,
+  ...content
+}: Content): Content => content;
+
 export function withPhotoInCollage(content: Content, file: string): Content {
   const { layout, leftOut } = collagePlan(content);
   const files = leftOut.map(photo => photo.file).filter(left => left !== file);
@@ -160,7 +170,7 @@ export function withCollage(
     photos.some(photo => photo.file === file);
   const others = content.photos.filter(photo => !isUsed(photo));
   return withPhoto(
-    { text: content.text, photos: others },
+    { ...withoutUnfinishedCollage(content), photos: others },
     { ...picture, isCollage: true, path: null, madeFrom: { photos, layout } },
     Math.max(0, content.photos.findIndex(isUsed)),
   );
@@ -171,7 +181,7 @@ export function withCollageTakenApart(content: Content, file: string): Content {
   const { madeFrom } = content.photos.find(photo => photo.file === file) ?? {};
   if (!madeFrom) return content;
   return {
-    text: content.text,
+    ...content,
     photos: content.photos.flatMap(photo =>
       photo.file === file ? madeFrom.photos : [photo],
     ),

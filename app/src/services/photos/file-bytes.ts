@@ -3,20 +3,27 @@
 const startsWith = (bytes: Uint8Array, text: string, at = 0): boolean =>
   [...text].every((char, index) => bytes[at + index] === char.charCodeAt(0));
 
+/** Searches from the end, where a whole file has its mark: a phone takes a fifth of a second to scan 12 MB. */
 function contains(bytes: Uint8Array, text: string, from: number): boolean {
   const first = text.charCodeAt(0);
-  for (let at = bytes.indexOf(first, from); at >= 0;) {
-    if (startsWith(bytes, text, at)) return true;
-    at = bytes.indexOf(first, at + 1);
-  }
+  for (let at = bytes.length - text.length; at >= from; at--)
+    if (bytes[at] === first && startsWith(bytes, text, at)) return true;
   return false;
 }
 
 const isJpeg = (bytes: Uint8Array) => startsWith(bytes, '\xff\xd8');
 
-/** JPEG and HEIC, the formats of cameras, are taken as opaque. */
-export const mayBeTransparent = (bytes: Uint8Array): boolean =>
-  !isJpeg(bytes) && !startsWith(bytes, 'ftyphei', 4);
+const HEIC_BRANDS = ['heic', 'heix', 'hevc', 'hevx', 'mif1', 'msf1'];
+
+/** JPEG and HEIC, the formats of cameras, are taken as opaque. Any other may be transparent. */
+export type ImageKind = 'jpeg' | 'heic' | 'other';
+
+export function kindOf(bytes: Uint8Array): ImageKind {
+  if (isJpeg(bytes)) return 'jpeg';
+  return HEIC_BRANDS.some(brand => startsWith(bytes, `ftyp${brand}`, 4))
+    ? 'heic'
+    : 'other';
+}
 
 const START_OF_SCAN = 0xda;
 

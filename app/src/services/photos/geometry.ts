@@ -1,5 +1,6 @@
 import { LIMITS } from '@care/contract';
 import type { LocalImage } from '../device/ports';
+import type { ImageKind } from './file-bytes';
 
 export interface Extent {
   width: number;
@@ -11,14 +12,19 @@ export interface Box extends Extent {
   top: number;
 }
 
-/** Draws an image over white, and returns the temporary address of the result. */
-export type PutOnWhite = (image: LocalImage) => Promise<string>;
+/** Images that are each cropped to fill a cell, over white. */
+export interface Scene<Item = LocalImage> {
+  size: Extent;
+  cells: { item: Item; box: Box }[];
+}
+
+/** Makes a temporary JPEG of the scene's size, in pixels. */
+export type DrawScene = (scene: Scene) => Promise<LocalImage>;
 
 export interface JpegOptions {
-  /** For an image that may be transparent. */
-  putOnWhite?: PutOnWhite;
-  /** For a capture, which the screen's density can leave a few pixels off. */
-  exactly?: Extent;
+  kind: ImageKind;
+  /** How a phone puts white behind what may be transparent. */
+  drawScene: DrawScene;
 }
 
 /** The size with the same shape whose long edge is within the limit. It never enlarges. */

@@ -1,27 +1,33 @@
 import { LIMITS } from '@care/contract';
 import { toJpeg } from '../device/jpeg';
 import type { LocalImage } from '../device/ports';
-import { isCutShort, mayBeTransparent } from './file-bytes';
-import type { PutOnWhite } from './geometry';
+import { failureCode } from '../failure';
+import { isCutShort, kindOf } from './file-bytes';
+import type { DrawScene } from './geometry';
 import type { PickedFile } from './picked';
 
-export type FileFault = 'empty' | 'too_large' | 'cut_short' | 'not_an_image';
+export type FileFault =
+  | 'empty'
+  | 'too_large'
+  | 'cut_short'
+  | 'not_an_image'
+  /** A browser has yet to fetch its HEIC decoder. */
+  | 'needs_connection';
 
 /** Turns a picked file into the JPEG that is sent, or says what is wrong with it. */
 export async function preparePhoto(
   file: PickedFile,
-  putOnWhite: PutOnWhite,
+  drawScene: DrawScene,
 ): Promise<LocalImage | FileFault> {
   if (file.bytes === 0) return 'empty';
   if (file.bytes > LIMITS.photoBytes) return 'too_large';
   try {
     const bytes = await file.read();
     if (isCutShort(bytes)) return 'cut_short';
-    return await toJpeg(
-      file.uri,
-      mayBeTransparent(bytes) ? { putOnWhite } : {},
-    );
-  } catch {
-    return 'not_an_image';
+    return await toJpeg(file.uri, { kind: kindOf(bytes), drawScene });
+  } catch (error) {
+    return failureCode(error) === 'unreachable'
+      ? 'needs_connection'
+      : 'not_an_image';
   }
 }

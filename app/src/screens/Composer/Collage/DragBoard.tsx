@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
   useAnimatedStyle,
@@ -10,7 +10,8 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { Picture } from '../../../components/photos/Picture';
 import { arrange } from '../../../services/photos/collage-layouts';
 import type { Box } from '../../../services/photos/geometry';
-import type { ShownPhoto } from '../../../types/photos';
+import { PHOTO_BACKDROP } from '../../../theme/colors';
+import type { PhotoSource } from '../../../types/photos';
 import type { CollageState } from './useCollage';
 
 interface DragBoardProps {
@@ -20,7 +21,7 @@ interface DragBoardProps {
 /** The collage as it will be. A photo dropped on another swaps places with it. */
 export function DragBoard({ collage }: DragBoardProps) {
   const [edge, setEdge] = useState(0);
-  const cells = arrange(collage.pieces, collage.layout, edge);
+  const { size, cells } = arrange(collage.photos, collage.layout, edge);
 
   function dropAt(from: number, x: number, y: number) {
     const to = cells.findIndex(
@@ -34,32 +35,34 @@ export function DragBoard({ collage }: DragBoardProps) {
   }
 
   return (
-    <Animated.View
+    <View
       testID="collage-board"
-      style={StyleSheet.absoluteFill}
+      style={styles.board}
       onLayout={event => setEdge(event.nativeEvent.layout.width)}
     >
-      {cells.map(({ item, box }, index) => (
-        <DragCell
-          key={item.key}
-          piece={item}
-          index={index}
-          box={box}
-          onDrop={dropAt}
-        />
-      ))}
-    </Animated.View>
+      <View style={[styles.backdrop, size]}>
+        {cells.map(({ item, box }, index) => (
+          <DragCell
+            key={item.file}
+            source={collage.sourceOf(item)}
+            index={index}
+            box={box}
+            onDrop={dropAt}
+          />
+        ))}
+      </View>
+    </View>
   );
 }
 
 interface DragCellProps {
-  piece: ShownPhoto;
+  source: PhotoSource;
   index: number;
   box: Box;
   onDrop(index: number, x: number, y: number): void;
 }
 
-function DragCell({ piece, index, box, onDrop }: DragCellProps) {
+function DragCell({ source, index, box, onDrop }: DragCellProps) {
   const { t } = useTranslation();
   const grip = useSharedValue({ x: 0, y: 0, absoluteX: 0, absoluteY: 0 });
   const offset = useSharedValue<{ x: number; y: number } | null>(null);
@@ -98,7 +101,8 @@ function DragCell({ piece, index, box, onDrop }: DragCellProps) {
     <GestureDetector gesture={drag}>
       <Animated.View style={[styles.cell, box, lifted]}>
         <Picture
-          source={piece.source}
+          source={source}
+          size="medium"
           label={t('message.photo', { number: index + 1 })}
           style={styles.picture}
         />
@@ -108,6 +112,15 @@ function DragCell({ piece, index, box, onDrop }: DragCellProps) {
 }
 
 const styles = StyleSheet.create({
+  // Square whatever the layout, so that the controls below stay in place, and narrower than the screen, which leaves an edge to scroll by.
+  board: {
+    width: '88%',
+    aspectRatio: 1,
+    alignSelf: 'center',
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  backdrop: { backgroundColor: PHOTO_BACKDROP },
   cell: { position: 'absolute' },
   // A browser would start dragging the image itself.
   picture: { flex: 1, pointerEvents: 'none' },

@@ -8,40 +8,37 @@ import {
   type CollageLayout,
 } from '../../../services/photos/collage-layouts';
 import { colors, radii } from '../../../theme';
-import type { ShownPhoto } from '../../../types/photos';
+import type { CollageState } from './useCollage';
 
 const EDGE = 54;
 
 interface LayoutChoiceProps {
   layout: CollageLayout;
-  pieces: ShownPhoto[];
-  chosen: boolean;
-  onPress(): void;
+  collage: CollageState;
 }
 
-export function LayoutChoice({
-  layout,
-  pieces,
-  chosen,
-  onPress,
-}: LayoutChoiceProps) {
+export function LayoutChoice({ layout, collage }: LayoutChoiceProps) {
   const { t } = useTranslation();
+  const chosen = layout === collage.layout;
+  const { size, cells } = arrange(collage.photos, layout, EDGE);
   return (
     <Tappable
       role="radio"
       aria-checked={chosen}
-      onPress={onPress}
+      onPress={() => collage.setLayout(layout)}
       style={styles.choice}
     >
       <View style={[styles.ring, chosen && styles.chosen]}>
         <View style={styles.preview} aria-hidden>
-          {arrange(pieces, layout, EDGE).map(({ item, box }) => (
-            <Picture
-              key={item.key}
-              source={item.source}
-              style={[styles.cell, box]}
-            />
-          ))}
+          <View style={size}>
+            {cells.map(({ item, box }) => (
+              <Picture
+                key={item.file}
+                source={collage.sourceOf(item)}
+                style={[styles.cell, box]}
+              />
+            ))}
+          </View>
         </View>
       </View>
       <AppText face="small" color={chosen ? colors.brand : colors.secondary}>
@@ -63,9 +60,8 @@ const styles = StyleSheet.create({
   preview: {
     width: EDGE,
     height: EDGE,
-    borderRadius: 7,
-    overflow: 'hidden',
-    backgroundColor: colors.field,
+    alignItems: 'center',
+    justifyContent: 'center',
   },
   cell: { position: 'absolute' },
 });

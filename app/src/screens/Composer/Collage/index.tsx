@@ -3,21 +3,23 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { ActionButton } from '../../../components/basics/ActionButton';
+import { AppText } from '../../../components/basics/AppText';
+import { ButtonRow } from '../../../components/basics/ButtonRow';
 import { Notice } from '../../../components/basics/Notice';
 import { Spinner } from '../../../components/basics/Spinner';
-import { AppText } from '../../../components/basics/AppText';
-import { RowGroup } from '../../../components/layout/RowGroup';
 import { ScreenFrame } from '../../../components/layout/ScreenFrame';
 import { Scroller } from '../../../components/layout/Scroller';
 import { describeFailure } from '../../../i18n';
 import { COLLAGE_LAYOUTS } from '../../../services/photos/collage-layouts';
-import { colors } from '../../../theme';
 import { ActionFooter } from '../ActionFooter';
-import { IntakeNotices } from '../IntakeNotices';
+import { IntakeNotice } from '../IntakeNotice';
+import { UndoRow } from '../UndoRow';
 import type { PhotoIntake } from '../usePhotoIntake';
+import type { PhotoRemoval } from '../usePhotoRemoval';
+import { useScrollToNews } from '../useScrollToNews';
 import { DragBoard } from './DragBoard';
 import { LayoutChoice } from './LayoutChoice';
-import { PieceRow } from './PieceRow';
+import { LeftOutRows, OrderRows } from './PhotoRows';
 import type { CollageState } from './useCollage';
 
 const RANGE = { min: LIMITS.photosPerCollageMin, max: LIMITS.photosPerMessage };
@@ -25,13 +27,18 @@ const RANGE = { min: LIMITS.photosPerCollageMin, max: LIMITS.photosPerMessage };
 interface CollageEditorProps {
   collage: CollageState;
   intake: PhotoIntake;
+  removal: PhotoRemoval;
 }
 
-export default function CollageEditor({ collage, intake }: CollageEditorProps) {
+export default function CollageEditor({
+  collage,
+  intake,
+  removal,
+}: CollageEditorProps) {
   const { t } = useTranslation();
-  const { pieces, busy, error } = collage;
+  const { busy, error, isComplete } = collage;
   const isPreparing = intake.preparing > 0;
-  const hasEnough = pieces.length >= RANGE.min;
+  const scroller = useScrollToNews(error ?? intake.problem);
 
   return (
     <ScreenFrame
@@ -41,17 +48,12 @@ export default function CollageEditor({ collage, intake }: CollageEditorProps) {
     >
       {/* Above the scroller, which on Android would otherwise take an upward drag for itself. */}
       <GestureHandlerRootView style={styles.fill}>
-        <Scroller>
-          <IntakeNotices intake={intake} />
+        <Scroller ref={scroller}>
+          <IntakeNotice intake={intake} />
           {!!error && <Notice tone="bad" text={describeFailure(error)} />}
-          {!collage.fits && (
-            <Notice tone="bad" text={t('composer.full', RANGE)} />
-          )}
-          <View style={styles.board}>
-            <DragBoard collage={collage} />
-          </View>
+          <DragBoard collage={collage} />
           <AppText face="detail" centered>
-            {hasEnough || isPreparing
+            {isComplete || isPreparing
               ? t('collage.hint')
               : t('collage.needMore', RANGE)}
           </AppText>
@@ -61,39 +63,35 @@ export default function CollageEditor({ collage, intake }: CollageEditorProps) {
             style={styles.layouts}
           >
             {COLLAGE_LAYOUTS.map(layout => (
-              <LayoutChoice
-                key={layout}
-                layout={layout}
-                pieces={pieces}
-                chosen={layout === collage.layout}
-                onPress={() => collage.setLayout(layout)}
-              />
+              <LayoutChoice key={layout} layout={layout} collage={collage} />
             ))}
           </View>
-          <ActionButton
-            look="soft"
-            icon="image-outline"
-            label={t('collage.add')}
-            disabled={busy || isPreparing || pieces.length >= RANGE.max}
-            onPress={collage.addFromGallery}
-          />
-          <RowGroup title={t('collage.order')}>
-            {pieces.map((piece, index) => (
-              <PieceRow
-                key={piece.key}
-                piece={piece}
-                index={index}
-                collage={collage}
-              />
-            ))}
-          </RowGroup>
+          <ButtonRow>
+            <ActionButton
+              grow
+              look="soft"
+              label={t('collage.add')}
+              disabled={busy || isPreparing || !collage.hasRoom}
+              onPress={collage.addFromGallery}
+            />
+            <ActionButton
+              grow
+              look="soft"
+              label={t('collage.takeApart')}
+              disabled={busy || isPreparing}
+              onPress={collage.takeApart}
+            />
+          </ButtonRow>
+          <LeftOutRows collage={collage} />
+          <OrderRows collage={collage} />
+          <UndoRow removal={removal} paused={busy} />
         </Scroller>
       </GestureHandlerRootView>
       <ActionFooter>
         <ActionButton
           label={t('collage.use')}
           busy={busy}
-          disabled={!hasEnough || isPreparing || !collage.fits}
+          disabled={!isComplete || isPreparing}
           onPress={collage.finish}
         />
       </ActionFooter>
@@ -103,12 +101,5 @@ export default function CollageEditor({ collage, intake }: CollageEditorProps) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  // Narrower than the screen, which leaves an edge to scroll by.
-  board: {
-    width: '88%',
-    aspectRatio: 1,
-    alignSelf: 'center',
-    backgroundColor: colors.hairline,
-  },
   layouts: { flexDirection: 'row', flexWrap: 'wrap', gap: 4 },
 });

@@ -1,128 +1,139 @@
 import { LIMITS } from '@care/contract';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { photoUri } from '../../../hooks/usePhotoUri';
 import { useSession } from '../../../hooks/useSignedIn';
 import { useSubmission } from '../../../hooks/useSubmission';
-import { releaseImage, toJpeg } from '../../../services/device/jpeg';
 import { Failure } from '../../../services/failure';
+import {
+  collagePlan,
+  withCollage,
+  withCollageLayout,
+  withCollageTakenApart,
+  withoutUnfinishedCollage,
+  withPhotoInCollage,
+  withPhotosSwapped,
+  type Content,
+  type ContentChange,
+  type ContentPhoto,
+} from '../../../services/outbox/content';
 import {
   arrange,
   type CollageLayout,
 } from '../../../services/photos/collage-layouts';
-import { confirm } from '../../../stores/overlays';
-import type { ShownPhoto } from '../../../types/photos';
+import type { DrawScene } from '../../../services/photos/geometry';
 import type { Composition } from '../types';
 import type { PhotoIntake } from '../usePhotoIntake';
-import type { Scene } from '../useOffscreenCapture';
+import type { PhotoRemoval } from '../usePhotoRemoval';
 
 export type CollageState = ReturnType<typeof useCollage>;
 
-const SIZE = { width: LIMITS.photoEdge, height: LIMITS.photoEdge };
-
-/** Picked for the collage alone, rather than attached to the message. */
-const isLoose = ({ source }: ShownPhoto) => 'uri' in source;
-
 /**
- * The collage being made. It starts from the message's photos when there are enough,
- * and then takes their place; otherwise it starts in the gallery.
+ * The collage editor works on the message's own photos, so each change in it is saved as any other is.
+ * A finished collage that is opened again is taken apart by the first change.
  */
 export function useCollage(
   composition: Composition,
   intake: PhotoIntake,
-  capture: (scene: Scene) => Promise<string>,
+  removal: PhotoRemoval,
+  drawScene: DrawScene,
 ) {
-  const { t } = useTranslation();
   const session = useSession();
-  const [isOpen, setIsOpen] = useState(false);
-  const [pieces, setPieces] = useState<ShownPhoto[]>([]);
-  const [layout, setLayout] = useState<CollageLayout>('grid');
+  const { sourceOf } = composition;
+  const [editor, setEditor] = useState<{ reopened?: string } | null>(null);
   const { busy, error, submit } = useSubmission();
 
-  const attached = composition.photos.filter(photo => !photo.isCollage);
-  const startsFromAttached = attached.length >= LIMITS.photosPerCollageMin;
-  const hasRoom = composition.photos.length < LIMITS.photosPerMessage;
+  const reopened = editor?.reopened;
+  const asEdited = (content: Content) =>
+    reopened ? withCollageTakenApart(content, reopened) : content;
+  const content = asEdited(composition.content);
+  const plan = collagePlan(content);
+  const { photos } = plan;
+  const room = LIMITS.photosPerMessage - photos.length;
+  const hasEnough = photos.length >= LIMITS.photosPerCollageMin;
+  const isComplete = hasEnough && room >= 0;
+  const isUntouched = content !== composition.content;
+  const lastCollage = content.photos.filter(photo => photo.madeFrom).at(-1);
 
-  function drop(dropped: ShownPhoto[]) {
-    setPieces(before => before.filter(piece => !dropped.includes(piece)));
-    for (const piece of dropped.filter(isLoose)) releaseImage(piece.key);
-  }
-
-  function close() {
-    setIsOpen(false);
-    drop(pieces);
-  }
-
-  const addFromGallery = () =>
-    intake.pick('gallery', {
-      room: LIMITS.photosPerMessage - pieces.length,
-      accept: ({ uri, width, height }) =>
-        setPieces(before => [
-          ...before,
-          { key: uri, source: { uri }, width, height, isCollage: false },
-        ]),
+  function change(edit: ContentChange): void {
+    if (busy) return;
+    composition.change(before => {
+      const begun = asEdited(before);
+      return edit(withCollageLayout(begun, collagePlan(begun).layout));
     });
+  }
 
-  async function render() {
+  const addFromGallery = () => intake.pick('gallery', { room, change });
+  const reopen = (file: string) => setEditor({ reopened: file });
+  const close = () => setEditor(null);
+
+  async function draw(): Promise<void> {
     const images = await Promise.all(
-      pieces.map(async ({ source, width, height }) => {
-        const uri = await photoUri(session, source, 'full');
+      photos.map(async photo => {
+        const uri = await photoUri(session, sourceOf(photo), 'full');
         if (!uri) throw new Failure('photo_lost');
-        return { uri, width, height };
+        return { uri, width: photo.width, height: photo.height };
       }),
     );
-    const shot = await capture({
-      size: SIZE,
-      cells: arrange(images, layout, SIZE.width),
-    });
-    const collage = await toJpeg(shot, { exactly: SIZE }).finally(() =>
-      releaseImage(shot),
+    const image = await drawScene(
+      arrange(images, plan.layout, LIMITS.photoEdge),
     );
-    const replaced = pieces
-      .filter(piece => !isLoose(piece))
-      .map(piece => piece.key);
-    await composition
-      .addPhoto(collage, true, replaced)
-      .finally(() => releaseImage(collage.uri));
+    const { width, height } = image;
+    const file = await composition.keepPhoto(image);
+    composition.change(before =>
+      withCollage(before, plan, { file, width, height }),
+    );
     close();
   }
 
+  const finish = async () => (isUntouched ? close() : submit(draw));
+
   return {
-    isOpen,
-    canOpen: startsFromAttached || hasRoom,
-    pieces,
-    layout,
-    setLayout,
+    ...plan,
+    sourceOf,
+    isOpen: editor !== null,
+    canOpen:
+      photos.length > 0 ||
+      !!lastCollage ||
+      content.photos.length < LIMITS.photosPerMessage,
+    /** It was begun and left, so its photos would be sent one by one. */
+    isUnfinished: hasEnough && !!content.unfinishedCollage,
+    isComplete,
+    hasRoom: room > 0,
     busy,
     error,
-    /** The message can take the finished collage. */
-    fits: hasRoom || !pieces.every(isLoose),
     addFromGallery,
-    remove: (piece: ShownPhoto) => drop([piece]),
-    finish: () => submit(render),
+    reopen,
+    finish,
 
     async open() {
-      if (startsFromAttached) setPieces(attached);
-      if (startsFromAttached || (await addFromGallery())) setIsOpen(true);
+      if (!hasEnough && lastCollage) reopen(lastCollage.file);
+      else if (hasEnough || (await addFromGallery())) setEditor({});
     },
 
-    swap(one: number, other: number) {
-      setPieces(before =>
-        before.map((piece, index) => {
-          const partner = index === one ? other : index === other ? one : index;
-          return before[partner] ?? piece;
-        }),
-      );
+    setLayout: (layout: CollageLayout) =>
+      change(before => withCollageLayout(before, layout)),
+    include: ({ file }: ContentPhoto) =>
+      change(before => withPhotoInCollage(before, file)),
+    remove: (photo: ContentPhoto) =>
+      removal.remove([photo], { content, change }),
+
+    swap(oneIndex: number, otherIndex: number) {
+      const [one, other] = [photos[oneIndex], photos[otherIndex]];
+      if (one && other && one !== other)
+        change(before => withPhotosSwapped(before, one.file, other.file));
     },
 
-    async cancel() {
-      if (busy || intake.preparing > 0) return;
-      const question = {
-        title: t('collage.discardQuestion'),
-        action: t('common.discard'),
-        decline: t('composer.keepEditing'),
-      };
-      if (!pieces.some(isLoose) || (await confirm(question))) close();
+    takeApart() {
+      change(withoutUnfinishedCollage);
+      close();
+    },
+
+    /** What was a collage stays one, with its changes. A new one stays unfinished. */
+    async goBack() {
+      if (busy) return;
+      const canFinish = isComplete && intake.preparing === 0 && !error;
+      if (reopened && canFinish) await finish();
+      else close();
     },
   };
 }

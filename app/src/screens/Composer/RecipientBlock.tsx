@@ -1,0 +1,68 @@
+import type { Recipient } from '@care/contract';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/basics/AppText';
+import { Tappable } from '../../components/basics/Tappable';
+import { RecipientLine } from '../../components/messages/RecipientLine';
+import { useChosenMembership } from '../../hooks/useSignedIn';
+import { colors, sizes, textLength } from '../../theme';
+
+interface RecipientBlockProps {
+  settingId: string;
+  settingName: string;
+  recipient: Recipient | null;
+  /** Who writes, or wrote, the message. */
+  byline: string;
+  onChange?(): void;
+}
+
+export const RecipientBlock = memo(function RecipientBlock({
+  recipient,
+  byline,
+  onChange,
+  ...setting
+}: RecipientBlockProps) {
+  const { t } = useTranslation();
+  const isElsewhere = useChosenMembership()?.settingId !== setting.settingId;
+  return (
+    <View style={styles.block}>
+      <View style={styles.recipient}>
+        <RecipientLine
+          withoutNamesakeWarning
+          setting={setting}
+          recipient={recipient}
+        >
+          {isElsewhere && recipient && (
+            <AppText face="detail">{setting.settingName}</AppText>
+          )}
+          <AppText face="detail">{byline}</AppText>
+        </RecipientLine>
+      </View>
+      {onChange && (
+        <Tappable onPress={onChange} style={styles.change}>
+          <AppText face="small" color={colors.brand} style={styles.label}>
+            {t('composer.changeRecipient')}
+          </AppText>
+        </Tappable>
+      )}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  block: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    alignItems: 'flex-start',
+    columnGap: 4,
+  },
+  recipient: { flexGrow: 1, flexShrink: 1, flexBasis: textLength(200) },
+  change: {
+    width: textLength(78),
+    minHeight: sizes.target,
+    justifyContent: 'center',
+  },
+  label: { textAlign: 'right' },
+});

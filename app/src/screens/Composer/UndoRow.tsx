@@ -1,0 +1,21 @@
+import { useTranslation } from 'react-i18next';
+import { StatusRow } from './StatusRow';
+import type { PhotoRemoval } from './usePhotoRemoval';
+
+interface UndoRowProps {
+  removal: PhotoRemoval;
+  paused: boolean;
+}
+
+export function UndoRow({ removal, paused }: UndoRowProps) {
+  const { t } = useTranslation();
+  if (removal.undoCount === 0) return null;
+  return (
+    <StatusRow
+      text={t('composer.removed', { count: removal.undoCount })}
+      action={t('composer.undo')}
+      paused={paused}
+      onPress={removal.undo}
+    />
+  );
+}

@@ -1,0 +1,34 @@
+import type { Resident } from '@care/contract';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { ScreenFrame } from '../../components/layout/ScreenFrame';
+import { ResidentSearch } from '../../components/residents/ResidentSearch';
+import { useDraftFamilyIds } from '../../hooks/useCounts';
+
+interface RecipientListProps extends PropsWithChildren {
+  title: string;
+  titleActions?: ReactNode;
+  settingId: string;
+  onChoose(resident: Resident): void;
+}
+
+/** The residents whose family can be written to. Children stand between the search field and the list. */
+export function RecipientList({
+  title,
+  titleActions,
+  settingId,
+  onChoose,
+  children,
+}: RecipientListProps) {
+  return (
+    <ScreenFrame title={title} actions={titleActions}>
+      <ResidentSearch
+        settingId={settingId}
+        status="active"
+        draftFamilyIds={useDraftFamilyIds(settingId)}
+        onPress={onChoose}
+      >
+        {children}
+      </ResidentSearch>
+    </ScreenFrame>
+  );
+}
