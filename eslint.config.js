@@ -13,7 +13,9 @@ const mayNotImport = (files, group, message) => ({
   },
 });
 
-const APP_ORDER = 'Imports run screens → hooks → stores → services → contract.';
+const APP_ORDER =
+  'Imports run screens → hooks and queries → stores → services → contract.';
+const HOOKS = ['**/hooks/**', '**/queries/**'];
 const UI = ['**/screens/**', '**/navigation/**', '**/components/**'];
 
 module.exports = defineConfig([
@@ -65,11 +67,11 @@ module.exports = defineConfig([
   ),
   mayNotImport(
     ['app/src/services/**'],
-    [...UI, '**/hooks/**', '**/stores/**', 'react', 'zustand'],
+    [...UI, ...HOOKS, '**/stores/**', 'react', 'zustand'],
     APP_ORDER,
   ),
-  mayNotImport(['app/src/stores/**'], [...UI, '**/hooks/**'], APP_ORDER),
-  mayNotImport(['app/src/hooks/**'], UI, APP_ORDER),
+  mayNotImport(['app/src/stores/**'], [...UI, ...HOOKS], APP_ORDER),
+  mayNotImport(['app/src/{hooks,queries}/**'], UI, APP_ORDER),
   mayNotImport(
     ['app/src/components/**'],
     ['**/screens/**', '**/navigation/**', '**/stores/**'],

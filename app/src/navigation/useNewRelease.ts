@@ -14,10 +14,10 @@ export function useNewRelease(
   useEffect(
     () =>
       takeNewReleasesWhen(() => {
-        const { toast, dialog } = useOverlayStore.getState();
+        const { toasts, dialog } = useOverlayStore.getState();
         const { tries } = useOutboxStore.getState();
         return (
-          !toast &&
+          toasts.length === 0 &&
           !dialog &&
           tries.size === 0 &&
           navigation.isReady() &&

@@ -137,7 +137,7 @@ export const viewShot = {
     const pixels = points => Math.round(Math.ceil(points) * PixelRatio.get());
     const cells = Children.map(
       props.children,
-      cell => imageAt(cell.props.children.props.uri).shows,
+      cell => imageAt(cell.props.children.props.source.uri).shows,
     );
     const size = { width: pixels(width), height: pixels(height) };
     const shows = [backgroundColor, ...cells];
