@@ -111,6 +111,7 @@ const EMPTIED = [
   'photos',
   'signIns',
   'resetLinks',
+  'attempts',
   'feedKeys',
   'residents',
   'families',

@@ -16,11 +16,11 @@ import {
 import type { Database } from '../../src/database/database';
 import { databaseOn, openDatabase } from '../../src/database/open-database';
 import { IN_MEMORY, SqliteEngine } from '../../src/database/sqlite-engine';
-import type { MessageRow } from '../../src/database/tables';
+import type { MessageRow, ResidentRow } from '../../src/database/tables';
 import { openServerLog } from '../../src/logging/server-log';
 import { PhotoFiles } from '../../src/media/photo-files';
 import { toStaffMessage } from '../../src/messages/message-row';
-import { AccessTokenService } from '../../src/sign-in/access-token.service';
+import { AccessTokenService } from '../../src/access/access-token.service';
 import { endSignIns } from '../../src/sign-in/account-access';
 import { startServer, type RunningServer } from '../../src/start-server';
 import { HttpCaller, signInAt, type StaffCaller } from './caller';
@@ -100,10 +100,14 @@ export class StandIn {
 
   async setResidentStatus(residentId: string, status: ResidentStatus) {
     const deactivatedAt = status === 'deactivated' ? timestamp() : null;
+    await this.changeResident(residentId, { status, deactivatedAt });
+  }
+
+  async changeResident(residentId: string, changes: Partial<ResidentRow>) {
     await this.database.write(tx =>
       tx
         .updateTable('residents')
-        .set({ status, deactivatedAt })
+        .set(changes)
         .where('id', '=', residentId)
         .execute(),
     );
@@ -114,6 +118,14 @@ export class StandIn {
     await this.database.write(tx =>
       tx.insertInto('messages').values(rows).execute(),
     );
+  }
+
+  /** For messages without photos. */
+  async forgetMessages(): Promise<void> {
+    await this.database.write(async tx => {
+      await tx.deleteFrom('messageEvents').execute();
+      await tx.deleteFrom('messages').execute();
+    });
   }
 
   /** Of all settings and in every status, oldest first, without `recipient`. */
