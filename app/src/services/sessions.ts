@@ -4,8 +4,4 @@ import { device } from './device';
 /** The screens and the background task share this one instance, so an outbox never runs twice. */
 export const sessions = new SessionManager(device);
 
-/** What the background task does. */
-export async function sendInBackground(): Promise<void> {
-  await sessions.restore();
-  await sessions.session?.outbox.wake();
-}
+export const sendInBackground = (): Promise<void> => sessions.sendAll();

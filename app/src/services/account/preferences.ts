@@ -1,40 +1,70 @@
 import * as v from 'valibot';
-import { parseJson } from '../../utils/json';
-import { tolerate } from '../../utils/log';
+import { logProblem, tolerate } from '../../utils/log';
 import type { KeyValueStore } from '../device/ports';
 import { DraftTargetSchema } from '../outbox/item';
+import { storedFormat } from '../stored-format';
+import { NewerRecordError } from './newer-record';
 
 const PreferencesSchema = v.object({
-  format: v.literal(1),
   lastSettingId: v.optional(v.string()),
+  /** Without it, the app follows the device. */
+  language: v.optional(v.string()),
   askedAboutBadge: v.optional(v.boolean()),
   /** It stays on the device, since there is no push vendor to give it to. */
   deviceToken: v.optional(
     v.object({ token: v.string(), platform: v.picklist(['ios', 'android']) }),
   ),
-  /** The draft for which the camera or gallery is open, in case the system ends the app meanwhile. */
-  picking: v.optional(v.object({ draftId: v.string(), startedAt: v.number() })),
-  pickingFor: v.optional(DraftTargetSchema),
+  /** The draft for which the camera or gallery is open, in case the system ends the app meanwhile. A blank draft is not stored, hence `target`. */
+  picking: v.optional(
+    v.object({
+      draftId: v.string(),
+      target: DraftTargetSchema,
+      startedAt: v.number(),
+    }),
+  ),
 });
 
 export type Preferences = v.InferOutput<typeof PreferencesSchema>;
 
+const preferencesFormat = storedFormat(PreferencesSchema);
+
 /** Small things that one user's app remembers. Failing to store one harms nothing. */
 export async function preferencesAt(store: KeyValueStore, owner: string) {
   const key = `${owner}preferences`;
-  const stored = parseJson(await store.getItem(key).catch(() => null));
-  let current: Preferences = v.is(PreferencesSchema, stored)
-    ? stored
-    : { format: 1 };
+  const stored = preferencesFormat.parse(await store.getItem(key).catch(() => null));
+  let current: Preferences = stored.value ?? {};
+  let mayWrite = stored.state !== 'newer';
+  if (!mayWrite) logProblem('Reading preferences', new NewerRecordError());
 
   return {
     get: (): Preferences => current,
-    set(change: Partial<Preferences>): Promise<void> {
+
+    async set(change: Partial<Preferences>): Promise<void> {
       current = { ...current, ...change };
-      return tolerate(
+      if (!mayWrite) return;
+      await tolerate(
         'Storing preferences',
-        store.setItem(key, JSON.stringify(current)),
+        store.setItem(key, preferencesFormat.stringify(current)),
       );
     },
+
+    /** Nothing is written afterwards. */
+    async erase(): Promise<void> {
+      mayWrite = false;
+      await store.multiRemove([key]);
+    },
   };
+}
+
+const DEVICE_LANGUAGE_KEY = 'care/language';
+
+/** Release 1.0.0 stored one language for the whole device. It goes to whoever is signed in, and to nobody after them. */
+export async function adoptDeviceLanguage(
+  store: KeyValueStore,
+  preferences?: Awaited<ReturnType<typeof preferencesAt>>,
+): Promise<void> {
+  const language = await store.getItem(DEVICE_LANGUAGE_KEY);
+  if (language === null) return;
+  if (language) await preferences?.set({ language });
+  await store.multiRemove([DEVICE_LANGUAGE_KEY]);
 }

@@ -8,14 +8,16 @@ import { moderation } from '../moderation';
 import { Outbox } from '../outbox';
 import { ownerPrefix } from '../storage-layout';
 import { preferencesAt } from './preferences';
+import { signedInTokens } from './token-sources';
+import type { TokenStore } from './token-store';
 
 /**
  * Everything that belongs to one sign-in: its HTTP client, outbox, caches and storage prefix.
  * It needs no React, so the background task works with the same one.
  */
-export async function openSession(device: Device, user: StaffUser) {
+export async function openSession(device: Device, tokens: TokenStore, user: StaffUser) {
   const owner = ownerPrefix(device.serverUrl, user.id);
-  const http = new HttpClient(device, owner);
+  const http = new HttpClient(device, signedInTokens(device, tokens, owner));
   const api = staffApi(http.send);
   const lists = new ListCache(device, owner);
   const photos = new PhotoCache(device, owner, api.media);
@@ -43,6 +45,7 @@ export async function openSession(device: Device, user: StaffUser) {
       http.close(),
       lists.close(),
       photos.close(),
+      erase && preferences.erase(),
     ]);
   }
 

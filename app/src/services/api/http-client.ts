@@ -1,27 +1,31 @@
 import { followSignals } from '../../utils/abort';
 import { Emitter } from '../../utils/emitter';
-import { tolerate } from '../../utils/log';
 import type { Device } from '../device/ports';
 import { Failure, failureCode, isRefusal, type FailureCode } from '../failure';
-import { accessRoutes } from './access';
 import { request, type ApiRequest, type Send } from './request';
-import { readTokens, writeTokens, type Tokens } from './tokens';
+
+/** Gives access tokens. Either call fails with `signed_out` once the sign-in is over. */
+export interface TokenSource {
+  /** Null if there is none yet. */
+  stored(): Promise<string | null>;
+  renew(signal: AbortSignal): Promise<string>;
+}
 
 /** The HTTP client of one sign-in. It adds that user's token to each call and renews it. */
 export class HttpClient {
-  /** Our server has refused the refresh token, or the device no longer has it. */
+  /** Our server has ended the sign-in, or the device no longer has its tokens. */
   readonly expired = new Emitter();
   /** How each call ended: null for success. */
   readonly outcomes = new Emitter<FailureCode | null>();
 
   private readonly ending = new AbortController();
-  private tokens: Tokens | null = null;
-  private renewal: Promise<Tokens> | null = null;
+  private accessToken: string | null = null;
+  private renewal: Promise<string> | null = null;
   private readonly underWay = new Set<Promise<unknown>>();
 
   constructor(
     private readonly device: Device,
-    private readonly owner: string,
+    private readonly tokens: TokenSource,
   ) {}
 
   readonly send: Send = async <Reply>(call: ApiRequest) => {
@@ -51,43 +55,37 @@ export class HttpClient {
   }
 
   private async sendWithToken<Reply>(call: ApiRequest): Promise<Reply> {
-    const used = await this.currentTokens();
+    const used = await this.currentToken();
     try {
-      return await request<Reply>(this.device, call, used.accessToken);
+      return await request<Reply>(this.device, call, used);
     } catch (error) {
       if (failureCode(error) !== 'signed_out') throw error;
-      const renewed = await this.renewedTokens(used);
-      return request<Reply>(this.device, call, renewed.accessToken);
+      return request<Reply>(this.device, call, await this.tokenAfter(used));
     }
   }
 
-  private async currentTokens(): Promise<Tokens> {
+  private async currentToken(): Promise<string> {
     if (this.ending.signal.aborted) throw new Failure('cancelled');
-    this.tokens ??= await readTokens(this.device.secrets, this.owner);
-    if (this.tokens) return this.tokens;
-    this.expired.emit();
-    throw new Failure('signed_out');
+    this.accessToken ??= await this.fromSource(this.tokens.stored());
+    return this.tokenAfter(null);
   }
 
   /** Calls that were refused together share one renewal. */
-  private async renewedTokens(refused: Tokens): Promise<Tokens> {
-    if (this.tokens && this.tokens.accessToken !== refused.accessToken)
-      return this.tokens;
-    this.renewal ??= this.renew(refused).finally(() => (this.renewal = null));
+  private async tokenAfter(refused: string | null): Promise<string> {
+    if (this.accessToken && this.accessToken !== refused)
+      return this.accessToken;
+    this.renewal ??= this.fromSource(this.tokens.renew(this.ending.signal))
+      .then(renewed => (this.accessToken = renewed))
+      .finally(() => (this.renewal = null));
     return this.renewal;
   }
 
-  private async renew(old: Tokens): Promise<Tokens> {
-    const { accessToken } = await accessRoutes(this.device)
-      .renew(old.refreshToken, this.ending.signal)
-      .catch((error: unknown) => {
-        const code = failureCode(error);
-        if (code === 'signed_out') this.expired.emit();
-        // A refusal of the renewal is no refusal of the call that waits for it.
-        throw isRefusal(code) ? new Failure('unexpected') : error;
-      });
-    const tokens = (this.tokens = { ...old, accessToken });
-    await tolerate('Storing tokens', writeTokens(this.device.secrets, tokens));
-    return tokens;
+  private fromSource<Token>(asking: Promise<Token>): Promise<Token> {
+    return asking.catch((error: unknown) => {
+      const code = failureCode(error);
+      if (code === 'signed_out') this.expired.emit();
+      // A refusal of the renewal is no refusal of the call that waits for it.
+      throw isRefusal(code) ? new Failure('unexpected') : error;
+    });
   }
 }

@@ -1,35 +1,56 @@
 import type { Device } from '../device/ports';
 import { keysUnder, OUTBOX_AREA, serverPrefix } from '../storage-layout';
-import { isDraft, itemFormat } from './item';
+import { isDraft, itemFormat, type OutboxItem } from './item';
 
+/** How many unsent messages someone who is not signed in has on this device. Nothing of their content. */
 export interface LeftBehind {
   authorId: string;
   authorName: string;
-  count: number;
+  /** These go by themselves, on Wi-Fi. */
+  sending: number;
+  /** These go once their author signs in again. */
+  waiting: number;
+  /** These will not go as they are. */
+  refused: number;
 }
 
-/** Whose unsent messages wait on this device, and how many. Nothing of their content. */
-export async function findLeftBehind({
-  store,
-  serverUrl,
-}: Device): Promise<LeftBehind[]> {
+export function countLeftBehind(
+  items: readonly OutboxItem[],
+  queuedAs: 'sending' | 'waiting',
+): LeftBehind[] {
+  const byAuthor = new Map<string, LeftBehind>();
+  for (const item of items) {
+    if (isDraft(item)) continue;
+    const { authorId, authorName, status } = item;
+    const counts = byAuthor.get(authorId) ?? {
+      authorId,
+      authorName,
+      sending: 0,
+      waiting: 0,
+      refused: 0,
+    };
+    counts[status === 'rejected' ? 'refused' : queuedAs]++;
+    byAuthor.set(authorId, counts);
+  }
+  return [...byAuthor.values()];
+}
+
+/** Counts what is stored for everyone but the owner of the prefix `except`. */
+export async function readLeftBehind(
+  { store, serverUrl }: Device,
+  except?: string,
+): Promise<LeftBehind[]> {
   const keys = await keysUnder(store, serverPrefix(serverUrl));
   const items = await Promise.all(
     keys
       .filter(key => key.includes(`/${OUTBOX_AREA}`))
+      .filter(key => !except || !key.startsWith(except))
       .map(key =>
         store.getItem(key).then(
-          text => itemFormat.parse(text).value,
-          () => null,
+          text => itemFormat.parse(text).value ?? [],
+          () => [],
         ),
       ),
   );
-  const byAuthor = new Map<string, LeftBehind>();
-  for (const item of items) {
-    if (!item || isDraft(item)) continue;
-    const { authorId, authorName } = item;
-    const count = (byAuthor.get(authorId)?.count ?? 0) + 1;
-    byAuthor.set(authorId, { authorId, authorName, count });
-  }
-  return [...byAuthor.values()];
+  return countLeftBehind(items.flat(), 'waiting');
 }
