@@ -21,17 +21,19 @@ export function RootNavigator() {
         onAction={startUp}
       />
     );
-  if (halted === 'unreadable')
+  if (halted)
     return (
       <FullNotice
         icon="alert-circle-outline"
-        title={t('trouble.title')}
+        title={t(halted === 'outdated' ? 'outdated.title' : 'trouble.title')}
+        hint={halted === 'outdated' ? t('outdated.hint') : undefined}
         action={t('common.retry')}
         onAction={startUp}
       />
     );
   if (sessionState.phase === 'starting') return <ScreenBackground />;
-  if (resetToken !== null) return <ChoosePassword token={resetToken} />;
+  if (resetToken !== null)
+    return <ChoosePassword key={resetToken} token={resetToken} />;
   if (sessionState.phase === 'signed_out') return <SignedOutNavigator />;
   return <SignedInNavigator key={sessionState.session.id} />;
 }

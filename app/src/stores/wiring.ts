@@ -1,12 +1,14 @@
 // Keeps the stores in step with the services.
-import { restoreLanguage } from '../i18n';
+import { AppState } from 'react-native';
+import { showLanguage } from '../i18n';
+import { NewerRecordError } from '../services/account/newer-record';
 import type { SessionState } from '../services/account/session-manager';
 import type { Session } from '../services/account/session';
 import { sessions } from '../services/sessions';
 import { onResetLink } from '../services/device/page';
 import { claimActiveTab } from '../services/device/single-tab';
 import type { PushGateway } from '../services/push-gateway';
-import { logProblem } from '../utils/log';
+import { logProblem, tolerate } from '../utils/log';
 import { useAccountStore } from './account';
 import { useActiveSettingStore } from './active-setting';
 import { useOutboxStore } from './outbox';
@@ -35,13 +37,23 @@ export function wireStores(push: PushGateway): () => void {
           settingId: sessionState.session.preferences.get().lastSettingId,
         });
     }
+    if (sessionState.phase !== 'starting')
+      showLanguage(session?.preferences.get().language);
     useAccountStore.setState({ sessionState });
   }
 
   // Android can mount the app anew while its sign-in lives on.
   follow(sessions.sessionState, true);
   onResetLink(resetToken => useAccountStore.setState({ resetToken }));
+  const showLeftBehind = () =>
+    useAccountStore.setState({ leftBehind: sessions.leftBehind });
+  showLeftBehind();
+  const foreground = AppState.addEventListener('change', state => {
+    if (state === 'active') void tolerate('Sending', sessions.sendLeftBehind());
+  });
   const stops = [
+    () => foreground.remove(),
+    sessions.leftBehindChanged.listen(showLeftBehind),
     sessions.changed.listen(follow),
     push.onNotification(({ settingId, reviewCount }) =>
       useAccountStore.setState(({ reviewCounts }) => ({
@@ -61,11 +73,12 @@ export async function startUp(): Promise<void> {
     void sessions.suspend();
   });
   try {
-    await restoreLanguage();
     await sessions.restore();
   } catch (cause) {
     logProblem('Starting', cause);
-    useAccountStore.setState({ halted: 'unreadable' });
+    useAccountStore.setState({
+      halted: cause instanceof NewerRecordError ? 'outdated' : 'unreadable',
+    });
   }
 }
 

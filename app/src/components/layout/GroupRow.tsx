@@ -13,6 +13,7 @@ interface GroupRowProps {
   onPress?(): unknown;
   /** Makes the row one of a set of choices. */
   chosen?: boolean;
+  guarded?: boolean;
 }
 
 export function GroupRow({
@@ -22,6 +23,7 @@ export function GroupRow({
   detail,
   onPress,
   chosen,
+  guarded,
 }: GroupRowProps) {
   const content = (
     <>
@@ -40,6 +42,7 @@ export function GroupRow({
   return (
     <Tappable
       onPress={onPress}
+      guarded={guarded}
       role={isChoice ? 'radio' : 'button'}
       aria-checked={chosen}
       style={styles.row}

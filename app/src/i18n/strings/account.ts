@@ -48,10 +48,27 @@ export const en = {
     forgot: 'Forgot password?',
     emailNeeded: 'Enter your e-mail address.',
     passwordNeeded: 'Enter your password.',
-    leftBehind_one:
+  },
+  leftBehind: {
+    sending_one:
+      '{{name}} has 1 message still to go. This device sends it on Wi-Fi.',
+    sending_other:
+      '{{name}} has {{count}} messages still to go. This device sends them on Wi-Fi.',
+    waiting_one:
       '{{name}} has 1 unsent message on this device. It is sent when they sign in again.',
-    leftBehind_other:
+    waiting_other:
       '{{name}} has {{count}} unsent messages on this device. They are sent when they sign in again.',
+    refused_one:
+      '{{name}} has 1 message that will not be sent as it is. They can sign in here to deal with it.',
+    refused_other:
+      '{{name}} has {{count}} messages that will not be sent as they are. They can sign in here to deal with them.',
+    colleagues_one: 'This device also has 1 message to send for a colleague.',
+    colleagues_other:
+      'This device also has {{count}} messages to send for colleagues.',
+  },
+  outdated: {
+    title: 'Please update the app',
+    hint: 'A newer version has stored data on this device. Nothing has been changed.',
   },
   reset: {
     askTitle: 'Forgot password',
@@ -75,7 +92,7 @@ export const en = {
     followDevice: 'Same as this device',
     account: 'Account',
     switchUser: 'Switch user',
-    switchUserHint: 'Keeps your drafts and unsent messages',
+    switchUserHint: 'Keeps your drafts, and goes on sending',
     signOut: 'Sign out',
     signOutHint: 'Removes your data from this device',
     about: 'About',
@@ -89,6 +106,13 @@ export const en = {
     unsent_other: '{{count}} unsent messages will be deleted.',
     drafts_one: '1 draft will be deleted.',
     drafts_other: '{{count}} drafts will be deleted.',
+    mayHaveArrived_one:
+      '1 message may have arrived already: look under My messages before you write it again.',
+    mayHaveArrived_other:
+      '{{count}} messages may have arrived already: look under My messages before you write them again.',
+    goOnSending_one: 'Your unsent message still goes out once there is Wi-Fi.',
+    goOnSending_other:
+      'Your {{count}} unsent messages still go out once there is Wi-Fi.',
     switchInstead: 'To keep them, use Switch user.',
   },
 } as const;
@@ -143,10 +167,27 @@ export const de: Translation<typeof en> = {
     forgot: 'Passwort vergessen?',
     emailNeeded: 'Geben Sie Ihre E-Mail-Adresse ein.',
     passwordNeeded: 'Geben Sie Ihr Passwort ein.',
-    leftBehind_one:
-      '{{name}} hat 1 ungesendete Nachricht auf diesem Gerät. Sie wird gesendet, sobald sich diese Person wieder anmeldet.',
-    leftBehind_other:
-      '{{name}} hat {{count}} ungesendete Nachrichten auf diesem Gerät. Sie werden gesendet, sobald sich diese Person wieder anmeldet.',
+  },
+  leftBehind: {
+    sending_one:
+      'Von {{name}} steht noch 1 Nachricht aus. Dieses Gerät sendet sie im WLAN.',
+    sending_other:
+      'Von {{name}} stehen noch {{count}} Nachrichten aus. Dieses Gerät sendet sie im WLAN.',
+    waiting_one:
+      'Von {{name}} wartet 1 Nachricht auf diesem Gerät. Sie wird gesendet, sobald sich diese Person wieder anmeldet.',
+    waiting_other:
+      'Von {{name}} warten {{count}} Nachrichten auf diesem Gerät. Sie werden gesendet, sobald sich diese Person wieder anmeldet.',
+    refused_one:
+      '1 Nachricht von {{name}} wird so nicht gesendet. Diese Person kann sich hier anmelden und sie ändern.',
+    refused_other:
+      '{{count}} Nachrichten von {{name}} werden so nicht gesendet. Diese Person kann sich hier anmelden und sie ändern.',
+    colleagues_one: 'Dieses Gerät sendet noch 1 Nachricht für jemand anderen.',
+    colleagues_other:
+      'Dieses Gerät sendet noch {{count}} Nachrichten für andere.',
+  },
+  outdated: {
+    title: 'Die App braucht ein Update',
+    hint: 'Eine neuere Version hat Daten auf diesem Gerät gespeichert. Es wurde nichts geändert.',
   },
   reset: {
     askTitle: 'Passwort vergessen',
@@ -172,7 +213,7 @@ export const de: Translation<typeof en> = {
     followDevice: 'Wie dieses Gerät',
     account: 'Konto',
     switchUser: 'Benutzer wechseln',
-    switchUserHint: 'Entwürfe und ungesendete Nachrichten bleiben',
+    switchUserHint: 'Entwürfe bleiben, das Senden geht weiter',
     signOut: 'Abmelden',
     signOutHint: 'Entfernt Ihre Daten von diesem Gerät',
     about: 'Info',
@@ -185,6 +226,14 @@ export const de: Translation<typeof en> = {
     unsent_other: '{{count}} ungesendete Nachrichten werden gelöscht.',
     drafts_one: '1 Entwurf wird gelöscht.',
     drafts_other: '{{count}} Entwürfe werden gelöscht.',
+    mayHaveArrived_one:
+      '1 Nachricht ist vielleicht schon angekommen: Sehen Sie unter „Meine Nachrichten“ nach, bevor Sie sie neu schreiben.',
+    mayHaveArrived_other:
+      '{{count}} Nachrichten sind vielleicht schon angekommen: Sehen Sie unter „Meine Nachrichten“ nach, bevor Sie sie neu schreiben.',
+    goOnSending_one:
+      'Ihre Nachricht wird trotzdem gesendet, sobald es WLAN gibt.',
+    goOnSending_other:
+      'Ihre {{count}} Nachrichten werden trotzdem gesendet, sobald es WLAN gibt.',
     switchInstead: 'Mit „Benutzer wechseln“ bleiben sie erhalten.',
   },
 };

@@ -1,5 +1,5 @@
 import { LIMITS, passwordProblem } from '@care/contract';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../components/basics/ActionButton';
 import { LabelledField } from '../../components/basics/LabelledField';
@@ -13,10 +13,18 @@ import { device } from '../../services/device';
 import { Failure } from '../../services/failure';
 import { useAccountStore } from '../../stores/account';
 import { showToast } from '../../stores/overlays';
+import { ResetLinkForm } from '../AskForReset/ResetLinkForm';
 
 const RULE = { min: LIMITS.passwordCharactersMin };
 
-const close = () => useAccountStore.setState({ resetToken: null });
+const isBadLink = (error: unknown): boolean =>
+  error instanceof Failure && error.field === 'token';
+
+/** Whoever followed the link must not land in a colleague's account. */
+async function goToSignIn(): Promise<void> {
+  await sessions.leave('switch_user');
+  useAccountStore.setState({ resetToken: null });
+}
 
 interface ChoosePasswordProps {
   token: string;
@@ -27,21 +35,40 @@ export function ChoosePassword({ token }: ChoosePasswordProps) {
   const { t } = useTranslation();
   const [password, setPassword] = useState('');
   const [tried, setTried] = useState(false);
+  const [checkError, setCheckError] = useState<unknown>(null);
   const { busy, error, submit } = useSubmission();
   const problem = passwordProblem(password);
-  const isBadLink = error instanceof Failure && error.field === 'token';
+
+  useEffect(() => {
+    accessRoutes(device).checkResetLink(token).catch(setCheckError);
+  }, [token]);
 
   function save() {
     setTried(true);
     if (problem) return;
     void submit(async () => {
       await accessRoutes(device).choosePassword(token, password);
-      // Whoever followed the link must not land in a colleague's account.
-      await sessions.leave('switch_user');
-      close();
+      await goToSignIn();
       showToast(t('reset.done'));
     });
   }
+
+  const back = (
+    <ActionButton
+      look="link"
+      label={t('reset.backToSignIn')}
+      onPress={goToSignIn}
+    />
+  );
+
+  if (isBadLink(checkError) || isBadLink(error))
+    return (
+      <WelcomeFrame title={t('reset.askTitle')} subtitle={t('reset.askBody')}>
+        <Notice tone="bad" text={t('reset.badLink')} />
+        <ResetLinkForm />
+        {back}
+      </WelcomeFrame>
+    );
 
   return (
     <WelcomeFrame
@@ -58,22 +85,13 @@ export function ChoosePassword({ token }: ChoosePasswordProps) {
         enterKeyHint="done"
         onSubmitEditing={save}
       />
-      {!!error && (
-        <Notice
-          tone="bad"
-          text={isBadLink ? t('reset.badLink') : describeFailure(error)}
-        />
-      )}
+      {!!error && <Notice tone="bad" text={describeFailure(error)} />}
       <ActionButton
         label={t('reset.chooseAction')}
         busy={busy}
         onPress={save}
       />
-      <ActionButton
-        look="link"
-        label={t('reset.backToSignIn')}
-        onPress={close}
-      />
+      {back}
     </WelcomeFrame>
   );
 }

@@ -4,16 +4,16 @@ import { useOutboxStore } from '../../stores/outbox';
 
 export function ConnectionBanner() {
   const { t } = useTranslation();
-  const connection = useOutboxStore(state => state.connection);
-  const reachable = useOutboxStore(state => state.reachable);
+  const problem = useOutboxStore(({ connection, reachable, loginPage }) => {
+    if (connection === 'none') return 'common.offline';
+    if (loginPage) return 'errors.login_page';
+    return reachable ? null : 'common.unreachable';
+  });
+  const isOnMobileData = useOutboxStore(state => state.connection === 'mobile');
 
-  if (connection === 'none' || !reachable) {
-    const text = t(
-      connection === 'none' ? 'common.offline' : 'common.unreachable',
-    );
-    return <Notice tone="waiting" icon="wifi-off" text={text} />;
-  }
-  return connection === 'mobile' ? (
+  if (problem)
+    return <Notice tone="waiting" icon="wifi-off" text={t(problem)} />;
+  return isOnMobileData ? (
     <Notice tone="info" text={t('common.mobileData')} />
   ) : null;
 }

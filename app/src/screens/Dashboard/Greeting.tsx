@@ -7,6 +7,8 @@ import { RoundButton } from '../../components/basics/RoundButton';
 import { Tappable } from '../../components/basics/Tappable';
 import { AppText } from '../../components/basics/AppText';
 import { ProfileAvatar } from '../../components/photos/ProfileAvatar';
+import { useLeaving } from '../../hooks/useLeaving';
+import { useAccountStore } from '../../stores/account';
 import { colors } from '../../theme';
 
 interface GreetingProps {
@@ -23,17 +25,28 @@ export function Greeting({
   onPreferences,
 }: GreetingProps) {
   const { t } = useTranslation();
+  const { switchUser } = useLeaving();
+  const sendingForOthers = useAccountStore(({ leftBehind }) =>
+    leftBehind.reduce((sum, { sending }) => sum + sending, 0),
+  );
   const { settingName, role } = membership;
   return (
     <>
       <View style={styles.row}>
-        <ProfileAvatar name={name} size={50} />
-        <View style={styles.text}>
-          <AppText face="detail">{t('dashboard.greeting')}</AppText>
-          <AppText face="heading" color={colors.brand} role="heading">
-            {name}
-          </AppText>
-        </View>
+        <Tappable
+          guarded
+          aria-label={`${name}, ${t('preferences.switchUser')}`}
+          onPress={switchUser}
+          style={[styles.row, styles.text]}
+        >
+          <ProfileAvatar name={name} size={50} />
+          <View style={styles.text}>
+            <AppText face="heading" color={colors.brand} role="heading">
+              {name}
+            </AppText>
+            <AppText face="detail">{t('preferences.switchUser')}</AppText>
+          </View>
+        </Tappable>
         <RoundButton
           icon="cog-outline"
           label={t('preferences.title')}
@@ -52,6 +65,11 @@ export function Greeting({
         </View>
         <AppIcon name="chevron-down" color={colors.secondary} />
       </Tappable>
+      {sendingForOthers > 0 && (
+        <AppText face="detail">
+          {t('leftBehind.colleagues', { count: sendingForOthers })}
+        </AppText>
+      )}
     </>
   );
 }

@@ -5,22 +5,20 @@ import { RowGroup } from '../../components/layout/RowGroup';
 import { ScreenFrame } from '../../components/layout/ScreenFrame';
 import { Scroller } from '../../components/layout/Scroller';
 import { APP_VERSION } from '../../config/version';
+import { useLeaving } from '../../hooks/useLeaving';
 import { useSignedIn } from '../../hooks/useSignedIn';
-import {
-  chooseLanguage,
-  chosenLanguage,
-  LANGUAGE_NAMES,
-  type Language,
-} from '../../i18n';
-import { useLeaving } from './useLeaving';
+import { LANGUAGE_NAMES, showLanguage, type Language } from '../../i18n';
 
-const LANGUAGE_CHOICES = [null, ...(Object.keys(LANGUAGE_NAMES) as Language[])];
+const LANGUAGE_CHOICES = [
+  undefined,
+  ...(Object.keys(LANGUAGE_NAMES) as Language[]),
+];
 
 export function Preferences() {
   const { t } = useTranslation();
-  const { user } = useSignedIn();
+  const { user, session } = useSignedIn();
   const { switchUser, signOut } = useLeaving();
-  const [language, setLanguage] = useState(chosenLanguage);
+  const [language, setLanguage] = useState(session.preferences.get().language);
 
   return (
     <ScreenFrame title={t('preferences.title')}>
@@ -36,6 +34,7 @@ export function Preferences() {
             icon="account-switch-outline"
             label={t('preferences.switchUser')}
             detail={t('preferences.switchUserHint')}
+            guarded
             onPress={switchUser}
           />
           <GroupRow
@@ -49,7 +48,7 @@ export function Preferences() {
         <RowGroup title={t('preferences.language')}>
           {LANGUAGE_CHOICES.map(choice => (
             <GroupRow
-              key={choice}
+              key={choice ?? 'device'}
               icon="translate"
               label={
                 choice ? LANGUAGE_NAMES[choice] : t('preferences.followDevice')
@@ -57,7 +56,8 @@ export function Preferences() {
               chosen={choice === language}
               onPress={() => {
                 setLanguage(choice);
-                return chooseLanguage(choice);
+                showLanguage(choice);
+                return session.preferences.set({ language: choice });
               }}
             />
           ))}

@@ -11,11 +11,13 @@ import { describeFailure } from '../../i18n';
 import type { SignedOutScreenProps } from '../../navigation/routes';
 import { sessions } from '../../services/sessions';
 import { useAccountStore } from '../../stores/account';
+import { LeftBehindNotices } from './LeftBehindNotices';
 
 export function SignIn({ navigation }: SignedOutScreenProps<'SignIn'>) {
   const { t } = useTranslation();
-  const left = useAccountStore(({ sessionState }) =>
-    sessionState.phase === 'signed_out' ? sessionState : null,
+  const expired = useAccountStore(
+    ({ sessionState }) =>
+      sessionState.phase === 'signed_out' && sessionState.expired,
   );
   const [email, setEmail] = useState('');
   const [password, setPassword] = useState('');
@@ -31,14 +33,8 @@ export function SignIn({ navigation }: SignedOutScreenProps<'SignIn'>) {
 
   return (
     <WelcomeFrame title={t('appName')} subtitle={t('signIn.subtitle')}>
-      {left?.expired && <Notice tone="info" text={t('errors.signed_out')} />}
-      {left?.leftBehind.map(({ authorId, authorName, count }) => (
-        <Notice
-          key={authorId}
-          tone="waiting"
-          text={t('signIn.leftBehind', { name: authorName, count })}
-        />
-      ))}
+      {expired && <Notice tone="info" text={t('errors.signed_out')} />}
+      <LeftBehindNotices />
       <EmailField
         value={email}
         onChangeText={setEmail}

@@ -5,6 +5,7 @@ import { HttpClient } from '../api/http-client';
 import type { Device } from '../device/ports';
 import type { FailureCode } from '../failure';
 import { Outbox } from '../outbox';
+import { countItems } from '../outbox/counts';
 import {
   countLeftBehind,
   readLeftBehind,
@@ -33,7 +34,7 @@ interface Sender {
 /** An entry that cannot be read now may be a queued message. */
 function hasWork({ outbox }: Sender): boolean {
   const { items, unreadable } = outbox.view();
-  return unreadable.length > 0 || items.some(item => item.status === 'queued');
+  return unreadable.length > 0 || countItems(items).queued > 0;
 }
 
 /**
@@ -81,13 +82,16 @@ export class AbsentAuthors {
   /** Tries everything, and resolves once nothing more can be done now. */
   async wake(): Promise<void> {
     await this.refresh();
-    await Promise.all([...this.senders.values()].map(({ outbox }) => outbox.wake()));
+    await Promise.all(
+      [...this.senders.values()].map(({ outbox }) => outbox.wake()),
+    );
     await this.queue.idle();
     await this.reports.send();
   }
 
   serverAnswered(): void {
-    for (const { outbox } of this.senders.values()) void outbox.serverAnswered();
+    for (const { outbox } of this.senders.values())
+      void outbox.serverAnswered();
     void this.reports.send();
   }
 
@@ -113,9 +117,9 @@ export class AbsentAuthors {
     const http = new HttpClient(device, sendOnlyTokens(device, sendToken));
     http.outcomes.listen(onOutcome);
     http.expired.listen(() => {
- void this.change(() => this.finish(author.id));
- void this.refresh();
-});
+      void this.change(() => this.finish(author.id));
+      void this.refresh();
+    });
     const outbox = await Outbox.open({
       device,
       owner: ownerPrefix(device.serverUrl, author.id),

@@ -8,7 +8,9 @@ export class NewerRecordError extends Error {
 }
 
 /** Null for a record that is absent or damaged. */
-export function valueUnlessNewer<Value>(record: StoredRecord<Value>): Value | null {
+export function valueUnlessNewer<Value>(
+  record: StoredRecord<Value>,
+): Value | null {
   if (record.state === 'newer') throw new NewerRecordError();
   return record.value ?? null;
 }

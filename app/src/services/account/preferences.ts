@@ -31,7 +31,9 @@ const preferencesFormat = storedFormat(PreferencesSchema);
 /** Small things that one user's app remembers. Failing to store one harms nothing. */
 export async function preferencesAt(store: KeyValueStore, owner: string) {
   const key = `${owner}preferences`;
-  const stored = preferencesFormat.parse(await store.getItem(key).catch(() => null));
+  const stored = preferencesFormat.parse(
+    await store.getItem(key).catch(() => null),
+  );
   let current: Preferences = stored.value ?? {};
   let mayWrite = stored.state !== 'newer';
   if (!mayWrite) logProblem('Reading preferences', new NewerRecordError());

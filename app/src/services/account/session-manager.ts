@@ -74,7 +74,8 @@ export class SessionManager {
         if (error instanceof NewerRecordError) throw error;
         return null;
       });
-      const session = user && (await openSession(this.device, this.tokens, user));
+      const session =
+        user && (await openSession(this.device, this.tokens, user));
       await tolerate(
         'Moving the language',
         adoptDeviceLanguage(this.device.store, session?.preferences),
@@ -84,8 +85,12 @@ export class SessionManager {
         // iOS keeps the keychain when the app is removed.
         await tolerate('Clearing tokens', this.tokens.leave());
         await this.showSignedOut(false);
-      } else if (!tokens || tokens.signedIn?.owner === session.owner) this.activate(session, user, false);
-      else await this.end(session, user, 'expired');
+      } else if (!tokens || tokens.signedIn?.owner === session.owner)
+        this.activate(session, user, false);
+      else {
+        await tolerate('Stopping', session.stop());
+        await this.end(session, user, 'expired');
+      }
     });
   }
 
@@ -112,10 +117,15 @@ export class SessionManager {
   /** From the moment of this call, the session takes no new message. */
   leave(how: Leaving): Promise<void> {
     const state = this.sessionState;
-    this.session?.outbox.stopAccepting();
+    if (state.phase !== 'signed_in') return this.queue.idle();
+    const { session, user } = state;
+    const stopped = tolerate(
+      'Stopping',
+      session.stop({ erase: how === 'sign_out' }),
+    );
     return this.queue.run(async () => {
-      if (state.phase === 'signed_in' && state.session === this.session)
-        await this.end(state.session, state.user, how);
+      await stopped;
+      if (session === this.session) await this.end(session, user, how);
     });
   }
 
@@ -187,9 +197,8 @@ export class SessionManager {
     }
   }
 
-  /** Tokens go first and the account last, so that the next start finishes an interrupted leaving. */
+  /** For a session that has stopped. Tokens go first and the account last, so that the next start finishes an interrupted leaving. */
   private async end(session: Session, user: StaffUser, how: Leaving) {
-    await tolerate('Stopping', session.stop({ erase: how === 'sign_out' }));
     await tolerate(
       'Clearing tokens',
       how === 'expired'

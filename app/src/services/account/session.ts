@@ -15,7 +15,11 @@ import type { TokenStore } from './token-store';
  * Everything that belongs to one sign-in: its HTTP client, outbox, caches and storage prefix.
  * It needs no React, so the background task works with the same one.
  */
-export async function openSession(device: Device, tokens: TokenStore, user: StaffUser) {
+export async function openSession(
+  device: Device,
+  tokens: TokenStore,
+  user: StaffUser,
+) {
   const owner = ownerPrefix(device.serverUrl, user.id);
   const http = new HttpClient(device, signedInTokens(device, tokens, owner));
   const api = staffApi(http.send);
@@ -38,15 +42,19 @@ export async function openSession(device: Device, tokens: TokenStore, user: Staf
     cacheEvictors,
   });
 
-  /** Aborts and awaits all work, so that no late reply reaches the next person. */
+  let stopping: Promise<unknown> | undefined;
+  /**
+   * Takes no new message from this moment, then aborts and awaits all work, so that no late
+   * reply reaches the next person. The first call decides about `erase`.
+   */
   async function stop({ erase } = { erase: false }): Promise<void> {
-    await Promise.all([
+    await (stopping ??= Promise.all([
       outbox.close({ erase }),
       http.close(),
       lists.close(),
       photos.close(),
       erase && preferences.erase(),
-    ]);
+    ]));
   }
 
   return {

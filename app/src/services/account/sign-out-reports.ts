@@ -40,7 +40,10 @@ export class SignOutReports {
       } catch (cause) {
         if (this.ending.signal.aborted) return;
         logProblem('Signing out on the server', cause);
-        this.cancelRetry = this.device.clock.after(RETRY_DELAY, () => void this.send());
+        this.cancelRetry = this.device.clock.after(
+          RETRY_DELAY,
+          () => void this.send(),
+        );
       }
     }));
   }

@@ -26,16 +26,16 @@ const UserSchema = v.object({
 }) satisfies v.GenericSchema<StaffUser>;
 
 const Format1User = v.looseObject({
-  memberships: v.array(v.looseObject({ role: v.string() })),
+  memberships: v.array(v.looseObject({})),
 });
 
-/** These values hold until the server is next asked. */
+/** These values hold until the server is next asked. A roster cached in format 1's time has no code that was withheld. */
 const toFormat2: FormatStep = stored => {
   const user = v.parse(Format1User, stored.user);
   const memberships = user.memberships.map(membership => ({
     ...membership,
     approverNames: [],
-    seesFamilyCodes: membership.role !== 'contributor',
+    seesFamilyCodes: true,
     feedPaused: false,
   }));
   return { user: { ...user, memberships } };
@@ -51,7 +51,8 @@ export function storedUser({ store, serverUrl }: Device) {
       const record = accountFormat.parse(await store.getItem(key));
       return valueUnlessNewer(record)?.user ?? null;
     },
-    write: (user: StaffUser) => store.setItem(key, accountFormat.stringify({ user })),
+    write: (user: StaffUser) =>
+      store.setItem(key, accountFormat.stringify({ user })),
     clear: () => store.multiRemove([key]),
   };
 }

@@ -20,14 +20,20 @@ export function signedInTokens(
     stored: async () => (await read()).accessToken,
     async renew(signal) {
       const { refreshToken } = await read();
-      const { accessToken } = await accessRoutes(device).renew(refreshToken, signal);
+      const { accessToken } = await accessRoutes(device).renew(
+        refreshToken,
+        signal,
+      );
       await tolerate('Storing tokens', store.renew(refreshToken, accessToken));
       return accessToken;
     },
   };
 }
 
-export const sendOnlyTokens = (device: Device, sendToken: string): TokenSource => ({
+export const sendOnlyTokens = (
+  device: Device,
+  sendToken: string,
+): TokenSource => ({
   stored: async () => null,
   renew: async signal =>
     (await accessRoutes(device).switchUser(sendToken, signal)).accessToken,

@@ -33,13 +33,18 @@ export function accessRoutes(device: Device) {
         signal,
       ),
     switchUser: (sendToken: string, signal: AbortSignal) =>
-      post<{ accessToken: string }>('switch-user', { sendToken }, carries('accessToken'), signal),
+      post<{ accessToken: string }>(
+        'switch-user',
+        { sendToken },
+        carries('accessToken'),
+        signal,
+      ),
     endSignIn: (signInId: string, signal: AbortSignal) =>
       post('end-sign-in', { signInId }, isEmptyReply, signal),
     askForResetLink: (email: string) =>
       post('forgot-password', { email }, isEmptyReply),
     checkResetLink: (token: string) =>
- post('check-reset-link', { token }, isEmptyReply),
+      post('check-reset-link', { token }, isEmptyReply),
     choosePassword: (token: string, password: string) =>
       post('reset-password', { token, password }, isEmptyReply),
   };

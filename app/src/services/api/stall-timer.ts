@@ -6,9 +6,9 @@ const PHOTO_SILENCE = 30_000;
 /**
  * The system reports bytes as sent once they are in the socket's buffer, which can hold a whole
  * photo, and says nothing while the link empties it. So each reported byte adds the time that it
- * needs at this rate: 12 kbit/s, which leaves room for two uploads on a link of 28 kbit/s.
+ * needs at this rate: 8 kbit/s, which leaves room for three uploads on a link of 28 kbit/s.
  */
-const SLOWEST_BYTES_PER_MILLISECOND = 1.5;
+const SLOWEST_BYTES_PER_MILLISECOND = 1;
 
 /** Aborts its signal once a request has gone too long without any sign of moving bytes. */
 export function stallTimer(clock: Clock, movesPhoto: boolean) {

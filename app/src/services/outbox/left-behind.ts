@@ -1,6 +1,6 @@
 import type { Device } from '../device/ports';
 import { keysUnder, OUTBOX_AREA, serverPrefix } from '../storage-layout';
-import { isDraft, itemFormat, type OutboxItem } from './item';
+import { isCorrection, isDraft, itemFormat, type OutboxItem } from './item';
 
 /** How many unsent messages someone who is not signed in has on this device. Nothing of their content. */
 export interface LeftBehind {
@@ -10,7 +10,7 @@ export interface LeftBehind {
   sending: number;
   /** These go once their author signs in again. */
   waiting: number;
-  /** These will not go as they are. */
+  /** These will not go as they are: refusals and unfinished corrections. */
   refused: number;
 }
 
@@ -20,7 +20,7 @@ export function countLeftBehind(
 ): LeftBehind[] {
   const byAuthor = new Map<string, LeftBehind>();
   for (const item of items) {
-    if (isDraft(item)) continue;
+    if (isDraft(item) && !isCorrection(item)) continue;
     const { authorId, authorName, status } = item;
     const counts = byAuthor.get(authorId) ?? {
       authorId,
@@ -29,7 +29,7 @@ export function countLeftBehind(
       waiting: 0,
       refused: 0,
     };
-    counts[status === 'rejected' ? 'refused' : queuedAs]++;
+    counts[status === 'queued' ? queuedAs : 'refused']++;
     byAuthor.set(authorId, counts);
   }
   return [...byAuthor.values()];
