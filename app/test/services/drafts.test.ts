@@ -1,6 +1,9 @@
+import { withoutPhoto, withPhoto } from '../../src/services/outbox/content';
+import { countItems } from '../../src/services/outbox/counts';
 import { careHome } from '../support/care-home';
-import { targetFor } from '../support/cast';
-import { picture } from '../support/pictures';
+import { familyOf, targetFor } from '../support/cast';
+import { SECOND } from '../support/fake-clock';
+import { attach, picture } from '../support/pictures';
 import { StaffPhone } from '../support/staff-phone';
 
 const home = careHome();
@@ -13,21 +16,113 @@ test('there is one for each user, setting and recipient, and each survives a cra
     await phone.write({ to, text: `For ${to}`, photos: [10] });
   await phone.handTo('ada');
   for (const to of recipients)
-    expect(phone.draftFor(to).item).toMatchObject({ text: '', photos: [] });
+    expect(phone.draftFor(to).item.content).toMatchObject({
+      text: '',
+      photos: [],
+    });
 
   await phone.handTo('bo');
   await phone.restart();
   for (const to of recipients) {
-    const { text, photos } = phone.draftFor(to).item;
+    const { text, photos } = phone.draftFor(to).item.content;
     expect(text).toBe(`For ${to}`);
     expect(await phone.outbox.photoUri(photos[0].file)).not.toBeNull();
   }
   expect(await home.messages()).toEqual([]);
 });
 
-test('a draft cannot be turned to another family', async () => {
-  const draft = await phone.write({ to: 'anna' });
-  expect(() => draft.readdress(targetFor('bert').recipient)).toThrow('invalid');
+describe('changing the recipient', () => {
+  const recipient = (to: string) => targetFor(to).recipient;
+
+  test.each([
+    ['anna', 'bert'],
+    ['anna', 'maple'],
+    ['maple', 'anna'],
+  ])(
+    'from %s to %s takes text and photos along, and leaves nothing',
+    async (from, to) => {
+      const draft = await phone.write({ to: from, text: 'Tea', photos: [10] });
+      await draft.changeRecipient(recipient(to));
+      await phone.restart();
+      expect(phone.draftFor(from).item.content.text).toBe('');
+
+      await phone.outbox.publish(phone.draftFor(to));
+      expect(await home.messages()).toMatchObject([
+        {
+          familyId: recipient(to)?.familyId ?? null,
+          text: 'Tea',
+          widths: [10],
+        },
+      ]);
+    },
+  );
+
+  test('to one that has a draft keeps both, and the later one opens', async () => {
+    const moved = await phone.write({ to: 'anna', text: 'Moved' });
+    await phone.write({ to: 'bert', text: 'There before' });
+    await phone.wait(SECOND);
+    await moved.changeRecipient(recipient('bert'));
+    await phone.restart();
+
+    await phone.outbox.publish(phone.draftFor('bert'));
+    expect(await home.texts()).toEqual(['Moved']);
+    expect(phone.draftFor('bert').item.content.text).toBe('There before');
+  });
+});
+
+describe('a copy for another family', () => {
+  async function copyForBert() {
+    const { id } = await phone.post({
+      to: 'anna',
+      text: 'Concert',
+      photos: [10, 11],
+    });
+    const message = await phone.read(id);
+    return () => phone.outbox.drafts.copyTo(message, targetFor('bert'));
+  }
+
+  test('is one draft after two taps, and goes as a message of its own', async () => {
+    const copy = await copyForBert();
+    await phone.write({ to: 'bert', text: 'Another matter' });
+    const [draft, again] = await Promise.all([copy(), copy()]);
+    expect(again).toBe(draft);
+    await phone.outbox.publish(draft);
+
+    const same = {
+      status: 'pending_review',
+      text: 'Concert',
+      widths: [10, 11],
+    };
+    expect(await home.messages()).toMatchObject([
+      { ...same, familyId: familyOf('anna') },
+      { ...same, familyId: familyOf('bert') },
+    ]);
+    expect(phone.draftFor('bert').item.content.text).toBe('Another matter');
+  });
+
+  test('goes again if it is left untouched, and stays if it was adapted', async () => {
+    const copy = await copyForBert();
+    await (await copy()).leave();
+    expect(phone.items).toEqual([]);
+    expect(phone.disk.pathsUnder('kept/')).toEqual([]);
+
+    const adapted = await copy();
+    await adapted.setText('Bert sang along');
+    await adapted.leave();
+    expect(countItems(phone.items)).toMatchObject({ drafts: 1, unsent: 0 });
+  });
+
+  test('is not made without all its photos', async () => {
+    const copy = await copyForBert();
+    const put = phone.disk.files.set.bind(phone.disk.files);
+    jest.spyOn(phone.disk.files, 'set').mockImplementation((...file) => {
+      phone.disk.condition = 'full';
+      return put(...file);
+    });
+    await expect(copy()).rejects.toThrow('device_storage');
+    expect(phone.items).toEqual([]);
+    expect(phone.disk.pathsUnder('kept/')).toEqual([]);
+  });
 });
 
 test('quick typing shares saves, and the last text is the one stored', async () => {
@@ -36,7 +131,7 @@ test('quick typing shares saves, and the last text is the one stored', async () 
   await Promise.all(['T', 'Te', 'Tea'].map(text => draft.setText(text)));
   expect(writes).toHaveBeenCalledTimes(1);
   await phone.restart();
-  expect(phone.draftFor('maple').item.text).toBe('Tea');
+  expect(phone.draftFor('maple').item.content.text).toBe('Tea');
 });
 
 test('a double tap on Publish makes one message, and both taps hear the answer', async () => {
@@ -53,12 +148,14 @@ test('a published draft takes no more changes, and the next one starts empty', a
   const draft = await phone.write({ text: 'Final' });
   await phone.outbox.publish(draft);
   await draft.setText('Too late');
-  await expect(draft.addPhoto(await picture(10))).rejects.toThrow('cancelled');
+  await expect(attach(draft, await picture(10))).rejects.toThrow('cancelled');
   await draft.discard();
 
-  expect(phone.items).toMatchObject([{ status: 'queued', text: 'Final' }]);
+  expect(phone.items).toMatchObject([
+    { status: 'queued', content: { text: 'Final' } },
+  ]);
   expect(phone.disk.pathsUnder('kept/')).toEqual([]);
-  expect(phone.draftFor('maple').item.text).toBe('');
+  expect(phone.draftFor('maple').item.content.text).toBe('');
 });
 
 test('reopening the composer while Publish is being stored never unpublishes the message', async () => {
@@ -72,40 +169,31 @@ test('reopening the composer while Publish is being stored never unpublishes the
   await phone.steps.letGo();
 
   expect(phone.items).toMatchObject([
-    { status: 'draft_local', text: 'Second' },
-    { status: 'queued', text: 'First' },
+    { status: 'draft_local', content: { text: 'Second' } },
+    { status: 'queued', content: { text: 'First' } },
   ]);
 });
 
-test.each([' \n', 'a'.repeat(2001)])(
-  'blank or overlong text is kept but not published (%#)',
-  async text => {
-    const draft = await phone.write({ text });
-    await expect(phone.outbox.publish(draft)).rejects.toThrow('invalid');
-    expect(phone.items).toMatchObject([{ status: 'draft_local', text }]);
-  },
-);
-
-test('a seventh photo is refused, and a collage takes the place of its parts', async () => {
-  const draft = await phone.write({ photos: [10, 11, 12, 13, 14, 15] });
-  await expect(draft.addPhoto(await picture(16))).rejects.toThrow('invalid');
-  const parts = draft.item.photos.slice(1).map(({ file }) => file);
-  await draft.addPhoto({ ...(await picture(17)), isCollage: true }, parts);
-
-  expect(draft.item.photos).toMatchObject([
-    { width: 10 },
-    { width: 17, isCollage: true },
+test('overlong text is kept but not published', async () => {
+  const text = 'a'.repeat(2001);
+  const draft = await phone.write({ text });
+  await expect(phone.outbox.publish(draft)).rejects.toThrow('invalid');
+  expect(phone.items).toMatchObject([
+    { status: 'draft_local', content: { text } },
   ]);
-  expect(phone.disk.pathsUnder('kept/')).toHaveLength(2);
 });
+
+const removePhoto = draft =>
+  draft.change(content => withoutPhoto(content, content.photos[0].file));
 
 test.each([
   ['discarded', draft => draft.discard()],
   [
-    'emptied',
+    'left with blank text',
     async draft => {
-      await draft.setText('');
-      await draft.removePhoto(draft.item.photos[0].file);
+      await draft.setText(' \n\u200b');
+      await removePhoto(draft);
+      await draft.leave();
     },
   ],
 ])('a draft that is %s leaves nothing behind', async (_name, end) => {
@@ -114,10 +202,20 @@ test.each([
   expect(phone.disk.pathsUnder('kept/')).toEqual([]);
 });
 
+test('a removed photo can be put back while the composer is open', async () => {
+  const draft = await phone.write({ photos: [10] });
+  const [photo] = draft.item.content.photos;
+  await removePhoto(draft);
+  await draft.change(content => withPhoto(content, photo));
+  await phone.outbox.publish(draft);
+  expect(await home.messages()).toMatchObject([{ widths: [10] }]);
+});
+
 test('a photo removed while the disk is full goes once the draft is stored again', async () => {
   const draft = await phone.write({ photos: [10] });
   phone.disk.condition = 'full';
-  await draft.removePhoto(draft.item.photos[0].file);
+  await removePhoto(draft);
+  await draft.leave();
   expect(phone.disk.pathsUnder('kept/')).toHaveLength(1);
 
   phone.disk.condition = 'sound';

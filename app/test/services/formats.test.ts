@@ -1,16 +1,18 @@
 // The samples are what released versions left on phones. Add one for a new format, and change none.
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { countItems } from '../../src/services/outbox/counts';
 import { careHome } from '../support/care-home';
 import { familyOf } from '../support/cast';
 import { StaffPhone } from '../support/staff-phone';
 
 const home = careHome();
 
-async function offlinePhoneFrom(sample: string) {
+async function offlinePhoneFrom(sample: string, change = _storage => {}) {
   const read = name =>
     readFileSync(join(__dirname, '../samples', sample, name));
   const { storage, keychain, files } = JSON.parse(String(read('phone.json')));
+  change(storage);
   const phone = new StaffPhone(home.url);
   for (const [key, value] of Object.entries(storage))
     phone.disk.values.set(key, JSON.stringify(value));
@@ -26,7 +28,7 @@ test('format 1 opens, and its queued message is sent', async () => {
   const phone = await offlinePhoneFrom('format-1');
   expect(phone.sessions.sessionState.user.displayName).toBe('Bo Example');
   expect(phone.session.preferences.get().lastSettingId).toBe('maple');
-  expect(phone.draftFor('bert').item.text).toBe('Bert has');
+  expect(phone.draftFor('bert').item.content.text).toBe('Bert has');
   expect(phone.items).toMatchObject([
     { status: 'draft_local' },
     { status: 'queued', lastError: 'unreachable' },
@@ -47,4 +49,45 @@ test('format 1 opens, and its queued message is sent', async () => {
       widths: [24],
     },
   ]);
+});
+
+describe('format 1 with a resend beside the refused message', () => {
+  const RESEND_ID = '5d1f0c1e-7a52-4c0b-9d3e-0a6b1f2c3d04';
+
+  /** Leaves in the outbox only the refused message, and its resend to Bert's family. */
+  const withResend = (status: string) =>
+    offlinePhoneFrom('format-1', storage => {
+      const [queuedKey, refusedKey, draftKey] = Object.keys(storage).filter(
+        key => key.includes('/outbox/'),
+      );
+      const { id } = storage[refusedKey];
+      storage[refusedKey.replace(id, RESEND_ID)] = {
+        ...storage[draftKey],
+        id: RESEND_ID,
+        status,
+        position: status === 'queued' ? 3 : 0,
+        photos: storage[queuedKey].photos,
+        resendOf: id,
+      };
+      storage[draftKey].text = ' ';
+      delete storage[queuedKey];
+    });
+
+  test.each(['draft_local', 'queued'])(
+    'as %s: one message shows, and one is sent',
+    async status => {
+      const phone = await withResend(status);
+      expect(phone.items).toMatchObject([{ id: RESEND_ID, status }]);
+      expect(countItems(phone.items)).toMatchObject({ unsent: 1, refused: 0 });
+
+      await phone.join('wifi');
+      await phone.handTo('bo');
+      if (status === 'draft_local')
+        await phone.outbox.publish(phone.outbox.drafts.get(RESEND_ID));
+      expect(await home.messages()).toMatchObject([
+        { familyId: familyOf('bert'), text: 'Bert has', widths: [24] },
+      ]);
+      expect(phone.disk.keysWith('/outbox/')).toEqual([]);
+    },
+  );
 });

@@ -1,3 +1,4 @@
+import { countItems } from '../../src/services/outbox/counts';
 import { careHome } from '../support/care-home';
 import { familyOf, targetFor } from '../support/cast';
 import { DAY } from '../support/fake-clock';
@@ -19,7 +20,7 @@ async function withRefusedMessage() {
   return phone;
 }
 
-const resendOf = phone => phone.outbox.drafts.resendRefused(phone.items[0]);
+const resendOf = phone => phone.outbox.drafts.edit(phone.items[0].id);
 
 test('a message for a deactivated resident is kept with the reason, and never tried again', async () => {
   const phone = await withRefusedMessage();
@@ -48,41 +49,61 @@ test('a message stays reachable when its author’s last membership is gone', as
 
   expect(phone.sessions.sessionState.user.memberships).toEqual([]);
   expect(phone.items).toMatchObject([{ lastError: 'not_member' }]);
-  expect(resendOf(phone).item.text).toBe('Goodbye');
+  expect((await resendOf(phone)).item.content.text).toBe('Goodbye');
 });
 
-describe('resending a refused message', () => {
-  test('sends its photos to the new recipient under a new id, and drops the old one', async () => {
+test('a refusal that this release does not know stops the message, and keeps the server’s words', async () => {
+  const phone = await StaffPhone.of(home, 'bo');
+  phone.network.mishap = () => 'unknown refusal';
+  const serverMessage = 'No posts after 10 pm.';
+  expect(await phone.post()).toMatchObject({
+    outcome: 'refused',
+    serverMessage,
+  });
+  await phone.restart();
+  await phone.wait(DAY);
+
+  expect(phone.items).toMatchObject([
+    { status: 'rejected', lastError: 'refused', serverMessage },
+  ]);
+  expect(phone.network.sent('POST /messages')).toHaveLength(1);
+});
+
+describe('editing a refused message', () => {
+  test('sends its photos to the new recipient under a new id', async () => {
     const phone = await withRefusedMessage();
     const [refused] = phone.items;
-    const draft = resendOf(phone);
-    await draft.readdress(targetFor('bert').recipient);
+    const draft = await resendOf(phone);
+    await draft.changeRecipient(targetFor('bert').recipient);
     await phone.outbox.publish(draft);
 
-    expect(draft.item.id).not.toBe(refused.id);
+    const { messageId } = draft.item;
+    expect(messageId).not.toBe(refused.messageId);
     expect(await home.messages()).toMatchObject([
-      { id: draft.item.id, familyId: familyOf('bert'), widths: [10] },
+      { id: messageId, familyId: familyOf('bert'), widths: [10] },
     ]);
     expect(phone.items).toEqual([]);
     expect(phone.disk.pathsUnder('kept/')).toEqual([]);
   });
 
-  test('discarding the new draft leaves the old message its photos', async () => {
+  test('and leaving it unchanged leaves it refused', async () => {
     const phone = await withRefusedMessage();
-    const draft = resendOf(phone);
-    await draft.setText('Second thoughts');
-    await draft.discard();
-    expect(phone.items).toMatchObject([{ status: 'rejected' }]);
-    expect(phone.disk.pathsUnder('kept/')).toHaveLength(1);
+    const before = phone.items;
+    await (await resendOf(phone)).leave();
+    await phone.restart();
+    expect(phone.items).toEqual(before);
   });
 
-  test('deleting the old message takes the new draft with it', async () => {
+  test('and leaving it changed makes it an unsent draft that keeps the reason', async () => {
     const phone = await withRefusedMessage();
-    const [{ id }] = phone.items;
-    await resendOf(phone).setText('Second thoughts');
-    await phone.outbox.delete(id);
-    expect(phone.items).toEqual([]);
-    expect(phone.disk.pathsUnder('kept/')).toEqual([]);
+    const draft = await resendOf(phone);
+    await draft.setText('Second thoughts');
+    await draft.leave();
+    await phone.restart();
+
+    expect(countItems(phone.items)).toMatchObject({ unsent: 1, refused: 0 });
+    expect(phone.items).toMatchObject([{ lastError: 'resident_deactivated' }]);
+    expect(phone.draftFor('anna').item.content.text).toBe('');
   });
 
   test('makes no second copy when a full disk had kept the refusal from being stored', async () => {
@@ -92,71 +113,11 @@ describe('resending a refused message', () => {
     phone.disk.condition = 'full';
     await phone.steps.letGo();
     phone.disk.condition = 'sound';
-    const [refused] = phone.items;
-    await resendOf(phone).setText('Second thoughts');
+    await (await resendOf(phone)).setText('Second thoughts');
 
     await home.server.setResidentStatus('anna', 'active');
     await phone.restart();
-    await phone.outbox.publish(phone.outbox.drafts.resendRefused(refused));
-    expect(await home.messages()).toMatchObject([{ text: 'Second thoughts' }]);
+    await phone.outbox.publish(await resendOf(phone));
+    expect(await home.texts()).toEqual(['Second thoughts']);
   });
-
-  describe('while the old message cannot be removed', () => {
-    let phone: StaffPhone;
-    let oldKey: string;
-    beforeEach(async () => {
-      phone = await withRefusedMessage();
-      [oldKey] = phone.disk.keysWith('/outbox/');
-      await home.server.setResidentStatus('anna', 'active');
-      await phone.join('none');
-      phone.hold('remove');
-      void phone.outbox.publish(resendOf(phone));
-      await phone.steps.quiet();
-      phone.disk.condition = 'failing';
-      await phone.steps.letGo();
-      phone.disk.condition = 'sound';
-    });
-
-    test('it is not offered again, before or after the new one has gone', async () => {
-      expect(phone.disk.values.has(oldKey)).toBe(true);
-      expect(phone.items).toMatchObject([{ status: 'queued' }]);
-      await phone.join('wifi');
-      expect(phone.items).toEqual([]);
-    });
-
-    test('it does not come back from having been unreadable', async () => {
-      phone.disk.unreadableKeys.add(oldKey);
-      await phone.restart();
-      await phone.join('wifi');
-      expect(phone.disk.keysWith('/outbox/')).toEqual([]);
-      expect(await home.messages()).toHaveLength(1);
-    });
-  });
-});
-
-test('a message that an administrator rejected is resent with copies of its photos, and is reviewed again', async () => {
-  const phone = await StaffPhone.of(home, 'bo');
-  const { id } = await phone.post({
-    to: 'anna',
-    text: 'Tea',
-    photos: [10, 11],
-  });
-  const { session } = await StaffPhone.of(home, 'ada');
-  const shown = await session.api.messages.read({ id, settingId: 'maple' });
-  const { message } = await session.moderation.decide(
-    shown,
-    'reject',
-    'Blurred',
-  );
-
-  const begin = () => phone.outbox.drafts.resendRejected(message, 'Maple');
-  const [draft, again] = await Promise.all([begin(), begin()]);
-  expect(again).toBe(draft);
-  await phone.outbox.publish(draft);
-
-  const same = { familyId: familyOf('anna'), text: 'Tea', widths: [10, 11] };
-  expect(await home.messages()).toMatchObject([
-    { ...same, id, status: 'rejected' },
-    { ...same, status: 'pending_review' },
-  ]);
 });

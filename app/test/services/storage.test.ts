@@ -1,7 +1,7 @@
 import { ROSTER_LIST } from '../../src/services/cache/lists';
 import { careHome } from '../support/care-home';
 import { StaffPhone } from '../support/staff-phone';
-import { picture } from '../support/pictures';
+import { attach, picture } from '../support/pictures';
 
 const home = careHome();
 
@@ -27,7 +27,7 @@ test('killed before or after any step of publishing three photos, a saved messag
     if (arrived.length === 0) {
       crashes.beforeSaving++;
       expect(toasted).toBe(false);
-      expect(phone.draftFor('anna').item.photos).toHaveLength(3);
+      expect(phone.draftFor('anna').item.content.photos).toHaveLength(3);
     } else {
       crashes.afterSaving++;
       expect(arrived).toMatchObject([{ text: 'Three', widths: [10, 11, 12] }]);
@@ -43,7 +43,7 @@ test('a message that was uploading when the app died goes out at the next start 
   const { id } = await phone.post({ photos: [10] });
   phone.hold('POST /media');
   await phone.join('wifi');
-  expect(phone.outbox.view().sendingId).toBe(id);
+  expect([...phone.outbox.view().tries.keys()]).toEqual([id]);
 
   await phone.restart();
   expect(await home.messages()).toMatchObject([{ id, widths: [10] }]);
@@ -89,7 +89,7 @@ describe('when storage is full', () => {
     const phone = await StaffPhone.of(home, 'bo', 'none');
     await phone.session.lists.write('maple', ROSTER_LIST, filler(10));
     phone.disk.fileCapacity = 0;
-    const adding = phone.draftFor('maple').addPhoto(await picture(10));
+    const adding = attach(phone.draftFor('maple'), await picture(10));
     await expect(adding).rejects.toThrow('device_storage');
     expect(await phone.session.lists.read('maple', ROSTER_LIST)).not.toBeNull();
   });
@@ -127,14 +127,16 @@ describe('an entry that cannot be read', () => {
     ],
     ['without its recipient', stored => stored.replace('"recipient"', '"x"')],
     ['under another id', stored => stored.replace('"id":"0', '"id":"1')],
-  ])('%s is reported and kept, and the others send', async (_name, spoil) => {
+  ])('%s is reported and kept, and the others send', async (name, spoil) => {
     const { phone, id, key } = await withTwoQueued();
     const spoiled = spoil(phone.disk.values.get(key));
     phone.disk.values.set(key, spoiled);
     await phone.restart();
     await phone.join('wifi');
 
-    expect(phone.outbox.view().unreadableIds).toEqual([id]);
+    expect(phone.outbox.view().unreadable).toEqual([
+      { id, isNewer: name === 'of a later format' },
+    ]);
     expect(await home.messages()).toMatchObject([{ text: 'Sound' }]);
     expect(phone.disk.values.get(key)).toBe(spoiled);
     expect(phone.disk.pathsUnder('kept/')).toHaveLength(1);
@@ -148,11 +150,26 @@ describe('an entry that cannot be read', () => {
     phone.disk.unreadableKeys.clear();
     await phone.outbox.wake();
 
-    expect(phone.outbox.view().unreadableIds).toEqual([]);
+    expect(phone.outbox.view().unreadable).toEqual([]);
     expect(await home.messages()).toMatchObject([
       { text: 'Sound' },
       { text: 'Damaged', widths: [10] },
     ]);
+  });
+
+  test('keeps a photo that it shares with a message that is sent', async () => {
+    const phone = await StaffPhone.of(home, 'ada', 'none');
+    const { id } = await phone.post({ photos: [10] });
+    const [key] = phone.disk.keysWith(id);
+    const later = phone.disk.values
+      .get(key)
+      .replace(/"format":\d+/, '"format":99');
+    phone.disk.values.set(key.replace(id, 'other'), later);
+    await phone.restart();
+    await phone.join('wifi');
+
+    expect(await home.messages()).toHaveLength(1);
+    expect(phone.disk.pathsUnder('kept/')).toHaveLength(1);
   });
 
   test('can be deleted, and its photos go at the next start', async () => {
@@ -162,7 +179,7 @@ describe('an entry that cannot be read', () => {
     await phone.outbox.delete(id);
     await phone.restart();
 
-    expect(phone.outbox.view().unreadableIds).toEqual([]);
+    expect(phone.outbox.view().unreadable).toEqual([]);
     expect(phone.disk.pathsUnder('kept/')).toEqual([]);
   });
 });

@@ -34,6 +34,10 @@ export function careHome() {
         widths: message.media.map(photo => photo.width),
       }));
     },
+
+    async texts() {
+      return (await home.messages()).map(({ text }) => text);
+    },
   };
 
   beforeAll(async () => void (home.server = await startStandIn()));

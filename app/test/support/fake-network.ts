@@ -34,6 +34,11 @@ export const PORTALS = {
 export const MISHAPS = {
   ...PORTALS,
   'lost request': () => Promise.reject(new Error('Timed out')),
+  /** It reaches the server only at `deliverLate`. */
+  'late request': (request, forward) => {
+    request.arriveLate = forward;
+    return Promise.reject(new Error('Timed out'));
+  },
   'lost reply': async (_request, forward) => {
     await forward();
     throw new Error('Timed out');
@@ -76,6 +81,12 @@ export class FakeNetwork {
     };
   }
 
+  /** The requests that the app has given up on reach the server after all. */
+  async deliverLate() {
+    for (const request of this.requests)
+      if (request.arriveLate && !request.reply) await request.arriveLate();
+  }
+
   sent(route: string) {
     return this.requests.filter(request => request.route === route);
   }
@@ -100,6 +111,9 @@ export class FakeNetwork {
         connection: this.connection,
         body: typeof data === 'string' ? JSON.parse(data) : undefined,
         file: data?.get?.('file').name,
+        /** Tells the app how much of an upload has left, from 0 to 1. */
+        report: (progress: number) =>
+          config.onUploadProgress?.({ progress, loaded: progress * 1000 }),
       };
       this.requests.push(request);
       const forward = () => this.forward(request, config);

@@ -4,6 +4,9 @@ import { FakeDisk } from './fake-disk';
 import { FakeNetwork } from './fake-network';
 import { Steps } from './steps';
 
+let phones = 0;
+const digits = (n: number, length: number) => String(n).padStart(length, '0');
+
 /** A phone that runs the app's real services, and can end them at any moment. */
 export class FakePhone {
   readonly disk = new FakeDisk();
@@ -14,6 +17,7 @@ export class FakePhone {
   steps = new Steps();
   sessions: SessionManager;
 
+  private readonly number = ++phones;
   private uuids = 0;
 
   constructor(standInUrl?: () => string) {
@@ -79,7 +83,7 @@ export class FakePhone {
       network: network.watch(perform),
       clock: this.clock,
       newUuid: () =>
-        `00000000-0000-4000-8000-${String(++this.uuids).padStart(12, '0')}`,
+        `${digits(this.number, 8)}-0000-4000-8000-${digits(++this.uuids, 12)}`,
     };
   }
 }

@@ -42,6 +42,26 @@ export class StaffPhone extends FakePhone {
     return { id: draft.item.id, ...result };
   }
 
+  /** Opens a queued or refused item, changes its text and publishes it. */
+  async correct(id: string, text: string) {
+    const draft = await this.outbox.drafts.edit(id);
+    await draft.setText(text);
+    const result = await this.outbox.publish(draft);
+    await this.steps.quiet();
+    return result;
+  }
+
+  read(id: string, settingId = 'maple') {
+    return this.session.api.messages.read({ id, settingId });
+  }
+
+  /** As an administrator. Returns the message as it then is. */
+  async decide(id: string, verdict: string, reason?: string) {
+    const { moderation } = this.session;
+    return (await moderation.decide(await this.read(id), verdict, reason))
+      .message;
+  }
+
   /** Holds each step whose label starts like this, until `steps.letGo`. */
   hold(start: string) {
     this.steps.holdIf = label => label.startsWith(start);

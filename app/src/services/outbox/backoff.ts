@@ -16,7 +16,7 @@ interface Wait {
   cancelTimer(): void;
   /** The item may be tried although its timer still runs. */
   isCutShort: boolean;
-  /** When the last try failed for want of a connection. Null if it failed otherwise. */
+  /** When the last try failed for want of a connection. Null if it failed otherwise, or the server has answered since. */
   disconnectedAt: number | null;
   quickAnswers: number;
 }
@@ -74,6 +74,7 @@ export class Backoff {
       wait.isCutShort =
         elapsed >= QUICK_ANSWER_TIME ||
         ++wait.quickAnswers <= QUICK_ANSWERS_PER_WAIT;
+      wait.disconnectedAt = null;
     }
   }
 

@@ -47,7 +47,11 @@ export interface SenderView {
 
 /** Sends queued items whenever the connection allows: in order to each recipient, side by side to different ones. */
 export class OutboxSender {
-  readonly tried = new Emitter<{ id: string; result: TryResult }>();
+  readonly tried = new Emitter<{
+    id: string;
+    item: OutboxItem;
+    result: TryResult;
+  }>();
   readonly changed = new Emitter();
 
   private connection: Connection | null = null;
@@ -218,7 +222,7 @@ export class OutboxSender {
       this.underWay.delete(id);
       this.ending.delete(ended);
       this.startDue();
-      if (result) this.tried.emit({ id, result });
+      if (result) this.tried.emit({ id, item, result });
     });
     this.ending.add(ended);
   }

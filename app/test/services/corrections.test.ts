@@ -1,0 +1,239 @@
+import { countItems } from '../../src/services/outbox/counts';
+import { anyVersionMayHaveArrived } from '../../src/services/outbox/item';
+import { careHome } from '../support/care-home';
+import { familyOf, targetFor } from '../support/cast';
+import { DAY } from '../support/fake-clock';
+import { StaffPhone } from '../support/staff-phone';
+
+const home = careHome();
+let phone: StaffPhone;
+beforeEach(async () => void (phone = await StaffPhone.of(home, 'bo')));
+
+const waitingOrLive = async () =>
+  (await home.messages()).filter(({ status }) =>
+    ['pending_review', 'published'].includes(status),
+  );
+
+describe('editing a queued message', () => {
+  let id: string;
+  beforeEach(async () => {
+    await phone.join('none');
+    ({ id } = await phone.post({ to: 'anna', text: 'Tea', photos: [10] }));
+  });
+
+  test('works offline, and only the new version goes', async () => {
+    const draft = await phone.outbox.drafts.edit(id);
+    await draft.changeRecipient(targetFor('bert').recipient);
+    await phone.outbox.publish(draft);
+    await phone.join('wifi');
+    expect(await home.messages()).toMatchObject([
+      { id, familyId: familyOf('bert'), text: 'Tea', widths: [10] },
+    ]);
+  });
+
+  test('keeps it from sending; left as it was, it is queued again', async () => {
+    const draft = await phone.outbox.drafts.edit(id);
+    await phone.join('wifi');
+    await draft.setText('Teas');
+    await draft.setText('Tea');
+    await phone.wait(DAY);
+    expect(await home.messages()).toEqual([]);
+
+    await draft.leave();
+    await phone.steps.quiet();
+    expect(await home.messages()).toMatchObject([{ id, widths: [10] }]);
+  });
+
+  test.each([
+    [
+      'left changed',
+      draft => draft.setText('Coffee').then(() => draft.leave()),
+    ],
+    ['cut off by a crash', () => phone.restart()],
+  ])('%s leaves a draft that counts as unsent', async (_name, end) => {
+    await end(await phone.outbox.drafts.edit(id));
+    await phone.join('wifi');
+    expect(await home.messages()).toEqual([]);
+    expect(countItems(phone.items)).toMatchObject({ unsent: 1, queued: 0 });
+  });
+
+  test('gives two taps one draft', async () => {
+    const edit = () => phone.outbox.drafts.edit(id);
+    const [draft, again] = await Promise.all([edit(), edit()]);
+    expect(again).toBe(draft);
+  });
+
+  test('on a full disk fails, and the message still goes', async () => {
+    phone.disk.condition = 'full';
+    await expect(phone.outbox.drafts.edit(id)).rejects.toThrow(
+      'device_storage',
+    );
+    phone.disk.condition = 'sound';
+    await phone.join('wifi');
+    expect(await home.texts()).toEqual(['Tea']);
+  });
+
+  test('that has just been sent says so', async () => {
+    await phone.join('wifi');
+    await expect(phone.outbox.drafts.edit(id)).rejects.toThrow('not_found');
+  });
+
+  test('after any step of its sending, leaves one version waiting', async () => {
+    for (let halves = 0; ; halves++) {
+      await home.server.reset();
+      phone = await StaffPhone.of(home, 'bo', 'none');
+      ({ id } = await phone.post({ text: 'Old', photos: [10] }));
+      phone.steps.holdIf = label => label !== 'read';
+      await phone.join('wifi');
+      for (let n = 0; n < halves; n++) await phone.steps.advance();
+
+      const correcting = phone.correct(id, 'New').catch(error => error.code);
+      await phone.steps.letGo();
+      const isTooLate = (await correcting) === 'not_found';
+      expect(await waitingOrLive()).toMatchObject([
+        { text: isTooLate ? 'Old' : 'New', widths: [10] },
+      ]);
+      if (isTooLate) return expect(halves).toBe(8);
+    }
+  });
+});
+
+describe('editing a message whose request may have left', () => {
+  async function postWith(mishap: string) {
+    phone.network.spoilNext('POST /messages', mishap);
+    return (await phone.post({ to: 'anna', text: 'A', photos: [10] })).id;
+  }
+
+  test('withdraws the original if it arrived', async () => {
+    await phone.correct(await postWith('lost reply'), 'B');
+    expect(await home.messages()).toMatchObject([
+      { text: 'A', status: 'removed' },
+      { text: 'B', status: 'pending_review', widths: [10] },
+    ]);
+  });
+
+  test('holds when the first correction is lost on the way', async () => {
+    const id = await postWith('lost reply');
+    phone.network.spoilNext('POST /messages', 'lost request');
+    await phone.correct(id, 'B');
+    await phone.correct(id, 'C');
+    expect(await waitingOrLive()).toMatchObject([{ text: 'C' }]);
+  });
+
+  test('holds when the original arrives last', async () => {
+    await phone.correct(await postWith('late request'), 'B');
+    await phone.network.deliverLate();
+    expect(await waitingOrLive()).toMatchObject([{ text: 'B' }]);
+  });
+
+  test('holds when the original is refused, corrected, and then arrives after all', async () => {
+    const id = await postWith('late request');
+    await home.server.setResidentStatus('anna', 'deactivated');
+    await phone.outbox.retry(id);
+    await home.server.setResidentStatus('anna', 'active');
+    await phone.correct(id, 'B');
+    await phone.network.deliverLate();
+    expect(await waitingOrLive()).toMatchObject([{ text: 'B' }]);
+  });
+
+  test('and publishing it unchanged is no correction', async () => {
+    phone = await StaffPhone.of(home, 'ada');
+    const result = await phone.correct(await postWith('lost reply'), 'A');
+    expect(result).toEqual({ outcome: 'delivered', status: 'published' });
+    expect(await home.texts()).toEqual(['A']);
+  });
+
+  test('tells the author if the original is live, and keeps their text for a new message', async () => {
+    phone = await StaffPhone.of(home, 'ada');
+    const id = await postWith('lost reply');
+    expect(await phone.correct(id, 'B')).toMatchObject({
+      reason: 'original_published',
+    });
+    expect(await home.texts()).toEqual(['A']);
+    expect(phone.items).toMatchObject([
+      { status: 'rejected', content: { text: 'B' } },
+    ]);
+
+    await phone.correct(id, 'B, as a follow-up');
+    expect(await home.texts()).toEqual(['A', 'B, as a follow-up']);
+  });
+
+  test('keeps the warning about the original, even when the draft is emptied', async () => {
+    const draft = await phone.outbox.drafts.edit(await postWith('lost reply'));
+    await draft.change(() => ({ text: '', photos: [] }));
+    await draft.leave();
+    await phone.restart();
+    expect(phone.items.map(anyVersionMayHaveArrived)).toEqual([true]);
+  });
+});
+
+describe('correcting a message that the server has', () => {
+  async function rejected() {
+    const { id } = await phone.post({
+      to: 'anna',
+      text: 'Tea',
+      photos: [10, 11],
+    });
+    return (await StaffPhone.of(home, 'ada')).decide(id, 'reject', 'Blurred');
+  }
+  const correct = (message, options?) =>
+    phone.outbox.drafts.correctSent(message, 'Maple', options);
+
+  test('copies its photos, keeps the reason in view, and is reviewed again', async () => {
+    const message = await rejected();
+    const [draft, again] = await Promise.all([
+      correct(message),
+      correct(message),
+    ]);
+    expect(again).toBe(draft);
+    expect(draft.item.earlierReason).toBe('Blurred');
+    await phone.outbox.publish(draft);
+
+    const same = { familyId: familyOf('anna'), text: 'Tea', widths: [10, 11] };
+    expect(await home.messages()).toMatchObject([
+      { ...same, status: 'rejected' },
+      { ...same, status: 'pending_review' },
+    ]);
+    expect((await phone.read(message.id)).replacedBy).toBe(
+      draft.item.messageId,
+    );
+  });
+
+  test('a second time opens the correction that is already queued', async () => {
+    const message = await rejected();
+    const draft = await correct(message);
+    await draft.setText('Sharper');
+    await phone.join('none');
+    await phone.outbox.publish(draft);
+    await phone.restart();
+
+    expect((await correct(message)).item.content.text).toBe('Sharper');
+    expect(phone.items).toHaveLength(1);
+  });
+
+  test('after a correction from another phone is refused, and the text is kept', async () => {
+    const message = await rejected();
+    const draft = await correct(message);
+    const { outbox } = await StaffPhone.of(home, 'bo');
+    await outbox.publish(await outbox.drafts.correctSent(message, 'Maple'));
+    await draft.setText('Mine');
+
+    expect(await phone.outbox.publish(draft)).toMatchObject({
+      reason: 'already_replaced',
+    });
+    expect(phone.items).toMatchObject([{ content: { text: 'Mine' } }]);
+    expect(await waitingOrLive()).toMatchObject([{ text: 'Tea' }]);
+  });
+
+  test('and leaving it unchanged leaves nothing, unless it was withdrawn for this', async () => {
+    await (await correct(await rejected())).leave();
+    expect(phone.items).toEqual([]);
+
+    const { id } = await phone.post();
+    const withdrawn = await phone.session.api.messages.withdraw(
+      await phone.read(id),
+    );
+    await (await correct(withdrawn, { justWithdrawn: true })).leave();
+    expect(countItems(phone.items)).toMatchObject({ unsent: 1 });
+  });
+});
