@@ -9,3 +9,4 @@ export * from './resident-search';
 export * from './residents';
 export * from './sending';
 export * from './wire';
+export { plainWords, spellings } from './spelling';
