@@ -1,6 +1,6 @@
 import { Reflector } from '@nestjs/core';
 import { AccessGuard } from '../src/access/access.guard';
-import { FeedKeyService } from '../src/family-feed/feed-key.service';
+import { FeedKeyService } from '../src/access/feed-key.service';
 import { HttpCaller, photoForm, type Reply } from './support/caller';
 import { PASSWORD, RESIDENTS, STAFF } from './support/fixtures';
 import { plainJpeg } from './support/pictures';
@@ -83,6 +83,12 @@ const TARGETED: [string, string[], Call][] = [
     get('/messages/', pendingId),
   ],
   ['POST /messages/:id/seen', AUTHOR, onPending('seen')],
+  ['POST /messages/:id/withdraw', AUTHOR, onPending('withdraw')],
+  [
+    'GET /messages/:id/history',
+    ADMINS,
+    get('/messages/', async () => `${await publishedId()}/history`),
+  ],
   ['POST /messages/:id/approve', ADMINS, onPending('approve')],
   ['POST /messages/:id/reject', ADMINS, onPending('reject')],
   [
@@ -127,10 +133,27 @@ const ROUTES: typeof TARGETED = [
     ANYONE.map(() => 'invalid'),
     post('/auth/reset-password', { token: 'unknown', password: PASSWORD }),
   ],
+  [
+    'POST /auth/end-sign-in',
+    ANYONE,
+    post('/auth/end-sign-in', { signInId: crypto.randomUUID() }),
+  ],
+  [
+    'POST /auth/switch-user',
+    ANYONE.map(() => OUT),
+    post('/auth/switch-user', { sendToken: 'unknown' }),
+  ],
+  [
+    'POST /auth/check-reset-link',
+    ANYONE.map(() => 'invalid'),
+    post('/auth/check-reset-link', { token: 'unknown' }),
+  ],
   ['GET /me', SIGNED_IN, get('/me')],
   ['GET /residents', MEMBERS, get('/residents')],
   ['GET /walls/community', MEMBERS, get('/walls/community')],
   ['GET /messages (mine)', MEMBERS, get('/messages?view=mine')],
+  ['GET /messages (unseen)', MEMBERS, get('/messages?view=unseen')],
+  ['GET /messages (handled)', ADMINS, get('/messages?view=handled')],
   ['GET /messages (review)', ADMINS, get('/messages?view=review')],
   [
     'POST /messages',

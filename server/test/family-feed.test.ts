@@ -1,4 +1,5 @@
-import { FeedKeyService } from '../src/family-feed/feed-key.service';
+import { FeedKeyService } from '../src/access/feed-key.service';
+import { setFeedPaused } from '../src/database/feed-pause';
 import { HttpCaller } from './support/caller';
 import { messageRow, RESIDENTS } from './support/fixtures';
 import { homeForEachTest, idsOf, invalid, refused } from './support/suite';
@@ -143,4 +144,37 @@ test('keys are stored hashed, and revoked setting by setting', async () => {
     refused('signed_out'),
   );
   expect((await inWillow.get('/family/wall')).status).toBe(200);
+});
+
+test('while it is paused, the feed gives nothing, and the log and /me say so', async () => {
+  const pause = (paused: boolean) =>
+    home.standIn.database.write(tx => setFeedPaused(tx, paused));
+  const family = await familyOf(anna);
+  const post = await postWithPhoto(home.admin);
+  await pause(true);
+  try {
+    for (const path of ['wall', `media/${post.media[0].path}`])
+      expect(await family.get(`/family/${path}`)).toMatchObject(
+        refused('unavailable'),
+      );
+    expect(home.standIn.logLines.join()).toContain('families see nothing');
+    expect((await home.admin.get('/me')).body.memberships).toMatchObject([
+      { feedPaused: true },
+    ]);
+  } finally {
+    await pause(false);
+  }
+  await expectShown(family, [post], []);
+});
+
+test("an erased resident's family has no wall and gets no message", async () => {
+  const family = await familyOf(anna);
+  const { familyId } = anna;
+  await home.standIn.changeResident('anna', { erasedAt: '2020-01-01' });
+  for (const reply of [
+    await family.get('/family/wall'),
+    await home.admin.get(`/walls/family/${familyId}`),
+    await home.admin.post('/messages', home.admin.draft({ familyId })),
+  ])
+    expect(reply).toMatchObject(refused('not_found'));
 });

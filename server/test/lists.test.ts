@@ -114,3 +114,34 @@ test("one's own messages are those of this setting in any status, newest first",
     undefined,
   ]);
 });
+
+test("the handled list has all the setting's walls and refusals, latest action first", async () => {
+  const oldestFirst = await addSeries(25, { familyId });
+  await addSeries(2, { settingId: 'willow' });
+  await addSeries(2, { status: 'pending_review', publishedAt: null });
+  const rejected = messageRow({
+    status: 'rejected',
+    publishedAt: null,
+    handledAt: '2021-01-01T00:00:00.000Z',
+  });
+  await home.standIn.addMessages([rejected]);
+  const removedId = oldestFirst.shift();
+  await home.secondAdmin.remove(removedId);
+
+  const handled = await home.admin.readAll('/messages?view=handled');
+  expect(idsOf(handled)).toEqual([
+    removedId,
+    rejected.id,
+    ...oldestFirst.reverse(),
+  ]);
+  expect(handled[0]).toMatchObject({
+    handledByName: 'Ben Example',
+    recipient: { name: 'Anna Sample' },
+  });
+});
+
+test("an administrator's own post counts as handled when it is sent", async () => {
+  const post = await home.admin.send();
+  expect(post).toMatchObject({ handledAt: post.publishedAt, handledBy: null });
+  expect(await home.admin.readAll('/messages?view=handled')).toEqual([post]);
+});

@@ -21,10 +21,13 @@ const NEVER_VALID = [
   '{"toString": 1, "length": 1}',
   '["a"]',
   DEEP,
+  JSON.stringify({ ...Array(5000).fill(0) }),
 ];
 const TOO_LONG = JSON.stringify('a'.repeat(3000));
 const NO_PHOTOS = [
   '[null]',
+  '[[]]',
+  '[{"constructor": 1, "__proto__": null}]',
   '[{"path": 1}]',
   '[{"path": "\\u0000"}]',
   '[{"path": "a", "isCollage": "yes"}]',
@@ -53,12 +56,24 @@ const BODIES: [string, () => object][] = [
   ],
   ['POST /auth/refresh', () => ({ refreshToken: 'token' })],
   ['POST /auth/sign-out', () => ({ refreshToken: 'token' })],
+  ['POST /auth/switch-user', () => ({ sendToken: 'token' })],
+  ['POST /auth/end-sign-in', () => ({ signInId: ID })],
+  ['POST /auth/check-reset-link', () => ({ token: 'token' })],
   ['POST /auth/forgot-password', () => ({ email: 'ada@example.org' })],
   ['POST /auth/reset-password', () => ({ token: 'token', password: PASSWORD })],
-  ['POST /messages', () => home.admin.draft({ familyId: 'family-anna' })],
+  [
+    'POST /messages',
+    () =>
+      home.admin.draft({
+        familyId: 'family-anna',
+        replaces: ID,
+        alsoReplaces: [],
+      }),
+  ],
   [`PATCH /messages/${ID}`, () => ({ text: 'Text', media: [], version: 1 })],
   [`POST /messages/${ID}/approve`, () => ({ version: 1 })],
   [`POST /messages/${ID}/reject`, () => ({ reason: 'Reason', version: 1 })],
+  [`DELETE /messages/${ID}`, () => ({ reason: 'Reason' })],
 ];
 
 describe.each(

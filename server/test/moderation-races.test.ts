@@ -22,6 +22,7 @@ const step = fc.record({
     'approve',
     'reject',
     'remove',
+    'withdraw',
   ),
   message: fc.nat(1),
   admin: fc.constantFrom('admin', 'secondAdmin'),
@@ -52,11 +53,18 @@ class Player {
       const { status, body } = await home[admin].get(`/messages/${id}`);
       if (status === 200) this.lastSeen[admin] = body;
     }
-    const read = this.lastSeen[admin] ?? { text: this.draft.text, version: 1 };
+    const read = this.lastSeen[admin] ?? {
+      text: this.draft.text,
+      version: 1,
+      status: this.author === 'admin' ? 'published' : 'pending_review',
+    };
     const text = `Edit ${++this.edits}`;
     const { status, body } = await (action === 'submit'
       ? home[this.author].post('/messages', this.draft)
-      : home[admin][action](id, { version: read.version, text }));
+      : home[action === 'withdraw' ? this.author : admin][action](id, {
+          version: read.version,
+          text,
+        }));
     expect([200, 201, 404, 409]).toContain(status);
     if (status < 300) this.wins.push({ action, status, read, body });
   }
@@ -71,7 +79,7 @@ class Player {
       this.author === 'admin' ? this.won('submit') : this.won('approve');
     if (published.length === 0 || this.won('remove').length > 0) return null;
     const edits = this.won('edit').map(win => win.body);
-    const last = edits.find(edit => edit.version === edits.length + 1);
+    const last = edits.sort((a, b) => a.version - b.version).at(-1);
     return { id: this.draft.id, text: (last ?? this.draft).text };
   }
 }
@@ -92,13 +100,20 @@ async function expectOneWinnerPerRace(player: Player): Promise<void> {
   const created = player.wins.filter(win => win.status === 201);
   expect(created).toHaveLength(Math.min(1, player.wins.length));
   expect(
-    player.won('approve').length + player.won('reject').length,
+    ['approve', 'reject', 'withdraw'].flatMap(action => player.won(action))
+      .length,
   ).toBeLessThanOrEqual(1);
   expect(player.won('remove').length).toBeLessThanOrEqual(1);
-  const versions = player.won('edit').map(win => win.body.version);
-  expect(new Set(versions).size).toBe(versions.length);
-  for (const { read, body } of player.won('approve'))
-    expect(body.text).toBe(read.text);
+  const changes = player.wins.filter(win => win.action !== 'submit');
+  const versions = changes.map(win => win.body.version);
+  expect(versions.sort((a, b) => a - b)).toEqual(
+    changes.map((_, index) => index + 2),
+  );
+  for (const action of ['approve', 'reject', 'remove'])
+    for (const { read, body } of player.won(action))
+      expect(body.text).toBe(read.text);
+  for (const { read, body } of player.won('edit'))
+    expect(body.status).toBe(read.status);
 
   const recorded =
     (await historyOf(home.standIn.database.read, player.draft.id)) ?? [];
@@ -116,10 +131,7 @@ test('whatever happens at once, walls hold only what was approved as read, and e
     twoMessages,
     rounds,
     async (plans, rounds) => {
-      await home.standIn.database.write(async tx => {
-        await tx.deleteFrom('messageEvents').execute();
-        await tx.deleteFrom('messages').execute();
-      });
+      await home.standIn.forgetMessages();
       const players = plans.map(
         ({ author, familyId }) =>
           new Player(author, home[author].draft({ familyId })),

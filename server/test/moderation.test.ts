@@ -37,7 +37,10 @@ test('an edit keeps the author, the status and the recipient; approval publishes
     ...edited.body,
     status: 'published',
     publishedAt: expect.any(String),
+    version: 3,
     handledBy: 'ben',
+    handledByName: 'Ben Example',
+    handledAt: approved.body.publishedAt,
   });
   expect(await home.regular.readAll(`/walls/family/${familyId}`)).toEqual([
     approved.body,
@@ -93,6 +96,32 @@ describe('an administrator acts only on what they read', () => {
       expect(await act()).toMatchObject(refused('already_handled'));
     },
   );
+
+  test('an edit that began before the approval does not change the live post', async () => {
+    const { id } = await home.regular.send();
+    await home.secondAdmin.approve(id);
+    const edit = (version: number) =>
+      home.admin.edit(id, { version, text: 'Unfinished' });
+    expect(await edit(1)).toMatchObject(refused('already_handled'));
+    await home.secondAdmin.edit(id, { text: 'Corrected' });
+    expect(await edit(1)).toMatchObject(refused('already_handled'));
+    expect(await edit(2)).toMatchObject(refused('changed'));
+    expect((await edit(3)).body).toMatchObject({ version: 4 });
+  });
+
+  test('a removal does not take down a post that was just corrected', async () => {
+    const { id } = await home.admin.send();
+    await home.secondAdmin.edit(id, { text: 'Corrected' });
+    for (const reply of [
+      await home.admin.remove(id, { version: 1 }),
+      await home.admin.call('DELETE', `/messages/${id}`, { version: 1 }),
+    ])
+      expect(reply).toMatchObject(refused('changed'));
+    expect(await home.admin.remove(id, { version: 0 })).toMatchObject(
+      invalid('version'),
+    );
+    expect((await home.admin.remove(id, { version: 2 })).status).toBe(200);
+  });
 
   test('without a version, only the last editor can approve an edited message', async () => {
     const { id } = await home.regular.send();
@@ -205,6 +234,44 @@ describe('a rejection', () => {
       },
     ]);
   });
+});
+
+test('a removal by someone else is bad news until it is seen, which raises no version', async () => {
+  const [own, theirs] = [await home.admin.send(), await home.admin.send()];
+  await home.admin.remove(own.id);
+  await home.secondAdmin.remove(theirs.id, { reason: 'Wrong family' });
+  const unseen = () => home.admin.readAll('/messages?view=unseen');
+  const [removed, ...others] = await unseen();
+  expect([removed, others]).toMatchObject([
+    {
+      id: theirs.id,
+      removeReason: 'Wrong family',
+      handledByName: 'Ben Example',
+    },
+    [],
+  ]);
+  expect((await countsOf(home.admin)).unseenRejections).toBe(1);
+
+  await home.admin.post(`/messages/${theirs.id}/seen`);
+  expect(await unseen()).toEqual([]);
+  expect((await home.admin.get(`/messages/${theirs.id}`)).body).toEqual({
+    ...removed,
+    rejectionSeen: true,
+  });
+});
+
+test('/me says who can approve in each setting, and whether codes are shown', async () => {
+  expect((await home.inBoth.get('/me')).body.memberships).toMatchObject([
+    { approverNames: ['Ada Example', 'Ben Example'], feedPaused: false },
+    { approverNames: ['Bo Example', 'Wanda Example'] },
+  ]);
+  await home.standIn.database.write(tx =>
+    tx.updateTable('careSettings').set({ contributorSeesCodes: 0 }).execute(),
+  );
+  const seesCodes = async caller =>
+    (await caller.get('/me')).body.memberships[0].seesFamilyCodes;
+  expect(await seesCodes(home.contributor)).toBe(false);
+  expect(await seesCodes(home.regular)).toBe(true);
 });
 
 test("the pending count is the whole queue for an administrator, and one's own part for others", async () => {

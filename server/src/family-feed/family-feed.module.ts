@@ -2,12 +2,10 @@ import { Module } from '@nestjs/common';
 import { MediaModule } from '../media/media.module';
 import { FamilyFeedController } from './family-feed.controller';
 import { FamilyFeedService } from './family-feed.service';
-import { FeedKeyService } from './feed-key.service';
 
 @Module({
   imports: [MediaModule],
   controllers: [FamilyFeedController],
-  providers: [FamilyFeedService, FeedKeyService],
-  exports: [FeedKeyService],
+  providers: [FamilyFeedService],
 })
 export class FamilyFeedModule {}

@@ -5,7 +5,7 @@ import {
   type ArgumentsHost,
   type ExceptionFilter,
 } from '@nestjs/common';
-import type { Response } from 'express';
+import type { Request, Response } from 'express';
 import { invalidField, ApiError } from '../common/api-error';
 import type { ServerLog } from '../logging/server-log';
 
@@ -19,13 +19,35 @@ const STORAGE_TROUBLE = new Map<unknown, ErrorCode>([
   ['SQLITE_BUSY', 'unavailable'],
 ]);
 
-function asApiError(error: unknown): ApiError {
+/** By the status of one of Nest's own exceptions. */
+const NEST_REFUSALS = new Map(
+  (
+    [
+      'signed_out',
+      'forbidden',
+      'not_found',
+      'too_large',
+      'slow_down',
+      'unavailable',
+    ] as const
+  ).map(code => [Number(ERROR_STATUS[code]), code]),
+);
+
+function fromNest(error: HttpException, request: Request): ApiError {
+  const status = error.getStatus();
+  if (status !== 400)
+    return new ApiError(NEST_REFUSALS.get(status) ?? 'internal', {
+      cause: error,
+    });
+  // Before a route is found, only decoding the path can fail.
+  return request.route
+    ? new ApiError('invalid', { message: error.message })
+    : invalidField('path', 'must be valid percent-encoding');
+}
+
+function asApiError(error: unknown, request: Request): ApiError {
   if (error instanceof ApiError) return error;
-  // Nest raises these for a route that does not exist and for a path that cannot be decoded.
-  if (error instanceof HttpException && error.getStatus() === 404)
-    return new ApiError('not_found');
-  if (error instanceof HttpException && error.getStatus() === 400)
-    return invalidField('path', 'must be valid percent-encoding');
+  if (error instanceof HttpException) return fromNest(error, request);
   const { code } = error as { code?: unknown };
   return new ApiError(STORAGE_TROUBLE.get(code) ?? 'internal', {
     cause: error,
@@ -38,12 +60,13 @@ export class ApiErrorFilter implements ExceptionFilter {
   constructor(private readonly log: ServerLog) {}
 
   catch(error: unknown, host: ArgumentsHost): void {
-    const apiError = asApiError(error);
+    const http = host.switchToHttp();
+    const apiError = asApiError(error, http.getRequest());
     const status = ERROR_STATUS[apiError.code];
     if (status >= 500)
       this.log.error({ error: apiError.cause ?? apiError }, apiError.message);
 
-    const response = host.switchToHttp().getResponse<Response>();
+    const response = http.getResponse<Response>();
     if (response.headersSent) return void response.destroy();
     if (apiError.retryAfterSeconds !== undefined)
       response.setHeader('Retry-After', apiError.retryAfterSeconds);
