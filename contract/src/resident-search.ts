@@ -26,7 +26,7 @@ const ROOM_WORD_WITH_NUMBER = /^(room|rm|zimmer|zi)(\d.*)/;
 
 /** One spelling of a query. */
 interface Query {
-  /** All that was typed, without spaces. Herr and Sister are last names too. */
+  /** All that was typed, without spaces. Herr and Lord are last names too. */
   typed: string;
   /** Without titles and words for room. */
   words: string[];
@@ -53,27 +53,38 @@ const [AS_TYPED, WHOLE, STARTS, INSIDE] = [0, 1, 2, 3];
 const isOwnName = ({ field }: Description) =>
   field === 'name' || field === 'knownAs';
 
-/** Whether the word starts a term, or runs on from a first name into a last. */
-const startsIn = ({ terms, wholes }: Description, word: string) => {
+const NOT_LATIN = /[^a-z\d]/;
+
+/** Returns the test for whether the word starts a term. Scripts such as Chinese put no space between two names. */
+function startTest(word: string): (description: Description) => boolean {
   const starts = (term: string) => term.startsWith(word);
-  return terms.some(starts) || wholes.some(starts);
-};
+  const mayRunOn = NOT_LATIN.test(word);
+  return ({ terms, wholes }) =>
+    terms.some(starts) || (mayRunOn && wholes.some(starts));
+}
+
+const fewest = (terms: string[], count: (term: string) => number) =>
+  terms.reduce((least, term) => Math.min(least, count(term)), Infinity);
 
 function trueRanker({ typed, words }: Query): Ranker {
   const whole = words.join('');
+  const tests = words.map(word => ({
+    startsIn: startTest(word),
+    // Room 4 is not room 14.
+    mayBeInside: !HAS_DIGIT.test(word),
+    shareNotTyped: (term: string) =>
+      term.includes(word) ? 1 - word.length / term.length : Infinity,
+  }));
+
   function rank(description: Description): number {
     if (description.wholes.includes(typed)) return AS_TYPED;
     if (description.wholes.includes(whole)) return WHOLE;
     let worst = STARTS;
-    for (const word of words) {
-      if (startsIn(description, word)) continue;
-      // Room 4 is not room 14.
-      const isInside =
-        isOwnName(description) &&
-        !HAS_DIGIT.test(word) &&
-        description.terms.some(term => term.includes(word));
-      if (!isInside) return Infinity;
-      worst = INSIDE;
+    for (const { startsIn, mayBeInside, shareNotTyped } of tests) {
+      if (startsIn(description)) continue;
+      if (!mayBeInside || !isOwnName(description)) return Infinity;
+      worst = Math.max(worst, INSIDE + fewest(description.terms, shareNotTyped));
+      if (worst === Infinity) break;
     }
     return worst;
   }
@@ -82,22 +93,23 @@ function trueRanker({ typed, words }: Query): Ranker {
     rank(description) + (isOwnName(description) ? 0 : INSIDE + 1);
 }
 
+/** In slips: a relative or unit ranks behind a resident's own name with as many, and before one with more. */
+const NOT_OWN_NAME = 0.75;
+
 function nearRanker({ words }: Query): Ranker {
-  const counters = words.map(word => ({ word, count: slipCounter(word) }));
+  const counters = words.map(word => ({ startsIn: startTest(word), count: slipCounter(word) }));
   const countWhole = slipCounter(words.join(''));
-  const fewest = (terms: string[], count: (term: string) => number) =>
-    terms.reduce((least, term) => Math.min(least, count(term)), Infinity);
 
   return description => {
     let slips = 0;
-    for (const { word, count } of counters) {
-      if (!startsIn(description, word))
+    for (const { startsIn, count } of counters) {
+      if (!startsIn(description))
         slips += fewest(description.terms, count);
       if (slips === Infinity) break;
     }
     // The slip may be in a space: "Mc Donald".
     if (slips === Infinity) slips = fewest(description.wholes, countWhole);
-    return slips + (isOwnName(description) ? 0 : 0.75);
+    return slips + (isOwnName(description) ? 0 : NOT_OWN_NAME);
   };
 }
 
@@ -140,18 +152,19 @@ export function searchResidents<Item extends Searchable>(
   residents: readonly Item[],
   text: string,
 ): Found<Item>[] {
-  const queries = spellings(text).map(readQuery);
-  const everyone = () => residents.map(resident => ({ resident }));
+  const spelled = spellings(text);
+  const queries = spelled.map(readQuery);
   if (queries.some(query => query.words.length > 0)) {
     const found = rankAll(residents, queries, false);
     return found.length > 0 ? found : rankAll(residents, queries, true);
   }
-  if (queries.every(query => query.typed === '')) return everyone();
 
-  // A title alone may be the start of a name, as "Frau" is of Frauke. Otherwise the name is still to come.
-  const asNames = queries.map(({ typed }) => ({ typed, words: [typed] }));
-  const found = rankAll(residents, asNames, false);
-  return found.length > 0 ? found : everyone();
+  // A title at the end may be the start of a name, as "Frau" is of Frauke. Otherwise the name is still to come.
+  const asNames = spelled.flatMap(words =>
+    words.slice(-1).map(word => ({ typed: word, words: [word] })),
+  );
+  const found = asNames.length > 0 ? rankAll(residents, asNames, false) : [];
+  return found.length > 0 ? found : residents.map(resident => ({ resident }));
 }
 
 /** Does ahead of time what the first search of these residents would have to do. */

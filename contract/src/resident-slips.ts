@@ -4,6 +4,8 @@ import { distance } from 'fastest-levenshtein';
 export const HAS_DIGIT = /\d/;
 /** A name that is not typed to its end ranks behind a whole one with as many slips. */
 const UNFINISHED = 0.5;
+/** A letter is dropped, doubled or swapped more readily than it becomes one certain other letter. */
+const OTHER_LETTER = 0.1;
 const UNFINISHED_MIN_LETTERS = 4;
 
 /** With more than this, a short name would be near every other. */
@@ -36,7 +38,9 @@ export function slipCounter(word: string): (term: string) => number {
     if (slips >= 2 && slips <= allowed + 1)
       for (const swapped of swaps)
         slips = Math.min(slips, 1 + distance(swapped, term));
-    return slips <= allowed ? slips : Infinity;
+    if (slips > allowed) return Infinity;
+    const hasOtherLetter = [...word].some(letter => !term.includes(letter));
+    return hasOtherLetter ? slips + OTHER_LETTER : slips;
   }
 
   function slipsToStart(term: string): number {

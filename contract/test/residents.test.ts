@@ -1,20 +1,36 @@
 import fc from 'fast-check';
 import {
   fullName,
+  inRoomOrder,
+  keptOutOfPhotos,
   namesakeIds,
   recipientProblem,
-  residentFinder,
+  searchResidents,
+  shownName,
 } from '../src';
 
-/** Each entry is `first name|last name|room`, and is the resident's id too. */
+/** Each entry is `first name|last name|room|known as|unit|relatives`, and is the resident's id too. */
 const rosterOf = (entries: string[]) =>
   entries.map(id => {
-    const [firstName, lastName, room = null] = id.split('|');
-    return { id, firstName, lastName, room };
+    const [firstName, lastName, room, knownAs, unit, relatives] = id.split('|');
+    return {
+      id,
+      firstName,
+      lastName,
+      room: room || null,
+      knownAs: knownAs || null,
+      unit: unit || null,
+      memberNames: relatives?.split(',') ?? [],
+    };
   });
 
-const found = (entries: string[], query: string) =>
-  residentFinder(rosterOf(entries))(query).map(({ id }) => id);
+const search = (entries: string[], query: string) =>
+  searchResidents(inRoomOrder(rosterOf(entries)), query);
+
+const found = (entries: string[], query: string, { near = false } = {}) =>
+  search(entries, query)
+    .filter(({ match }) => !!match?.near === near)
+    .map(({ resident }) => resident.id);
 
 describe('finding a resident the way people type', () => {
   const typed = {
@@ -63,8 +79,8 @@ describe('finding a resident the way people type', () => {
 
   test('a family code is never matched', () => {
     const [tom] = rosterOf(['Tom|Thumb|1']);
-    const find = residentFinder([{ ...tom, familyCode: 'K7M2PQ4X' }]);
-    expect(find('K7M2PQ4X')).toEqual([]);
+    const roster = [{ ...tom, familyCode: 'K7M2PQ4X' }];
+    expect(searchResidents(roster, 'K7M2PQ4X')).toEqual([]);
   });
 
   test('a word does not match across the end of one name and the start of the next', () => {
@@ -72,14 +88,90 @@ describe('finding a resident the way people type', () => {
   });
 });
 
+describe('finding a resident as staff know them', () => {
+  const MARGARET = 'Margaret|Thompson|4|Peggy|Rose wing|Sue Fable,Tom Tale';
+  const IAN = 'Ian|MacDonald|14||WB 4|Kirsty MacDonald';
+  const ANDREW = 'Andrew|Thompson|40';
+  const FRAUKE = 'Frauke|Herr|B12';
+  const everyone = [MARGARET, IAN, ANDREW, FRAUKE];
+
+  test.each([
+    ['Mrs Thompson', MARGARET, 'name', false],
+    ['Dr. Thompson', MARGARET, 'name', false],
+    ['Frau Thompson', MARGARET, 'name', false],
+    ['room 4', MARGARET, 'name', false],
+    ['Zimmer Nr. 4', MARGARET, 'name', false],
+    ['zi4', MARGARET, 'name', false],
+    ['thompson room 40', ANDREW, 'name', false],
+    ['room 12', FRAUKE, 'name', false],
+    ['Frau', FRAUKE, 'name', false],
+    ['Frau Herr', FRAUKE, 'name', false],
+    ['Peggy', MARGARET, 'knownAs', false],
+    ['thompson peg', MARGARET, 'knownAs', false],
+    ['rose wing', MARGARET, 'unit', false],
+    ['wb4', IAN, 'unit', false],
+    ['Sue Fable', MARGARET, 'relative', false],
+    ['Margret', MARGARET, 'name', true],
+    ['Thomson', MARGARET, 'name', true],
+    ['Mrs Margret Tomson', MARGARET, 'name', true],
+    ['Margre', MARGARET, 'name', true],
+    ['McDonald', IAN, 'name', true],
+    ['Mc Donald', IAN, 'name', true],
+    ['Ain', IAN, 'name', true],
+    ['Pegy', MARGARET, 'knownAs', true],
+    ['Kirstie', IAN, 'relative', true],
+  ])('“%s” finds %s first, by %s; near: %s', (query, id, field, near) => {
+    expect(search(everyone, query)[0]).toMatchObject({
+      resident: { id },
+      match: { field, near },
+    });
+  });
+
+  test('a match names the one relative who matched', () => {
+    expect(search(everyone, 'tale')[0].match.text).toBe('Tom Tale');
+  });
+
+  test('the names of two people do not add up to a match', () => {
+    for (const query of ['Sue Tale', 'Margaret Fable'])
+      expect(found(everyone, query)).toEqual([]);
+  });
+
+  test('a resident comes before the relative of another', () => {
+    const sue = 'Susan|Fableton|9';
+    expect(found([MARGARET, sue], 'fable')).toEqual([sue, MARGARET]);
+  });
+
+  test('slips are not forgiven when someone truly matches', () => {
+    const margret = 'Margret|Tale|9';
+    expect(search([MARGARET, margret], 'Margret')).toHaveLength(1);
+    expect(found([MARGARET, margret], 'Margret')).toEqual([margret]);
+  });
+
+  test('fewer slips come first, and a swap is one', () => {
+    const [two, swap] = ['Al|Barkin|1', 'Al|Martin|2'];
+    expect(found([two, swap], 'Amrtin', { near: true })).toEqual([swap]);
+    expect(found([two, swap], 'Matrin', { near: true })[0]).toBe(swap);
+    expect(found([two, swap], 'Bartun', { near: true })).toEqual([two, swap]);
+  });
+
+  test.each(['41', 'room 5', 'Thompson 5', 'Thomson 14', 'B21', 'wb 5'])(
+    'the number in “%s” is not forgiven',
+    query => expect(search(everyone, query)).toEqual([]),
+  );
+
+  test('room 4 is neither room 14 nor unit 4', () => {
+    expect(found(everyone, 'room 4')).toEqual([MARGARET, ANDREW]);
+  });
+
+  test.each(['Mrs', 'room '])('“%s” alone hides nobody', query => {
+    expect(found(everyone, query)).toHaveLength(everyone.length);
+  });
+});
+
 describe('the order of results', () => {
-  test('an exact room comes before rooms that start with it or contain it', () => {
+  test('an exact room comes before rooms that start with it', () => {
     const [inside, starts, exact] = ['A|A|1-112', 'B|B|2-120', 'C|C|12'];
-    expect(found([inside, starts, exact], '12')).toEqual([
-      exact,
-      starts,
-      inside,
-    ]);
+    expect(found([inside, starts, exact], '12')).toEqual([exact, starts]);
   });
 
   test('an exact name comes first, whatever its room', () => {
@@ -140,6 +232,9 @@ describe('namesakes', () => {
     [['Eva|Mueller|1', 'Eva|Muller|2', 'Eva|Müller|3']],
     [["Pat|O'Brook|1", 'Pat|O’Brook|2']],
     [['Anne Fable|Tale|1', 'Anne-Fable|Tale|2']],
+    [['Margaret|Tale|1|Peggy', 'Peggy|Tale|2']],
+    [['Margaret|Tale|1|Peggy', 'Marjorie|Tale|2|Peggy']],
+    [['Margaret|Tale|1|Peggy Fable', 'Peggy|Fable|2']],
   ])('%j could be taken for each other', entries => {
     expect(marked([...entries, 'Al|Adin|9'])).toEqual(entries);
   });
@@ -147,6 +242,36 @@ describe('namesakes', () => {
   test('a shared first or last name is not enough', () => {
     expect(marked(['Tom|Thumb', 'Tom|Tit', 'Al|Thumb'])).toEqual([]);
   });
+
+  test('nobody is their own namesake', () => {
+    expect(marked(['Tom|Thumb|1|Tom'])).toEqual([]);
+  });
+});
+
+test.each([
+  ['Margaret|Tale||Peggy', 'Margaret Tale (Peggy)'],
+  ['Margaret|Tale||Marg', 'Margaret Tale (Marg)'],
+  ['Margaret|Tale||Margaret', 'Margaret Tale'],
+  ['Margaret|Tale', 'Margaret Tale'],
+])('%s is shown as %s', (entry, name) => {
+  expect(shownName(rosterOf([entry])[0])).toBe(name);
+});
+
+test.each([
+  [undefined, ['none', 'family_only', 'left']],
+  ['all', ['none', 'family_only', 'left']],
+  ['family_only', ['none', 'left']],
+  ['none', ['none', 'family_only', 'left']],
+])('photos for the family of %s must not show %j', (recipientId, ids) => {
+  const residents = [
+    { id: 'left', photoConsent: 'none', status: 'deactivated' },
+    ...['all', 'none', 'family_only'].map(id => ({
+      id,
+      photoConsent: id,
+      status: 'active',
+    })),
+  ];
+  expect(keptOutOfPhotos(residents, recipientId).map(r => r.id)).toEqual(ids);
 });
 
 test('a resident with one name has no stray space', () => {

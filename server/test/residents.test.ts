@@ -1,6 +1,8 @@
-import { residentFinder } from '@care/contract';
+import { inRoomOrder, searchResidents } from '@care/contract';
 import fc from 'fast-check';
-import { RESIDENTS, residentRow } from './support/fixtures';
+import { sql } from 'kysely';
+import { rosterQuery } from '../src/residents/residents.service';
+import { messageRow, RESIDENTS, residentRow } from './support/fixtures';
 import { homeForEachTest, idsOf } from './support/suite';
 
 const home = homeForEachTest();
@@ -43,6 +45,9 @@ test('a profile has the family, and null for what is not known', async () => {
     familyCode: 'ANNA7777',
     familyId: 'family-anna',
     memberNames: ['Relative of Anna'],
+    lastMessageAt: null,
+    awaitsReview: false,
+    addedAt: null,
   });
   expect(noel).toMatchObject({
     birthDate: null,
@@ -68,6 +73,84 @@ test('codes never leave the server for a contributor where the setting says so',
   expect(await showsCode(home.contributor)).toEqual([false, false]);
   expect(await showsCode(home.regular)).toEqual([true, true]);
   expect(await roster(`q=${familyCode}`)).toEqual([]);
+});
+
+test('a reply to `q` says why each resident matched, and marks near matches', async () => {
+  await addResidents([
+    residentRow('margaret', { lastName: 'Thompson', knownAs: 'Peggy' }),
+  ]);
+  expect(await roster('q=peggy')).toMatchObject([
+    { id: 'margaret', match: { field: 'knownAs', text: 'Peggy', near: false } },
+  ]);
+  expect(await roster('q=Margret')).toMatchObject([
+    { id: 'margaret', match: { field: 'name', near: true } },
+  ]);
+  expect((await roster('q='))[0]).not.toHaveProperty('match');
+});
+
+test('a true match under the other status keeps near matches away', async () => {
+  await addResidents([residentRow('cora')]);
+  expect(idsOf(await roster('status=active&q=Nora'))).toContain('cora');
+  expect(await roster('status=active&q=Dora')).toEqual([]);
+});
+
+test('an erased resident is neither listed nor found', async () => {
+  await addResidents([
+    residentRow('gone', { erasedAt: '2021-01-01T00:00:00.000Z' }),
+  ]);
+  expect(idsOf(await roster())).not.toContain('gone');
+  expect((await home.regular.get('/residents/gone')).status).toBe(404);
+});
+
+test("a resident's news is their newest published personal message, and whether one awaits review", async () => {
+  const { familyId } = RESIDENTS.anna;
+  const news = async () =>
+    (await roster('status=active', home.contributor)).map(resident => [
+      resident.lastMessageAt,
+      resident.awaitsReview,
+    ]);
+  const NONE = [null, false];
+
+  await home.admin.send();
+  await home.regular.send();
+  const first = await home.admin.send({ familyId });
+  const second = await home.regular.send({ familyId });
+  const third = await home.regular.send({ familyId });
+  expect(await news()).toEqual([[first.publishedAt, true], NONE, NONE]);
+
+  await home.admin.reject(third.id);
+  const { publishedAt } = (await home.admin.approve(second.id)).body;
+  expect(await news()).toEqual([[publishedAt, false], NONE, NONE]);
+
+  await home.admin.remove(second.id);
+  expect(await news()).toEqual([[first.publishedAt, false], NONE, NONE]);
+});
+
+test('the roster reads messages only through the indexes of family walls and the review queue', async () => {
+  const { database } = home.standIn;
+  const { familyId } = RESIDENTS.anna;
+  await database.write(async tx => {
+    for (let batch = 0; batch < 4; batch++)
+      await tx
+        .insertInto('messages')
+        .values(Array.from({ length: 500 }, () => messageRow({ familyId })))
+        .execute();
+    await sql`analyze`.execute(tx);
+  });
+  const explain = sql.raw(
+    process.env.TEST_DATABASE_URL ? 'explain' : 'explain query plan',
+  );
+  const query = rosterQuery(database.read, 'maple');
+  const { rows } = await sql`${explain} ${sql.raw(
+    query.compile().sql.replace(/\?|\$\d/g, "'maple'"),
+  )}`.execute(database.read);
+
+  const steps = rows
+    .map(row => row.detail ?? row['QUERY PLAN'])
+    .filter(step => /(SEARCH|SCAN|on) messages/.test(step));
+  expect(steps.map(step => /familyWall|reviewQueue/.exec(step)?.[0]).sort()).toEqual(
+    ['familyWall', 'reviewQueue'],
+  );
 });
 
 test('a large roster comes whole and compressed, and a small one as it is', async () => {
@@ -112,7 +195,7 @@ test("the server's search agrees with the app's", async () => {
       ),
     ),
   );
-  const inTheApp = residentFinder((await roster()).reverse());
+  const inTheApp = inRoomOrder((await roster()).reverse());
 
   const known = fc.constantFrom(
     ...NAMES,
@@ -137,7 +220,7 @@ test("the server's search agrees with the app's", async () => {
     async words => {
       const q = words.join(' ');
       expect(idsOf(await roster(`${new URLSearchParams({ q })}`))).toEqual(
-        idsOf(inTheApp(q)),
+        searchResidents(inTheApp, q).map(({ resident }) => resident.id),
       );
     },
   );

@@ -1,6 +1,8 @@
+import { searchResidents } from '@care/contract';
 import { ListCache, ROSTER_LIST } from '../../src/services/cache/lists';
 import { PhotoCache } from '../../src/services/cache/photos';
-import { keepRoster } from '../../src/services/cache/roster';
+import { dropCodes, keepResident, keepRoster, readRoster } from '../../src/services/cache/roster';
+import { withoutRecentNews } from '../../src/services/roster';
 import { MEGABYTE } from '../support/fake-disk';
 import { FakePhone } from '../support/fake-phone';
 
@@ -41,25 +43,76 @@ describe('lists', () => {
     expect(await cached('wall')).toBeUndefined();
   });
 
+  const CODE = { familyCode: 'K7M2PQ4X' };
+  const onDisk = () => [...phone.disk.values.values()].join();
+
   test.each([
-    ['keeps a roster with codes', 'shown', 'shown', 10],
-    ['keeps a roster that never had codes', 'withheld', 'withheld', 10],
-    ['drops codes that are now withheld', 'shown', 'withheld', undefined],
-  ])('a write that fails part-way %s', async (_name, before, now, length) => {
-    const codes = { shown: { familyCode: 'K7M2PQ4X' }, withheld: {} };
-    await keepRoster(lists, 'maple', roster(10, codes[before]));
+    ['keeps a roster with codes', CODE, CODE],
+    ['keeps a roster that never had codes', {}, {}],
+    ['keeps a roster, without codes that are now withheld', CODE, {}],
+  ])('a write that fails part-way %s', async (_name, before, now) => {
+    await keepRoster(lists, 'maple', roster(10, before));
     const used = phone.disk.valueBytes;
     phone.disk.valueCapacity = used + 20_000;
-    await keepRoster(lists, 'maple', roster(4000, codes[now]));
+    await keepRoster(lists, 'maple', roster(4000, now));
 
-    expect((await cached())?.length).toBe(length);
-    expect(phone.disk.valueBytes).toBe(length ? used : 0);
+    expect(await cached()).toEqual(roster(10, now));
+    expect(phone.disk.valueBytes).toBeLessThanOrEqual(used);
+  });
+
+  test('dropping codes keeps the roster and its age', async () => {
+    await keepRoster(lists, 'maple', roster(900, CODE));
+    const savedAt = phone.clock.now();
+    await phone.clock.pass(60_000, async () => {});
+    await dropCodes(lists, 'maple');
+    expect(await lists.read('maple', ROSTER_LIST)).toEqual({
+      items: roster(900),
+      savedAt,
+    });
+    expect(onDisk()).not.toContain(CODE.familyCode);
+  });
+
+  test('on a full phone, dropping codes takes the roster with them', async () => {
+    await keepRoster(lists, 'maple', roster(900, CODE));
+    phone.disk.valueCapacity = phone.disk.valueBytes;
+    await dropCodes(lists, 'maple');
+    expect(phone.disk.values.size).toBe(0);
+  });
+
+  test('a replaced code leaves the cached roster', async () => {
+    await keepRoster(lists, 'maple', roster(1, CODE));
+    const resident = { id: 0, settingId: 'maple', familyCode: 'NEWC0DE7' };
+    await keepResident(lists, resident);
+    expect(await cached()).toEqual([resident]);
+  });
+
+  test('a roster of release 1.0.0 can be searched, and claims nothing about news', async () => {
+    const anna = {
+      id: 'anna',
+      settingId: 'maple',
+      firstName: 'Anna',
+      lastName: 'Sample',
+      room: '2',
+      birthDate: null,
+      photoUrl: null,
+      status: 'active',
+      familyCode: 'ANNA7777',
+      familyId: 'family-anna',
+      memberNames: [],
+    };
+    await lists.write('maple', ROSTER_LIST, [anna]);
+    const { items } = await readRoster(lists, 'maple');
+    expect(items).toEqual([
+      { ...anna, knownAs: null, unit: null, photoConsent: 'all' },
+    ]);
+    expect(searchResidents(items, 'Ana')).toHaveLength(1);
+    expect(withoutRecentNews(items, phone.clock.now())).toEqual([]);
   });
 
   test('the next refresh leaves no withheld code on the disk', async () => {
-    await keepRoster(lists, 'maple', roster(900, { familyCode: 'K7M2PQ4X' }));
+    await keepRoster(lists, 'maple', roster(900, CODE));
     await keepRoster(lists, 'maple', roster(900));
-    expect([...phone.disk.values.values()].join()).not.toContain('K7M2PQ4X');
+    expect(onDisk()).not.toContain(CODE.familyCode);
   });
 
   test.each([

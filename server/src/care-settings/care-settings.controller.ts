@@ -1,7 +1,6 @@
 import { Controller, Get, Param } from '@nestjs/common';
 import type { SettingMember } from '../access/callers';
 import { Caller, OpenTo } from '../access/open-to';
-import { IdParamDto } from '../http/id-param.dto';
 import { Replies } from '../http/replies';
 import { CareSettingsService } from './care-settings.service';
 import { CareSettingDto } from './dto/care-setting.dto';
@@ -13,7 +12,7 @@ export class CareSettingsController {
   @Get(':id')
   @OpenTo('view_community_profile')
   @Replies('The community profile (administrators)', CareSettingDto)
-  profile(@Caller() member: SettingMember, @Param() { id }: IdParamDto) {
+  profile(@Caller() member: SettingMember, @Param('id') id: string) {
     return this.settings.profile(member, id);
   }
 }

@@ -1,7 +1,6 @@
 import { Controller, Get, Param, Query } from '@nestjs/common';
 import type { SettingMember } from '../access/callers';
 import { Caller, OpenTo } from '../access/open-to';
-import { IdParamDto } from '../http/id-param.dto';
 import { Replies } from '../http/replies';
 import { ResidentDto, RosterDto } from './dto/resident.dto';
 import { RosterQueryDto } from './dto/roster-query.dto';
@@ -24,7 +23,7 @@ export class ResidentsController {
   @Get(':id')
   @OpenTo('take_part')
   @Replies("A resident's profile", ResidentDto)
-  profile(@Caller() member: SettingMember, @Param() { id }: IdParamDto) {
+  profile(@Caller() member: SettingMember, @Param('id') id: string) {
     return this.residents.profile(member, id);
   }
 }

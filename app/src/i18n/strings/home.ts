@@ -10,7 +10,6 @@ export const en = {
     lastUsed: 'Last used',
   },
   dashboard: {
-    greeting: 'Hello,',
     switchSetting: 'Switch care setting',
     write: 'Messages',
     read: 'Around the home',
@@ -49,7 +48,6 @@ export const de: Translation<typeof en> = {
     lastUsed: 'Zuletzt verwendet',
   },
   dashboard: {
-    greeting: 'Hallo,',
     switchSetting: 'Einrichtung wechseln',
     write: 'Nachrichten',
     read: 'Im Haus',
