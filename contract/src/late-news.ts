@@ -6,7 +6,7 @@ const DAY = 24 * 60 * 60 * 1000;
 type Times = Pick<StaffMessage, 'createdAt' | 'submittedAt' | 'publishedAt'>;
 
 /** The phone's word, unless its clock was impossible. Then all that is known is when the message arrived. */
-function writtenAt({ createdAt, submittedAt }: Times): string {
+export function writtenAt({ createdAt, submittedAt }: Times): string {
   const waited = Date.parse(submittedAt) - Date.parse(createdAt);
   const isPossible = waited >= 0 && waited <= LIMITS.lateNewsDays * DAY;
   return isPossible ? createdAt : submittedAt;
