@@ -2,125 +2,113 @@ import {
   LIMITS,
   TRANSITIONS,
   type StaffMessage,
-  type Verdict,
+  type Transition,
 } from '@care/contract';
-import { useQueryClient, type QueryFilters } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import i18next from 'i18next';
-import { useCallback, useRef, useState } from 'react';
+import { useRef } from 'react';
 import { describeFailure } from '../i18n';
+import { describeConflict } from '../i18n/outcomes';
+import { useShowCurrent } from '../queries/messages';
 import { vibrate } from '../services/device/haptics';
-import { ask, showToast } from '../stores/overlays';
-import type { Question } from '../types/overlays';
-import type { LoadedPages } from './useServerList';
-import { useSignedIn } from './useSignedIn';
-import { refreshCounts } from './useWhileShown';
+import { failureCode, isRefusal } from '../services/failure';
+import type { ModerationResult } from '../services/moderation';
+import { ask, hideToast, showToast } from '../stores/overlays';
+import { useSession } from './useSignedIn';
+import { useUserId } from './useUserId';
 
-/** Returns the function that shows a message's new state in every open list, and then reads them again. */
-export function useShowCurrent() {
-  const client = useQueryClient();
-  return useCallback(
-    async (current: StaffMessage) => {
-      const lists: QueryFilters = {
-        queryKey: ['list', 'messages', current.settingId],
-      };
-      // A reply that is on its way shows the old state.
-      await client.cancelQueries(lists);
-      client.setQueriesData<LoadedPages<StaffMessage>>(
-        lists,
-        data =>
-          data && {
-            ...data,
-            pages: data.pages.map(page => ({
-              ...page,
-              items: page.items.flatMap(item => {
-                if (item.id !== current.id) return [item];
-                return item.status === current.status ? [current] : [];
-              }),
-            })),
-          },
-      );
-      void client.invalidateQueries(lists);
-      void refreshCounts();
-    },
-    [client],
-  );
+export { describeConflict };
+
+interface Decision {
+  message: StaffMessage;
+  transition: Transition;
 }
 
-/** Says why an action did not stand, and never blames a colleague for the user's own edit. */
-export function describeConflict(
-  outcome: 'already_handled' | 'changed',
-  current: StaffMessage,
-  userId: string,
-): string {
-  const isOwnEdit = outcome === 'changed' && current.editedBy === userId;
-  return i18next.t(isOwnEdit ? 'review.changedByYou' : `errors.${outcome}`);
-}
-
-function questionFor(
-  verdict: Exclude<Verdict, 'approve'>,
+/** Resolves to the typed reason, or to null if the user thinks better of it. */
+function askWhy(
+  transition: 'reject' | 'remove',
   { authorName }: StaffMessage,
-  earlierReason = '',
-): Question {
+  typedEarlier: string,
+): Promise<string | null> {
   const { t } = i18next;
-  return {
-    title: t(`review.${verdict}Question`),
-    body: t(`review.${verdict}Body`, { name: authorName }),
-    action: t(`review.${verdict}`),
-    ...(verdict === 'reject' && {
-      field: {
-        label: t('review.reason'),
-        initial: earlierReason,
-        maxCharacters: LIMITS.rejectReasonCharacters,
-      },
-    }),
-  };
+  return ask({
+    title: t(`review.${transition}Question`),
+    body: t(`review.${transition}Body`, { name: authorName }),
+    action: t(`review.${transition}`),
+    field: {
+      label: t('review.reason'),
+      initial: typedEarlier,
+      maxCharacters: LIMITS.rejectReasonCharacters,
+    },
+  });
 }
 
-/** Approves, rejects and removes, one message at a time. Reject and Remove ask first. */
-export function useModeration() {
-  const { session, user } = useSignedIn();
-  const { moderation } = session;
-  const userId = user.id;
+/**
+ * Changes the status of one card's message, and says in a toast what came of it. Reject and Remove ask first.
+ * `onResult` is called before the lists are told.
+ */
+export function useModeration(
+  onResult?: (result: ModerationResult, transition: Transition) => void,
+) {
+  const { moderation } = useSession();
+  const userId = useUserId();
   const showCurrent = useShowCurrent();
-  const [busyId, setBusyId] = useState<string | null>(null);
   const isBusy = useRef(false);
-  // If a rejection fails, its reason need not be typed again.
-  const reasons = useRef(new Map<string, string>());
+  // After a failure the reason need not be typed again, and a success takes the failure's toast away.
+  const reason = useRef('');
+  const lastFailure = useRef('');
 
-  const decide = useCallback(
-    async (message: StaffMessage, verdict: Verdict) => {
-      if (isBusy.current) return;
-      isBusy.current = true;
-      try {
-        const { id } = message;
-        const typed =
-          verdict === 'approve'
-            ? ''
-            : await ask(questionFor(verdict, message, reasons.current.get(id)));
-        if (typed === null) return;
-        reasons.current.set(id, typed);
+  function announce(
+    { outcome, message }: ModerationResult,
+    transition: Transition,
+  ) {
+    hideToast(lastFailure.current);
+    if (outcome !== 'done') {
+      const isLiveUnwanted =
+        outcome === 'already_handled' &&
+        message.status === 'published' &&
+        transition !== 'approve';
+      const text = describeConflict(outcome, message, userId);
+      return showToast(text, isLiveUnwanted ? 'bad' : 'waiting');
+    }
+    vibrate(transition === 'approve' ? 'Success' : 'Warning');
+    const status =
+      transition === 'withdraw' ? 'withdrawn' : TRANSITIONS[transition].to;
+    showToast(i18next.t(`mine.${status}`));
+  }
 
-        setBusyId(id);
-        const reason = typed.trim() || undefined;
-        const result = await moderation.decide(message, verdict, reason);
-        await showCurrent(result.message);
-        if (result.outcome === 'done') {
-          vibrate(verdict === 'approve' ? 'Success' : 'Warning');
-          showToast(i18next.t(`sent.${TRANSITIONS[verdict].to}`));
-        } else
-          showToast(
-            describeConflict(result.outcome, result.message, userId),
-            'waiting',
-          );
-      } catch (error) {
-        showToast(describeFailure(error), 'bad');
-      } finally {
-        isBusy.current = false;
-        setBusyId(null);
-      }
+  const { mutate, isPending, variables } = useMutation({
+    mutationFn({ message, transition }: Decision) {
+      if (transition === 'withdraw') return moderation.withdraw(message);
+      const why = transition === 'approve' ? '' : reason.current.trim();
+      return moderation.decide(message, transition, why || undefined);
     },
-    [moderation, showCurrent, userId],
-  );
+    onSuccess(result, { transition }) {
+      onResult?.(result, transition);
+      announce(result, transition);
+      return showCurrent(result.message);
+    },
+    async onError(error, { message }) {
+      lastFailure.current = describeFailure(error);
+      showToast(lastFailure.current, 'bad');
+      // The card did not foresee the refusal, so it is out of date.
+      if (isRefusal(failureCode(error))) await showCurrent(message);
+    },
+    onSettled() {
+      isBusy.current = false;
+    },
+  });
 
-  return { decide, busyId };
+  async function decide(message: StaffMessage, transition: Transition) {
+    if (isBusy.current) return;
+    if (transition === 'reject' || transition === 'remove') {
+      const typed = await askWhy(transition, message, reason.current);
+      if (typed === null) return;
+      reason.current = typed;
+    }
+    isBusy.current = true;
+    mutate({ message, transition });
+  }
+
+  return { decide, running: isPending ? variables.transition : null };
 }

@@ -2,11 +2,8 @@ import { NavigationContext } from '@react-navigation/native';
 import { use, useEffect, useLayoutEffect, useRef, useState } from 'react';
 import type { GestureResponderEvent, View } from 'react-native';
 import { isTouchOrClick } from '../services/device/press-source';
-import {
-  restartTapGuards,
-  TapGuard,
-  type HostView,
-} from '../services/tap-guard';
+import { hostViewOf } from '../services/host-view';
+import { restartTapGuards, TapGuard } from '../services/tap-guard';
 
 interface GuardedControl {
   onPress(): unknown;
@@ -21,10 +18,7 @@ export function useTapGuard({ onPress, disabled, actsOn }: GuardedControl) {
   // Dialogs and toasts are outside every navigator.
   const navigation = use(NavigationContext);
 
-  useLayoutEffect(
-    () => guard.watch(ref.current as unknown as HostView),
-    [guard],
-  );
+  useLayoutEffect(() => guard.watch(hostViewOf(ref)), [guard]);
   useLayoutEffect(() => guard.restart(), [guard, disabled, actsOn]);
   useEffect(
     () => navigation?.addListener('focus', () => guard.restart()),

@@ -13,6 +13,20 @@ export const formatDay = (day: string): string =>
     DateTime.DATE_FULL,
   );
 
+/** The calendar day of a moment, in this device's time zone. */
+export const localDayOf = (moment: string): string =>
+  new Date(moment).toDateString();
+
+/** "3 January", with the year if that is not the year of `readAt`. */
+export function formatDayOf(
+  moment: string,
+  readAt: string | number = Date.now(),
+): string {
+  const time = toDateTime(moment);
+  const year = time.year === toDateTime(readAt).year ? undefined : 'numeric';
+  return time.toLocaleString({ day: 'numeric', month: 'long', year });
+}
+
 export const formatMoment = (moment: string | number): string =>
   toDateTime(moment).toLocaleString(DateTime.DATETIME_MED);
 

@@ -7,10 +7,10 @@ import { ScreenFrame } from '../components/layout/ScreenFrame';
 import { ToastSlot } from '../components/overlays/ToastSlot';
 import { useChosenMembership } from '../hooks/useSignedIn';
 import { useReviewCount, useUnsentCounts } from '../hooks/useCounts';
-import { refreshCounts, useWhileShown } from '../hooks/useWhileShown';
+import { useCountsOnFocus } from '../queries/account';
 import { AwaitingConnection } from '../screens/Pending/AwaitingConnection';
-import { MyMessages } from '../screens/Pending/MyMessages';
-import { PendingReview } from '../screens/Pending/PendingReview';
+import { MyMessages } from '../screens/Pending/Mine';
+import { PendingReview } from '../screens/Pending/Review';
 import { FloatingTabs, type TabLook } from './FloatingTabs';
 import { NO_HEADER } from './NavigatorContainer';
 import type { PendingRoutes } from './routes';
@@ -23,7 +23,7 @@ export function PendingTabs() {
   const { unsent, refused } = useUnsentCounts();
   const reviewCount = useReviewCount(membership?.settingId);
   const moderates = !!membership && can(membership.role, 'moderate');
-  useWhileShown(refreshCounts, true);
+  useCountsOnFocus();
 
   const looks: Record<keyof PendingRoutes, TabLook> = {
     Outbox: {

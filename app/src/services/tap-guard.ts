@@ -1,6 +1,7 @@
 // Decides whether a control has been in its place for long enough that a tap on it was aimed at it.
 // Nothing reports that a view has moved because of others round it, so positions are compared at intervals.
 import { AppState } from 'react-native';
+import { scrolledAround, type HostView } from './host-view';
 
 const CHECK_INTERVAL = 100;
 /**
@@ -10,15 +11,6 @@ const CHECK_INTERVAL = 100;
 const CHECKS_TO_SETTLE = 7;
 /** Rounding moves a view by up to this many points. */
 const TOLERANCE = 2;
-
-/** What a host view offers both in a browser and on a phone. */
-export interface HostView {
-  getBoundingClientRect(): { left: number; top: number };
-  parentElement: HostView | null;
-  scrollTop: number;
-  scrollHeight: number;
-  clientHeight: number;
-}
 
 interface Position {
   left: number;
@@ -37,7 +29,7 @@ export class TapGuard {
   private touchWasEarly = false;
 
   /** Returns the function that stops watching. */
-  watch(view: HostView): () => void {
+  watch(view: HostView | null): () => void {
     this.view = view;
     this.position = null;
     this.restart();
@@ -80,7 +72,12 @@ export class TapGuard {
     if (!view) return;
     const { left, top } = view.getBoundingClientRect();
     if (before && isNear(before.left, left) && isNear(before.top, top)) return;
-    this.position = { left, top, scrolled: scrolledAround(view) };
+    const scrolled = scrolledAround(view).map(outer => ({
+      view: outer,
+      offset: outer.scrollTop,
+      range: rangeOf(outer),
+    }));
+    this.position = { left, top, scrolled };
     if (before && !isOnlyScrolled(before, this.position)) this.restart();
   }
 }
@@ -105,15 +102,6 @@ function startChecking(): () => void {
 
 const isNear = (a: number, b: number) => Math.abs(a - b) <= TOLERANCE;
 const rangeOf = (view: HostView) => view.scrollHeight - view.clientHeight;
-
-function scrolledAround(control: HostView): Position['scrolled'] {
-  const scrolled = [];
-  for (let view = control.parentElement; view; view = view.parentElement) {
-    const offset = view.scrollTop;
-    if (offset) scrolled.push({ view, offset, range: rangeOf(view) });
-  }
-  return scrolled;
-}
 
 function isOnlyScrolled(before: Position, now: Position): boolean {
   const unscrolledTop = ({ top, scrolled }: Position) =>

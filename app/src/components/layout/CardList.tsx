@@ -1,5 +1,12 @@
-import type { Ref } from 'react';
-import { FlatList, StyleSheet, View, type FlatListProps } from 'react-native';
+import { useEffect, useEffectEvent, useRef, type Ref } from 'react';
+import {
+  FlatList,
+  StyleSheet,
+  View,
+  type CellRendererProps,
+  type FlatListProps,
+  type LayoutChangeEvent,
+} from 'react-native';
 import { sizes } from '../../theme';
 
 export interface CardListProps<Item> extends FlatListProps<Item> {
@@ -10,23 +17,53 @@ const Gap = () => <View style={styles.gap} />;
 const idOf = (item: { id: string }) => item.id;
 
 /** A virtualised list of cards. */
-export function CardList<Item extends { id: string }>(
-  props: CardListProps<Item>,
-) {
+export function CardList<Item extends { id: string }>({
+  contentContainerStyle,
+  ...rest
+}: CardListProps<Item>) {
   return (
     <FlatList
       keyExtractor={idOf}
       ItemSeparatorComponent={Gap}
+      CellRendererComponent={Cell}
       initialNumToRender={3}
       maxToRenderPerBatch={4}
       windowSize={5}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       tabIndex={0}
-      contentContainerStyle={styles.content}
-      {...props}
+      contentContainerStyle={[styles.content, contentContainerStyle]}
+      {...rest}
     />
   );
+}
+
+/**
+ * Reports its layout again when a card before it comes or goes. A browser reports only changes of size,
+ * and the list would then guess where its cards are, and could take away the ones on screen.
+ */
+function Cell<Item>({
+  index,
+  item: _item,
+  cellKey: _cellKey,
+  onFocusCapture,
+  ...viewProps
+}: CellRendererProps<Item>) {
+  const view = useRef<View>(null);
+  const measuredIndex = useRef(index);
+  const report = useEffectEvent(() =>
+    view.current?.measure((x, y, width, height) =>
+      viewProps.onLayout?.({
+        nativeEvent: { layout: { x, y, width, height } },
+      } as LayoutChangeEvent),
+    ),
+  );
+  useEffect(() => {
+    if (measuredIndex.current !== index) report();
+    measuredIndex.current = index;
+  }, [index]);
+  // `View` takes `onFocusCapture`, though its type does not say so.
+  return <View ref={view} {...viewProps} {...{ onFocusCapture }} />;
 }
 
 const styles = StyleSheet.create({

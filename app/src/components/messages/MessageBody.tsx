@@ -1,15 +1,14 @@
-import type { ShownPhoto } from '../../types/photos';
+import type { ComponentProps } from 'react';
 import { AppText } from '../basics/AppText';
 import { PhotoGrid } from '../photos/PhotoGrid';
 
-interface MessageBodyProps {
+interface MessageBodyProps extends ComponentProps<typeof PhotoGrid> {
   text: string;
-  photos: readonly ShownPhoto[];
   /** A few lines and small photos. */
   preview?: boolean;
 }
 
-export function MessageBody({ text, photos, preview }: MessageBodyProps) {
+export function MessageBody({ text, preview, ...grid }: MessageBodyProps) {
   return (
     <>
       {text !== '' && (
@@ -17,7 +16,7 @@ export function MessageBody({ text, photos, preview }: MessageBodyProps) {
           {text}
         </AppText>
       )}
-      <PhotoGrid photos={photos} small={preview} />
+      <PhotoGrid small={preview} {...grid} />
     </>
   );
 }

@@ -1,13 +1,13 @@
+import type { Transition } from '@care/contract';
 import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../basics/ActionButton';
 import { ButtonRow } from '../basics/ButtonRow';
-import { Notice } from '../basics/Notice';
 
 interface ModerationBarProps extends PropsWithChildren {
   online: boolean;
-  /** Another action is under way. */
-  paused: boolean;
+  /** The action that is under way on this card. */
+  running: Transition | null;
   refusal: 'reject' | 'remove';
   onEdit(): void;
   onRefuse(): unknown;
@@ -16,34 +16,30 @@ interface ModerationBarProps extends PropsWithChildren {
 /** An administrator's buttons on a card. Children follow Edit and Reject or Remove. */
 export function ModerationBar({
   online,
-  paused,
+  running,
   refusal,
   onEdit,
   onRefuse,
   children,
 }: ModerationBarProps) {
   const { t } = useTranslation();
-  const state = { grow: true, disabled: !online, paused };
+  const state = { grow: true, disabled: !online, paused: running !== null };
   return (
-    <>
-      {!online && (
-        <Notice tone="waiting" icon="wifi-off" text={t('review.connect')} />
-      )}
-      <ButtonRow>
-        <ActionButton
-          {...state}
-          look="soft"
-          label={t('common.edit')}
-          onPress={onEdit}
-        />
-        <ActionButton
-          {...state}
-          look="softDanger"
-          label={t(`review.${refusal}`)}
-          onPress={onRefuse}
-        />
-        {children}
-      </ButtonRow>
-    </>
+    <ButtonRow>
+      <ActionButton
+        {...state}
+        look="soft"
+        label={t('common.edit')}
+        onPress={onEdit}
+      />
+      <ActionButton
+        {...state}
+        look="softDanger"
+        label={t(`review.${refusal}`)}
+        busy={running === refusal}
+        onPress={onRefuse}
+      />
+      {children}
+    </ButtonRow>
   );
 }

@@ -1,23 +1,32 @@
 import type { StaffMessage } from '@care/contract';
-import type { PropsWithChildren } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { Notice } from '../../components/basics/Notice';
 import { Panel } from '../../components/basics/Panel';
 import { RoundButton } from '../../components/basics/RoundButton';
 import { AppText } from '../../components/basics/AppText';
+import { LateNews } from '../../components/messages/LateNews';
 import { MessageBody } from '../../components/messages/MessageBody';
 import { ProfileAvatar } from '../../components/photos/ProfileAvatar';
 import { serverPhotos } from '../../components/photos/shown-photos';
+import { useOnline } from '../../hooks/useOnline';
 import { formatMoment } from '../../i18n/dates';
+import { PostActions } from './PostActions';
 
-interface WallPostProps extends PropsWithChildren {
+interface WallPostProps {
   message: StaffMessage;
-  /** For an administrator. The children are the open menu. */
-  onToggleMenu?(): void;
+  /** It has an administrator's menu. */
+  moderated: boolean;
 }
 
-export function WallPost({ message, onToggleMenu, children }: WallPostProps) {
+export const WallPost = memo(function WallPost({
+  message,
+  moderated,
+}: WallPostProps) {
   const { t } = useTranslation();
+  const online = useOnline();
+  const [isMenuOpen, setMenuOpen] = useState(false);
   const {
     authorName,
     publishedAt,
@@ -38,21 +47,27 @@ export function WallPost({ message, onToggleMenu, children }: WallPostProps) {
             {editedAt ? `${when} · ${t('message.edited')}` : when}
           </AppText>
         </View>
-        {onToggleMenu && (
+        {moderated && (
           <RoundButton
             bare
             icon="dots-horizontal"
             label={t('review.more')}
-            aria-expanded={!!children}
-            onPress={onToggleMenu}
+            aria-expanded={isMenuOpen}
+            onPress={() => setMenuOpen(!isMenuOpen)}
           />
         )}
       </View>
-      {children}
+      {isMenuOpen && !online && (
+        <Notice tone="waiting" icon="wifi-off" text={t('review.connect')} />
+      )}
+      {isMenuOpen && (
+        <PostActions message={message} onEdit={() => setMenuOpen(false)} />
+      )}
+      <LateNews message={message} />
       <MessageBody text={text} photos={serverPhotos(settingId, media)} />
     </Panel>
   );
-}
+});
 
 const styles = StyleSheet.create({
   byline: { flexDirection: 'row', alignItems: 'center', gap: 10 },

@@ -12,7 +12,7 @@ import { photoSystem } from './photo-modules';
 configure({ asyncUtilTimeout: 30_000 });
 
 // The presets' views lack this method of a phone's, by which guarded controls see whether they have moved.
-View.prototype.getBoundingClientRect = () => ({ left: 0, top: 0 });
+View.prototype.getBoundingClientRect = () => ({ left: 0, top: 0, bottom: 0 });
 
 type Name = string | RegExp;
 

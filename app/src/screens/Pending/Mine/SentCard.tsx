@@ -1,0 +1,92 @@
+import { isBadNews, type StaffMessage } from '@care/contract';
+import { memo, useRef, type RefObject } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../components/basics/AppText';
+import { ButtonRow } from '../../../components/basics/ButtonRow';
+import { Notice } from '../../../components/basics/Notice';
+import { Panel } from '../../../components/basics/Panel';
+import { Pill } from '../../../components/basics/Pill';
+import { MessageBody } from '../../../components/messages/MessageBody';
+import { OutcomePill } from '../../../components/messages/OutcomePill';
+import { RecipientLine } from '../../../components/messages/RecipientLine';
+import { serverPhotos } from '../../../components/photos/shown-photos';
+import { useHasCorrection } from '../../../hooks/useCounts';
+import { formatAgo } from '../../../i18n/dates';
+import { describeOutcome } from '../../../i18n/outcomes';
+import { AuthorActions } from './AuthorActions';
+import { useMarkSeen } from './useMarkSeen';
+
+interface SentCardProps {
+  message: StaffMessage;
+  settingName: string;
+  /** The names of those who can approve it, or an empty string. */
+  approvers: string;
+  now: number;
+  /** The view that the list fills. */
+  frameRef: RefObject<View | null>;
+  onChange(message: StaffMessage): void;
+}
+
+export const SentCard = memo(function SentCard({
+  message,
+  settingName,
+  approvers,
+  now,
+  frameRef,
+  onChange,
+}: SentCardProps) {
+  const { t } = useTranslation();
+  const { id, settingId, recipient, status, editedAt, replacedBy } = message;
+  const headRef = useRef<View>(null);
+  useMarkSeen(message, headRef, frameRef);
+  const hasUnsentCorrection = useHasCorrection(id);
+  const reason = message.rejectReason ?? message.removeReason;
+  const sent = t('mine.sent', { ago: formatAgo(message.submittedAt, now) });
+
+  return (
+    <Panel role="article">
+      <View ref={headRef} collapsable={false} style={styles.head}>
+        <ButtonRow>
+          <OutcomePill message={message} />
+          {replacedBy !== null && <Pill tone="info" label={t('mine.resent')} />}
+          {replacedBy === null && hasUnsentCorrection && (
+            <Pill tone="waiting" label={t('mine.correctionUnsent')} />
+          )}
+          <AppText face="detail">
+            {editedAt ? `${sent} · ${t('message.edited')}` : sent}
+          </AppText>
+        </ButtonRow>
+        {isBadNews(message) && (
+          <Notice
+            tone="bad"
+            text={reason ? t('mine.reason', { reason }) : t('mine.noReason')}
+          >
+            <AppText face="detail">{describeOutcome(message)}</AppText>
+          </Notice>
+        )}
+        <RecipientLine
+          setting={{ settingId, settingName }}
+          recipient={recipient}
+        />
+      </View>
+      <MessageBody
+        small
+        text={message.text}
+        photos={serverPhotos(settingId, message.media)}
+      />
+      {status === 'pending_review' && (
+        <AppText face="detail">
+          {approvers
+            ? t('mine.approvers', { names: approvers })
+            : t('mine.noApprovers')}
+        </AppText>
+      )}
+      <AuthorActions message={message} onChange={onChange} />
+    </Panel>
+  );
+});
+
+const styles = StyleSheet.create({
+  head: { gap: 12 },
+});

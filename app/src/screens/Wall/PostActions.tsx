@@ -1,0 +1,33 @@
+import type { StaffMessage } from '@care/contract';
+import { useNavigation } from '@react-navigation/native';
+import { ModerationBar } from '../../components/messages/ModerationBar';
+import { useModeration } from '../../hooks/useModeration';
+import { useOnline } from '../../hooks/useOnline';
+import type { StaffNavigation } from '../../navigation/routes';
+
+interface PostActionsProps {
+  message: StaffMessage;
+  onEdit?(): void;
+  onChange?(message: StaffMessage): void;
+}
+
+/** An administrator's Edit and Remove on a published post. */
+export function PostActions({ message, onEdit, onChange }: PostActionsProps) {
+  const navigation = useNavigation<StaffNavigation>();
+  const online = useOnline();
+  const { decide, running } = useModeration(result =>
+    onChange?.(result.message),
+  );
+  return (
+    <ModerationBar
+      online={online}
+      running={running}
+      refusal="remove"
+      onRefuse={() => decide(message, 'remove')}
+      onEdit={() => {
+        onEdit?.();
+        navigation.navigate('EditMessage', { message });
+      }}
+    />
+  );
+}
