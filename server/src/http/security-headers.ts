@@ -15,6 +15,8 @@ const protect = helmet({
       styleSrc: [SELF, "'unsafe-inline'"],
       imgSrc: SELF_OR_LOCAL,
       connectSrc: SELF_OR_LOCAL,
+      // The HEIC decoder starts its worker from a blob.
+      workerSrc: [SELF, 'blob:'],
       objectSrc: ["'none'"],
       baseUri: [SELF],
       formAction: [SELF],
