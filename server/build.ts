@@ -8,6 +8,7 @@ import { dependencies } from './package.json';
 const PROGRAMS = {
   main: 'src/main.ts',
   admin: 'src/admin/main.ts',
+  'xlsx-worker': 'src/admin/sheets/xlsx-worker.ts',
   demo: 'src/demo/main.ts',
 };
 

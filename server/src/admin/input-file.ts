@@ -1,5 +1,6 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding.js';
 import { createReadStream } from 'node:fs';
+import { stat } from 'node:fs/promises';
 import { resolve } from 'node:path';
 import { buffer } from 'node:stream/consumers';
 import { SetupError } from '../config/setup-error';
@@ -16,21 +17,25 @@ const READ_FAILURES: Record<string, string> = {
 export const typedPath = (path: string): string =>
   resolve(process.env.INIT_CWD ?? '.', path);
 
-/** Reads no further than the limit, so a pipe is as safe as a file. */
+/** A file over the limit is refused by its size. A pipe has none, and is read no further than the limit. */
 export async function readBytes(
   path: string,
   megabytes: number,
 ): Promise<Buffer> {
   const limit = megabytes * MEGABYTE;
-  const bytes = await buffer(
-    createReadStream(path, { end: limit, highWaterMark: MEGABYTE }),
-  ).catch(({ code = '', message }: NodeJS.ErrnoException) => {
+  const tooLarge = new SetupError(
+    `${path} is over the limit of ${megabytes} MB.`,
+  );
+  const unreadable = ({ code = '', message }: NodeJS.ErrnoException): never => {
     throw new SetupError(
       `Cannot read ${path}: ${READ_FAILURES[code] ?? message}.`,
     );
-  });
-  if (bytes.length > limit)
-    throw new SetupError(`${path} is over the limit of ${megabytes} MB.`);
+  };
+  if ((await stat(path).catch(unreadable)).size > limit) throw tooLarge;
+  const bytes = await buffer(
+    createReadStream(path, { end: limit, highWaterMark: MEGABYTE }),
+  ).catch(unreadable);
+  if (bytes.length > limit) throw tooLarge;
   return bytes;
 }
 

@@ -11,11 +11,16 @@ import {
   RESIDENT_FIELD_NAMES,
   RESIDENT_FIELDS,
 } from './records/resident-fields';
-import { DATE_ORDERS } from './roster/birth-dates';
+import { DATE_ORDERS } from './sheets/options';
 
 const EMAIL = [
   '--email <address>',
   'the address the user signs in with',
+] as const;
+
+const DRY_RUN = [
+  '--dry-run',
+  'list what would change, and change nothing',
 ] as const;
 
 const withPhoto = (command: Command): Command =>
@@ -35,6 +40,27 @@ function wholeHours(text: string): number {
   if (/^\d{1,4}$/.test(text)) return Number(text);
   throw new InvalidArgumentError('Use a whole number from 0 to 9999.');
 }
+
+const sheetImport = (group: Command, people: string): Command =>
+  group
+    .command('import')
+    .description(`add and update ${people} from a spreadsheet, all or nothing`)
+    .argument('<file>', '.xlsx or CSV; see docs/spreadsheets.md', typedPath)
+    .requiredOption(...SETTING)
+    .option(...DRY_RUN)
+    .addOption(
+      choice(
+        '--date-order <order>',
+        'day or month first, in dates such as 01/02/1938',
+        DATE_ORDERS,
+      ),
+    )
+    .option(
+      '--encoding <name>',
+      'for a CSV file that is not Unicode, such as windows-1252',
+      knownEncoding,
+    )
+    .option('--sheet <name>', 'for a workbook with several lists');
 
 function defineSetting(program: Command): void {
   const actions = () => import('./commands/setting');
@@ -110,6 +136,22 @@ function defineUser(program: Command): void {
     .action(async flags => (await actions()).setMember(flags));
 }
 
+function defineStaff(program: Command): void {
+  const actions = () => import('./commands/staff');
+  const group = program
+    .command('staff')
+    .description("import or list a care setting's staff");
+  sheetImport(group, 'accounts and roles').action(async (file, flags) =>
+    (await actions()).importStaff(file, flags),
+  );
+  group
+    .command('list')
+    .description('list the members with their roles')
+    .requiredOption(...SETTING)
+    .option('--json', 'print an array')
+    .action(async flags => (await actions()).listStaff(flags));
+}
+
 function defineResident(program: Command): void {
   const actions = () => import('./commands/resident');
   const group = program
@@ -142,27 +184,9 @@ function defineResident(program: Command): void {
   const roster = program
     .command('residents')
     .description("import or list a care setting's residents");
-  roster
-    .command('import')
-    .description('add and update residents from a spreadsheet, all or nothing')
-    .argument('<file.csv>', 'the roster', typedPath)
-    .requiredOption(...SETTING)
-    .option('--dry-run', 'list what would change, and change nothing')
-    .addOption(
-      choice(
-        '--date-order <order>',
-        'day or month first, in dates such as 01/02/1938',
-        DATE_ORDERS,
-      ),
-    )
-    .option(
-      '--encoding <name>',
-      'for a file that is not Unicode, such as windows-1252',
-      knownEncoding,
-    )
-    .action(async (file, flags) =>
-      (await import('./commands/import-roster')).importRoster(file, flags),
-    );
+  sheetImport(roster, 'residents').action(async (file, flags) =>
+    (await import('./commands/import-roster')).importRoster(file, flags),
+  );
   roster
     .command('list')
     .description('list residents with their ids and family codes')
@@ -202,8 +226,9 @@ function defineData(program: Command): void {
     .command('import')
     .description("load or update the platform's records, all or nothing")
     .argument('<file.json>', 'see docs/command-line.md', typedPath)
-    .action(async file =>
-      (await import('./commands/import-records')).importRecords(file),
+    .option(...DRY_RUN)
+    .action(async (file, flags) =>
+      (await import('./commands/import-records')).importRecords(file, flags),
     );
 }
 
@@ -217,6 +242,7 @@ export function operatorProgram(): Command {
   for (const define of [
     defineSetting,
     defineUser,
+    defineStaff,
     defineResident,
     defineFeedKey,
     defineData,

@@ -280,7 +280,7 @@ test('a failure names its cause and changes nothing', async () => {
     [`messages history ${randomUUID()}`, /no message/],
   ];
   for (const [command, cause, input] of failures)
-    expect(await operator.apiError(command, input)).toMatch(cause);
+    expect(await operator.refusal(command, input)).toMatch(cause);
 });
 
 test('of several commands that add one id at once, one succeeds', async () => {

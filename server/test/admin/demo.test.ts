@@ -1,5 +1,6 @@
-import { namesakeIds } from '@care/contract';
+import { namesakeIds, PHOTO_CONSENTS } from '@care/contract';
 import { readdirSync } from 'node:fs';
+import { DAY, timestamp } from '../../src/common/time';
 import {
   built,
   newOperator,
@@ -35,7 +36,7 @@ test('the demo has something on every screen, and leaves the real installation a
 
   expect(namesakeIds(residents).size).toBe(2);
   expect((await both.get('/me')).body.memberships).toHaveLength(2);
-  expect((await admin.get('/me')).body.memberships[0].pendingCount).toBe(3);
+  expect((await admin.get('/me')).body.memberships[0].pendingCount).toBe(4);
   expect(
     (await contributor.get('/me')).body.memberships[0].unseenRejections,
   ).toBe(1);
@@ -47,6 +48,39 @@ test('the demo has something on every screen, and leaves the real installation a
     expect((await contributor.get(url)).status).toBe(200);
   expect(readdirSync(operator.storage.dataDir)).toEqual([]);
   expect((await operator.stored()).users).toEqual([]);
+});
+
+test('the demo shows how residents are looked up, who has had no news, and what was handled or came late', async () => {
+  const { signIn } = await startDemo(await newOperator());
+  const admin = await signIn('admin');
+  const residents = (await admin.get('/residents?status=active')).body.items;
+  const valuesOf = (field: string) =>
+    new Set(residents.map(resident => resident[field]));
+  const longAgo = timestamp(-14 * DAY);
+  const withoutNews = residents.filter(
+    ({ familyId, addedAt, lastMessageAt }) =>
+      familyId && addedAt < longAgo && (lastMessageAt ?? '') < longAgo,
+  );
+
+  expect(valuesOf('knownAs')).toContain('Peggy');
+  expect(valuesOf('unit')).toEqual(
+    new Set(['Ground floor', 'First floor', null]),
+  );
+  expect(valuesOf('photoConsent')).toEqual(new Set(PHOTO_CONSENTS));
+  expect(valuesOf('photoUrl')).toContain(null);
+  expect(withoutNews).toHaveLength(5);
+  expect(withoutNews.filter(resident => resident.awaitsReview)).toHaveLength(1);
+
+  const handled = await admin.readAll('/messages?view=handled');
+  expect(new Set(handled.map(message => message.status))).toEqual(
+    new Set(['published', 'rejected', 'removed']),
+  );
+  const wall = await admin.readAll('/walls/community');
+  expect(
+    wall.filter(
+      post => Date.parse(post.publishedAt) - Date.parse(post.createdAt) > DAY,
+    ),
+  ).toHaveLength(1);
 });
 
 test('a restart keeps its data and password, and another checkout has another password', async () => {

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { truncateSync } from 'node:fs';
+import fs, { truncateSync } from 'node:fs';
 import { join } from 'node:path';
+import { MEGABYTE, readBytes } from '../../src/admin/input-file';
 import { PASSWORD } from '../support/fixtures';
 import { docBlocks, newOperator, signInWith } from './operator';
 import {
@@ -11,11 +12,14 @@ import {
   operatorOfMaple,
 } from './records';
 
+// Jest cannot load this ES module, and `readBytes` does not use it.
+jest.mock('@exodus/bytes/encoding.js', () => ({}));
+
 test('the documented example loads', async () => {
   const operator = await newOperator();
   const [example] = docBlocks('command-line.md', 'Records as JSON', 'json');
   expect(await operator.import(JSON.parse(example))).toBe(
-    'Imported 1 setting, 1 user, 1 resident, 1 family, 1 message.\n',
+    docBlocks('command-line.md', 'Records as JSON', 'text')[0],
   );
   expect(await operator.residents('orchard')).toMatchObject([
     { firstName: 'Ida', memberNames: ['Lena Brandt'] },
@@ -38,6 +42,47 @@ test('records are replaced by id, and what the file leaves out stays', async () 
   expect(await operator.residents('maple')).toMatchObject([
     { ...ANNA, room: '7', memberNames: ['Paul Müller'] },
   ]);
+});
+
+test('a dry run lists the same changes and stores none, and no code or password is shown', async () => {
+  const operator = await operatorOfMaple();
+  const file = operator.file('changes.json', {
+    settings: [{ id: 'maple', name: 'Maple Court' }],
+    users: [
+      {
+        ...ADMIN,
+        password: 'another fictional phrase',
+        memberships: [
+          ...ADMIN.memberships,
+          { settingId: 'willow', role: 'regular' },
+        ],
+      },
+    ],
+    residents: [{ ...ANNA, room: '7', familyCode: 'NEWC2345' }],
+    families: [{ ...ANNAS_FAMILY, memberNames: ['Eva'] }],
+    messages: [OLD_MESSAGE],
+  });
+  const before = await operator.stored();
+  const dry = await operator.run(`import ${file} --dry-run`);
+  expect(await operator.stored()).toEqual(before);
+  const real = await operator.run(`import ${file}`);
+  expect(dry).toBe(`${real}This was a dry run. Nothing was changed.\n`);
+  expect(real.trim().split('\n')).toEqual([
+    'Change  the setting maple: name "Maple Example House" → "Maple Court"',
+    'Change  the user Ada Example (id ada): role in willow "none" → "regular"',
+    'Change  the resident Anna Müller (id anna): room "2" → "7", a new family code',
+    'Change  the family family-anna: members "Paul Müller" → "Eva"',
+    'Change  the user Ada Example (id ada): a new password',
+    'Imported 1 setting, 1 user, 1 resident, 1 family, 1 message.',
+  ]);
+  expect(await operator.run(`import ${file}`)).toMatch(/^Imported /);
+});
+
+test('what "residents list --json" prints can be imported, and changes nothing', async () => {
+  const operator = await operatorOfMaple();
+  const before = await operator.stored();
+  await operator.import({ residents: await operator.residents('maple') });
+  expect(await operator.stored()).toEqual(before);
 });
 
 test('the same password signs nobody out, and a new one does', async () => {
@@ -208,7 +253,7 @@ test('a bad record gives one clear message, and the good ones beside it are not 
       settings: [{ id: 'elm', name: 'Elm' }],
       ...records,
     });
-    expect((await operator.apiError(['import', file])).split('\n')).toEqual([
+    expect((await operator.refusal(['import', file])).split('\n')).toEqual([
       expect.stringMatching(cause),
     ]);
   }
@@ -239,16 +284,28 @@ test('a file that cannot be read gives one clear message, which quotes none of i
       /more than 500,000 records/,
     ],
   ] as const) {
-    const printed = await operator.apiError(['import', file]);
+    const printed = await operator.refusal(['import', file]);
     expect(printed.split('\n')).toEqual([expect.stringMatching(cause)]);
     expect(printed).not.toContain('secret');
   }
 });
 
+test('a file over the limit is refused by its size, without being read', async () => {
+  const operator = await newOperator();
+  const path = join(operator.desk, operator.file('huge.json', ''));
+  truncateSync(path, 2 * MEGABYTE);
+  const reading = jest.spyOn(fs, 'createReadStream');
+  await expect(readBytes(path, 1)).rejects.toThrow(/over the limit of 1 MB/);
+  expect(reading).not.toHaveBeenCalled();
+  expect((await readBytes(path, 2)).length).toBe(2 * MEGABYTE);
+  expect(reading).toHaveBeenCalled();
+  reading.mockRestore();
+});
+
 test('many faults are cut short and counted', async () => {
   const operator = await operatorOfMaple();
   const file = operator.file('bad.json', { users: Array(25).fill(null) });
-  const lines = (await operator.apiError(['import', file])).split('\n');
+  const lines = (await operator.refusal(['import', file])).split('\n');
   expect(lines.slice(19)).toEqual([
     'users[19]: must be an object.',
     '…and 5 more.',

@@ -143,7 +143,7 @@ export class Operator {
   }
 
   /** Expects a failure that prints no result and no stack and changes nothing, and returns its message. */
-  async apiError(command: string | string[], input?: string) {
+  async refusal(command: string | string[], input?: string) {
     const before = await this.stored();
     const { status, stdout, stderr } = await this.attempt(command, input);
     expect({ status, stdout }).toEqual({ status: 1, stdout: '' });
@@ -151,6 +151,8 @@ export class Operator {
     expect(await this.stored()).toEqual(before);
     return stderr.trim();
   }
+
+  apiError = this.refusal;
 
   import(records: object) {
     return this.run(['import', this.file('records.json', records)]);

@@ -10,7 +10,7 @@ import {
   type Locator,
 } from '../records/check-records';
 import { openPhotoStore, setProfilePhoto } from '../records/profile-photo';
-import { commitChange, dryRun } from '../records/write-records';
+import { commitChange, dryRun } from '../records/change';
 
 const FLAG_OF_FIELD: Record<string, string> = {
   displayName: '--name',

@@ -1,8 +1,6 @@
+import type { HistoryEntry } from '@care/contract';
 import { SetupError } from '../../config/setup-error';
-import {
-  MessageHistoryService,
-  type HistoryEntry,
-} from '../../messages/message-history.service';
+import { historyOf } from '../../messages/message-history';
 import { withInstallation } from '../installation';
 import { quoted } from '../problems';
 import { printColumns } from '../terminal';
@@ -18,7 +16,7 @@ const PAST_TENSE: Record<HistoryEntry['action'], string> = {
 
 export async function printHistory(messageId: string): Promise<void> {
   const entries = await withInstallation(({ database }) =>
-    new MessageHistoryService(database).entriesOf(messageId),
+    historyOf(database.read, messageId),
   );
   if (!entries)
     throw new SetupError(`There is no message ${quoted(messageId)}.`);

@@ -8,10 +8,15 @@ import {
   type CheckedRecords,
   type Locator,
 } from '../records/check-records';
+import {
+  ImportReport,
+  runImport,
+  type DryRunFlag,
+} from '../records/import-report';
+import { mergeRecords } from '../records/merge-records';
 import { preparePasswords } from '../records/passwords';
-import { storedResidents } from '../records/stored';
-import { commitChange, writeRecords } from '../records/write-records';
-import { counted, print, warn } from '../terminal';
+import { writeRecords } from '../records/write-records';
+import { counted } from '../terminal';
 
 // On SQLite the server's writes wait for an import, and these keep the wait within their patience.
 const FILE_MEGABYTES = 250;
@@ -60,36 +65,10 @@ async function readRecords(file: string): Promise<CheckedRecords> {
   return checkRecords(output, placeInFile);
 }
 
-export async function importRecords(file: string): Promise<void> {
-  const records = await readRecords(file);
-  const { newMessages } = await withInstallation(
-    async ({ database }) => {
-      const storePasswords = await preparePasswords(
-        database.read,
-        records.users,
-      );
-      return commitChange(database, async tx => {
-        const stored = await storedResidents(
-          tx,
-          'id',
-          records.residents.map(({ id }) => id),
-        );
-        const earlier = new Map(stored.map(row => [row.id, row]));
-        for (const resident of records.residents) {
-          const before = earlier.get(resident.id);
-          resident.knownAs ??= before?.knownAs ?? null;
-          resident.unit ??= before?.unit ?? null;
-          resident.photoConsent ??= before?.photoConsent ?? null;
-        }
-        const written = await writeRecords(tx, records);
-        await storePasswords(tx);
-        return written;
-      });
-    },
-    { mayBeNew: true },
-  );
-
-  const { settings, users, residents, families, messages } = records;
+function summaryOf(
+  { settings, users, residents, families, messages }: CheckedRecords,
+  newMessages: number,
+): string {
   const counts = [
     counted(settings.length, 'setting'),
     counted(users.length, 'user'),
@@ -97,11 +76,36 @@ export async function importRecords(file: string): Promise<void> {
     counted(families.length, 'family', 'families'),
     counted(newMessages, 'message'),
   ];
-  print(`Imported ${counts.join(', ')}.`);
-  if (newMessages < messages.length)
-    print(
-      `Left ${counted(messages.length - newMessages, 'message')} that existed already.`,
-    );
-  if ([...settings, ...residents].some(record => record.photoUrl))
-    warn('photoUrl is not imported. Set photos with --photo.');
+  const known = messages.length - newMessages;
+  const rest =
+    known > 0
+      ? `\nLeft ${counted(known, 'message')} that existed already.`
+      : '';
+  return `Imported ${counts.join(', ')}.${rest}`;
+}
+
+export async function importRecords(
+  file: string,
+  flags: DryRunFlag,
+): Promise<void> {
+  const inFile = await readRecords(file);
+  const report = new ImportReport();
+  if ([...inFile.settings, ...inFile.residents].some(record => record.photoUrl))
+    report.warnings.push('photoUrl is not imported. Set photos with --photo.');
+  await withInstallation(
+    async ({ database }) => {
+      const storePasswords = await preparePasswords(
+        database.read,
+        inFile.users,
+        report,
+      );
+      await runImport(database, flags, report, async (tx, safeguards) => {
+        const records = await mergeRecords(tx, inFile, safeguards, report);
+        const { newMessages } = await writeRecords(tx, records);
+        await storePasswords(tx);
+        return summaryOf(records, newMessages);
+      });
+    },
+    { mayBeNew: true },
+  );
 }

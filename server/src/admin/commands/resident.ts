@@ -1,10 +1,11 @@
-import { fullName, nameKeys, photoUrlOf, residentFinder } from '@care/contract';
+import { fullName, nameKeys, photoUrlOf, inRoomOrder } from '@care/contract';
 import { Option } from 'commander';
 import { SetupError } from '../../config/setup-error';
 import type { Queries, Work } from '../../database/engine';
 import { withInstallation } from '../installation';
 import { quoted } from '../problems';
 import { randomFamilyCode } from '../records/family-code';
+import { GUARDED_RESIDENT_FIELDS } from '../records/merge-resident';
 import {
   applyChanges,
   newcomer,
@@ -21,6 +22,7 @@ import {
   storedResidents,
   storedSetting,
 } from '../records/stored';
+import { markDecision } from '../records/safeguards';
 import { writeRecords } from '../records/write-records';
 import { print, printColumns, warn } from '../terminal';
 import { checkFlags, commitWithPhoto, type PhotoFlag } from './from-flags';
@@ -80,10 +82,16 @@ function saveResident(
       'residents',
       flags,
       async tx => {
-        const { resident, family } = applyChanges(
-          await findEarlier(tx),
-          changes,
-        );
+        const before = await findEarlier(tx);
+        const { resident, family } = applyChanges(before, changes);
+        for (const field of GUARDED_RESIDENT_FIELDS)
+          await markDecision(
+            tx,
+            field,
+            before.id,
+            before[field],
+            changes[field],
+          );
         await writeRecords(
           tx,
           checkFlags({
@@ -144,7 +152,7 @@ export async function listResidents({
       }),
     );
   });
-  const residents = residentFinder(stored)('');
+  const residents = inRoomOrder(stored);
   if (json) return print(JSON.stringify(residents, null, 2));
   printColumns([
     [

@@ -1,5 +1,6 @@
 import type { Work } from '../../database/engine';
 import { withInstallation } from '../installation';
+import { markDecision } from '../records/safeguards';
 import { refuseTakenId, storedSetting } from '../records/stored';
 import { writeRecords } from '../records/write-records';
 import { print } from '../terminal';
@@ -28,6 +29,13 @@ function saveSetting(
       commitWithPhoto(installation, 'careSettings', { photo }, async tx => {
         const setting = { ...(await findEarlier(tx)), ...texts, ...codes };
         await writeRecords(tx, checkFlags({ settings: [setting] }));
+        await markDecision(
+          tx,
+          'contributorSeesCodes',
+          setting.id,
+          true,
+          codes?.contributorSeesCodes,
+        );
         if (remindAfter !== undefined)
           await tx
             .updateTable('careSettings')

@@ -1,4 +1,4 @@
-import type { Role } from '@care/contract';
+import { canonicalEmail, type Role } from '@care/contract';
 import { randomUUID } from 'node:crypto';
 import { SetupError } from '../../config/setup-error';
 import type { Work } from '../../database/engine';
@@ -6,9 +6,12 @@ import { endSignIns, replacePassword } from '../../sign-in/account-access';
 import { passwordHashOf } from '../../sign-in/password-hash';
 import { askPassword } from '../ask-password';
 import { withInstallation } from '../installation';
+import { commitChange, dryRun } from '../records/change';
 import type { Draft } from '../records/check-records';
+import { membershipIn } from '../records/merge-user';
+import { markDecision, membershipKey } from '../records/safeguards';
 import { refuseTakenId, storedSetting, storedUser } from '../records/stored';
-import { commitChange, dryRun, writeRecords } from '../records/write-records';
+import { writeRecords } from '../records/write-records';
 import { print } from '../terminal';
 import { checkFlags } from './from-flags';
 
@@ -79,11 +82,9 @@ export async function changeUser(flags: {
   const { email } = await saveUser(
     async tx => {
       const user = await storedUser(tx, flags.email);
-      return {
-        ...user,
-        email: flags.newEmail ?? user.email,
-        displayName: flags.name ?? user.displayName,
-      };
+      const email = canonicalEmail(flags.newEmail ?? user.email);
+      await markDecision(tx, 'email', user.id, user.email, email);
+      return { ...user, email, displayName: flags.name ?? user.displayName };
     },
     { askForPassword: flags.newPassword, signOut: flags.signOut },
   );
@@ -102,14 +103,14 @@ export async function setMember(flags: {
   const { email, memberships } = await saveUser(async tx => {
     const user = await storedUser(tx, flags.email);
     const { id: settingId } = await storedSetting(tx, flags.setting);
-    const earlier = user.memberships.find(
-      entry => entry.settingId === settingId,
-    );
+    const earlier = membershipIn(user, settingId);
     const role = flags.role ?? earlier?.role;
     if (!role) throw new SetupError('--role: a new member needs one.');
-    const active = flags.status
-      ? flags.status === 'active'
-      : (earlier?.active ?? true);
+    const wasActive = earlier?.active ?? true;
+    const active = flags.status ? flags.status === 'active' : wasActive;
+    const key = membershipKey(user.id, settingId);
+    await markDecision(tx, 'role', key, earlier?.role, flags.role);
+    if (flags.status) await markDecision(tx, 'active', key, wasActive, active);
     const others = user.memberships.filter(entry => entry !== earlier);
     return { ...user, memberships: [{ settingId, role, active }, ...others] };
   });

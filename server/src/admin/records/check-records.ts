@@ -70,6 +70,8 @@ const residentRecord = v.pipe(
     addedAt: v.nullish(is.pastTime),
     photoUrl: unread,
     memberNames: unread,
+    lastMessageAt: unread,
+    awaitsReview: unread,
   }),
   v.forward(
     v.check(

@@ -8,14 +8,12 @@ import {
 } from '@care/contract';
 import * as v from 'valibot';
 import { isStorableText } from '../../common/storable-text';
-import { DAY, timestamp } from '../../common/time';
+import { DAY, isCalendarDay, parseTime, timestamp } from '../../common/time';
 import { UUID_PATTERN } from '../../common/uuid';
 import { quoted } from '../problems';
 
 const LINE_CHARACTERS = 200;
 const EARLIEST_BIRTH = '1900-01-01';
-const ISO_TIME =
-  /^\d{4}-\d\d-\d\d[T ]([01]\d|2[0-3]):[0-5]\d(:[0-5]\d(\.\d+)?)?(Z|[+-]\d\d:?\d\d)$/;
 
 /** What a wrong encoding makes of a name. */
 const GARBLED = [
@@ -141,15 +139,6 @@ export const oneOf = <const Choices extends readonly string[]>(
     ({ received }) => `must be one of ${choices.join(', ')}, not ${received}.`,
   );
 
-/** `Date` would roll 30 February over into March. */
-function isCalendarDay(day: string): boolean {
-  const parsed = new Date(day);
-  return (
-    /^\d{4}-\d\d-\d\d$/.test(day) &&
-    parsed.getUTCDate() === Number(day.slice(8))
-  );
-}
-
 /** A day's grace allows for time zones and clocks that differ. */
 const TOMORROW = timestamp(DAY);
 const isPast = (time: string): boolean => time <= TOMORROW;
@@ -167,12 +156,9 @@ export const pastTime = v.pipe(
   anyText,
   must(
     'be a time with its zone, written like 2026-01-01T10:00:00Z',
-    value =>
-      ISO_TIME.test(value) &&
-      isCalendarDay(value.slice(0, 10)) &&
-      Date.parse(value) >= 0,
+    value => parseTime(value) !== null,
   ),
-  v.transform(value => new Date(value).toISOString()),
+  v.transform(value => parseTime(value) ?? value),
   must('lie in the past', isPast),
 );
 

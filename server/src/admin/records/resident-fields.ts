@@ -1,13 +1,13 @@
 // What an operator can say of a resident. Each field is a column of the roster and a flag of `resident add` and `resident set`.
 import { PHOTO_CONSENTS, RESIDENT_STATUSES } from '@care/contract';
+import type { Column } from '../sheets/headings';
+import { list } from '../sheets/words';
 
 export type FieldValue = string | string[] | null;
 
-export interface ResidentField {
+export interface ResidentField extends Column {
   /** Its name in messages and as a heading. With hyphens for spaces, it is the flag. */
   label: string;
-  /** Its other headings in a roster. */
-  headings: string[];
   help: string;
   /** All that the flag takes. */
   choices?: readonly string[];
@@ -15,11 +15,8 @@ export interface ResidentField {
   fromText?: (text: string) => FieldValue;
   /** For a field of few values: the words that rosters have for each. */
   words?: Record<string, string[]>;
-  /** For a field that a roster may spread over several columns: what joins their cells. */
-  joiner?: string;
 }
 
-const list = (items: string): string[] => items.split(', ');
 const orNull = (text: string): string | null => text || null;
 
 const FIELDS = {
@@ -43,6 +40,7 @@ const FIELDS = {
       'preferred name, nickname, goes by, aka, likes to be called, Rufname, Spitzname',
     ),
     help: 'the name that staff use; "" for none',
+    isPersonal: true,
     fromText: orNull,
   },
   room: {
@@ -68,6 +66,8 @@ const FIELDS = {
       'date of birth, DOB, birthday, born, Geburtsdatum, Geb.-Datum, Geb.-Dat., geb., geb. am, geboren, geboren am, Geburtstag',
     ),
     help: 'as YYYY-MM-DD; "" for none',
+    isPersonal: true,
+    isDate: true,
     fromText: orNull,
   },
   photoConsent: {
@@ -76,6 +76,9 @@ const FIELDS = {
       'photo permission, photography consent, consent for photos, consent to photos, photos allowed, Fotoeinwilligung, Fotoerlaubnis, Fotofreigabe, Einwilligung Foto, Einwilligung Fotos',
     ),
     help: 'who may see them in photos; all at first',
+    isLiteral: true,
+    resembles:
+      /^(?=.*(photo|foto|picture|image|bild|media)).*(consent|permi|allow|agree|\bok\b|\bopt|\bno\b|einwill|erlaub|freigab|einverst|verbot|kein)/,
     choices: PHOTO_CONSENTS.map(consent => consent.replace('_', '-')),
     fromText: text => text.replace('-', '_'),
     words: {
@@ -93,12 +96,12 @@ const FIELDS = {
     choices: RESIDENT_STATUSES,
     words: {
       active: list(
-        'active, current, resident, current resident, in residence, present, admitted, permanent, respite, hospital, in hospital, on leave, yes, y, true, ' +
+        'active, current, employed, resident, current resident, in residence, present, admitted, permanent, respite, hospital, in hospital, on leave, yes, y, true, ' +
           'aktiv, aktuell, anwesend, eingezogen, Dauerpflege, Kurzzeitpflege, vollstationär, Krankenhaus, im Krankenhaus, Urlaub, ja, j, wahr',
       ),
       deactivated: list(
-        'deactivated, inactive, discharged, deceased, died, dead, RIP, passed away, left, moved out, transferred, former, former resident, archived, no, n, false, ' +
-          'deaktiviert, inaktiv, verstorben, gestorben, ausgezogen, entlassen, ausgetreten, ehemalig, archiviert, nein, falsch',
+        'deactivated, inactive, discharged, deceased, died, dead, RIP, passed away, left, leaver, moved out, transferred, former, former resident, archived, no, n, false, ' +
+          'deaktiviert, inaktiv, verstorben, gestorben, ausgezogen, entlassen, ausgetreten, ausgeschieden, ehemalig, archiviert, nein, falsch',
       ),
     },
   },
@@ -106,6 +109,7 @@ const FIELDS = {
     label: 'family code',
     headings: ['Familiencode'],
     help: 'a code that the family has already; random at first',
+    isPersonal: true,
     fromText: text => text.toUpperCase(),
   },
   memberNames: {
@@ -114,6 +118,7 @@ const FIELDS = {
       'family member, member names, next of kin, next of kin name, NOK, NOK name, relatives, relative, family contact, Angehörige, Angehöriger, Kontaktperson',
     ),
     help: 'names separated by ; or |',
+    isPersonal: true,
     fromText: text =>
       text
         .split(/[;|\r\n]/)

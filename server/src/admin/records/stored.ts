@@ -4,14 +4,13 @@ import { SetupError } from '../../config/setup-error';
 import type { Queries } from '../../database/engine';
 import { quoted } from '../problems';
 import { selectByKeys } from './batches';
-import type { Draft } from './check-records';
+import type { Checked } from './check-records';
 import type { ResidentRecord } from './resident-changes';
 import { RESIDENT_FIELD_NAMES } from './resident-fields';
 
-export async function storedSetting(
+export async function storedSettings(
   db: Queries,
-  id: string,
-): Promise<Draft<'settings'>> {
+): Promise<Checked<'settings'>[]> {
   const rows = await db
     .selectFrom('careSettings')
     .select([
@@ -24,37 +23,77 @@ export async function storedSetting(
     ])
     .orderBy('id')
     .execute();
-  const row = rows.find(setting => setting.id === id);
-  if (row)
-    return { ...row, contributorSeesCodes: row.contributorSeesCodes === 1 };
-  const known = rows.map(setting => setting.id).join(', ') || 'none yet';
+  return rows.map(row => ({
+    ...row,
+    contributorSeesCodes: row.contributorSeesCodes === 1,
+  }));
+}
+
+export async function storedSetting(
+  db: Queries,
+  id: string,
+): Promise<Checked<'settings'>> {
+  const settings = await storedSettings(db);
+  const found = settings.find(setting => setting.id === id);
+  if (found) return found;
+  const known = settings.map(setting => setting.id).join(', ') || 'none yet';
   throw new SetupError(
     `There is no setting ${quoted(id)}. The settings are: ${known}.`,
   );
 }
 
+/** With all their memberships. */
+export async function storedUsers(
+  db: Queries,
+  by: 'id' | 'email',
+  values: string[],
+): Promise<Checked<'users'>[]> {
+  const rows = await selectByKeys(values, keys =>
+    db
+      .selectFrom('users')
+      .leftJoin('memberships', 'userId', 'id')
+      .select(['id', 'email', 'displayName', 'settingId', 'role', 'active'])
+      .where(by, 'in', keys)
+      .orderBy('settingId'),
+  );
+  const users = new Map<string, Checked<'users'>>();
+  for (const { settingId, role, active, ...account } of rows) {
+    const user = users.get(account.id) ?? { ...account, memberships: [] };
+    users.set(user.id, user);
+    if (settingId && role)
+      user.memberships.push({ settingId, role, active: active === 1 });
+  }
+  return [...users.values()];
+}
+
 export async function storedUser(
   db: Queries,
   email: string,
-): Promise<Draft<'users'>> {
-  const user = await db
-    .selectFrom('users')
-    .select(['id', 'email', 'displayName'])
-    .where('email', '=', canonicalEmail(email))
-    .executeTakeFirst();
-  if (!user)
-    throw new SetupError(
-      `There is no user with the e-mail address ${quoted(email)}.`,
-    );
-  const memberships = await db
+): Promise<Checked<'users'>> {
+  const [user] = await storedUsers(db, 'email', [canonicalEmail(email)]);
+  if (user) return user;
+  throw new SetupError(
+    `There is no user with the e-mail address ${quoted(email)}.`,
+  );
+}
+
+/** A setting's members, deactivated ones too, by name. */
+export async function storedMembers(db: Queries, settingId: string) {
+  const rows = await db
     .selectFrom('memberships')
-    .select(['settingId', 'role', 'active'])
-    .where('userId', '=', user.id)
+    .innerJoin('users', 'id', 'userId')
+    .select(['id', 'email', 'displayName', 'role', 'active', 'passwordHash'])
+    .where('settingId', '=', settingId)
+    .orderBy('email')
     .execute();
-  return {
-    ...user,
-    memberships: memberships.map(row => ({ ...row, active: row.active === 1 })),
-  };
+  const { compare } = new Intl.Collator('en');
+  return rows
+    .map(({ passwordHash, active, ...member }) => ({
+      ...member,
+      active: active === 1,
+      hasPassword: passwordHash !== null,
+    }))
+    .sort((one, other) => compare(one.displayName, other.displayName));
 }
 
 /** Leaves out those who were erased. */

@@ -1,10 +1,10 @@
 // The one way by which the operator's records reach the database.
 import { sql, type Insertable } from 'kysely';
 import { timestamp } from '../../common/time';
-import type { Database } from '../../database/database';
-import type { Queries, Work } from '../../database/engine';
+import type { Queries } from '../../database/engine';
 import type { Flag, MessageRow, Tables } from '../../database/tables';
-import { progressOf, warn } from '../terminal';
+import { newMessageRow } from '../../messages/message-row';
+import { progressOf } from '../terminal';
 import { batchesOf, selectByKeys } from './batches';
 import { checkLinks } from './check-links';
 import type { Checked, CheckedRecords } from './check-records';
@@ -135,27 +135,16 @@ async function writeResidents(
   await upsert(tx, 'residents', rows);
 }
 
-const messageRow = (message: Checked<'messages'>): MessageRow => ({
-  id: message.id,
-  settingId: message.settingId,
-  authorId: message.authorId,
-  authorName: message.authorName,
-  kind: message.kind,
-  familyId: message.familyId ?? null,
-  text: message.text,
-  media: '[]',
-  status: message.status,
-  rejectReason: message.rejectReason ?? null,
-  version: 1,
-  createdAt: message.createdAt,
-  submittedAt: message.submittedAt ?? message.createdAt,
-  publishedAt: message.publishedAt ?? null,
-  editedBy: message.editedBy ?? null,
-  editedAt: message.editedAt ?? null,
-  handledBy: null,
-  // An earlier system's rejections are no news to their authors.
-  rejectionSeen: asFlag(message.status === 'rejected'),
-});
+const messageRow = ({
+  media: _none,
+  ...message
+}: Checked<'messages'>): MessageRow =>
+  newMessageRow({
+    ...message,
+    submittedAt: message.submittedAt ?? undefined,
+    // An earlier system's rejections and removals are no news to their authors.
+    rejectionSeen: asFlag(['rejected', 'removed'].includes(message.status)),
+  });
 
 /** Returns how many were new. The others stay as they are. */
 async function addMessages(
@@ -186,55 +175,4 @@ export async function writeRecords(
   await writeFamilies(tx, records.families);
   await writeResidents(tx, records.residents);
   return { newMessages: await addMessages(tx, records.messages) };
-}
-
-async function settingsWithAdministrator(tx: Queries): Promise<Set<string>> {
-  const rows = await tx
-    .selectFrom('memberships')
-    .select('settingId')
-    .distinct()
-    .where('role', '=', 'admin')
-    .where('active', '=', 1)
-    .execute();
-  return new Set(rows.map(row => row.settingId));
-}
-
-/** Runs a change whole or not at all, and one operator's at a time, so that what it has read still holds when it writes. */
-export async function commitChange<Result>(
-  database: Database,
-  change: Work<Result>,
-): Promise<Result> {
-  const { result, abandoned } = await database.writeLocked(
-    'operator',
-    async tx => {
-      const before = await settingsWithAdministrator(tx);
-      const result = await change(tx);
-      const after = await settingsWithAdministrator(tx);
-      return { result, abandoned: [...before].filter(id => !after.has(id)) };
-    },
-  );
-  for (const id of abandoned)
-    warn(
-      `the setting ${id} has no administrator now, so nobody can approve its messages. Name one with "member set".`,
-    );
-  return result;
-}
-
-class DryRunRollback<Result> extends Error {
-  constructor(readonly result: Result) {
-    super();
-  }
-}
-
-/** Runs a change with all its checks, and takes it back. */
-export function dryRun<Result>(
-  database: Database,
-  change: Work<Result>,
-): Promise<Result> {
-  return commitChange(database, async tx => {
-    throw new DryRunRollback(await change(tx));
-  }).catch((outcome: unknown) => {
-    if (outcome instanceof DryRunRollback) return outcome.result as Result;
-    throw outcome;
-  });
 }

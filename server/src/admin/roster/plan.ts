@@ -1,106 +1,109 @@
 import { fullName } from '@care/contract';
-import type { ResidentRecord as Resident } from '../records/resident-changes';
 import { Problems, quoted } from '../problems';
 import {
   checkRecords,
   type CheckedRecords,
   type Locator,
 } from '../records/check-records';
-import { applyChanges, newcomer } from '../records/resident-changes';
-import { counted } from '../terminal';
+import type { ImportReport } from '../records/import-report';
+import {
+  guardedValues,
+  residentDetails,
+  residentDifferences,
+} from '../records/merge-resident';
+import {
+  applyChanges,
+  newcomer,
+  type ResidentChanges,
+  type ResidentRecord,
+} from '../records/resident-changes';
+import {
+  RESIDENT_FIELDS,
+  type ResidentFieldName,
+} from '../records/resident-fields';
+import type { Safeguards } from '../records/safeguards';
+import { tally } from '../sheets/tally';
 import { matchRows } from './match-rows';
 import type { RosterRow } from './read-roster';
 
-const COLUMN_NAMES: Record<string, string> = {
-  firstName: 'first name',
-  lastName: 'last name',
-  birthDate: 'birth date',
-  familyCode: 'family code',
-  memberNames: 'family members',
-  residentId: 'id',
-};
-const CHANGEABLE = [
-  'firstName',
-  'lastName',
-  'room',
-  'birthDate',
-  'status',
-  'memberNames',
-] as const;
+const columnName = (field: string): string =>
+  field in RESIDENT_FIELDS
+    ? RESIDENT_FIELDS[field as ResidentFieldName].label
+    : 'id';
 
-export interface RosterPlan {
-  records: CheckedRecords;
-  /** A line for each resident who is added, changed or absent from the file. */
-  lines: string[];
-  summary: string;
-}
+const splitOf = ({ wholeName, firstName, lastName }: RosterRow): string =>
+  wholeName === undefined
+    ? ''
+    : ` (first name ${quoted(firstName)}, last name ${quoted(lastName)})`;
 
-const columnName = (field: string): string => COLUMN_NAMES[field] ?? field;
-const shown = (value: string | string[] | null): string =>
-  [value ?? []].flat().join('; ');
-
-const withRoom = (
-  person: Pick<RosterRow, 'firstName' | 'lastName'> & { room?: string | null },
-): string => fullName(person) + (person.room ? `, room ${person.room}` : '');
-
-function additionLine(row: RosterRow): string {
-  const details = [
-    row.birthDate && `born ${row.birthDate}`,
-    row.status !== 'active' && row.status,
-    row.memberNames && `family members ${shown(row.memberNames)}`,
-  ];
-  return `Add     ${[withRoom(row), ...details].filter(Boolean).join(', ')}`;
-}
-
-function differences(row: RosterRow, before: Resident): string[] {
-  return CHANGEABLE.flatMap(field => {
-    const [from, to] = [
-      shown(before[field]),
-      shown(row[field] ?? before[field]),
-    ];
-    return from === to
-      ? []
-      : `${columnName(field)} ${quoted(from)} → ${quoted(to)}`;
-  });
+/** A roster never changes a code. Nor does an empty cell take a name away, or one column for both names split them anew. */
+function changesTo(
+  stored: ResidentRecord,
+  row: RosterRow,
+  safeguards: Safeguards,
+): ResidentChanges {
+  const {
+    place: _place,
+    id: _id,
+    wholeName,
+    firstName,
+    lastName,
+    ...values
+  } = row;
+  const isSameName = fullName(row) === fullName(stored);
+  const names =
+    wholeName === undefined
+      ? { firstName: firstName || undefined, lastName: lastName || undefined }
+      : { firstName, lastName };
+  return {
+    ...values,
+    ...(!isSameName && names),
+    ...guardedValues(safeguards, stored, { ...values, familyCode: undefined }),
+  };
 }
 
 /** What a roster would change in a setting. It refuses if any row is wrong or in doubt. */
 export function planRoster(
   rows: RosterRow[],
   settingId: string,
-  stored: Resident[],
-): RosterPlan {
+  stored: ResidentRecord[],
+  safeguards: Safeguards,
+  report: ImportReport,
+): { records: CheckedRecords; summary: string } {
   const problems = new Problems();
-  const matches = matchRows(rows, stored, problems);
+  const matches = matchRows(rows, settingId, stored, problems);
   const entries: ({ place: string } & ReturnType<typeof applyChanges>)[] = [];
-  const lines: string[] = [];
 
   for (const row of rows) {
-    const { place, id, familyCode, ...changes } = row;
+    const { place, id, wholeName: _split, ...values } = row;
     const before = matches.get(row);
     if (!before) {
-      entries.push({
-        place,
-        ...applyChanges(newcomer(settingId, id), { ...changes, familyCode }),
-      });
-      lines.push(additionLine(row));
+      entries.push({ place, ...applyChanges(newcomer(settingId, id), values) });
+      report.list(
+        'Add',
+        [fullName(row) + splitOf(row), ...residentDetails(row)].join(', '),
+      );
       continue;
     }
-    const changed = differences(row, before);
-    if (changed.length > 0) {
+    const changes = changesTo(before, row, safeguards);
+    if (
+      report.listChange(fullName(before), residentDifferences(before, changes))
+    )
       entries.push({ place, ...applyChanges(before, changes) });
-      lines.push(`Change  ${fullName(before)}: ${changed.join(', ')}`);
-    }
-    if (familyCode && familyCode !== before.familyCode)
-      lines.push(
-        `Keep    ${fullName(before)}'s family code, which is not the one in ${place}`,
+    if (row.familyCode && row.familyCode !== before.familyCode)
+      report.list(
+        'Keep',
+        `${fullName(before)}'s family code, which is not the one in ${place}`,
       );
   }
 
   const matched = new Set(matches.values());
   const absent = stored.filter(resident => !matched.has(resident));
-  for (const resident of absent)
-    lines.push(`Keep    ${withRoom(resident)}, who is not in the file`);
+  for (const { room, ...resident } of absent)
+    report.list(
+      'Keep',
+      `${fullName(resident)}${room ? `, room ${room}` : ''}, who is not in the file`,
+    );
 
   const withFamily = entries.filter(entry => entry.family);
   const locate: Locator = (kind, index, path) => {
@@ -118,7 +121,14 @@ export function planRoster(
       locate,
       problems,
     ),
-    lines,
-    summary: `${counted(rows.length, 'row')}: ${added} new, ${entries.length - added} changed, ${rows.length - entries.length} unchanged. ${counted(absent.length, 'resident')} not in the file.`,
+    summary: tally(
+      {
+        rows: rows.length,
+        added,
+        changed: entries.length - added,
+        absent: absent.length,
+      },
+      'resident',
+    ),
   };
 }

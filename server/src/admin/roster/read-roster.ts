@@ -1,60 +1,60 @@
 import type { Problems } from '../problems';
-import { readBirthDates, type DateOrder } from './birth-dates';
-import { readTable } from './table';
+import type { ImportReport } from '../records/import-report';
+import type { ResidentChanges } from '../records/resident-changes';
+import {
+  RESIDENT_FIELD_NAMES,
+  RESIDENT_FIELDS,
+  valueOf,
+} from '../records/resident-fields';
+import type { SheetFlags } from '../sheets/options';
+import { readPeople } from '../sheets/people-sheet';
+import { list, wordReader } from '../sheets/words';
 
 /** A row's values. Those of empty cells are undefined. */
-export interface RosterRow {
+export interface RosterRow extends ResidentChanges {
   place: string;
   id?: string;
   firstName: string;
   lastName: string;
-  room?: string;
-  birthDate?: string;
-  status?: 'active' | 'deactivated';
-  familyCode?: string;
-  memberNames?: string[];
+  wholeName?: string;
 }
 
-const STATUS_WORDS = new Map([
-  ['aktiv', 'active'],
-  ['inactive', 'deactivated'],
-  ['inaktiv', 'deactivated'],
-  ['deaktiviert', 'deactivated'],
-]);
+const COLUMNS = {
+  id: { label: 'id', headings: list('resident id, Bewohner-ID') },
+  ...RESIDENT_FIELDS,
+};
 
-export const splitNames = (names: string): string[] =>
-  names
-    .split(/[;|\r\n]/)
-    .map(name => name.trim())
-    .filter(Boolean);
-
-export function readRoster(
-  text: string,
-  dateOrder: DateOrder | undefined,
+export async function readRoster(
+  file: string,
+  flags: SheetFlags,
+  report: ImportReport,
   problems: Problems,
-): { rows: RosterRow[]; ignoredHeadings: string[] } {
-  const table = readTable(text, problems);
-  const birthDates = readBirthDates(
-    table.rows.map(({ place, cells }) => ({ place, text: cells.birthDate })),
-    dateOrder,
+): Promise<RosterRow[]> {
+  const { people, dates } = await readPeople(
+    file,
+    flags,
+    COLUMNS,
+    report,
     problems,
   );
-  const rows = table.rows.map(({ place, cells }, index) => {
-    const status = cells.status.toLowerCase();
+  const readers = RESIDENT_FIELD_NAMES.map(field => {
+    const { label, words, isDate } = RESIDENT_FIELDS[field];
+    const readWord = words && wordReader(label, words);
+    const read = (text: string, place: string) => {
+      if (readWord) return readWord(text, place, problems);
+      return isDate ? dates.birthDate({ place, text }) : valueOf(field, text);
+    };
+    return { field, read };
+  });
+
+  return people.map(({ cells, ...person }) => {
+    const values = readers
+      .filter(({ field }) => cells[field] && !(field in person))
+      .map(({ field, read }) => [field, read(cells[field], person.place)]);
     return {
-      place,
+      ...Object.fromEntries(values),
+      ...person,
       id: cells.id || undefined,
-      firstName: cells.firstName,
-      lastName: cells.lastName,
-      room: cells.room || undefined,
-      birthDate: birthDates[index],
-      status: (STATUS_WORDS.get(status) ??
-        (status || undefined)) as RosterRow['status'],
-      familyCode: cells.familyCode.toUpperCase() || undefined,
-      memberNames: cells.memberNames
-        ? splitNames(cells.memberNames)
-        : undefined,
     };
   });
-  return { rows, ignoredHeadings: table.ignoredHeadings };
 }

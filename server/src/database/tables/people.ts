@@ -21,6 +21,8 @@ export interface UserRow {
   displayName: string;
   /** Null until the user sets a password through a reset link. */
   passwordHash: string | null;
+  /** A digest of the last `passwordHash` that came from an import. Any other hash was set here. */
+  importedHashDigest: Generated<string | null>;
 }
 
 export interface MembershipRow {
@@ -61,10 +63,27 @@ export interface ResidentRow {
   erasedAt: string | null;
 }
 
+/** Marks a value that was set here to shut someone out, so that no import undoes it. */
+export interface SafeguardRow {
+  field:
+    | 'familyCode'
+    | 'status'
+    | 'photoConsent'
+    | 'email'
+    | 'active'
+    | 'role'
+    | 'contributorSeesCodes';
+  /** The id of the resident, user or setting; for a membership, both ids with a space between. */
+  subject: string;
+  /** 1 for a value from before there were marks, which a command or an import may have set. */
+  assumed: Flag;
+}
+
 export interface PeopleTables {
   careSettings: CareSettingRow;
   users: UserRow;
   memberships: MembershipRow;
   families: FamilyRow;
   residents: ResidentRow;
+  safeguards: SafeguardRow;
 }

@@ -1,0 +1,61 @@
+import { SetupError } from '../../config/setup-error';
+import { withInstallation } from '../installation';
+import { Problems } from '../problems';
+import { ImportReport, runImport } from '../records/import-report';
+import { storedMembers, storedSetting } from '../records/stored';
+import { writeRecords } from '../records/write-records';
+import type { SheetFlags } from '../sheets/options';
+import { planStaff } from '../staff-list/plan';
+import { readStaff } from '../staff-list/read-staff';
+import { print, printColumns } from '../terminal';
+
+export async function importStaff(
+  file: string,
+  flags: SheetFlags,
+): Promise<void> {
+  const [report, problems] = [new ImportReport(), new Problems()];
+  const rows = await readStaff(file, flags, report, problems);
+  problems.refuseIfAny();
+  if (rows.length === 0)
+    throw new SetupError(`${file} has no staff below its headings.`);
+
+  await withInstallation(({ database }) =>
+    runImport(database, flags, report, async (tx, safeguards) => {
+      await storedSetting(tx, flags.setting);
+      const { records, summary } = await planStaff(
+        tx,
+        rows,
+        flags.setting,
+        safeguards,
+        report,
+      );
+      await writeRecords(tx, records);
+      return summary;
+    }),
+  );
+}
+
+export async function listStaff({
+  setting,
+  json,
+}: {
+  setting: string;
+  json?: true;
+}): Promise<void> {
+  const members = await withInstallation(async ({ database }) => {
+    await storedSetting(database.read, setting);
+    return storedMembers(database.read, setting);
+  });
+  if (json) return print(JSON.stringify(members, null, 2));
+  printColumns([
+    ['Name', 'E-mail', 'Role', 'Status', 'Password', 'Id'],
+    ...members.map(({ displayName, email, role, active, hasPassword, id }) => [
+      displayName,
+      email,
+      role,
+      active ? 'active' : 'deactivated',
+      hasPassword ? 'set' : 'not yet set',
+      id,
+    ]),
+  ]);
+}

@@ -1,0 +1,72 @@
+// No import brings back an erased resident, their family or a message to it.
+import type { Queries } from '../../database/engine';
+import { selectByKeys } from './batches';
+import type { CheckedRecords, RecordKind } from './check-records';
+import type { ImportReport } from './import-report';
+
+export async function erasedResidentIds(tx: Queries): Promise<Set<string>> {
+  const rows = await tx
+    .selectFrom('residents')
+    .select('id')
+    .where('erasedAt', 'is not', null)
+    .execute();
+  return new Set(rows.map(row => row.id));
+}
+
+export const erasedWarning = (id: string): string =>
+  `the resident ${id} was erased, so what the file says of them was skipped. Remove it from the file; a new person needs a new id.`;
+
+export async function withoutErased(
+  tx: Queries,
+  records: CheckedRecords,
+  report: ImportReport,
+): Promise<CheckedRecords> {
+  const erased = await erasedResidentIds(tx);
+  if (erased.size === 0) return records;
+  const storedFamilies = await selectByKeys([...erased], ids =>
+    tx
+      .selectFrom('families')
+      .select(['id', 'residentId'])
+      .where('residentId', 'in', ids),
+  );
+  const residentOf = new Map(
+    [...records.families, ...storedFamilies].map(row => [
+      row.id,
+      row.residentId,
+    ]),
+  );
+
+  const skipped = new Set<string>();
+  const placesInFile = new Map<RecordKind, number[]>();
+  function kept<Item>(
+    kind: RecordKind,
+    items: Item[],
+    residentIdOf: (item: Item) => string | undefined,
+  ): Item[] {
+    const places: number[] = [];
+    placesInFile.set(kind, places);
+    return items.filter((item, index) => {
+      const id = residentIdOf(item) ?? '';
+      if (erased.has(id)) skipped.add(id);
+      else places.push(index);
+      return !erased.has(id);
+    });
+  }
+
+  const rest = {
+    residents: kept('residents', records.residents, ({ id }) => id),
+    families: kept('families', records.families, ({ id }) =>
+      residentOf.get(id),
+    ),
+    messages: kept('messages', records.messages, ({ familyId }) =>
+      residentOf.get(familyId ?? ''),
+    ),
+  };
+  for (const id of skipped) report.warnings.push(erasedWarning(id));
+  return {
+    ...records,
+    ...rest,
+    locate: (kind, index, field) =>
+      records.locate(kind, placesInFile.get(kind)?.[index] ?? index, field),
+  };
+}

@@ -1,0 +1,254 @@
+// Rosters as homes keep them. Everyone here is fictional.
+import { splitName } from '../../src/admin/sheets/whole-names';
+import { built, docBlocks, outcomeOf, type Operator } from './operator';
+import { operatorOfMaple } from './records';
+import { workbook } from './workbook';
+
+const command = (operator: Operator, content: string | Buffer, flags = '') =>
+  `residents import ${operator.file(typeof content === 'string' ? 'roster.csv' : 'Roster.XLSX', content)} --setting willow ${flags}`.trim();
+
+const listed = async (
+  operator: Operator,
+  content: string | Buffer,
+  flags = '',
+) =>
+  (await operator.run(command(operator, content, `--dry-run ${flags}`)))
+    .split('\n')
+    .slice(0, -3);
+
+test('one column for the name, with a vacant room and a total, as documented', async () => {
+  const operator = await operatorOfMaple();
+  const [roster] = docBlocks('spreadsheets.md', 'Residents', 'csv');
+  const [printed] = docBlocks('spreadsheets.md', 'Residents', 'text');
+  expect(await operator.run(command(operator, roster))).toBe(printed);
+  expect(await operator.residents('willow')).toMatchObject([
+    {
+      firstName: 'Edith',
+      lastName: 'Hale',
+      room: '1',
+      birthDate: '1934-05-17',
+      knownAs: 'Edie',
+      memberNames: ['Sue Hale'],
+    },
+  ]);
+});
+
+test('the usual headings in both languages', async () => {
+  const operator = await operatorOfMaple();
+  for (const roster of [
+    'Name;Vorname;Zimmer-Nr.;Geb.-Datum;Wohnbereich\nNovak;Jan;2;21.03.1938;WB 1',
+    'Name:;Haus Linde\n\nZi.;Name, Vorname;geb. am;Station\n2;Novak, Jan;21.3.38;WB 1\n3;frei;;WB 1\nSumme;1;;',
+    'Nachname Vorname;Zimmer;Geburtstag;Etage\nNovak Jan;2;21. März 1938;WB 1\nStand: 01.01.2026',
+    'Name,Surname,Room #,Date of Birth (dd/mm/yyyy),Wing\nJan,Novak,2,21/03/1938,WB 1\n,,3,,WB 1',
+    'Full name,Forename(s),Last Name*,Rm,Born,Unit,Known as\nMr J Novak,Jan,Novak,2,21 Mar 1938,WB 1,n/a',
+  ])
+    expect((await listed(operator, roster)).at(-1)).toMatch(
+      /^Add {5}Jan Novak( \(first name "Jan", last name "Novak"\))?, room 2, unit WB 1, born 1938-03-21$/,
+    );
+  expect(
+    await listed(
+      operator,
+      'First,Last,Wing,Floor,Next of Kin 1,Next of kin (phone),Next of Kin 2\nAnna,Frei,East,1,Eva,01632 960 100,Tom',
+    ),
+  ).toEqual(['Add     Anna Frei, unit East, 1, family members Eva; Tom']);
+});
+
+test.each([
+  ['Hale, Edith May', 'Edith May', 'Hale'],
+  ['Edith May Hale', 'Edith May', 'Hale'],
+  ['Mrs. Edith Hale', 'Edith', 'Hale'],
+  ['Hale, Dr Edith', 'Edith', 'Hale'],
+  ['Anna van der Berg', 'Anna', 'van der Berg'],
+  ['Van Nguyen', 'Van', 'Nguyen'],
+  ['John Smith, Jr.', 'John', 'Smith Jr.'],
+  ['Amartya Sen', 'Amartya', 'Sen'],
+  ['Sari', 'Sari', ''],
+])('%s is split', (whole, firstName, lastName) => {
+  expect(splitName(whole, false)).toEqual({ firstName, lastName });
+});
+
+test('a split that the operator has corrected stays, and an empty cell takes no name away', async () => {
+  const operator = await operatorOfMaple();
+  const roster = 'id,name,room\nr1,Ana Vega Ruiz,1\nr2,Sari,2';
+  await operator.run(command(operator, roster));
+  await operator.run([
+    'resident',
+    'set',
+    '--id',
+    'r1',
+    '--first-name',
+    'Ana',
+    '--last-name',
+    'Vega Ruiz',
+  ]);
+  for (const again of [roster, 'id,first name,last name\nr1,Ana,\nr2,Sari,'])
+    expect(await operator.run(command(operator, again))).toContain(
+      '0 changed, 2 unchanged',
+    );
+});
+
+test('nobody who has died or left is active', async () => {
+  const operator = await operatorOfMaple();
+  const nextYear = new Date().getFullYear() + 1;
+  expect(
+    await listed(
+      operator,
+      `Forename(s),Surname,Status,Discharge date,Deceased
+Ada,Quist,Current,,No
+Bo,Rask,Discharged,2025-11-02,
+Cy,Sand,,03/04/24,
+Di,Toft,Current,,Yes
+Ed,Ulm,Verstorben,,
+Flo,Vik,Respite,${nextYear}-12-01,-`,
+    ),
+  ).toEqual([
+    'Note    Row 5 says "Current", but is deactivated for its date of leaving, "Yes"',
+    `Note    Row 7 leaves on ${nextYear}-12-01. Import the file again then`,
+    'Add     Ada Quist',
+    'Add     Bo Rask, deactivated',
+    'Add     Cy Sand, deactivated',
+    'Add     Di Toft, deactivated',
+    'Add     Ed Ulm, deactivated',
+    'Add     Flo Vik',
+  ]);
+});
+
+test('what could be misread stops the import', async () => {
+  const operator = await operatorOfMaple();
+  for (const [roster, cause] of [
+    [
+      'name,room\nGround Floor,\nIda Brandt,1',
+      /^Row 2: "Ground Floor" stands alone/,
+    ],
+    [
+      'room,name\n1,Ida Brandt\nDischarged 2025:,\n2,Otto Lange',
+      /^Row 3: "Discharged 2025:" stands alone/,
+    ],
+    [
+      'name,room\nIda Brandt,1\nname,date of death\nOtto Lange,2025-01-01',
+      /^Row 3: other headings/,
+    ],
+    ['name,room,DOB\nVacant,1,1930-01-01', /^Row 2: .*but no name/],
+    ['name,room\n"Brandt, Ida, Otto",1', /^Row 2: .*several commas/],
+    [
+      'name,room\nIda Brandt,#REF!',
+      /^Row 2, room: "#REF!" is a spreadsheet's error/,
+    ],
+    [
+      'name,Sterbedatum\nIda Brandt,im Mai',
+      /^Row 2: the date of leaving "im Mai" is not a date/,
+    ],
+    [
+      'name,Date discharged or died\nIda Brandt,2025-01-01',
+      /may hold the date of leaving/,
+    ],
+  ] as const)
+    expect(await operator.refusal(command(operator, roster))).toMatch(cause);
+});
+
+test('exactly 50,000 residents are taken, with a title and a total besides', async () => {
+  const operator = await operatorOfMaple();
+  const letters = (number: number) =>
+    String(number).replace(/\d/g, digit => 'bcdfghjklm'[digit]);
+  const roster = (count: number) =>
+    [
+      'Residents',
+      'first name,last name',
+      ...Array.from({ length: count }, (_, at) => `Ida,A${letters(at)}`),
+      `Total,${count}`,
+    ].join('\n');
+  expect(
+    await operator.run(command(operator, roster(50_000), '--dry-run')),
+  ).toContain('50,000 rows: 50000 new');
+  expect(await operator.refusal(command(operator, roster(50_001)))).toMatch(
+    /more than 50,000 rows/,
+  );
+});
+
+describe('.xlsx', () => {
+  const ROSTER = [
+    ['Willow residents'],
+    [],
+    ['Vorname', 'Name', 'Zimmer', 'Geburtsdatum', 'Verstorben'],
+    ['Stanisław', 'Weiß', 12, new Date('1938-03-01'), false],
+    ['Renée', 'Lefèvre', '007', new Date('1941-02-04T23:30Z'), true],
+  ];
+  const ADDED = [
+    'Add     Stanisław Weiß, room 12, born 1938-03-01',
+    'Add     Renée Lefèvre, room 007, born 1941-02-04, deactivated',
+  ];
+
+  test.each(['America/Los_Angeles', 'Pacific/Auckland'])(
+    'date cells are the same days in %s',
+    async TZ => {
+      const operator = await operatorOfMaple();
+      const strict = (xml: string) =>
+        xml.replace(
+          /<c r="D4".*?<\/c>/,
+          '<c r="D4" t="d"><v>1938-03-01T00:00:00</v></c>',
+        );
+      for (const rewrite of [undefined, strict]) {
+        const args = command(
+          operator,
+          await workbook({ Roster: ROSTER }, rewrite),
+          '--dry-run',
+        ).split(' ');
+        const { stdout } = await outcomeOf(
+          operator.start(process.execPath, [built('admin'), ...args], {
+            env: { ...operator.env, TZ },
+          }),
+        );
+        expect(stdout.split('\n').slice(0, 2)).toEqual(ADDED);
+      }
+    },
+  );
+
+  test('the sheet with the list is found, and one of several has to be named', async () => {
+    const operator = await operatorOfMaple();
+    expect(
+      await listed(
+        operator,
+        await workbook({ Notes: [['Read me']], Roster: ROSTER }),
+      ),
+    ).toEqual(ADDED);
+    const two = await workbook({
+      Leavers: [['Name'], ['Otto Lange']],
+      Roster: ROSTER,
+    });
+    expect(await operator.refusal(command(operator, two))).toMatch(
+      /"Leavers", "Roster". Name one with --sheet/,
+    );
+    expect(
+      await operator.refusal(command(operator, two, '--sheet Other')),
+    ).toMatch(/no sheet "Other"/);
+    expect(await listed(operator, two, '--sheet Roster')).toEqual(ADDED);
+  });
+
+  test('a file that is damaged, of another kind or huge once unpacked is refused', async () => {
+    const operator = await operatorOfMaple();
+    const whole = await workbook({ Roster: ROSTER });
+    const farCell =
+      '<row r="1048576"><c r="XFD1048576"><v>1</v></c></row></sheetData>';
+    for (const [content, cause] of [
+      [whole.subarray(0, whole.length / 2), /is damaged/],
+      [Buffer.from('name\nIda Brandt'), /is not an .xlsx workbook/],
+      [Buffer.alloc(0), /is not an .xlsx workbook/],
+      [
+        await workbook({ Roster: ROSTER }, xml =>
+          xml.replace('</sheetData>', farCell),
+        ),
+        /too large once unpacked/,
+      ],
+      [
+        await workbook({ Roster: Array(400).fill(['x'.repeat(30_000)]) }),
+        /too large once unpacked/,
+      ],
+    ] as const)
+      expect(await operator.refusal(command(operator, content))).toMatch(cause);
+    expect(
+      await operator.refusal(
+        `residents import ${operator.file('old.xls', '')} --setting willow`,
+      ),
+    ).toMatch(/Save the sheet as .xlsx/);
+  });
+});
