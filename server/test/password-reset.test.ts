@@ -1,12 +1,11 @@
-import { once } from 'node:events';
 import { readFileSync, statSync } from 'node:fs';
 import { join } from 'node:path';
-import { text } from 'node:stream/consumers';
-import { SMTPServer } from 'smtp-server';
-import { BackgroundWork } from '../src/common/background-work';
 import { HOUR, MINUTE, timestamp } from '../src/common/time';
 import { dataPaths } from '../src/config/data-dir';
+import { endAllSignIns } from '../src/sign-in/account-access';
+import { ALL_ADDRESSES, recordAttempt } from '../src/sign-in/rate-limit';
 import { PASSWORD, STAFF } from './support/fixtures';
+import { MAIL_FROM as from, mailServerForEachTest, mailTried, makeMailDue } from './support/mail-server';
 import {
   atOnce,
   filesIn,
@@ -20,35 +19,18 @@ import { freePort } from './support/waiting';
 
 const { email } = STAFF.regular;
 const NEW_PASSWORD = `new ${PASSWORD}`;
-const from = 'Maple Office <office@example.org>';
 
 const forgot = ({ standIn }: Home, address = email) =>
   standIn.anonymous.post('/auth/forgot-password', { email: address });
 const mailDone = ({ standIn }: Home) =>
-  standIn.app.get(BackgroundWork).finished();
+  mailTried(standIn);
+const queued = ({ standIn }: Home) => standIn.database.read.selectFrom('queuedMail').selectAll().execute();
 
 describe('through a mail server', () => {
-  let inbox: { to: string[]; raw: string }[];
-  let accepting: Promise<void>;
-  const mailServer = new SMTPServer({
-    disabledCommands: ['STARTTLS', 'AUTH'],
-    disableReverseLookup: true,
-    async onData(stream, { envelope }, accept) {
-      const raw = await text(stream);
-      await accepting;
-      inbox.push({ to: envelope.rcptTo.map(({ address }) => address), raw });
-      accept();
-    },
-  });
-  beforeAll(() => once(mailServer.listen(0, '127.0.0.1'), 'listening'));
-  beforeEach(() => {
-    inbox = [];
-  });
-  afterAll(() => new Promise(closed => mailServer.close(closed)));
-
+  const mail = mailServerForEachTest();
   const home = homeForEachTest(() => ({
     publicUrl: 'https://messages.example.org',
-    smtp: { url: `smtp://127.0.0.1:${mailServer.server.address().port}`, from },
+    smtp: mail.smtp(),
   }));
   const reset = (token: string, password = NEW_PASSWORD) =>
     home.standIn.anonymous.post('/auth/reset-password', { token, password });
@@ -58,15 +40,19 @@ describe('through a mail server', () => {
   async function mailedToken(): Promise<string> {
     expect((await forgot(home, ` ${email.toUpperCase()}`)).status).toBe(204);
     await mailDone(home);
+    return latestToken();
+  }
+
+  function latestToken(): string {
     const link = /^https:\/\/messages\.example\.org\/app\/#reset=(\S+)/m;
-    return link.exec(inbox.at(-1).raw)[1];
+    return link.exec(mail.inbox.at(-1).text)[1];
   }
 
   test('the link sets a password, ends every sign-in and lifts a pause', async () => {
     await atOnce(10, () => signIn('a guess'));
     const token = await mailedToken();
-    expect(inbox).toMatchObject([
-      { to: [email], raw: expect.stringContaining(`From: ${from}`) },
+    expect(mail.inbox).toMatchObject([
+      { to: [email], text: expect.stringContaining(`From: ${from}`) },
     ]);
     expect((await reset(token)).status).toBe(204);
 
@@ -112,26 +98,107 @@ describe('through a mail server', () => {
 
   test('the reply does not wait for the mail server', async () => {
     let accept: () => void;
-    accepting = new Promise(resolve => (accept = resolve));
+    mail.accepting = new Promise(resolve => (accept = resolve));
     expect((await forgot(home)).status).toBe(204);
-    expect(inbox).toEqual([]);
+    expect(mail.inbox).toEqual([]);
     accept();
     await mailDone(home);
-    expect(inbox).toHaveLength(1);
+    expect(mail.inbox).toHaveLength(1);
+  });
+
+  test('a link can be checked without using it up', async () => {
+    const token = await mailedToken();
+    const check = () => home.standIn.anonymous.post('/auth/check-reset-link', { token });
+    expect((await check()).status).toBe(204);
+    expect((await reset(token)).status).toBe(204);
+    expect(await check()).toMatchObject(invalid('token'));
   });
 
   test.each([
-    [email, 5],
-    ['nobody@example.org', 0],
-  ])(
-    '%s may ask five times an hour, and gets %i e-mails',
-    async (address, mails) => {
-      const replies = await atOnce(6, () => forgot(home, address));
-      expect(statusesOf(replies)).toEqual([204, 204, 204, 204, 204, 429]);
+    [email, true],
+    ['nobody@example.org', false],
+  ])('%s may ask five times an hour', async (address, getsMail) => {
+    const replies = await atOnce(6, () => forgot(home, address));
+    expect(statusesOf(replies)).toEqual([204, 204, 204, 204, 204, 429]);
+    await mailDone(home);
+    expect(mail.inbox.length > 0).toBe(getsMail);
+  });
+
+  test('the 200th e-mail of an hour is the last, and unknown addresses use none up', async () => {
+    await home.standIn.database.write(async tx => {
+      for (let n = 0; n < 199; n++) await recordAttempt(tx, 'reset_mail', ALL_ADDRESSES);
+    });
+    await atOnce(5, n => forgot(home, `nobody${n}@example.org`));
+    await mailedToken();
+    for (const address of [STAFF.admin.email, 'nobody@example.org'])
+      expect(await forgot(home, address)).toMatchObject(refused('slow_down'));
+    await mailDone(home);
+    expect(mail.inbox).toHaveLength(1);
+  });
+
+  describe('that says "try later"', () => {
+    beforeEach(async () => {
+      mail.refusal = 451;
+      await forgot(home);
       await mailDone(home);
-      expect(inbox).toHaveLength(mails);
-    },
-  );
+      mail.refusal = null;
+    });
+    async function tryAgain(change?: object) {
+      await makeMailDue(home.standIn.database, change);
+      await mailDone(home);
+    }
+
+    test('the e-mail goes after a wait, once, with a link that works', async () => {
+      await mailDone(home);
+      expect(mail.inbox).toEqual([]);
+      const [{ nextTryAt, expiresAt }] = await queued(home);
+      expect(nextTryAt <= timestamp(MINUTE)).toBe(true);
+      expect(expiresAt > timestamp(55 * MINUTE) && expiresAt <= timestamp(HOUR)).toBe(true);
+
+      await tryAgain();
+      await tryAgain();
+      expect(mail.inbox).toHaveLength(1);
+      expect((await reset(latestToken())).status).toBe(204);
+    });
+
+    test('the log has the status, and not the address that the mail server repeated', () => {
+      const log = home.standIn.logLines.join();
+      expect(log).toMatch(/"responseCode":451.*will be tried again/);
+      expect(log).not.toContain('example.org');
+    });
+
+    test('asking again meanwhile makes one e-mail', async () => {
+      await mailedToken();
+      await tryAgain();
+      expect(mail.inbox).toHaveLength(1);
+    });
+
+    test('after an hour it is given up', async () => {
+      await tryAgain({ expiresAt: timestamp(-1) });
+      expect([mail.inbox, await queued(home)]).toEqual([[], []]);
+      expect(home.standIn.logLines.join()).toContain('given up');
+    });
+
+    test('a refusal for good ends the tries', async () => {
+      mail.refusal = 550;
+      await tryAgain();
+      expect(await queued(home)).toEqual([]);
+    });
+  });
+
+  test.each([
+    ['--sign-out', () => home.standIn.endSignIns('rita')],
+    ['a restore', () => home.standIn.database.write(endAllSignIns)],
+  ])('%s ends a mailed link, and one that is still to be mailed', async (_, end) => {
+    const token = await mailedToken();
+    mail.refusal = 451;
+    await forgot(home);
+    await mailDone(home);
+    await end();
+    expect(await reset(token)).toMatchObject(invalid('token'));
+    expect(await queued(home)).toEqual([]);
+    expect(await home.regular.get('/me')).toMatchObject(refused('signed_out'));
+  });
 
   test.each([
     'rita@example.org\r\nbcc: other@example.org',
@@ -146,8 +213,8 @@ describe('through a mail server', () => {
     );
     await forgot(home, odd);
     await mailDone(home);
-    expect(inbox.flatMap(mail => mail.to)).not.toContain('other@example.org');
-    expect(inbox.map(mail => mail.raw).join()).not.toMatch(/^bcc:/im);
+    expect(mail.inbox.flatMap(({ to }) => to)).not.toContain('other@example.org');
+    expect(mail.inbox.map(({ text }) => text).join()).not.toMatch(/^bcc:/im);
   });
 });
 
@@ -164,7 +231,7 @@ describe('with the mail server down', () => {
     expect((await forgot(home)).status).toBe(204);
     await mailDone(home);
     const log = home.standIn.logLines.join();
-    expect(log).toMatch(/ECONNREFUSED.*Sending a reset e-mail failed/);
+    expect(log).toMatch(/ECONNREFUSED.*will be tried again/);
     expect(log).not.toMatch(/mail-secret|reset=/);
   });
 });

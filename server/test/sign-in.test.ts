@@ -1,4 +1,5 @@
 import { JwtService } from '@nestjs/jwt';
+import bcrypt from 'bcrypt';
 import { DAY, MINUTE, timestamp } from '../src/common/time';
 import { HousekeepingService } from '../src/housekeeping/housekeeping.service';
 import { replacePassword } from '../src/sign-in/account-access';
@@ -6,7 +7,9 @@ import { passwordHashOf } from '../src/sign-in/password-hash';
 import { loadSigningKey } from '../src/access/signing-key';
 import { HttpCaller } from './support/caller';
 import { PASSWORD, STAFF } from './support/fixtures';
+import { startStandIn } from './support/stand-in';
 import { atOnce, homeForEachTest, refused, statusesOf } from './support/suite';
+import { eventually } from './support/waiting';
 
 const home = homeForEachTest();
 const { email } = STAFF.regular;
@@ -120,6 +123,33 @@ describe('the pause', () => {
   });
 });
 
+describe('a flood of guesses', () => {
+  afterEach(() => jest.restoreAllMocks());
+
+  test('at unknown addresses costs no password check', async () => {
+    const compare = jest.spyOn(bcrypt, 'compare');
+    const replies = await atOnce(120, n => signIn(`${n}@example.org`, 'a guess'));
+    expect(new Set(statusesOf(replies))).toEqual(new Set([401]));
+    expect(compare).not.toHaveBeenCalled();
+  });
+
+  test('at one known address leaves a colleague room', async () => {
+    let release: (fits: boolean) => void;
+    const held = new Promise(resolve => (release = resolve));
+    const { compare } = bcrypt;
+    const checks = jest
+      .spyOn(bcrypt, 'compare')
+      .mockImplementation((typed, hash) => typed === 'a guess' ? held : compare(typed, hash));
+    const guessing = atOnce(30, () => signIn(email, 'a guess'));
+    await eventually(() => checks.mock.calls.length > 0);
+    expect((await signIn(STAFF.admin.email, PASSWORD)).status).toBe(200);
+
+    release(false);
+    await guessing;
+    expect(checks).toHaveBeenCalledTimes(11);
+  });
+});
+
 describe('tokens', () => {
   test('an access token lasts 15 minutes, and only ours are accepted', async () => {
     const jwt = new JwtService();
@@ -165,6 +195,15 @@ describe('tokens', () => {
     expect(await refresh()).toMatchObject(refused('signed_out'));
     expect(await home.regular.get('/me')).toMatchObject(refused('signed_out'));
     expect((await otherDevice.get('/me')).status).toBe(200);
+  });
+
+  test('two servers in one process each accept their own tokens alone', async () => {
+    const other = await startStandIn();
+    const there = await other.signIn(STAFF.regular);
+    const replies = [there.get('/me'), home.regular.get('/me'), meWith(there.tokens.accessToken)];
+    const statuses = (await Promise.all(replies)).map(reply => reply.status);
+    await other.stop();
+    expect(statuses).toEqual([200, 200, 401]);
   });
 
   test('the database holds no refresh token and no typed address', async () => {

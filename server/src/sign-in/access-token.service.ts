@@ -1,1 +1,0 @@
-export { AccessTokenService } from '../access/access-token.service';
