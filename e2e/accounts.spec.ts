@@ -1,14 +1,11 @@
-import { readdirSync, readFileSync } from 'node:fs';
+import { readdirSync, readFileSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
-import { expect, SETTINGS, STAFF, test } from './support/test';
+import { expect, PASSWORD, SETTINGS, STAFF, test } from './support/test';
 
 function resetLinkIn(dataDir: string): string {
   const folder = join(dataDir, 'mail');
   const name = readdirSync(folder).find(file => file.endsWith('.eml'));
-  const mail = readFileSync(join(folder, name), 'utf8')
-    .replace(/=\r?\n/g, '')
-    .replace(/=3D/g, '=');
-  return /http\S+/.exec(mail)[0];
+  return /http\S+/.exec(readFileSync(join(folder, name), 'utf8'))[0];
 }
 
 test('a wrong password gets one clear message', async ({ phoneOf }) => {
@@ -45,11 +42,77 @@ test('a forgotten password, from the link to a new sign-in', async ({
   await phone.signIn(STAFF.regular.email, 'a new and longer one');
   await expect(phone.entry('Message to all')).toBeVisible();
 
+  // The used link says so at once, and a fresh one then works in the same tab.
+  rmSync(join(home.storage.dataDir, 'mail'), { recursive: true });
   await phone.page.goto(link);
-  await choose('yet another long one');
   await expect(phone.page.getByRole('alert')).toContainText(
     'used or has expired',
   );
+  await phone.field('E-mail').fill(STAFF.regular.email);
+  await phone.tap('Send reset link');
+  await expect(() => void (link = resetLinkIn(home.storage.dataDir))).toPass();
+  await phone.page.goto(link);
+  await expect(phone.field('New password')).toBeVisible();
+  await expect(phone.page.getByRole('alert')).toHaveCount(0);
+
+  await phone.tap('Back to sign-in');
+  await expect(phone.button('Sign in')).toBeVisible();
+});
+
+test('a pause says how long it is', async ({ home, phoneOf }) => {
+  const { email } = STAFF.regular;
+  const caller = await home.api(STAFF.regular);
+  for (let n = 0; n < 5; n++)
+    await caller.post('/auth/forgot-password', { email });
+  const phone = await phoneOf(null);
+  await phone.field('E-mail').fill(email);
+  await phone.tap('Forgot password?');
+  await phone.tap('Send reset link');
+  await expect(phone.page.getByRole('alert')).toHaveText(
+    /Please wait (5\d|60) minutes/,
+  );
+});
+
+test('a message written in the garden goes out after the phone has changed hands', async ({
+  home,
+  phoneOf,
+}) => {
+  const phone = await phoneOf(STAFF.regular);
+  await phone.installed();
+  await phone.setNetwork('none');
+  await phone.send('Tulips are out');
+  await phone.tap('Rita Example, Switch user');
+  await expect(phone.dialog).toContainText('still goes out');
+  await phone.tap('Switch user', phone.dialog);
+  await phone.reopen();
+  await expect(
+    phone.text('Rita Example has 1 message still to go'),
+  ).toBeVisible();
+
+  await phone.setNetwork('cellular');
+  await phone.signIn(STAFF.contributor.email, PASSWORD);
+  const count = phone.text('1 message to send for a colleague');
+  await expect(count).toBeVisible();
+  await phone.setNetwork('wifi');
+  await expect(count).toBeHidden();
+  await expect(phone.text(/Tulips|Rita|Sent for approval/)).toHaveCount(0);
+  const admin = await home.api(STAFF.admin);
+  expect((await admin.get('/messages?view=review')).body.items).toMatchObject([
+    { text: 'Tulips are out', authorName: 'Rita Example' },
+  ]);
+});
+
+test('a login page is named, and Sign out says what may have arrived', async ({
+  phoneOf,
+}) => {
+  const phone = await phoneOf(STAFF.regular);
+  await phone.context.route(/\/(me|messages|residents|walls)\b/, route =>
+    route.fulfill({ contentType: 'text/html', body: '<h1>Guest Wi-Fi</h1>' }),
+  );
+  await phone.send('Tulips are out');
+  await expect(phone.text('This Wi-Fi wants you to log in')).toBeVisible();
+  await phone.go('Settings', 'Sign out');
+  await expect(phone.dialog).toContainText('1 message may have arrived');
 });
 
 test('the picker gives each setting’s role and pending count, outbox included', async ({
@@ -70,7 +133,7 @@ test('the picker gives each setting’s role and pending count, outbox included'
   );
 });
 
-test('the language follows the device until the user chooses', async ({
+test('the language follows the device until the user chooses, and the next person does not inherit it', async ({
   phoneOf,
 }) => {
   const phone = await phoneOf(null, { locale: 'de-AT' });
@@ -85,4 +148,11 @@ test('the language follows the device until the user chooses', async ({
   await chooser.go('Bewohner', 'Anna Sample');
   await expect(chooser.text('1. März 1938')).toBeVisible();
   await expect(chooser.page.locator('html')).toHaveAttribute('lang', 'de');
+
+  await chooser.reopen();
+  await chooser.tap('Ada Example, Benutzer wechseln');
+  await chooser.signIn(STAFF.regular.email, PASSWORD);
+  await chooser.tap('Rita Example, Switch user');
+  await chooser.signIn(STAFF.admin.email, PASSWORD);
+  await expect(chooser.entry('Bewohner')).toBeVisible();
 });

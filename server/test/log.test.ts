@@ -17,7 +17,9 @@ describe('Nest’s own', () => {
     logger.log('Mapped a route');
     logger.warn('Unsupported path');
     logger.error(new Error('Broken'));
-    const lines = home.standIn.logLines.slice(before).map(line => JSON.parse(line));
+    const lines = home.standIn.logLines
+      .slice(before)
+      .map(line => JSON.parse(line));
     expect(lines.filter(line => line.msg !== 'request')).toMatchObject([
       { level: 'warn', context: 'Router', msg: 'Unsupported path' },
       { level: 'error', error: { message: 'Broken' } },
@@ -30,15 +32,24 @@ describe('a reader that stalls', () => {
 
   test('holds up neither requests nor a stop', async () => {
     const PORT = String(await freePort());
-    const server = spawn(process.execPath, [join(__dirname, '../dist/main.js')], {
-      stdio: ['ignore', 'pipe', 'ignore'],
-      env: { PORT, DATA_DIR: storage.dataDir, DATABASE_URL: storage.databaseUrl ?? '' },
-    });
+    const server = spawn(
+      process.execPath,
+      [join(__dirname, '../dist/main.js')],
+      {
+        stdio: ['ignore', 'pipe', 'ignore'],
+        env: {
+          PORT,
+          DATA_DIR: storage.dataDir,
+          DATABASE_URL: storage.databaseUrl ?? '',
+        },
+      },
+    );
     try {
       const caller = new HttpCaller(`http://127.0.0.1:${PORT}`);
       await once(server.stdout, 'readable');
       // Their lines are more than the pipe holds.
-      for (let round = 0; round < 100; round++) await atOnce(30, () => caller.get('/me'));
+      for (let round = 0; round < 100; round++)
+        await atOnce(30, () => caller.get('/me'));
       expect((await caller.get('/health')).status).toBe(200);
       server.kill('SIGTERM');
       await eventually(() => server.exitCode !== null);

@@ -13,7 +13,10 @@ function send(server: typeof plain, host: string, query = '') {
   const SMTP_URL = `smtp://office:secret@${host}:${server.port()}${query}`;
   const config = readServerConfig({ SMTP_URL, MAIL_FROM });
   const content = { subject: 'Test', lines: ['Hello'] };
-  return new Mailer(config, openServerLog('silent')).send('rita@example.org', content);
+  return new Mailer(config, openServerLog('silent')).send(
+    'rita@example.org',
+    content,
+  );
 }
 
 test('loopback needs no TLS', async () => {
@@ -21,16 +24,25 @@ test('loopback needs no TLS', async () => {
   expect(plain.inbox).toMatchObject([{ secure: false }]);
 });
 
-test.each(['', '?requireTLS=false', '?ignoreTLS=true', '?opportunisticTLS=true'])(
+test.each([
+  '',
+  '?requireTLS=false',
+  '?ignoreTLS=true',
+  '?opportunisticTLS=true',
+])(
   'any other host gets neither password nor e-mail without STARTTLS (URL ending in %j)',
   async query => {
-    await expect(send(plain, ELSEWHERE, query)).rejects.toMatchObject({ code: 'ETLS' });
+    await expect(send(plain, ELSEWHERE, query)).rejects.toMatchObject({
+      code: 'ETLS',
+    });
     expect([plain.passwords, plain.inbox]).toEqual([[], []]);
   },
 );
 
 test('with STARTTLS it gets them, if its certificate is trusted', async () => {
-  await expect(send(withTls, ELSEWHERE)).rejects.toMatchObject({ code: 'ESOCKET' });
+  await expect(send(withTls, ELSEWHERE)).rejects.toMatchObject({
+    code: 'ESOCKET',
+  });
   expect(withTls.passwords).toEqual([]);
   await send(withTls, ELSEWHERE, '?tls.rejectUnauthorized=false');
   expect(withTls.inbox).toMatchObject([{ secure: true }]);

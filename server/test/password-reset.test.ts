@@ -5,7 +5,12 @@ import { dataPaths } from '../src/config/data-dir';
 import { endAllSignIns } from '../src/sign-in/account-access';
 import { ALL_ADDRESSES, recordAttempt } from '../src/sign-in/rate-limit';
 import { PASSWORD, STAFF } from './support/fixtures';
-import { MAIL_FROM as from, mailServerForEachTest, mailTried, makeMailDue } from './support/mail-server';
+import {
+  MAIL_FROM as from,
+  mailServerForEachTest,
+  mailTried,
+  makeMailDue,
+} from './support/mail-server';
 import {
   atOnce,
   filesIn,
@@ -22,9 +27,9 @@ const NEW_PASSWORD = `new ${PASSWORD}`;
 
 const forgot = ({ standIn }: Home, address = email) =>
   standIn.anonymous.post('/auth/forgot-password', { email: address });
-const mailDone = ({ standIn }: Home) =>
-  mailTried(standIn);
-const queued = ({ standIn }: Home) => standIn.database.read.selectFrom('queuedMail').selectAll().execute();
+const mailDone = ({ standIn }: Home) => mailTried(standIn);
+const queued = ({ standIn }: Home) =>
+  standIn.database.read.selectFrom('queuedMail').selectAll().execute();
 
 describe('through a mail server', () => {
   const mail = mailServerForEachTest();
@@ -108,7 +113,8 @@ describe('through a mail server', () => {
 
   test('a link can be checked without using it up', async () => {
     const token = await mailedToken();
-    const check = () => home.standIn.anonymous.post('/auth/check-reset-link', { token });
+    const check = () =>
+      home.standIn.anonymous.post('/auth/check-reset-link', { token });
     expect((await check()).status).toBe(204);
     expect((await reset(token)).status).toBe(204);
     expect(await check()).toMatchObject(invalid('token'));
@@ -126,7 +132,8 @@ describe('through a mail server', () => {
 
   test('the 200th e-mail of an hour is the last, and unknown addresses use none up', async () => {
     await home.standIn.database.write(async tx => {
-      for (let n = 0; n < 199; n++) await recordAttempt(tx, 'reset_mail', ALL_ADDRESSES);
+      for (let n = 0; n < 199; n++)
+        await recordAttempt(tx, 'reset_mail', ALL_ADDRESSES);
     });
     await atOnce(5, n => forgot(home, `nobody${n}@example.org`));
     await mailedToken();
@@ -153,7 +160,9 @@ describe('through a mail server', () => {
       expect(mail.inbox).toEqual([]);
       const [{ nextTryAt, expiresAt }] = await queued(home);
       expect(nextTryAt <= timestamp(MINUTE)).toBe(true);
-      expect(expiresAt > timestamp(55 * MINUTE) && expiresAt <= timestamp(HOUR)).toBe(true);
+      expect(
+        expiresAt > timestamp(55 * MINUTE) && expiresAt <= timestamp(HOUR),
+      ).toBe(true);
 
       await tryAgain();
       await tryAgain();
@@ -189,16 +198,21 @@ describe('through a mail server', () => {
   test.each([
     ['--sign-out', () => home.standIn.endSignIns('rita')],
     ['a restore', () => home.standIn.database.write(endAllSignIns)],
-  ])('%s ends a mailed link, and one that is still to be mailed', async (_, end) => {
-    const token = await mailedToken();
-    mail.refusal = 451;
-    await forgot(home);
-    await mailDone(home);
-    await end();
-    expect(await reset(token)).toMatchObject(invalid('token'));
-    expect(await queued(home)).toEqual([]);
-    expect(await home.regular.get('/me')).toMatchObject(refused('signed_out'));
-  });
+  ])(
+    '%s ends a mailed link, and one that is still to be mailed',
+    async (_, end) => {
+      const token = await mailedToken();
+      mail.refusal = 451;
+      await forgot(home);
+      await mailDone(home);
+      await end();
+      expect(await reset(token)).toMatchObject(invalid('token'));
+      expect(await queued(home)).toEqual([]);
+      expect(await home.regular.get('/me')).toMatchObject(
+        refused('signed_out'),
+      );
+    },
+  );
 
   test.each([
     'rita@example.org\r\nbcc: other@example.org',
@@ -213,7 +227,9 @@ describe('through a mail server', () => {
     );
     await forgot(home, odd);
     await mailDone(home);
-    expect(mail.inbox.flatMap(({ to }) => to)).not.toContain('other@example.org');
+    expect(mail.inbox.flatMap(({ to }) => to)).not.toContain(
+      'other@example.org',
+    );
     expect(mail.inbox.map(({ text }) => text).join()).not.toMatch(/^bcc:/im);
   });
 });

@@ -30,7 +30,10 @@ function documentedConfig(port: number): string {
     .replace('443 ssl', `127.0.0.1:${port}`)
     .replace(/ssl_certificate.*/g, '')
     .replace('http://127.0.0.1:3000', home.standIn.url)
-    .replace(/(client_body_timeout|send_timeout) 120s/g, `$1 ${STALL_SECONDS}s`);
+    .replace(
+      /(client_body_timeout|send_timeout) 120s/g,
+      `$1 ${STALL_SECONDS}s`,
+    );
   const tempPaths = ['client_body', 'proxy', 'fastcgi', 'uwsgi', 'scgi'].map(
     kind => `${kind}_temp_path ${kind};`,
   );
@@ -43,10 +46,14 @@ beforeAll(async () => {
   proxyUrl = `http://127.0.0.1:${port}`;
   folder = mkdtempSync(join(tmpdir(), 'care-nginx-'));
   writeFileSync(join(folder, 'nginx.conf'), documentedConfig(port));
-  nginx = spawn('nginx', ['-p', folder, '-c', 'nginx.conf', '-e', 'error.log'], {
-    env: { PATH: `${process.env.PATH}:/usr/sbin` },
-    stdio: 'inherit',
-  });
+  nginx = spawn(
+    'nginx',
+    ['-p', folder, '-c', 'nginx.conf', '-e', 'error.log'],
+    {
+      env: { PATH: `${process.env.PATH}:/usr/sbin` },
+      stdio: 'inherit',
+    },
+  );
   await once(nginx, 'spawn');
   await eventually(() => fetch(`${proxyUrl}/health`).catch(() => null));
 });
@@ -56,7 +63,10 @@ afterAll(async () => {
 });
 
 /** Sends so many fiftieths of an upload, over twice the stall time for all of them. Resolves to the status. */
-async function trickle(url: string, pieces: number): Promise<number | 'cut off'> {
+async function trickle(
+  url: string,
+  pieces: number,
+): Promise<number | 'cut off'> {
   const form = new Response(photoForm(await plainJpeg()));
   const body = Buffer.from(await form.arrayBuffer());
   const upload = request(`${url}/media`, {
@@ -80,11 +90,16 @@ async function trickle(url: string, pieces: number): Promise<number | 'cut off'>
   return outcome;
 }
 
-const slowAndStalled = (url: string) => Promise.all([trickle(url, PIECES), trickle(url, 5)]);
+const slowAndStalled = (url: string) =>
+  Promise.all([trickle(url, PIECES), trickle(url, 5)]);
 
 test('the server limits silence and never a whole request', async () => {
   const { timeout, requestTimeout, headersTimeout } = httpServer();
-  expect([timeout, requestTimeout, headersTimeout]).toEqual([120 * SECOND, 0, 60 * SECOND]);
+  expect([timeout, requestTimeout, headersTimeout]).toEqual([
+    120 * SECOND,
+    0,
+    60 * SECOND,
+  ]);
   httpServer().timeout = STALL_SECONDS * SECOND;
   const outcomes = await slowAndStalled(home.standIn.url);
   httpServer().timeout = timeout;
@@ -103,7 +118,8 @@ test('nginx passes on the largest photo, our header and our refusals', async () 
   const refusal = await caller.get('/messages?view=review');
   expect(uploaded.status).toBe(201);
   expect(refusal).toMatchObject(refused('forbidden'));
-  for (const { headers } of [uploaded, refusal]) expect(headers.get(SERVER_HEADER)).toBe('1');
+  for (const { headers } of [uploaded, refusal])
+    expect(headers.get(SERVER_HEADER)).toBe('1');
 });
 
 test('nginx’s own error is a 502 without our header', async () => {

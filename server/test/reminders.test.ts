@@ -5,7 +5,11 @@ import { openServerLog } from '../src/logging/server-log';
 import { RemindersService } from '../src/reminders/reminders.service';
 import { startServer } from '../src/start-server';
 import { messageRow, RESIDENTS, STAFF } from './support/fixtures';
-import { mailServerForEachTest, mailTried, makeMailDue } from './support/mail-server';
+import {
+  mailServerForEachTest,
+  mailTried,
+  makeMailDue,
+} from './support/mail-server';
 import { homeForEachTest } from './support/suite';
 
 const mail = mailServerForEachTest();
@@ -15,8 +19,7 @@ const home = homeForEachTest(() => ({
 }));
 
 /** Maple's two administrators. */
-const ADMINS = [STAFF.admin.email, STAFF.regular.email].sort();
-beforeEach(() => home.standIn.setRole('rita', 'maple', 'admin'));
+const ADMINS = ['ada@example.org', 'ben@example.org'];
 
 async function waitingFor(age: number) {
   const row = messageRow({
@@ -37,7 +40,9 @@ async function remind(server = home.standIn) {
 
 const recipients = () => mail.inbox.flatMap(({ to }) => to).sort();
 const set = (table, change) =>
-  home.standIn.database.write(tx => tx.updateTable(table).set(change).execute());
+  home.standIn.database.write(tx =>
+    tx.updateTable(table).set(change).execute(),
+  );
 
 function anotherServer(settings = {}) {
   const { app, database } = home.standIn;
@@ -55,7 +60,9 @@ test('after 4 hours each administrator gets the count and the age, and nothing a
   await remind();
   expect(recipients()).toEqual(ADMINS);
   const { text } = mail.inbox[0];
-  expect(text).toContain('Haus Süd <b>: 2 messages await approval. Longest wait: 5 hours.');
+  expect(text).toContain(
+    'Haus Süd <b>: 2 messages await approval. Longest wait: 5 hours.',
+  );
   expect(text).toContain('Wartezeit: 5 Stunden');
   expect(text).toContain('https://messages.example.org');
   expect(text).not.toMatch(/Anna|fall/);
@@ -71,7 +78,9 @@ test('the next comes a day later', async () => {
   await set('reminders', { remindedAt: timestamp(-DAY) });
   await remind();
   expect(mail.inbox).toHaveLength(4);
-  expect(mail.inbox[3].text).toContain('1 message awaits approval. Longest wait: 3 days.');
+  expect(mail.inbox[3].text).toContain(
+    '1 message awaits approval. Longest wait: 3 days.',
+  );
 });
 
 test.each([
@@ -118,7 +127,7 @@ describe('one that the mail server put off', () => {
   });
 
   test('is dropped for someone who has left', async () => {
-    await home.standIn.setRole('rita', 'maple', null);
+    await home.standIn.setRole('ben', 'maple', null);
     await mailTried(home.standIn);
     expect(recipients()).toEqual([STAFF.admin.email]);
   });

@@ -128,7 +128,9 @@ describe('a flood of guesses', () => {
 
   test('at unknown addresses costs no password check', async () => {
     const compare = jest.spyOn(bcrypt, 'compare');
-    const replies = await atOnce(120, n => signIn(`${n}@example.org`, 'a guess'));
+    const replies = await atOnce(120, n =>
+      signIn(`${n}@example.org`, 'a guess'),
+    );
     expect(new Set(statusesOf(replies))).toEqual(new Set([401]));
     expect(compare).not.toHaveBeenCalled();
   });
@@ -139,7 +141,9 @@ describe('a flood of guesses', () => {
     const { compare } = bcrypt;
     const checks = jest
       .spyOn(bcrypt, 'compare')
-      .mockImplementation((typed, hash) => typed === 'a guess' ? held : compare(typed, hash));
+      .mockImplementation((typed, hash) =>
+        typed === 'a guess' ? held : compare(typed, hash),
+      );
     const guessing = atOnce(30, () => signIn(email, 'a guess'));
     await eventually(() => checks.mock.calls.length > 0);
     expect((await signIn(STAFF.admin.email, PASSWORD)).status).toBe(200);
@@ -200,7 +204,11 @@ describe('tokens', () => {
   test('two servers in one process each accept their own tokens alone', async () => {
     const other = await startStandIn();
     const there = await other.signIn(STAFF.regular);
-    const replies = [there.get('/me'), home.regular.get('/me'), meWith(there.tokens.accessToken)];
+    const replies = [
+      there.get('/me'),
+      home.regular.get('/me'),
+      meWith(there.tokens.accessToken),
+    ];
     const statuses = (await Promise.all(replies)).map(reply => reply.status);
     await other.stop();
     expect(statuses).toEqual([200, 200, 401]);

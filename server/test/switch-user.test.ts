@@ -8,12 +8,16 @@ import { homeForEachTest, refused } from './support/suite';
 
 const home = homeForEachTest();
 
-const auth = (action: string, body: object) => home.standIn.anonymous.post(`/auth/${action}`, body);
+const auth = (action: string, body: object) =>
+  home.standIn.anonymous.post(`/auth/${action}`, body);
 const sendTokenOf = ({ tokens }: StaffCaller) =>
   createHash('sha256').update(tokens.refreshToken).digest('hex');
-const switchUser = (from = home.admin) => auth('switch-user', { sendToken: sendTokenOf(from) });
-const signInIdOf = ({ tokens }: StaffCaller) => new JwtService().decode(tokens.accessToken).sid;
-const submit = (caller: StaffCaller) => caller.post('/messages', caller.draft());
+const switchUser = (from = home.admin) =>
+  auth('switch-user', { sendToken: sendTokenOf(from) });
+const signInIdOf = ({ tokens }: StaffCaller) =>
+  new JwtService().decode(tokens.accessToken).sid;
+const submit = (caller: StaffCaller) =>
+  caller.post('/messages', caller.draft());
 
 async function sendOnly(from = home.admin): Promise<StaffCaller> {
   const tokens = bodyOf(await switchUser(from));
@@ -22,7 +26,10 @@ async function sendOnly(from = home.admin): Promise<StaffCaller> {
 
 const setExpiry = (fromNow: number) =>
   home.standIn.database.write(tx =>
-    tx.updateTable('signIns').set({ expiresAt: timestamp(fromNow) }).execute(),
+    tx
+      .updateTable('signIns')
+      .set({ expiresAt: timestamp(fromNow) })
+      .execute(),
   );
 
 test('the send token uploads and submits under its author’s name and present role', async () => {
@@ -32,7 +39,9 @@ test('the send token uploads and submits under its author’s name and present r
   await home.standIn.setRole('ada', 'maple', 'regular');
   await sender.send();
   const stored = await home.standIn.storedMessages();
-  expect(stored.map(({ authorId, status }) => [authorId, status]).sort()).toEqual([
+  expect(
+    stored.map(({ authorId, status }) => [authorId, status]).sort(),
+  ).toEqual([
     ['ada', 'pending_review'],
     ['ada', 'published'],
   ]);
@@ -46,7 +55,10 @@ test('every other route refuses it, and the earlier access token too', async () 
     for (const [verb, { security }] of Object.entries(operations))
       for (const caller of security ? [sender, home.admin] : []) {
         const method = verb.toUpperCase();
-        const reply = await caller.call(method, path.replace(/{.*?}/g, randomUUID()));
+        const reply = await caller.call(
+          method,
+          path.replace(/{.*?}/g, randomUUID()),
+        );
         if (reply.status !== 401) admitted.add(`${method} ${path}`);
       }
   expect(admitted).toEqual(new Set(['POST /media', 'POST /messages']));
@@ -55,7 +67,9 @@ test('every other route refuses it, and the earlier access token too', async () 
 test('nothing leads from it back to a full sign-in, and other devices keep theirs', async () => {
   const otherDevice = await home.standIn.signIn(STAFF.admin);
   const refresh = (refreshToken: string) => auth('refresh', { refreshToken });
-  expect(await refresh(sendTokenOf(home.admin))).toMatchObject(refused('signed_out'));
+  expect(await refresh(sendTokenOf(home.admin))).toMatchObject(
+    refused('signed_out'),
+  );
   await sendOnly();
   for (const token of [sendTokenOf(home.admin), home.admin.tokens.refreshToken])
     expect(await refresh(token)).toMatchObject(refused('signed_out'));
@@ -65,7 +79,11 @@ test('nothing leads from it back to a full sign-in, and other devices keep their
 test('it lasts 7 days, and using it adds none', async () => {
   await sendOnly();
   const expiry = () =>
-    home.standIn.database.read.selectFrom('signIns').select('expiresAt').where('sendOnly', '=', 1).executeTakeFirst();
+    home.standIn.database.read
+      .selectFrom('signIns')
+      .select('expiresAt')
+      .where('sendOnly', '=', 1)
+      .executeTakeFirst();
   const first = await expiry();
   expect(first.expiresAt > timestamp(6.9 * DAY)).toBe(true);
   expect(first.expiresAt <= timestamp(7 * DAY)).toBe(true);
@@ -81,15 +99,27 @@ test('it lasts 7 days, and using it adds none', async () => {
 test.each([
   [6, 200],
   [8, 401],
-])('first shown %i days after the last refresh, it gets %i', async (days, status) => {
-  await setExpiry((30 - days) * DAY);
-  expect((await switchUser()).status).toBe(status);
-});
+])(
+  'first shown %i days after the last refresh, it gets %i',
+  async (days, status) => {
+    await setExpiry((30 - days) * DAY);
+    expect((await switchUser()).status).toBe(status);
+  },
+);
 
 test.each([
-  ['a new password', () => home.standIn.database.write(tx => replacePassword(tx, 'ada', 'another hash'))],
+  [
+    'a new password',
+    () =>
+      home.standIn.database.write(tx =>
+        replacePassword(tx, 'ada', 'another hash'),
+      ),
+  ],
   ['--sign-out', () => home.standIn.endSignIns('ada')],
-  ['the phone’s report', () => auth('end-sign-in', { signInId: signInIdOf(home.admin) })],
+  [
+    'the phone’s report',
+    () => auth('end-sign-in', { signInId: signInIdOf(home.admin) }),
+  ],
 ])('%s ends it', async (_, end) => {
   const sender = await sendOnly();
   await end();
@@ -106,6 +136,10 @@ test('an ended membership refuses its messages', async () => {
 
 test('a sign-in’s id is no token', async () => {
   const id = signInIdOf(home.admin);
-  expect(await auth('switch-user', { sendToken: id })).toMatchObject(refused('signed_out'));
-  expect(await auth('refresh', { refreshToken: id })).toMatchObject(refused('signed_out'));
+  expect(await auth('switch-user', { sendToken: id })).toMatchObject(
+    refused('signed_out'),
+  );
+  expect(await auth('refresh', { refreshToken: id })).toMatchObject(
+    refused('signed_out'),
+  );
 });

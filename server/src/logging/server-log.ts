@@ -16,9 +16,11 @@ function describeError({ code, message, stack }: NodeJS.ErrnoException) {
   return { code, message, stack };
 }
 
+let standardOutput: pino.DestinationStream | undefined;
+
 export function openServerLog(
   level: LogLevel,
-  destination = droppingWhenFull(process.stdout),
+  destination = (standardOutput ??= droppingWhenFull(process.stdout)),
 ): ServerLog {
   return pino(
     {

@@ -11,7 +11,9 @@ export const MAIL_FROM = 'Maple Office <office@example.org>';
 function fromQuotedPrintable(raw: string): string {
   const bytes = raw
     .replace(/=\r\n/g, '')
-    .replace(/=([\dA-F]{2})/g, (_, hex) => String.fromCharCode(parseInt(hex, 16)));
+    .replace(/=([\dA-F]{2})/g, (_, hex) =>
+      String.fromCharCode(parseInt(hex, 16)),
+    );
   return Buffer.from(bytes, 'latin1').toString();
 }
 
@@ -38,7 +40,9 @@ export function mailServerForEachTest({ offersTls = false } = {}) {
     },
     onRcptTo({ address }, _session, done) {
       const refusal = new Error(`<${address}>: not now`);
-      done(mail.refusal && Object.assign(refusal, { responseCode: mail.refusal }));
+      done(
+        mail.refusal && Object.assign(refusal, { responseCode: mail.refusal }),
+      );
     },
     async onData(stream, { envelope, secure }, accept) {
       const to = envelope.rcptTo.map(({ address }) => address);
@@ -52,7 +56,12 @@ export function mailServerForEachTest({ offersTls = false } = {}) {
   server.on('error', () => {});
   beforeAll(() => once(server.listen(0, '127.0.0.1'), 'listening'));
   beforeEach(() => {
-    Object.assign(mail, { inbox: [], passwords: [], refusal: null, accepting: undefined });
+    Object.assign(mail, {
+      inbox: [],
+      passwords: [],
+      refusal: null,
+      accepting: undefined,
+    });
   });
   afterAll(() => new Promise(closed => server.close(closed)));
   return mail;

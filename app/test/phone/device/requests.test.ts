@@ -42,6 +42,32 @@ test('a fetched photo is stored byte for byte', async () => {
   expect(new File(await download()).bytesSync()).toEqual(body);
 });
 
+test('the native side’s progress reaches the caller, and its own time limit is out of the way', async () => {
+  const { media } = sessions.session.api;
+  const [sent, received] = [jest.fn(), jest.fn()];
+  nativeHttp.serve = jest.fn(({ method, reportSent }) => {
+    if (method === 'GET')
+      return { status: 200, type: 'image/jpeg', body: 'jpeg' };
+    reportSent(1, 4);
+    return { status: 201, body: { path: 'a.jpg', width: 1, height: 1 } };
+  });
+  await media.download('maple', '/media/a.jpg', 'full', {
+    onProgress: received,
+  });
+  const uri = await download();
+  await media.upload(
+    'maple',
+    { uri, name: 'a.jpg', type: 'image/jpeg' },
+    { onProgress: sent },
+  );
+
+  expect(sent).toHaveBeenCalledWith(0.25);
+  expect(received).toHaveBeenCalledWith(1);
+  expect(nativeHttp.serve.mock.lastCall[0].timeout).toBeGreaterThan(
+    60 * 60_000,
+  );
+});
+
 test.each([
   ['our refusal', 'not_found', 404, { code: 'not_found', message: 'Föto' }],
   ['a login page', 'login_page', 200, '<html>', 'text/html'],

@@ -20,13 +20,18 @@ const lowerCased = headers =>
     ),
   );
 
-async function answer(id, { method, url, headers, data, responseType }) {
+async function answer(
+  id,
+  { method, url, headers, data, responseType, incrementalUpdates, timeout },
+) {
   const emit = (event, ...details) =>
     DeviceEventEmitter.emit(event, [id, ...details]);
   try {
     const reply = await nativeHttp.serve({
       method,
       url,
+      timeout,
+      reportSent: (bytes, total) => emit('didSendNetworkData', bytes, total),
       headers: lowerCased(headers),
       body: data.string && JSON.parse(data.string),
       parts: data.formData?.map(part => ({
@@ -41,10 +46,16 @@ async function answer(id, { method, url, headers, data, responseType }) {
       ...(!reply.foreign && { [SERVER_HEADER]: '1' }),
     };
     emit('didReceiveNetworkResponse', status, replyHeaders, url);
-    emit(
-      'didReceiveNetworkData',
-      bytes.toString(responseType === 'base64' ? 'base64' : 'utf8'),
-    );
+    // As on both systems: progress comes only on request, and then text comes in pieces and not whole.
+    const isText = responseType === 'text';
+    const { length } = bytes;
+    if (incrementalUpdates && isText)
+      emit('didReceiveNetworkIncrementalData', String(bytes), length, length);
+    else {
+      if (incrementalUpdates)
+        emit('didReceiveNetworkDataProgress', length, length);
+      emit('didReceiveNetworkData', bytes.toString(isText ? 'utf8' : 'base64'));
+    }
     emit('didCompleteNetworkResponse', '', false);
   } catch (error) {
     emit('didCompleteNetworkResponse', error.message, false);
@@ -58,7 +69,24 @@ NativeModules.Networking.sendRequest.mockImplementation(
       onId(++lastId);
       void answer(lastId, request);
     },
-    android: (method, url, id, headers, data, responseType) =>
-      void answer(id, { method, url, headers, data, responseType }),
+    android: (
+      method,
+      url,
+      id,
+      headers,
+      data,
+      responseType,
+      incrementalUpdates,
+      timeout,
+    ) =>
+      void answer(id, {
+        method,
+        url,
+        headers,
+        data,
+        responseType,
+        incrementalUpdates,
+        timeout,
+      }),
   }),
 );
