@@ -1,4 +1,16 @@
+import type { Home } from './support/home';
+import type { Phone } from './support/phone';
+import { plainPhotos } from './support/photos';
 import { expect, RESIDENTS, SETTINGS, STAFF, test } from './support/test';
+
+const setResident = (home: Home, id: string, ...flags: string[]) =>
+  home.admin('resident', 'set', '--id', id, ...flags);
+
+const stored = (phone: Phone) => () =>
+  phone.page.evaluate('JSON.stringify(localStorage)');
+
+/** The names in the list, in order. */
+const listed = (phone: Phone) => phone.text(/^\w+ Sample( \(\w+\))?$/);
 
 test('offline after a restart: search, a profile never opened, and a personal message', async ({
   phoneOf,
@@ -16,6 +28,7 @@ test('offline after a restart: search, a profile never opened, and a personal me
   await expect(phone.text(/Sample$/)).toHaveText(['Bert Sample']);
   await phone.go('Bert Sample');
   await expect(phone.text(RESIDENTS.bert.familyCode)).toBeVisible();
+  await expect(phone.text(/^Not checked since/)).toBeVisible();
   await phone.go('Write to this family');
   await phone.field('Message').fill('From the corridor');
   await phone.sendButton.click();
@@ -81,20 +94,164 @@ test('without a share sheet, Share copies the code', async ({ phoneOf }) => {
   );
 });
 
-test('codes withheld from contributors leave the screen and the cache at the next refresh', async ({
+const hideCodes = (home: Home) =>
+  home.admin('setting', 'set', '--id', 'maple', '--contributor-sees-codes', 'no');
+
+test('with the list already open, a profile shows no code that was replaced or hidden meanwhile', async ({
+  home,
+  phoneOf,
+}) => {
+  const oldCode = RESIDENTS.anna.familyCode;
+  const phone = await phoneOf(STAFF.contributor);
+  await phone.go('Residents');
+  await expect.poll(stored(phone)).toContain(oldCode);
+  await setResident(home, 'anna', '--new-code');
+  const api = await home.api(STAFF.regular);
+  const newCode = (await api.get('/residents/anna')).body.familyCode;
+
+  const release = await phone.holdBack('**/residents/anna');
+  await phone.go('Anna Sample');
+  await expect(phone.button('Share')).toBeDisabled();
+  await expect(phone.text(oldCode)).toHaveCount(0);
+  release();
+  await expect(phone.text(newCode)).toBeVisible();
+  await expect.poll(stored(phone)).not.toContain(oldCode);
+
+  await phone.back();
+  await expect(phone.entry('Bert Sample')).toBeVisible();
+  await hideCodes(home);
+  await phone.go('Bert Sample');
+  await expect(phone.entry('Family wall')).toBeVisible();
+  await expect(phone.text('Family code')).toHaveCount(0);
+  await expect.poll(stored(phone)).not.toContain(newCode);
+});
+
+test('hidden codes leave the cache within one poll, on any screen, even if the roster cannot be read', async ({
   home,
   phoneOf,
 }) => {
   const phone = await phoneOf(STAFF.contributor);
-  const stored = () => phone.page.evaluate('JSON.stringify(localStorage)');
-  await expect.poll(stored).toContain(RESIDENTS.anna.familyCode);
-  const profile = { description: '', visitingHours: '', familyContact: '' };
-  await home.import({
-    settings: [{ ...SETTINGS.maple, ...profile, contributorSeesCodes: false }],
-  });
+  await phone.installed();
+  await phone.context.clock.install();
+  await phone.reopen();
+  await phone.go('Community wall');
+  await expect(phone.text('No messages yet')).toBeVisible();
+  await phone.context.route('**/residents', route => route.abort());
+  await hideCodes(home);
+  expect(await stored(phone)()).toContain(RESIDENTS.anna.familyCode);
 
-  await phone.go('Residents', 'Anna Sample');
-  await expect(phone.entry('Family wall')).toBeVisible();
-  await expect(phone.text('Family code')).toHaveCount(0);
-  await expect.poll(stored).not.toContain(RESIDENTS.anna.familyCode);
+  await phone.context.clock.fastForward(30_000);
+  await expect.poll(stored(phone)).not.toContain(RESIDENTS.anna.familyCode);
+  await phone.back();
+  await phone.go('Residents');
+  await expect(phone.entry('Anna Sample')).toBeVisible();
+});
+
+test('a search says why each row matched, and where other matches are', async ({
+  home,
+  phoneOf,
+}) => {
+  await setResident(home, 'anna', '--known-as', 'Nan', '--unit', 'Rose wing');
+  await setResident(home, 'bert', '--family-members', 'Sue Fable', '--unit', 'Oak wing');
+  const phone = await phoneOf(STAFF.regular);
+  const search = phone.field('Search residents');
+  await phone.go('Residents');
+
+  for (const [query, name, reason] of [
+    ['nan', 'Anna Sample (Nan)', 'Known as Nan'],
+    ['Mrs Fable', 'Bert Sample', 'Relative: Sue Fable'],
+    ['rose', 'Anna Sample (Nan)', 'Unit: Rose wing'],
+    ['Mr Bret Sampel', 'Bert Sample', 'Near match'],
+  ]) {
+    await search.fill(query);
+    await expect(listed(phone)).toHaveText([name]);
+    await expect(phone.entry(name)).toContainText(reason);
+  }
+
+  await search.fill('dora');
+  await phone.tap('1 match under Deactivated');
+  await expect(listed(phone)).toHaveText(['Dora Sample']);
+
+  await phone.back();
+  await phone.go('Personal message');
+  await phone.tap('Sort and filter');
+  await phone.tap('Oak wing');
+  await expect(listed(phone)).toHaveText(['Bert Sample']);
+  await search.fill('anna');
+  await phone.tap('1 match in another unit');
+  await phone.go('Anna Sample (Nan)');
+  await expect(phone.text('Anna Sample (Nan) · Room 2')).toBeVisible();
+});
+
+test('photo consent shows in the profile and the picker, and the composer says who must not be in a photo', async ({
+  home,
+  phoneOf,
+}) => {
+  await setResident(home, 'anna', '--photo-consent', 'family-only');
+  await setResident(home, 'bert', '--photo-consent', 'none');
+  const phone = await phoneOf(STAFF.regular);
+  await phone.go('Residents', 'Bert Sample');
+  await expect(phone.text('No photos')).toBeVisible();
+  await phone.back(2);
+
+  await phone.go('Personal message');
+  await expect(phone.entry('Anna Sample')).toContainText('Photos for own family only');
+  await phone.go('Anna Sample');
+  await phone.pick('Gallery', await plainPhotos('red'));
+  await phone.tap('Not in photos: Bert Sample');
+  await expect(phone.text('Room 10 · No photos')).toBeVisible();
+});
+
+test('the dashboard leads to the families without news, until there are none', async ({
+  home,
+  phoneOf,
+}) => {
+  const phone = await phoneOf(STAFF.admin);
+  const card = phone.page.getByRole('button', {
+    name: /no personal message for 14 days/,
+  });
+  await expect(card).toContainText('2 families have had');
+
+  await phone.setNetwork('cellular');
+  await (await home.api(STAFF.regular)).send({ familyId: RESIDENTS.bert.familyId });
+  await card.click();
+  await expect(phone.entry('Bert Sample')).toContainText('A message awaits review');
+  await phone.go('Anna Sample');
+  await phone.field('Message').fill('Anna won at bingo');
+  await phone.sendButton.click();
+  await card.click();
+  await expect(phone.entry('Anna Sample')).toContainText('A message is queued');
+
+  await phone.setNetwork('wifi');
+  await expect(listed(phone)).toHaveText(['Bert Sample']);
+  await phone.back();
+  await expect(card).toContainText('1 family has had');
+
+  await phone.go('Residents');
+  await expect(phone.entry('Anna Sample')).toContainText(/Last message (just now|\d min ago)/);
+  await phone.tap('Sort and filter');
+  await phone.tap('Longest without news');
+  await expect(listed(phone)).toHaveText(['Bert Sample', 'Anna Sample', 'Noel Sample']);
+  await phone.back();
+
+  await phone.openPending('Pending review');
+  await phone.tap('Approve');
+  await expect(phone.card()).toHaveCount(0);
+  await phone.back();
+  await expect(phone.entry('Message to all')).toBeVisible();
+  await expect(card).toHaveCount(0);
+});
+
+test('the roster of a setting that was never opened is there offline', async ({
+  phoneOf,
+}) => {
+  const phone = await phoneOf(STAFF.inBoth);
+  await phone.go(SETTINGS.maple.name);
+  await expect.poll(stored(phone)).toContain(RESIDENTS.inWillow.familyCode);
+  await phone.installed();
+  await phone.setNetwork('none');
+  await phone.reopen();
+  await phone.switchSetting(SETTINGS.willow.name);
+  await phone.go('Residents');
+  await expect(listed(phone)).toHaveText(['Wilma Sample']);
 });

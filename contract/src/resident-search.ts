@@ -83,7 +83,10 @@ function trueRanker({ typed, words }: Query): Ranker {
     for (const { startsIn, mayBeInside, shareNotTyped } of tests) {
       if (startsIn(description)) continue;
       if (!mayBeInside || !isOwnName(description)) return Infinity;
-      worst = Math.max(worst, INSIDE + fewest(description.terms, shareNotTyped));
+      worst = Math.max(
+        worst,
+        INSIDE + fewest(description.terms, shareNotTyped),
+      );
       if (worst === Infinity) break;
     }
     return worst;
@@ -97,14 +100,16 @@ function trueRanker({ typed, words }: Query): Ranker {
 const NOT_OWN_NAME = 0.75;
 
 function nearRanker({ words }: Query): Ranker {
-  const counters = words.map(word => ({ startsIn: startTest(word), count: slipCounter(word) }));
+  const counters = words.map(word => ({
+    startsIn: startTest(word),
+    count: slipCounter(word),
+  }));
   const countWhole = slipCounter(words.join(''));
 
   return description => {
     let slips = 0;
     for (const { startsIn, count } of counters) {
-      if (!startsIn(description))
-        slips += fewest(description.terms, count);
+      if (!startsIn(description)) slips += fewest(description.terms, count);
       if (slips === Infinity) break;
     }
     // The slip may be in a space: "Mc Donald".

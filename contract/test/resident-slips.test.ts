@@ -18,8 +18,11 @@ const LAST_NAMES = words(`
   Kowalski Nowak Novak Yilmaz Kaya Rossi Russo Ferrari Garcia Silva Jansen Dubois Lindqvist Papadopoulos Ivanova Horvat`);
 const LETTERS = [...'abcdefghijklmnopqrstuvwxyz'];
 
-const draw = <Value>(arbitrary: fc.Arbitrary<Value>, count: number, seed: number) =>
-  fc.sample(fc.noBias(arbitrary), { seed, numRuns: count });
+const draw = <Value>(
+  arbitrary: fc.Arbitrary<Value>,
+  count: number,
+  seed: number,
+) => fc.sample(fc.noBias(arbitrary), { seed, numRuns: count });
 
 const firstName = fc.constantFrom(...FIRST_NAMES);
 /** Every last name is used, so about half of the residents share theirs with one other. */
@@ -54,7 +57,11 @@ test.each([
   const tries = ROSTER.flatMap(resident =>
     Object.values(SLIPS).map(slip => ({ resident, slip })),
   );
-  const places = draw(fc.tuple(fc.nat(), fc.constantFrom(...LETTERS)), tries.length, 2);
+  const places = draw(
+    fc.tuple(fc.nat(), fc.constantFrom(...LETTERS)),
+    tries.length,
+    2,
+  );
 
   const missed = tries.flatMap(({ resident, slip }, n) => {
     const name = nameOf(resident);

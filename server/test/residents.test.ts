@@ -148,9 +148,9 @@ test('the roster reads messages only through the indexes of family walls and the
   const steps = rows
     .map(row => row.detail ?? row['QUERY PLAN'])
     .filter(step => /(SEARCH|SCAN|on) messages/.test(step));
-  expect(steps.map(step => /familyWall|reviewQueue/.exec(step)?.[0]).sort()).toEqual(
-    ['familyWall', 'reviewQueue'],
-  );
+  expect(
+    steps.map(step => /familyWall|reviewQueue/.exec(step)?.[0]).sort(),
+  ).toEqual(['familyWall', 'reviewQueue']);
 });
 
 test('a large roster comes whole and compressed, and a small one as it is', async () => {

@@ -1,7 +1,12 @@
 import { searchResidents } from '@care/contract';
 import { ListCache, ROSTER_LIST } from '../../src/services/cache/lists';
 import { PhotoCache } from '../../src/services/cache/photos';
-import { dropCodes, keepResident, keepRoster, readRoster } from '../../src/services/cache/roster';
+import {
+  dropCodes,
+  keepResident,
+  keepRoster,
+  readRoster,
+} from '../../src/services/cache/roster';
 import { withoutRecentNews } from '../../src/services/roster';
 import { MEGABYTE } from '../support/fake-disk';
 import { FakePhone } from '../support/fake-phone';

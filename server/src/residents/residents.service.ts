@@ -1,5 +1,6 @@
 import {
   inRoomOrder,
+  photoUrlOf,
   searchResidents,
   seesFamilyCodes,
   type RosterEntry,
@@ -10,7 +11,6 @@ import type { SettingMember } from '../access/callers';
 import { ApiError } from '../common/api-error';
 import { Database } from '../database/database';
 import type { RosterQueryDto } from './dto/roster-query.dto';
-import { toResident } from './resident-view';
 
 type Viewer = Pick<SettingMember, 'settingId' | 'role'>;
 
@@ -44,7 +44,19 @@ export class ResidentsService {
       .where(eb => eb.and(filter))
       .execute();
     return rows.map(row => ({
-      ...toResident(row),
+      id: row.id,
+      settingId,
+      firstName: row.firstName,
+      lastName: row.lastName,
+      knownAs: row.knownAs,
+      room: row.room,
+      unit: row.unit,
+      birthDate: row.birthDate,
+      photoUrl: row.photoPath && photoUrlOf(row.photoPath),
+      photoConsent: row.photoConsent,
+      status: row.status,
+      familyId: row.familyId,
+      memberNames: JSON.parse(row.memberNames ?? '[]') as string[],
       familyCode: seesFamilyCodes(role, row.contributorSeesCodes === 1)
         ? row.familyCode
         : undefined,

@@ -8,6 +8,7 @@ export const en = {
     pending: '{{count}} pending',
     current: 'Current',
     lastUsed: 'Last used',
+    drafts: 'Open my drafts',
   },
   dashboard: {
     switchSetting: 'Switch care setting',
@@ -46,6 +47,7 @@ export const de: Translation<typeof en> = {
     pending: '{{count}} ausstehend',
     current: 'Aktuell',
     lastUsed: 'Zuletzt verwendet',
+    drafts: 'Meine Entwürfe öffnen',
   },
   dashboard: {
     switchSetting: 'Einrichtung wechseln',

@@ -5,6 +5,7 @@ import { Placeholder } from '../../components/layout/Placeholder';
 import { ScreenFrame } from '../../components/layout/ScreenFrame';
 import { Scroller } from '../../components/layout/Scroller';
 import { UnsentLine } from '../../components/messages/UnsentLine';
+import { useUnsentCounts } from '../../hooks/useCounts';
 import { useChosenMembership, useSignedIn } from '../../hooks/useSignedIn';
 import type { StaffScreenProps } from '../../navigation/routes';
 import { useCountsOnFocus, useRefreshCounts } from '../../queries/account';
@@ -21,6 +22,9 @@ export function SettingPicker({
   const mark = t(activeId ? 'settingPicker.current' : 'settingPicker.lastUsed');
   const refreshCounts = useRefreshCounts();
   useCountsOnFocus();
+  const hasNone = user.memberships.length === 0;
+  const { drafts } = useUnsentCounts();
+  const openPending = () => navigation.navigate('Pending');
 
   return (
     <ScreenFrame
@@ -37,9 +41,8 @@ export function SettingPicker({
       }
     >
       <Scroller>
-        {!activeId && (
-          <UnsentLine onOpen={() => navigation.navigate('Pending')} />
-        )}
+        {/* Otherwise each setting's row has its count, and the dashboard leads to them. */}
+        {hasNone && <UnsentLine onOpen={openPending} />}
         {user.memberships.map(membership => (
           <SettingChoice
             key={membership.settingId}
@@ -52,7 +55,7 @@ export function SettingPicker({
             }
           />
         ))}
-        {user.memberships.length === 0 && (
+        {hasNone && (
           <Placeholder
             icon="home-outline"
             title={t('settingPicker.none')}
@@ -64,6 +67,9 @@ export function SettingPicker({
               label={t('common.refresh')}
               onPress={refreshCounts}
             />
+            {drafts > 0 && (
+              <ActionButton look="link" label={t('settingPicker.drafts')} onPress={openPending} />
+            )}
           </Placeholder>
         )}
       </Scroller>

@@ -54,8 +54,9 @@ describe('signing in', () => {
     await openAppAs(userId);
     const names = screen
       .getAllByRole('button')
-      .map(button => button.props.accessibilityLabel);
+      .flatMap(button => button.props.accessibilityLabel ?? []);
     expect(names).toEqual([
+      expect.stringContaining('Switch user'),
       'Settings',
       expect.stringContaining('Switch care setting'),
       ...tiles,

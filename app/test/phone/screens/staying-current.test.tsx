@@ -13,7 +13,10 @@ let lastId = 0;
 timeoutManager.setTimeoutProvider({
   setTimeout: (run, delay) => setTimeout(run, delay),
   clearTimeout: id => clearTimeout(id),
-  setInterval: (run, delay) => (intervals.set(++lastId, { run, delay }), lastId),
+  setInterval: (run, delay) => (
+    intervals.set(++lastId, { run, delay }),
+    lastId
+  ),
   clearInterval: id => void intervals.delete(id),
 });
 
