@@ -95,7 +95,14 @@ test('without a share sheet, Share copies the code', async ({ phoneOf }) => {
 });
 
 const hideCodes = (home: Home) =>
-  home.admin('setting', 'set', '--id', 'maple', '--contributor-sees-codes', 'no');
+  home.admin(
+    'setting',
+    'set',
+    '--id',
+    'maple',
+    '--contributor-sees-codes',
+    'no',
+  );
 
 test('with the list already open, a profile shows no code that was replaced or hidden meanwhile', async ({
   home,
@@ -152,7 +159,14 @@ test('a search says why each row matched, and where other matches are', async ({
   phoneOf,
 }) => {
   await setResident(home, 'anna', '--known-as', 'Nan', '--unit', 'Rose wing');
-  await setResident(home, 'bert', '--family-members', 'Sue Fable', '--unit', 'Oak wing');
+  await setResident(
+    home,
+    'bert',
+    '--family-members',
+    'Sue Fable',
+    '--unit',
+    'Oak wing',
+  );
   const phone = await phoneOf(STAFF.regular);
   const search = phone.field('Search residents');
   await phone.go('Residents');
@@ -195,7 +209,9 @@ test('photo consent shows in the profile and the picker, and the composer says w
   await phone.back(2);
 
   await phone.go('Personal message');
-  await expect(phone.entry('Anna Sample')).toContainText('Photos for own family only');
+  await expect(phone.entry('Anna Sample')).toContainText(
+    'Photos for own family only',
+  );
   await phone.go('Anna Sample');
   await phone.pick('Gallery', await plainPhotos('red'));
   await phone.tap('Not in photos: Bert Sample');
@@ -213,9 +229,13 @@ test('the dashboard leads to the families without news, until there are none', a
   await expect(card).toContainText('2 families have had');
 
   await phone.setNetwork('cellular');
-  await (await home.api(STAFF.regular)).send({ familyId: RESIDENTS.bert.familyId });
+  await (
+    await home.api(STAFF.regular)
+  ).send({ familyId: RESIDENTS.bert.familyId });
   await card.click();
-  await expect(phone.entry('Bert Sample')).toContainText('A message awaits review');
+  await expect(phone.entry('Bert Sample')).toContainText(
+    'A message awaits review',
+  );
   await phone.go('Anna Sample');
   await phone.field('Message').fill('Anna won at bingo');
   await phone.sendButton.click();
@@ -228,10 +248,16 @@ test('the dashboard leads to the families without news, until there are none', a
   await expect(card).toContainText('1 family has had');
 
   await phone.go('Residents');
-  await expect(phone.entry('Anna Sample')).toContainText(/Last message (just now|\d min ago)/);
+  await expect(phone.entry('Anna Sample')).toContainText(
+    /Last message (just now|\d min ago)/,
+  );
   await phone.tap('Sort and filter');
   await phone.tap('Longest without news');
-  await expect(listed(phone)).toHaveText(['Bert Sample', 'Anna Sample', 'Noel Sample']);
+  await expect(listed(phone)).toHaveText([
+    'Bert Sample',
+    'Anna Sample',
+    'Noel Sample',
+  ]);
   await phone.back();
 
   await phone.openPending('Pending review');

@@ -75,8 +75,10 @@ test('Refresh keeps the loaded pages while offline, and starts again from the fi
   await scrollTo(phone, 'Post 1.');
 
   await scrollTo(phone, 'Post 45.', -1500);
-  const lastPage = phone.page.waitForResponse(async response =>
-    response.url().includes('/walls/') && (await response.text()).includes('Post 1.'),
+  const lastPage = phone.page.waitForResponse(
+    async response =>
+      response.url().includes('/walls/') &&
+      (await response.text()).includes('Post 1.'),
   );
   await phone.setNetwork('wifi');
   await lastPage;

@@ -4,9 +4,8 @@ import {
   type Description,
   type Searchable,
 } from './resident-terms';
-import { inRoomOrder } from './residents';
 import { spellings } from './spelling';
-import type { Resident, SearchMatch } from './wire';
+import type { SearchMatch } from './wire';
 
 export interface Found<Item> {
   resident: Item;
@@ -176,11 +175,3 @@ export function searchResidents<Item extends Searchable>(
 export function prepareSearch(residents: readonly Searchable[]): void {
   residents.forEach(residentTerms);
 }
-
-/** Use `inRoomOrder`. */
-export const residentFinder =
-  <Item extends Pick<Resident, 'id' | 'firstName' | 'lastName' | 'room'>>(
-    residents: readonly Item[],
-  ) =>
-  (_: '') =>
-    inRoomOrder(residents);

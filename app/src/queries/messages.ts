@@ -28,10 +28,7 @@ export interface ServerList<Item> extends ServerStatus {
   loadMore(): Promise<unknown>;
 }
 
-export type LoadedPages<Item = StaffMessage> = InfiniteData<
-  Page<Item>,
-  string | undefined
->;
+type LoadedPages = InfiniteData<Page<StaffMessage>, string | undefined>;
 
 /**
  * A wall or a queue, read again whenever its screen is shown and, with `poll`, every 30 s meanwhile.

@@ -1,4 +1,5 @@
 import { unitsOf, withoutRecentNews } from '../../src/services/roster';
+import { avatarColors } from '../../src/theme/colors';
 
 const NOW = Date.UTC(2027, 0, 20, 12);
 const daysAgo = (days: number) => new Date(NOW - days * 864e5).toISOString();
@@ -36,3 +37,20 @@ test('units are listed once each, in natural order', () => {
   );
   expect(unitsOf(roster)).toEqual(['Annex', 'WB 2', 'WB 10']);
 });
+
+/** WCAG's relative luminance of `#RRGGBB`. */
+function luminance(color: string): number {
+  const [red, green, blue] = [...Buffer.from(color.slice(1), 'hex')]
+    .map(byte => byte / 255)
+    .map(c => (c <= 0.04045 ? c / 12.92 : ((c + 0.055) / 1.055) ** 2.4));
+  return 0.2126 * red + 0.7152 * green + 0.0722 * blue;
+}
+
+test.each(avatarColors)(
+  'initials in $text can be read on $background',
+  pair => {
+    const contrast =
+      (luminance(pair.background) + 0.05) / (luminance(pair.text) + 0.05);
+    expect(contrast).toBeGreaterThanOrEqual(4.5);
+  },
+);

@@ -71,6 +71,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 6,
     paddingHorizontal: 16,
+    paddingVertical: 6,
     borderRadius: radii.bar,
     backgroundColor: colors.accentBackground,
   },

@@ -10,7 +10,7 @@ import { Pill } from '../basics/Pill';
 import { Tappable } from '../basics/Tappable';
 import { ProfileAvatar } from '../photos/ProfileAvatar';
 import { AvatarLine } from '../residents/AvatarLine';
-import { RELATIVES_IN_FULL, shortFamily } from '../residents/resident-texts';
+import { RELATIVES_IN_FULL, shortList } from '../residents/resident-texts';
 import { ResidentAvatar } from '../residents/ResidentAvatar';
 
 const AVATAR_SIZE = 42;
@@ -80,7 +80,7 @@ function OneFamily({
 function Relatives({ memberNames }: { memberNames: string[] }) {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
-  const names = isOpen ? memberNames.join(', ') : shortFamily(t, memberNames);
+  const names = isOpen ? memberNames.join(', ') : shortList(t, memberNames);
   const text = names ? t('residents.family', { names }) : t('message.personal');
 
   return memberNames.length <= RELATIVES_IN_FULL ? (

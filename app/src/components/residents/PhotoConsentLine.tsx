@@ -15,9 +15,10 @@ import { AppText } from '../basics/AppText';
 import { Notice } from '../basics/Notice';
 import { Tappable } from '../basics/Tappable';
 import { AvatarLine } from './AvatarLine';
+import { shortList } from './resident-texts';
 import { ResidentAvatar } from './ResidentAvatar';
 
-const NAMES_IN_LINE = 2;
+const NAMES_IN_FULL = 2;
 const PORTRAITS_AT_ONCE = 12;
 const { background, text: foreground } = tones.waiting;
 
@@ -52,8 +53,7 @@ export function PhotoConsentLine({
     );
   if (keptOut.length === 0) return null;
 
-  const names = keptOut.slice(0, NAMES_IN_LINE).map(shownName).join(', ');
-  const more = keptOut.length - NAMES_IN_LINE;
+  const names = shortList(t, keptOut.map(shownName), NAMES_IN_FULL);
   return (
     <View style={styles.box}>
       <Tappable
@@ -61,11 +61,8 @@ export function PhotoConsentLine({
         onPress={() => setPortraitCount(isOpen ? 0 : PORTRAITS_AT_ONCE)}
         style={styles.line}
       >
-        <AppIcon name="camera-off-outline" size={20} color={foreground} />
-        <AppText face="link" color={foreground} style={styles.text}>
-          {more > 0
-            ? t('consent.keepOutAndMore', { names, count: more })
-            : t('consent.keepOut', { names })}
+        <AppText face="small" color={foreground} style={styles.text}>
+          {t('consent.keepOut', { names })}
         </AppText>
         <AppIcon
           name={isOpen ? 'chevron-up' : 'chevron-down'}
@@ -121,5 +118,5 @@ const styles = StyleSheet.create({
   resident: {
     paddingBottom: 10,
   },
-  text: { flex: 1 },
+  text: { flex: 1, minWidth: 0 },
 });

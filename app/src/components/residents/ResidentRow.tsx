@@ -8,7 +8,7 @@ import { AppText } from '../basics/AppText';
 import { panelStyles } from '../basics/Panel';
 import { Tappable } from '../basics/Tappable';
 import { AvatarLine } from './AvatarLine';
-import { lastMessageText, shortFamily } from './resident-texts';
+import { lastMessageText, shortList } from './resident-texts';
 import { ResidentAvatar } from './ResidentAvatar';
 
 /** A search's match is spread into the props, so that a row is drawn again only when it reads differently. */
@@ -45,7 +45,7 @@ export const ResidentRow = memo(function ResidentRow({
     (!picking || status !== 'active') && t(`residents.${status}`),
     (picking || hasNamesake) &&
       memberNames.length > 0 &&
-      t('residents.family', { names: shortFamily(t, memberNames) }),
+      t('residents.family', { names: shortList(t, memberNames) }),
   ];
   const news = [lastMessageText(t, resident, now)];
   const notes = [

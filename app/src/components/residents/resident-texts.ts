@@ -3,15 +3,19 @@ import type { TFunction } from 'i18next';
 import { formatAgo } from '../../i18n/dates';
 import type { RosterResident } from '../../services/cache/roster';
 
-/** A larger family is shortened to one name fewer and a count. */
 export const RELATIVES_IN_FULL = 3;
 
-export function shortFamily(t: TFunction, memberNames: string[]): string {
-  if (memberNames.length <= RELATIVES_IN_FULL) return memberNames.join(', ');
-  const shown = memberNames.slice(0, RELATIVES_IN_FULL - 1);
+/** Up to `most` names. Of more, the last place goes to "and 4 more". */
+export function shortList(
+  t: TFunction,
+  names: string[],
+  most = RELATIVES_IN_FULL,
+): string {
+  if (names.length <= most) return names.join(', ');
+  const shown = names.slice(0, most - 1);
   return t('residents.andMore', {
     names: shown.join(', '),
-    count: memberNames.length - shown.length,
+    count: names.length - shown.length,
   });
 }
 

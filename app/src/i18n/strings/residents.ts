@@ -53,7 +53,6 @@ export const en = {
     family_only: 'Photos for own family only',
     none: 'No photos',
     keepOut: 'Not in photos: {{names}}',
-    keepOutAndMore: 'Not in photos: {{names}} and {{count}} more',
     unknown: 'Photo consent could not be checked.',
   },
   profile: {
@@ -129,7 +128,6 @@ export const de: Translation<typeof en> = {
     family_only: 'Fotos nur für die eigene Familie',
     none: 'Keine Fotos',
     keepOut: 'Nicht auf Fotos: {{names}}',
-    keepOutAndMore: 'Nicht auf Fotos: {{names}} und {{count}} weitere',
     unknown: 'Wer auf Fotos sein darf, ließ sich nicht prüfen.',
   },
   profile: {

@@ -89,14 +89,11 @@ function ProfileBody({ resident, familyCode, navigation }: ProfileBodyProps) {
       </AvatarLine>
 
       <RowGroup title={t('profile.details')}>
-        {!!room && (
-          <GroupRow icon="door" label={t('profile.room')} detail={room} />
-        )}
-        {!!unit && (
+        {!!(room || unit) && (
           <GroupRow
-            icon="map-marker-outline"
-            label={t('residents.unit')}
-            detail={unit}
+            icon="door"
+            label={t(room ? 'profile.room' : 'residents.unit')}
+            detail={[room, unit].filter(Boolean).join(' · ')}
           />
         )}
         {!!birthDate && (

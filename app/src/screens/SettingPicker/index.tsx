@@ -68,7 +68,11 @@ export function SettingPicker({
               onPress={refreshCounts}
             />
             {drafts > 0 && (
-              <ActionButton look="link" label={t('settingPicker.drafts')} onPress={openPending} />
+              <ActionButton
+                look="link"
+                label={t('settingPicker.drafts')}
+                onPress={openPending}
+              />
             )}
           </Placeholder>
         )}

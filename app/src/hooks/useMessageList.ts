@@ -1,1 +1,0 @@
-export { useMessageList } from '../queries/messages';

@@ -1,1 +1,0 @@
-export type { LoadedPages, ServerList } from '../queries/messages';
