@@ -34,7 +34,7 @@ test('a draft stays with its own family, and outlives the page', async ({
   await expect(phone.entry('Anna Sample')).not.toContainText('Draft');
 });
 
-test('a draft can still be opened after its resident is deactivated', async ({
+test('a draft for a resident who was deactivated says so, and can go to another family', async ({
   home,
   phoneOf,
 }) => {
@@ -52,6 +52,11 @@ test('a draft can still be opened after its resident is deactivated', async ({
   await expect(phone.entry('Anna Sample')).toContainText('Deactivated');
   await phone.go('Anna Sample');
   await expect(phone.field('Message')).toHaveValue('Words worth keeping');
+  await expect(phone.text('Resident deactivated')).toBeInViewport();
+  await expect(phone.sendButton).toBeDisabled();
+  await phone.tap('Change recipient');
+  await phone.go('Bert Sample');
+  await expect(phone.sendButton).toBeEnabled();
 });
 
 test('the limit counts code points, and never cuts pasted text', async ({
@@ -83,6 +88,18 @@ test('emoji, right-to-left text, line breaks and markup come back as typed', asy
   expect(
     await (await home.api(STAFF.admin)).readAll('/walls/community'),
   ).toMatchObject([{ text }]);
+});
+
+test('pasted control characters do not make a message fail', async ({
+  home,
+  phoneOf,
+}) => {
+  const phone = await phoneOf(STAFF.admin);
+  await phone.send('Tea\0 at\x1b four\vin the\tgarden');
+  await expect(phone.toast).toHaveText(/Published/);
+  expect(
+    await (await home.api(STAFF.admin)).readAll('/walls/community'),
+  ).toMatchObject([{ text: 'Tea at four\nin the\tgarden' }]);
 });
 
 test('a double tap on Publish makes one message', async ({ home, phoneOf }) => {

@@ -1,5 +1,12 @@
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
 import sharp from 'sharp';
 import { noisyJpeg } from '../server/test/support/pictures';
+import {
+  CHART_COLLAGE,
+  chartPhotos,
+  expectChartCollage,
+} from './support/chart';
 import {
   asFile,
   canvas,
@@ -48,6 +55,11 @@ async function publish(phone, home) {
   await expect(phone.entry('1 unsent')).toHaveCount(0);
   return newestWallPhotos(await home.api(STAFF.admin));
 }
+
+const middleColours = async photos =>
+  (
+    await Promise.all(photos.map(({ jpeg }) => coloursAt(jpeg, [[0.5, 0.5]])))
+  ).flat();
 
 for (const orientations of [
   [1, 2, 3, 4],
@@ -109,22 +121,24 @@ test('each bad file is refused by name, and the rest of the message stays', asyn
       asFile('seventh.jpg', whole),
     ],
   });
-  await expect(phone.page.getByRole('alert')).toHaveText([
-    /huge.jpg .* over 15 MB/,
-    /notes.txt .* not an image/,
-    /half.jpg .* incomplete/,
-    /empty.jpg .* empty/,
-    /heic.jpg .* not an image/,
-    /seventh.jpg .* limit is 6/,
+  await expect(phone.page.getByRole('alert').locator('> *')).toHaveText([
+    '6 photos were not added.',
+    /huge.jpg: .* over 15 MB/,
+    /notes.txt, heic.jpg: .* not an image/,
+    /half.jpg: .* incomplete/,
+    /empty.jpg: .* empty/,
+    /seventh.jpg: .* limit is 6/,
   ]);
   await expect(phone.button('Gallery')).toBeDisabled();
   await phone.tap('Remove photo 2');
 
-  const photos = await publish(phone, home);
-  const colours = await Promise.all(
-    photos.map(({ jpeg }) => coloursAt(jpeg, [[0.5, 0.5]])),
-  );
-  expect(colours.flat()).toEqual(['red', 'blue', 'yellow', 'white', 'black']);
+  expect(await middleColours(await publish(phone, home))).toEqual([
+    'red',
+    'blue',
+    'yellow',
+    'white',
+    'black',
+  ]);
 });
 
 test('a transparent PNG named .jpg becomes a true JPEG on white, and is not enlarged', async ({
@@ -159,78 +173,159 @@ test('location data never leaves the phone', async ({ home, phoneOf }) => {
   expect((await sharp(photo.jpeg).metadata()).exif).toBeUndefined();
 });
 
-for (const deviceScaleFactor of [1, 2.75, 3])
-  test(`at screen density ${deviceScaleFactor} a collage is 2,048 px, sharp, unsquashed and without gaps`, async ({
-    home,
-    phoneOf,
-  }) => {
-    // Twice as wide as its cell: a black square on white, with fine stripes beneath.
-    const stripes = Array.from(
-      { length: 256 },
-      (_, i) => `<rect x="${i * 8}" y="900" width="4" height="124"/>`,
-    );
-    const chart = `<svg width="2048" height="1024"><rect width="2048" height="1024" fill="white"/><rect x="768" y="256" width="512" height="512"/>${stripes}</svg>`;
-    const first = asFile(
-      'chart.jpg',
-      await sharp(Buffer.from(chart)).jpeg().toBuffer(),
-    );
-    const phone = await phoneOf(STAFF.admin, { deviceScaleFactor });
-    await phone.go('Message to all');
-    await phone.pick('Collage', [
-      first,
-      ...(await plainPhotos('green', 'blue', 'blue')),
-    ]);
-    await phone.tap('Use collage');
+test('an iPhone’s HEIC file arrives upright, and its decoder is fetched only then', async ({
+  home,
+  phoneOf,
+}) => {
+  // Stored on its side with a rotation mark, as an iPhone held upright does it. Made with libheif's heif-enc.
+  const heic = asFile(
+    'IMG_0001.HEIC',
+    readFileSync(join(__dirname, 'samples/turned.heic')),
+    'image/heic',
+  );
+  const phone = await phoneOf(STAFF.admin);
+  await phone.installed();
+  await phone.setNetwork('none');
+  await phone.write('', { photos: [heic, ...(await plainPhotos('red'))] });
+  await expect(phone.page.getByRole('alert')).toHaveText(
+    /IMG_0001.HEIC .* needs a connection/,
+  );
+  await phone.setNetwork('wifi');
+  await phone.pick('Gallery', [heic]);
+  const [, photo] = await publish(phone, home);
+  expect(photo).toMatchObject({ width: 240, height: 320 });
+  expect(await coloursAt(photo.jpeg, QUADRANTS)).toEqual(UPRIGHT);
+});
 
-    const [{ jpeg, ...ref }] = await publish(phone, home);
-    expect(ref).toMatchObject({ width: 2048, height: 2048, isCollage: true });
-    expect(await sharp(jpeg).metadata()).toMatchObject({
-      width: 2048,
-      height: 2048,
-    });
-    const diagonal = [0.11, 0.14, 0.36, 0.39].map(step => [step, step]);
-    expect(await coloursAt(jpeg, diagonal)).toEqual([
-      'white',
-      'black',
-      'black',
-      'white',
-    ]);
-    const seams = [0, 1022, 1023, 1024, 1025, 2047].map(x => [x / 2047, 0.75]);
-    expect(
-      new Set(await coloursAt(jpeg, [...seams, [0.3, 1], [1, 1]])),
-    ).toEqual(new Set(['blue']));
-    const row = await sharp(jpeg)
-      .extract({ left: 400, top: 960, width: 64, height: 1 })
-      .greyscale()
-      .raw()
-      .toBuffer();
-    expect(Math.max(...row) - Math.min(...row)).toBeGreaterThan(230);
-    const blurred = [...row].filter(value => value > 60 && value < 195);
-    expect(blurred.length).toBeLessThanOrEqual(row.length / 4);
+test('fifteen photos give one notice, in view on a small screen, and removing one can be undone', async ({
+  home,
+  phoneOf,
+}) => {
+  const phone = await phoneOf(STAFF.admin, {
+    viewport: { width: 320, height: 568 },
   });
+  await phone.write('', {
+    photos: await plainPhotos(
+      'red',
+      'green',
+      'blue',
+      ...Array(12).fill('black'),
+    ),
+  });
+  const notice = phone.page.getByRole('alert');
+  await expect(notice).toHaveText('9 photos were not added: the limit is 6.');
+  await expect(notice).toBeInViewport({ ratio: 1 });
+  await phone.tap('Dismiss');
+  await expect(notice).toHaveCount(0);
 
-test('a collage takes another layout, is reordered by buttons, and asks before it is dropped', async ({
+  for (const number of [6, 5, 4, 2, 1])
+    await phone.tap(`Remove photo ${number}`);
+  await expect(phone.button('Undo')).toBeInViewport();
+  await phone.tap('Undo');
+  await phone.tap('Undo');
+  expect(await middleColours(await publish(phone, home))).toEqual([
+    'red',
+    'green',
+    'blue',
+  ]);
+});
+
+test('Discard drops the photos that are still being prepared, and Keep editing keeps them', async ({
+  phoneOf,
+}) => {
+  const phone = await phoneOf(STAFF.admin);
+  await phone.page.evaluate(`
+    const decode = createImageBitmap;
+    window.createImageBitmap = blob => window.decoding.then(() => decode(blob)); undefined`);
+  async function pickAndGoBack(answer: string) {
+    await phone.page.evaluate(
+      'window.decoding = new Promise(resolve => (window.finish = resolve)); undefined',
+    );
+    await phone.pick('Gallery', await plainPhotos('red', 'green'));
+    await phone.page.getByLabel('Preparing photo').first().waitFor();
+    await phone.back();
+    await phone.dialog.waitFor();
+    await phone.page.evaluate('window.finish()');
+    await phone.tap(answer, phone.dialog);
+  }
+
+  await phone.write('Only these words');
+  await pickAndGoBack('Discard');
+  await phone.go('Message to all');
+  await pickAndGoBack('Keep editing');
+  await expect(phone.sendButton).toBeEnabled();
+  await expect(phone.page.getByLabel(/^Remove photo/)).toHaveCount(2);
+});
+
+test('a collage is 2,048 px, sharp, unsquashed and has white gutters', async ({
+  home,
+  phoneOf,
+}) => {
+  const phone = await phoneOf(STAFF.admin, { deviceScaleFactor: 2.75 });
+  await phone.go('Message to all');
+  await phone.pick('Collage', await chartPhotos());
+  await phone.tap('Use collage');
+  const [{ jpeg, ...ref }] = await publish(phone, home);
+  expect(ref).toMatchObject({ ...CHART_COLLAGE, isCollage: true });
+  await expectChartCollage(jpeg);
+});
+
+test('a collage keeps its photos, order and layout through Back and a crash, and what is removed in it is not sent', async ({
   home,
   phoneOf,
 }) => {
   const phone = await phoneOf(STAFF.admin);
-  await phone.write('With a collage');
-  await phone.pick('Collage', await plainPhotos('red'));
-  await expect(phone.text('A collage needs 2 to 6 photos')).toBeVisible();
-  await expect(phone.button('Use collage')).toBeDisabled();
-  await phone.pick('Add photos', await plainPhotos('green', 'blue'));
+  const rows = () => phone.page.getByRole('radio', { name: 'Rows' });
+  await phone.write('With a collage', {
+    photos: await plainPhotos('yellow', 'red', 'green', 'blue'),
+  });
+  await phone.tap('Collage');
+  await phone.tap('Remove photo 1');
   await phone.tap('Move photo 3 earlier');
-  await phone.page.getByRole('radio', { name: 'Rows' }).click();
+  await rows().click();
   await phone.back();
-  await phone.tap('Keep editing');
+  await expect(phone.text('Collage not finished')).toBeVisible();
 
+  await phone.reopen();
+  await phone.go('Message to all');
+  await phone.tap('Continue');
+  await expect(rows()).toBeChecked();
   await phone.tap('Use collage');
   await expect(phone.field('Message')).toHaveValue('With a collage');
-  const [{ jpeg }] = await publish(phone, home);
+  const photos = await publish(phone, home);
+  expect(photos).toMatchObject([{ isCollage: true }]);
   expect(
     await coloursAt(
-      jpeg,
+      photos[0].jpeg,
       [0.1, 0.5, 0.9].map(y => [0.5, y]),
     ),
   ).toEqual(['red', 'blue', 'green']);
+});
+
+test('a single photo starts a collage, another joins it later, and taking it apart gives them back', async ({
+  home,
+  phoneOf,
+}) => {
+  const phone = await phoneOf(STAFF.admin);
+  await phone.write('', { photos: await plainPhotos('red') });
+  await phone.pick('Collage', await plainPhotos('green'));
+  await phone.tap('Use collage');
+  await phone.pick('Gallery', await plainPhotos('blue'));
+  await expect(phone.button('Photo 2')).toBeVisible();
+
+  await phone.reopen();
+  await phone.go('Message to all');
+  await phone.tap('Edit collage');
+  await phone.tap('Add to collage');
+  await phone.back();
+  await expect(phone.button('Photo 1, collage')).toBeVisible();
+  await expect(phone.button('Photo 2')).toHaveCount(0);
+
+  await phone.tap('Collage');
+  await phone.tap('Take apart');
+  expect(await middleColours(await publish(phone, home))).toEqual([
+    'red',
+    'green',
+    'blue',
+  ]);
 });

@@ -1,9 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import {
-  isCutShort,
-  mayBeTransparent,
-} from '../../../src/services/photos/file-bytes';
+import { isCutShort, kindOf } from '../../../src/services/photos/file-bytes';
 
 const read = (path: string) => readFileSync(join(__dirname, path));
 const raw = (text: string) => Buffer.from(text, 'latin1');
@@ -49,7 +46,22 @@ test('other formats are left to the decoder', () => {
   expect([HEIC, WEBP].map(isCutShort)).toEqual([false, false]);
 });
 
-test('only the formats of cameras are taken as opaque', () => {
-  expect([JPEG, HEIC].map(mayBeTransparent)).toEqual([false, false]);
-  expect([PNG, WEBP].map(mayBeTransparent)).toEqual([true, true]);
+test('a file’s kind is told by its bytes', () => {
+  expect(
+    [JPEG, HEIC, raw('\0\0\0\x18ftypmif1'), PNG, WEBP].map(kindOf),
+  ).toEqual(['jpeg', 'heic', 'heic', 'other', 'other']);
+});
+
+test('of a whole JPEG, only the headers and the end are read', () => {
+  const large = Buffer.concat([
+    JPEG.subarray(0, -2),
+    Buffer.alloc(100_000),
+    JPEG.subarray(-2),
+  ]);
+  let reads = 0;
+  const counted = new Proxy(large, {
+    get: (bytes, key) => (reads++, bytes[key]),
+  });
+  expect(isCutShort(counted)).toBe(false);
+  expect(reads).toBeLessThan(200);
 });

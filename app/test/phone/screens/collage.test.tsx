@@ -74,7 +74,7 @@ test.each([1, 2.75, 3])(
     const { file, cells } = await finishAndPublish();
     screenDensity.mockRestore();
 
-    const size = { width: 2048, height: 2048 };
+    const size = { width: 2048, height: 1536 };
     expect(file).toMatchObject({ format: 'jpeg', ...size });
     expect(await realServer.messages()).toMatchObject([
       { media: [{ ...size, isCollage: true }] },
@@ -107,7 +107,7 @@ test('a photo that fails to load gives an error and no blank cell, and a second 
 });
 
 test('a photo dragged onto another swaps places with it', async () => {
-  await dragFirstCell(150, 150);
+  await dragFirstCell(150, 110);
   const { cells } = await finishAndPublish();
   expect(cells).toEqual(['yellow', 'green', 'blue', 'red']);
 });

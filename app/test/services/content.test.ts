@@ -1,0 +1,90 @@
+import { editableContent, rebased } from '../../src/services/edit-content';
+import {
+  collagePlan,
+  EMPTY_CONTENT,
+  filesOf,
+  withCollage,
+  withCollageLayout,
+  withCollageTakenApart,
+  withoutPhoto,
+  withPhoto,
+  withText,
+} from '../../src/services/outbox/content';
+
+const SIZE = { width: 4, height: 3 };
+const photo = (file: string) => ({
+  ...SIZE,
+  file,
+  isCollage: false,
+  path: null,
+});
+const files = ({ photos }) => photos.map(({ file }) => file);
+const collaged = content =>
+  withCollage(content, collagePlan(content), { ...SIZE, file: 'collage' });
+
+test('text loses control characters and half emoji, and nothing else', () => {
+  const typed = '👩‍👩‍👧 \u200fשלום\n\tend';
+  expect(withText(EMPTY_CONTENT, typed).text).toBe(typed);
+  expect(withText(EMPTY_CONTENT, 'a\0\x07\x9f\ud83db\r\nc\fd\udc00').text).toBe(
+    'ab\nc\nd',
+  );
+});
+
+test('a collage keeps its photos’ files, and gives them back with its layout', () => {
+  const begun = withCollageLayout(
+    { text: '', photos: ['a', 'b'].map(photo) },
+    'strips',
+  );
+  const content = withPhoto(collaged(begun), photo('c'));
+  expect(files(content)).toEqual(['collage', 'c']);
+  expect(filesOf(content)).toEqual(['collage', 'a', 'b', 'c']);
+  expect(collagePlan(withCollageTakenApart(content, 'collage'))).toEqual({
+    photos: begun.photos,
+    layout: 'strips',
+    leftOut: [photo('c')],
+  });
+});
+
+test('bringing a photo back twice attaches it once', () => {
+  const once = withPhoto({ text: '', photos: [photo('b')] }, photo('a'), 0);
+  expect(files(withPhoto(once, photo('a'), 0))).toEqual(['a', 'b']);
+});
+
+describe('an edit carried over to a colleague’s version', () => {
+  const message = (text: string, ...paths: string[]) => ({
+    text,
+    media: paths.map(path => ({ ...SIZE, path, isCollage: false })),
+  });
+  const before = message('Tea', 'a', 'b', 'c');
+  const opened = editableContent(before);
+
+  test('takes theirs for what it left alone', () => {
+    const after = message('Tea at 4', 'c', 'a');
+    expect(rebased(opened, before, after)).toEqual(editableContent(after));
+    expect(rebased({ ...opened, text: 'Mine' }, before, after)).toEqual({
+      ...editableContent(after),
+      text: 'Mine',
+    });
+  });
+
+  test('brings back no photo that either removed, and keeps those that either added', () => {
+    const edited = withPhoto(withoutPhoto(opened, 'a'), photo('mine'));
+    const after = message('Tea', 'a', 'c', 'theirs');
+    expect(files(rebased(edited, before, after))).toEqual([
+      'c',
+      'mine',
+      'theirs',
+    ]);
+  });
+
+  test('takes a new collage apart if it shows a photo that they removed', () => {
+    const edited = collaged(opened);
+    expect(
+      files(rebased(edited, before, message('Hi', 'a', 'b', 'c'))),
+    ).toEqual(['collage']);
+    expect(files(rebased(edited, before, message('Tea', 'a', 'c')))).toEqual([
+      'a',
+      'c',
+    ]);
+  });
+});
