@@ -177,7 +177,7 @@ test('an iPhone’s HEIC file arrives upright, and its decoder is fetched only t
   home,
   phoneOf,
 }) => {
-  // Stored on its side with a rotation mark, as an iPhone held upright does it. Made with libheif's heif-enc.
+  // Stored on its side with a rotation mark, as an iPhone held upright does it. Encoded with libheif.
   const heic = asFile(
     'IMG_0001.HEIC',
     readFileSync(join(__dirname, 'samples/turned.heic')),
