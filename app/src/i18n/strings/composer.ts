@@ -145,7 +145,7 @@ export const de: Translation<typeof en> = {
     newerText: '{{name}} hat sie bearbeitet. Sie lautet jetzt:',
     notInLivePost:
       'Ihre Änderungen fehlen im Beitrag. Wenn Sie ihn ändern, sehen die Familien sie sofort.',
-    changeLive: 'Sichtbaren Beitrag ändern',
+    changeLive: 'Beitrag ändern',
     noLongerEditable: 'Diese Nachricht lässt sich nicht mehr ändern.',
     leaveQuestion: 'Ihre Änderungen verwerfen?',
     leavePreparing: 'Die Fotos verwerfen, die noch vorbereitet werden?',
@@ -187,13 +187,13 @@ export const de: Translation<typeof en> = {
     widenBody:
       'Die Nachricht war für die Familie von {{name}} gedacht. Alle Familien von {{setting}} können sie dann lesen.',
     widen: 'Alle Familien',
-    photosAlongQuestion: 'Fotos mitnehmen?',
+    photosAlongQuestion: 'Auch die Fotos?',
     photosAlongBody: {
       family_only:
         'Fotos von {{name}} dürfen nur an die eigene Familie gehen. Nehmen Sie diese nur mit, wenn {{name}} nicht darauf ist.',
       none: 'Fotos von {{name}} dürfen nicht gesendet werden. Nehmen Sie diese nur mit, wenn {{name}} nicht darauf ist.',
     },
-    takePhotos: 'Fotos mitnehmen',
+    takePhotos: 'Mit Fotos',
     textOnly: 'Nur Text',
     anotherFamily: 'An weitere Familie',
     copiedFrom: 'Kopie der Nachricht für {{name}}. Prüfen Sie Namen und Fotos.',

@@ -47,6 +47,7 @@ export function Attachments(props: AttachmentsProps) {
     <View style={styles.attachments}>
       <PhotoGrid
         small
+        whole
         photos={shown}
         trailing={Array.from(
           { length: Math.min(preparing, room) },
@@ -69,7 +70,6 @@ export function Attachments(props: AttachmentsProps) {
           </Tappable>
         )}
       />
-      <UndoRow removal={removal} paused={locked} />
       {collage.isUnfinished && (
         <StatusRow
           text={t('collage.unfinished')}
@@ -100,6 +100,7 @@ export function Attachments(props: AttachmentsProps) {
           {t('composer.full', { max: LIMITS.photosPerMessage })}
         </AppText>
       )}
+      <UndoRow removal={removal} paused={locked} />
     </View>
   );
 }

@@ -27,6 +27,7 @@ import { useCollage } from './Collage/useCollage';
 import { IntakeNotice } from './IntakeNotice';
 import { MessageField } from './MessageField';
 import { NoPhotosNotice } from './NoPhotosNotice';
+import { RecipientBlock, type RecipientBlockProps } from './RecipientBlock';
 import { ToolButton } from './ToolButton';
 import type { Composition } from './types';
 import type { CurrentRecipient } from '../../hooks/useCurrentRecipient';
@@ -44,10 +45,9 @@ interface ComposerFormProps extends PropsWithChildren {
   titleActions?: ReactNode;
   composition: Composition;
   removal: PhotoRemoval;
-  settingId: string;
   to: CurrentRecipient;
-  /** Shows who gets it and who writes it. */
-  recipientBlock: ReactNode;
+  /** Who gets it and who writes it. */
+  recipientBlock: Omit<RecipientBlockProps, 'recipient' | 'paused'>;
   action: {
     label: string;
     busy: boolean;
@@ -77,7 +77,10 @@ export function ComposerForm(props: ComposerFormProps) {
   const copyText = useCopy(text, t('composer.copied'));
   const [space, setSpace] = useState(Infinity);
   // Whatever stops the action is said at the top.
-  const scroller = useScrollToNews(action.busy || intake.problem);
+  const scroller = useScrollToNews({
+    top: action.busy || intake.problem,
+    end: removal.latest,
+  });
 
   const isPreparing = intake.preparing > 0;
   const isLocked = action.busy || !!props.leave;
@@ -115,7 +118,10 @@ export function ComposerForm(props: ComposerFormProps) {
   useLeaveGuard({
     leave: props.leave,
     intercept: intercepts ? interceptBack : null,
-    onLeft: composition.close,
+    onLeft() {
+      void intake.discardIf(Promise.resolve(true));
+      composition.close();
+    },
   });
 
   function photoObstacle(): string | null {
@@ -182,7 +188,7 @@ export function ComposerForm(props: ComposerFormProps) {
         )}
         {!withoutConsent && photos.length > 0 && (
           <PhotoConsentLine
-            settingId={props.settingId}
+            settingId={props.recipientBlock.settingId}
             recipient={to.recipient}
           />
         )}
@@ -194,7 +200,15 @@ export function ComposerForm(props: ComposerFormProps) {
           locked={isLocked}
         />
       </Scroller>
-      <ActionFooter above={props.recipientBlock}>
+      <ActionFooter
+        above={
+          <RecipientBlock
+            {...props.recipientBlock}
+            recipient={to.recipient}
+            paused={isLocked || isPreparing}
+          />
+        }
+      >
         {obstacle ? (
           <AppText inBar role="alert" face="small" color={tones.bad.text}>
             {obstacle}

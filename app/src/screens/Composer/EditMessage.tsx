@@ -5,15 +5,14 @@ import { Notice } from '../../components/basics/Notice';
 import { MessageBody } from '../../components/messages/MessageBody';
 import { serverPhotos } from '../../components/photos/shown-photos';
 import { useCurrentRecipient } from '../../hooks/useCurrentRecipient';
-import { describeConflict } from '../../hooks/useModeration';
 import { useOnline } from '../../hooks/useOnline';
 import { useMembershipOf, useSignedIn } from '../../hooks/useSignedIn';
 import { useSubmission } from '../../hooks/useSubmission';
 import { describeFailure } from '../../i18n';
+import { describeConflict } from '../../i18n/outcomes';
 import type { StaffScreenProps } from '../../navigation/routes';
 import { showToast } from '../../stores/overlays';
 import { ComposerForm } from './ComposerForm';
-import { RecipientBlock } from './RecipientBlock';
 import { useEdit } from './useEdit';
 import { usePhotoRemoval } from './usePhotoRemoval';
 
@@ -48,16 +47,12 @@ export function EditMessage({
       title={t('composer.editTitle')}
       composition={composition}
       removal={removal}
-      settingId={settingId}
       to={to}
-      recipientBlock={
-        <RecipientBlock
-          settingId={settingId}
-          settingName={membership?.settingName ?? '…'}
-          recipient={base.recipient ?? null}
-          byline={t('composer.writtenBy', { name: base.authorName })}
-        />
-      }
+      recipientBlock={{
+        settingId,
+        settingName: membership?.settingName ?? '…',
+        byline: t('composer.writtenBy', { name: base.authorName }),
+      }}
       action={{
         label: t(wentLive ? 'composer.changeLive' : 'composer.save'),
         busy,

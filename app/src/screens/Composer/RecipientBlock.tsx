@@ -8,19 +8,22 @@ import { RecipientLine } from '../../components/messages/RecipientLine';
 import { useChosenMembership } from '../../hooks/useSignedIn';
 import { colors, sizes, textLength } from '../../theme';
 
-interface RecipientBlockProps {
+export interface RecipientBlockProps {
   settingId: string;
   settingName: string;
   recipient: Recipient | null;
   /** Who writes, or wrote, the message. */
   byline: string;
+  /** Without it, the recipient cannot be changed. */
   onChange?(): void;
+  paused: boolean;
 }
 
 export const RecipientBlock = memo(function RecipientBlock({
   recipient,
   byline,
   onChange,
+  paused,
   ...setting
 }: RecipientBlockProps) {
   const { t } = useTranslation();
@@ -40,7 +43,7 @@ export const RecipientBlock = memo(function RecipientBlock({
         </RecipientLine>
       </View>
       {onChange && (
-        <Tappable onPress={onChange} style={styles.change}>
+        <Tappable disabled={paused} onPress={onChange} style={styles.change}>
           <AppText face="small" color={colors.brand} style={styles.label}>
             {t('composer.changeRecipient')}
           </AppText>
@@ -58,9 +61,9 @@ const styles = StyleSheet.create({
     alignItems: 'flex-start',
     columnGap: 4,
   },
-  recipient: { flexGrow: 1, flexShrink: 1, flexBasis: textLength(200) },
+  recipient: { flexGrow: 1, flexShrink: 1, flexBasis: textLength(196) },
   change: {
-    width: textLength(78),
+    width: textLength(84),
     minHeight: sizes.target,
     justifyContent: 'center',
   },

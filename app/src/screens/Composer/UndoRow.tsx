@@ -9,10 +9,10 @@ interface UndoRowProps {
 
 export function UndoRow({ removal, paused }: UndoRowProps) {
   const { t } = useTranslation();
-  if (removal.undoCount === 0) return null;
+  if (!removal.latest) return null;
   return (
     <StatusRow
-      text={t('composer.removed', { count: removal.undoCount })}
+      text={t('composer.removed', { count: removal.latest.length })}
       action={t('composer.undo')}
       paused={paused}
       onPress={removal.undo}

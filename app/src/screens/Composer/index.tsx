@@ -23,7 +23,6 @@ import {
 import { confirm } from '../../stores/overlays';
 import { ChangeRecipient } from './ChangeRecipient';
 import { ComposerForm } from './ComposerForm';
-import { RecipientBlock } from './RecipientBlock';
 import { useDraft } from './useDraft';
 import { usePhotoRemoval } from './usePhotoRemoval';
 
@@ -65,7 +64,7 @@ function DraftComposer({
   const { busy, error, submit } = useSubmission();
 
   const [isMoving, setIsMoving] = useState(false);
-  const startMoving = useCallback(() => setIsMoving(!draft.frozen), [draft]);
+  const startMoving = useCallback(() => setIsMoving(true), []);
   const stopMoving = () => setIsMoving(false);
 
   const [exit, setExit] = useState<'published' | 'discarded' | null>(null);
@@ -125,17 +124,13 @@ function DraftComposer({
       }
       composition={composition}
       removal={removal}
-      settingId={settingId}
       to={to}
-      recipientBlock={
-        <RecipientBlock
-          settingId={settingId}
-          settingName={membership?.settingName ?? item.settingName}
-          recipient={item.recipient}
-          byline={t('composer.postingAs', { name: user.displayName })}
-          onChange={membership && startMoving}
-        />
-      }
+      recipientBlock={{
+        settingId,
+        settingName: membership?.settingName ?? item.settingName,
+        byline: t('composer.postingAs', { name: user.displayName }),
+        onChange: membership && startMoving,
+      }}
       action={{
         label: t(publishesAtOnce ? 'composer.publish' : 'composer.submit'),
         busy,

@@ -16,6 +16,7 @@ import {
   type ContentChange,
   type ContentPhoto,
 } from '../../services/outbox/content';
+import { hideToast } from '../../stores/overlays';
 import type { Composition } from './types';
 
 interface Edit {
@@ -43,7 +44,11 @@ export function useEdit(params: StaffRoutes['EditMessage']) {
         temporaryImages: [],
       },
   );
-  useEffect(() => void openEdits.set(params, edit), [edit, params]);
+  useEffect(() => {
+    // The last message's "Published" would seem to be about this one.
+    if (!openEdits.has(params)) hideToast();
+    openEdits.set(params, edit);
+  }, [edit, params]);
   const { base, content, lastSave } = edit;
   const { settingId } = base;
 

@@ -45,6 +45,10 @@ export function usePhotoIntake(
     if (await isDiscarded.current) return null;
     const image = await preparePhoto(file, drawScene);
     if (typeof image === 'string') return image;
+    if (await isDiscarded.current) {
+      releaseImage(image.uri);
+      return null;
+    }
     const { width, height } = image;
     const photo = { file: await keepPhoto(image), width, height };
     if (!(await isDiscarded.current))

@@ -14,11 +14,11 @@ type Editable = Pick<Composition, 'content' | 'change'>;
 /** Removes photos, and can bring them back, latest first, for as long as the screen is open. */
 export function usePhotoRemoval(composition: Editable) {
   const [removals, setRemovals] = useState<Removed[]>([]);
-  const latest = removals.at(-1) ?? [];
+  const latest = removals.at(-1);
 
   return {
-    /** How many photos Undo would bring back. */
-    undoCount: latest.length,
+    /** What Undo would bring back. */
+    latest,
 
     remove(photos: ContentPhoto[], { content, change } = composition) {
       if (photos.length === 0) return;
@@ -33,6 +33,7 @@ export function usePhotoRemoval(composition: Editable) {
     },
 
     undo() {
+      if (!latest) return;
       setRemovals(before => before.filter(removed => removed !== latest));
       composition.change(before =>
         latest.reduce(

@@ -21,17 +21,14 @@ import {
 import { imageBytes, temporaryFiles } from './support/image-files';
 import { photo, photoSystem } from './support/photo-modules';
 import { realServer } from './support/real-server';
-import {
-  control,
-  fill,
-  imagesOnStage,
-  pick,
-  see,
-  tap,
-  writeTo,
-} from './support/user';
+import { control, fill, imagesOnStage, pick, see, tap } from './support/user';
 
 runAppForEachTest();
+
+async function writeTo(resident: RegExp) {
+  await tap('Personal message');
+  await tap(resident);
+}
 
 const photos = (count: number, image = {}) =>
   Array.from({ length: count }, (_, index) => photo(`${index}.jpg`, image));

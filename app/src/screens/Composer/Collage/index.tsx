@@ -38,7 +38,7 @@ export default function CollageEditor({
   const { t } = useTranslation();
   const { busy, error, isComplete } = collage;
   const isPreparing = intake.preparing > 0;
-  const scroller = useScrollToNews(error ?? intake.problem);
+  const scroller = useScrollToNews({ top: error ?? intake.problem });
 
   return (
     <ScreenFrame
@@ -84,10 +84,10 @@ export default function CollageEditor({
           </ButtonRow>
           <LeftOutRows collage={collage} />
           <OrderRows collage={collage} />
-          <UndoRow removal={removal} paused={busy} />
         </Scroller>
       </GestureHandlerRootView>
       <ActionFooter>
+        <UndoRow removal={removal} paused={busy} />
         <ActionButton
           label={t('collage.use')}
           busy={busy}
