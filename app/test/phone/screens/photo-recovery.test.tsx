@@ -15,7 +15,7 @@ import {
 } from './support/image-files';
 import { photo, photoSystem } from './support/photo-modules';
 import { realServer } from './support/real-server';
-import { control, fill, pick, see, tap, writeTo } from './support/user';
+import { control, fill, pick, see, tap } from './support/user';
 
 jest.mock('expo', () => ({
   ...jest.requireActual('expo'),
@@ -34,7 +34,8 @@ Object.defineProperty(File.prototype, 'lastModified', {
 
 async function openPicker(button: string) {
   await openAppAs('cody');
-  await writeTo(/^Anna Sample/);
+  await tap(/^Personal message/);
+  await tap(/^Anna Sample/);
   await fill('Message', 'Anna won at bingo');
   photoSystem.chosen = new Promise(() => {});
   await tap(button);

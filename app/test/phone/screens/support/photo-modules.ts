@@ -46,7 +46,8 @@ export const photoSystem = {
 
   /** Cancels the open call, whose `finally` deletes the camera's file. */
   reloadModules() {
-    photoSystem.open?.cameraFile?.delete();
+    const { cameraFile } = photoSystem.open;
+    if (cameraFile?.exists) cameraFile.delete();
     photoSystem.endProcess();
   },
 };
