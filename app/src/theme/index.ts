@@ -7,19 +7,23 @@ export { textLength } from '../services/device/text-scale';
 /** Title bars, tabs and badges do not scroll, so their text grows at most this many times. */
 export const BAR_TEXT_CAP = 1.3;
 
+/** The sign-in title starts out large, and would break in mid-word if it grew more than this. */
+export const WELCOME_TEXT_CAP = 1.4;
+
 function faces(cap?: number) {
   const face = (
     size: number,
     lineHeight: number,
     fontWeight: TextStyle['fontWeight'],
+    most = cap,
   ) => ({
-    fontSize: textSize(size, cap),
-    lineHeight: textSize(lineHeight, cap),
+    fontSize: textSize(size, most),
+    lineHeight: textSize(lineHeight, most),
     fontWeight,
   });
   return {
     title: face(26, 32, '700'),
-    welcome: face(26, 32, '600'),
+    welcome: face(26, 32, '600', WELCOME_TEXT_CAP),
     heading: face(18, 24, '600'),
     label: face(16, 22, '600'),
     body: face(16, 23, '400'),

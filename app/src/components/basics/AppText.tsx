@@ -1,5 +1,15 @@
 import { Text, type TextProps } from 'react-native';
-import { BAR_TEXT_CAP, barTypefaces, colors, typefaces } from '../../theme';
+import {
+  BAR_TEXT_CAP,
+  barTypefaces,
+  colors,
+  typefaces,
+  WELCOME_TEXT_CAP,
+} from '../../theme';
+
+const TEXT_CAPS: Partial<Record<keyof typeof typefaces, number>> = {
+  welcome: WELCOME_TEXT_CAP,
+};
 
 interface AppTextProps extends TextProps {
   face?: keyof typeof typefaces;
@@ -27,7 +37,7 @@ export function AppText({
         centered && { textAlign: 'center' },
         style,
       ]}
-      maxFontSizeMultiplier={inBar ? BAR_TEXT_CAP : undefined}
+      maxFontSizeMultiplier={inBar ? BAR_TEXT_CAP : TEXT_CAPS[face]}
       {...rest}
     />
   );

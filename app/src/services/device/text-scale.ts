@@ -1,6 +1,6 @@
 import { PixelRatio } from 'react-native';
 
-/** A font size or line height. Phones apply the user's text size to these themselves, and `Words` tells them the cap. */
+/** A font size or line height. Phones apply the user's text size to these themselves, and `AppText` tells them the cap. */
 export const textSize = (points: number, _cap?: number): number => points;
 
 /** A length that grows with the user's text size. */
