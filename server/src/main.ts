@@ -1,7 +1,10 @@
 import { inspect } from 'node:util';
+import { SECOND } from './common/time';
 import { readServerConfig } from './config/server-config';
 import { SetupError } from './config/setup-error';
+import { isFeedPaused } from './database/feed-pause';
 import { openDatabase } from './database/open-database';
+import { REQUEST_LIMITS } from './database/postgres-engine';
 import { openServerLog } from './logging/server-log';
 import { StaffService } from './staff/staff.service';
 import { startServer } from './start-server';
@@ -13,6 +16,9 @@ const FIRST_STEPS = `Nobody can sign in yet. In another terminal, add a care set
   npm run -s admin -- member set --email EMAIL --setting ID --role admin
 `;
 
+const FEED_PAUSED =
+  'The family feed is paused after a restore, and families see nothing until the operator runs "feed resume"';
+
 /** Words for a person go to standard error, so that standard output is JSON lines alone. */
 const tell = (text: string) => process.stderr.write(`${text}\n`);
 
@@ -23,11 +29,12 @@ const stopSignal = () =>
 async function serve(): Promise<void> {
   const config = readServerConfig();
   const log = openServerLog(config.logLevel);
-  const database = await openDatabase(config);
+  const database = await openDatabase(config, REQUEST_LIMITS);
   try {
     const { url, app, stop } = await startServer({ config, database, log });
     const stopping = stopSignal();
     if (!(await app.get(StaffService).hasAnyAccount())) tell(FIRST_STEPS);
+    if (await isFeedPaused(database.read)) log.warn({}, FEED_PAUSED);
     log.info(
       {
         url,
@@ -42,6 +49,8 @@ async function serve(): Promise<void> {
     await database.close();
   }
   log.info({}, 'Stopped');
+  // Log lines that a stalled reader has not taken must not hold up the exit.
+  setTimeout(() => process.exit(), SECOND).unref();
 }
 
 serve().catch((error: unknown) => {

@@ -1,9 +1,9 @@
-import Sqlite from 'better-sqlite3';
 import { sql } from 'kysely';
 import { once } from 'node:events';
 import { Worker } from 'node:worker_threads';
 import { dataPaths } from '../src/config/data-dir';
 import { openDatabase } from '../src/database/open-database';
+import { Sqlite, SQLITE_PACKAGE } from '../src/database/sqlite-driver';
 import { signInAt } from './support/caller';
 import { messageRow, STAFF } from './support/fixtures';
 import { addFixtures, ServerProcess } from './support/server-process';
@@ -106,7 +106,7 @@ describe('in a file', () => {
       {
         eval: true,
         workerData: {
-          driver: require.resolve('better-sqlite3'),
+          driver: require.resolve(SQLITE_PACKAGE),
           file: dataPaths(storage.dataDir).sqliteFile,
         },
       },

@@ -6,6 +6,7 @@ import { PhotoFiles } from '../src/media/photo-files';
 import { PhotoSweepService } from '../src/media/photo-sweep.service';
 import { plainJpeg } from './support/pictures';
 import { atOnce, filesIn, homeForEachTest, refused } from './support/suite';
+import { photoFilesIn } from './support/test-storage';
 
 const home = homeForEachTest();
 const sweep = () => home.standIn.app.get(PhotoSweepService).sweep();
@@ -41,7 +42,7 @@ test('after 30 days it takes the uploads that nothing shows', async () => {
   await age(31);
   expect(await sweep()).toBe(1);
 
-  expect(filesIn(folders().photos).sort()).toEqual(
+  expect(photoFilesIn(home.standIn.storage.dataDir).sort()).toEqual(
     [rejected, profile].flatMap(({ path }) => [path, `thumb-${path}`]).sort(),
   );
   expect(await sendWith(unused)).toMatchObject(refused('media_missing'));

@@ -1,19 +1,20 @@
 import { LIMITS } from '@care/contract';
 import { once } from 'node:events';
+import { existsSync, rmSync, writeFileSync } from 'node:fs';
 import { request } from 'node:http';
 import sharp from 'sharp';
-import { dataPaths } from '../src/config/data-dir';
+import { PhotoFiles } from '../src/media/photo-files';
 import { PhotoStoreService } from '../src/media/photo-store.service';
 import { HttpCaller, photoForm } from './support/caller';
 import { STAFF } from './support/fixtures';
-import { noisyJpeg, plainJpeg, plainPicture } from './support/pictures';
 import {
-  atOnce,
-  filesIn,
-  homeForEachTest,
-  invalid,
-  refused,
-} from './support/suite';
+  noisyJpeg,
+  plainJpeg,
+  plainPicture,
+  withSamsungScanHeader,
+} from './support/pictures';
+import { atOnce, homeForEachTest, invalid, refused } from './support/suite';
+import { photoFilesIn } from './support/test-storage';
 import { eventually } from './support/waiting';
 
 const home = homeForEachTest();
@@ -21,8 +22,7 @@ const upload = (bytes: Buffer | string) =>
   home.regular.post('/media', photoForm(bytes));
 const download = async (path: string, caller = home.regular) =>
   (await caller.get(`/media/${path}`)).body;
-const storedFiles = () =>
-  filesIn(dataPaths(home.standIn.storage.dataDir).photos);
+const storedFiles = () => photoFilesIn(home.standIn.storage.dataDir);
 const padded = (jpeg: Buffer, bytes: number) => Buffer.concat([jpeg], bytes);
 
 /** An upload that the test writes piece by piece. */
@@ -140,6 +140,31 @@ describe('an upload', () => {
     ).toMatchObject([{ path: [...paths][0] }]);
   });
 
+  test('may have the wrong scan header that some Samsung phones write, and so may a profile photo', async () => {
+    const jpeg = await noisyJpeg(400, 400);
+    const odd = withSamsungScanHeader(jpeg);
+    const photo = await home.regular.upload(odd);
+    expect(photo).toEqual(await home.regular.upload(jpeg));
+    const store = home.standIn.app.get(PhotoStoreService);
+    expect(await store.addPicture(odd, { settingId: 'maple' })).toEqual(photo);
+  });
+
+  test('is not held up by any number of slow ones, and those arrive too', async () => {
+    const jpeg = await plainJpeg();
+    // More than the decoding queue holds.
+    const slow = Array.from({ length: 210 }, () => openUpload());
+    for (const sending of slow) sending.write(jpeg.subarray(0, 100));
+    await eventually(() => storedFiles().length === slow.length);
+    expect((await upload(await plainJpeg())).status).toBe(201);
+
+    const last = slow.pop();
+    for (const sending of slow) sending.destroy();
+    last.write(jpeg.subarray(100));
+    const [response] = await once(last.end('\r\n--edge--\r\n'), 'response');
+    expect(response.resume().statusCode).toBe(201);
+    await eventually(() => storedFiles().length === 4);
+  });
+
   test('may have exactly 15 MB', async () => {
     const jpeg = await plainJpeg();
     expect((await upload(padded(jpeg, LIMITS.photoBytes))).status).toBe(201);
@@ -174,6 +199,22 @@ describe('a refused upload leaves no file', () => {
       'half a JPEG',
       async () => (await noisyJpeg(400, 400)).subarray(0, 30_000),
       'cut short',
+    ],
+    [
+      'half a JPEG with a wrong scan header',
+      async () =>
+        withSamsungScanHeader(await noisyJpeg(400, 400)).subarray(0, 30_000),
+      'cut short',
+    ],
+    [
+      'a JPEG with a wrong scan header and a hole',
+      async () =>
+        withSamsungScanHeader(await noisyJpeg(400, 400)).fill(
+          0,
+          20_000,
+          40_000,
+        ),
+      'damaged',
     ],
     [
       'only the start of a JPEG',
@@ -237,6 +278,71 @@ describe('a refused upload leaves no file', () => {
     await eventually(() => storedFiles().length === 0);
     expect(home.standIn.logLines.join()).not.toContain('"error"');
   });
+});
+
+describe('the files of a photo', () => {
+  const files = () => home.standIn.app.get(PhotoFiles);
+  const widthOf = async (address: string) =>
+    (await sharp(await download(address)).metadata()).width;
+  afterEach(() => jest.restoreAllMocks());
+
+  test('the medium size is made once, when it is first asked for', async () => {
+    const { path } = await home.regular.upload(await plainJpeg(2048, 1536));
+    expect(storedFiles()).toHaveLength(2);
+    const save = jest.spyOn(files(), 'save');
+    expect(await atOnce(4, () => widthOf(`${path}?size=medium`))).toEqual(
+      Array(4).fill(1200),
+    );
+    expect(save).toHaveBeenCalledTimes(1);
+    expect(storedFiles()).toContain(`medium-${path}`);
+  });
+
+  test.each([
+    ['lost', (file: string) => rmSync(file)],
+    ['empty', (file: string) => writeFileSync(file, '')],
+  ])('a thumbnail that is %s is made again', async (_, spoil) => {
+    const { path } = await home.regular.upload(await plainJpeg(1024, 768));
+    spoil(files().locate(path, 'thumb'));
+    expect(await widthOf(`${path}?size=thumb`)).toBe(512);
+  });
+
+  test('a size that is saved while its photo is removed does not stay', async () => {
+    const { path } = await home.regular.upload();
+    jest.spyOn(files(), 'save').mockImplementationOnce((...args) => {
+      files().remove(path);
+      return files().save(...args);
+    });
+    await download(`${path}?size=medium`);
+    expect(existsSync(files().locate(path, 'medium'))).toBe(false);
+  });
+
+  test.each([
+    ['absent', (file: string) => rmSync(file)],
+    ['empty', (file: string) => writeFileSync(file, '')],
+  ])(
+    'while the photo is %s, no message takes it, and uploading it again mends that',
+    async (_, spoil) => {
+      const jpeg = await plainJpeg();
+      const photo = await home.admin.upload(jpeg);
+      const earlier = await home.admin.send({ media: [photo] });
+      spoil(files().locate(photo.path, 'full'));
+
+      const draft = home.admin.draft({ media: [photo] });
+      expect(await home.admin.post('/messages', draft)).toMatchObject(
+        refused('media_missing'),
+      );
+      expect(await home.admin.get(`/media/${photo.path}`)).toMatchObject(
+        refused('not_found'),
+      );
+      expect(home.standIn.logLines.join()).toContain('missing or damaged');
+      const edit = { text: 'Still editable', media: earlier.media };
+      expect((await home.admin.edit(earlier.id, edit)).status).toBe(200);
+
+      await home.admin.upload(jpeg);
+      expect((await home.admin.post('/messages', draft)).status).toBe(201);
+      expect(await widthOf(photo.path)).toBe(64);
+    },
+  );
 });
 
 describe('who may read a photo', () => {

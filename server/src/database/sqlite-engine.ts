@@ -1,15 +1,19 @@
-import Sqlite from 'better-sqlite3';
 import { Kysely, SqliteDialect, sql } from 'kysely';
 import { closeSync, existsSync, openSync } from 'node:fs';
 import { OWNER_ONLY } from '../config/data-dir';
 import type { Engine, Queries, Work } from './engine';
+import {
+  Sqlite,
+  type SqliteHandle,
+  type SqliteStatement,
+} from './sqlite-driver';
 import { isLockedOut, SqliteWriter } from './sqlite-writer';
 import type { Tables } from './tables';
 
 export const IN_MEMORY = ':memory:';
 
 /** When two processes switch a new file at once, SQLite fails one of them without waiting. */
-function enterWalMode(handle: Sqlite.Database, triesLeft = 5): void {
+function enterWalMode(handle: SqliteHandle, triesLeft = 5): void {
   try {
     handle.pragma('journal_mode = WAL');
   } catch (error) {
@@ -24,9 +28,9 @@ export class SqliteEngine implements Engine {
   readonly name = 'sqlite';
   readonly keyType = sql`text`;
   readonly queries: Queries;
-  private readonly handle: Sqlite.Database;
+  private readonly handle: SqliteHandle;
   private readonly writer: SqliteWriter;
-  private readonly statements = new Map<string, Sqlite.Statement>();
+  private readonly statements = new Map<string, SqliteStatement>();
 
   constructor(file: string) {
     // SQLite gives its journal files the permissions of this one.

@@ -1,8 +1,8 @@
-import type Sqlite from 'better-sqlite3';
 import { setImmediate, setTimeout } from 'node:timers/promises';
 import { ApiError } from '../common/api-error';
 import { SECOND } from '../common/time';
 import type { Queries, Work } from './engine';
+import type { SqliteHandle, SqliteStatement } from './sqlite-driver';
 
 /** How long a write waits for another process, such as an import, to give up the write lock. */
 const WRITE_LOCK_TIMEOUT = 45 * SECOND;
@@ -27,11 +27,11 @@ interface WaitingWrite {
 export class SqliteWriter {
   private waiting: WaitingWrite[] = [];
   private draining: Promise<void> | null = null;
-  private readonly savepoint: Sqlite.Statement;
-  private readonly release: Sqlite.Statement;
+  private readonly savepoint: SqliteStatement;
+  private readonly release: SqliteStatement;
 
   constructor(
-    private readonly handle: Sqlite.Database,
+    private readonly handle: SqliteHandle,
     private readonly queries: Queries,
   ) {
     this.savepoint = handle.prepare('savepoint work');

@@ -10,7 +10,10 @@ export class HealthController {
 
   @Get()
   @OpenTo('anyone')
-  @Replies('200 while the database answers, else 503', LivenessDto)
+  @Replies(
+    '200 while the database and DATA_DIR can be used, else 503 or 507',
+    LivenessDto,
+  )
   check() {
     return this.health.check();
   }

@@ -1,8 +1,10 @@
 import { Module } from '@nestjs/common';
+import { MediaModule } from '../media/media.module';
 import { HealthController } from './health.controller';
 import { HealthService } from './health.service';
 
 @Module({
+  imports: [MediaModule],
   controllers: [HealthController],
   providers: [HealthService],
 })

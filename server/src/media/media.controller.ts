@@ -4,11 +4,7 @@ import type { Request } from 'express';
 import type { SettingMember } from '../access/callers';
 import { AlsoAfterSwitchUser, Caller, OpenTo } from '../access/open-to';
 import { Replies } from '../http/replies';
-import {
-  PhotoParamDto,
-  PhotoQueryDto,
-  PhotoUploadDto,
-} from './dto/photo-requests.dto';
+import { PhotoQueryDto, PhotoUploadDto } from './dto/photo-requests.dto';
 import { UploadedPhotoDto } from './dto/photo.dto';
 import { jpegReply, RepliesWithJpeg } from './jpeg-reply';
 import { PhotoReadingService } from './photo-reading.service';
@@ -36,7 +32,7 @@ export class MediaController {
   @RepliesWithJpeg('A photo, in full or in a smaller size')
   async photo(
     @Caller() member: SettingMember,
-    @Param() { path }: PhotoParamDto,
+    @Param('path') path: string,
     @Query() { size }: PhotoQueryDto,
   ) {
     return jpegReply(await this.reading.read(member, path, size));

@@ -33,7 +33,7 @@ export async function claimPhotos(
   { settingId, userId }: SettingMember,
   messageId: string,
   choices: MediaChoice[],
-  files?: PhotoFiles,
+  files: PhotoFiles,
 ): Promise<MediaRef[]> {
   if (choices.length === 0) return [];
   const usable = await tx
@@ -50,7 +50,7 @@ export async function claimPhotos(
     )
     .returning(['path', 'width', 'height'])
     .execute();
-  const lost = usable.filter(({ path }) => files && !files.has(path));
+  const lost = usable.filter(({ path }) => !files.has(path));
   // A photo that was lost after it was sent must not stand in the way of editing the text.
   if (lost.length > 0 && !(await showsAll(tx, messageId, lost)))
     throw new ApiError('media_missing');

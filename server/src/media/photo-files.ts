@@ -1,9 +1,7 @@
 import { PHOTO_EDGES, type PhotoSize } from '@care/contract';
 import { createHash, randomUUID } from 'node:crypto';
-import { rmSync, statSync } from 'node:fs';
+import { existsSync, rmSync, statSync } from 'node:fs';
 import {
-  mkdir,
-  open,
   readdir,
   readFile,
   rename,
@@ -12,9 +10,15 @@ import {
   writeFile,
 } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
-import { dataPaths, OWNER_ONLY } from '../config/data-dir';
+import { ApiError } from '../common/api-error';
+import {
+  dataPaths,
+  makeFolder,
+  OWNER_ONLY,
+  syncFolder,
+} from '../config/data-dir';
+import { freeBytesAt, RESERVED_BYTES } from '../config/free-space';
 
-export type { PhotoSize };
 export const PHOTO_SIZES = Object.keys(PHOTO_EDGES) as PhotoSize[];
 /** The sizes that can be made again from the full photo. */
 export type SmallerSize = Exclude<PhotoSize, 'full'>;
@@ -27,32 +31,17 @@ export function pathOf(settingId: string, full: Buffer): string {
   return `${hash.digest('hex').slice(0, 32)}.jpg`;
 }
 
-const makeFolder = (folder: string) =>
-  mkdir(folder, { recursive: true, mode: OWNER_ONLY.folder });
-
-/** A new or renamed file survives a power cut only once its folder is synced. Windows has no such call. */
-async function syncFolder(folder: string): Promise<void> {
-  if (process.platform === 'win32') return;
-  const handle = await open(folder);
-  try {
-    await handle.sync();
-  } finally {
-    await handle.close();
-  }
-}
-
 /** The photo folder. A file under its final name is always whole. */
 export class PhotoFiles {
   private readonly folders;
 
-  constructor(dataDir: string) {
+  constructor(readonly dataDir: string) {
     this.folders = dataPaths(dataDir);
   }
 
   /** `path` comes from the database, never straight from a request. */
   locate(path: string, size: PhotoSize): string {
-    const name = size === 'full' ? path : `${size}-${path}`;
-    return join(this.folders.photos, path.slice(0, 2), name);
+    return this.folders.photo(path, size);
   }
 
   read(path: string, size: PhotoSize = 'full'): Promise<Buffer> {
@@ -76,6 +65,15 @@ export class PhotoFiles {
       throwIfNoEntry: false,
     });
     return found !== undefined && found.size > 0;
+  }
+
+  async hasRoom(): Promise<boolean> {
+    await makeFolder(this.folders.incoming);
+    return (await freeBytesAt(this.folders.incoming)) >= RESERVED_BYTES;
+  }
+
+  async requireRoom(): Promise<void> {
+    if (!(await this.hasRoom())) throw new ApiError('storage_full');
   }
 
   /** Lends out a temporary name, and removes whatever is left under it. */
@@ -133,7 +131,7 @@ export class PhotoFiles {
 
   /** Removes temporary files that a crash left. Younger ones may be another server's uploads. */
   async removeLeftovers(olderThanMs: number): Promise<void> {
-    await makeFolder(this.folders.incoming);
+    if (!existsSync(this.folders.incoming)) return;
     for (const name of await readdir(this.folders.incoming)) {
       const file = join(this.folders.incoming, name);
       const found = await stat(file).catch(() => null);

@@ -1,9 +1,10 @@
 import { LIMITS, PHOTO_EDGES } from '@care/contract';
-import { open } from 'node:fs/promises';
+import { access, open, readFile } from 'node:fs/promises';
 import sharp, { type JpegOptions, type Sharp, type SharpOptions } from 'sharp';
 import { invalidField, ApiError } from '../common/api-error';
 import { boundedQueue } from '../common/bounded-queue';
 import type { SmallerSize } from './photo-files';
+import { withCorrectScanHeader } from './scan-header';
 
 // A photo is rarely decoded twice, and every further thread keeps memory of its own.
 sharp.cache(false);
@@ -56,8 +57,7 @@ export const renderSmaller = (
     quality: SMALLER_QUALITY,
   }).toBuffer();
 
-/** Takes a picture of any size and format. Rejects if it is damaged or cut short. */
-export async function renderPicture(
+async function render(
   source: string | Buffer,
   reading?: SharpOptions,
 ): Promise<RenderedPhoto> {
@@ -69,6 +69,22 @@ export async function renderPicture(
   });
   const thumb = await renderSmaller(full, 'thumb');
   return { full, thumb, width: info.width, height: info.height };
+}
+
+/** Takes a picture of any size and format. Rejects if it is damaged or cut short. */
+export async function renderPicture(
+  source: string | Buffer,
+  reading?: SharpOptions,
+): Promise<RenderedPhoto> {
+  try {
+    return await render(source, reading);
+  } catch (error) {
+    // Only now is an upload read into memory whole.
+    const bytes = Buffer.isBuffer(source) ? source : await readFile(source);
+    const corrected = withCorrectScanHeader(bytes);
+    if (!corrected) throw error;
+    return render(corrected, reading);
+  }
 }
 
 async function startsLikeJpeg(file: string): Promise<boolean> {
@@ -96,8 +112,9 @@ export async function renderUpload(file: string): Promise<RenderedPhoto> {
       ignoreIcc: header.icc?.includes(SRGB_RED),
     });
   } catch (error) {
-    throw error instanceof ApiError
-      ? error
-      : invalidField('file', 'is damaged or cut short');
+    if (error instanceof ApiError) throw error;
+    // A file that went with its volume is not the sender's fault, and must be sent again.
+    await access(file);
+    throw invalidField('file', 'is damaged or cut short');
   }
 }

@@ -37,6 +37,7 @@ export class PhotoSizesService {
   }
 
   private async keep(path: string, size: SmallerSize, bytes: Buffer) {
+    if (!(await this.files.hasRoom())) return;
     await this.files.save(path, { [size]: bytes });
     // The photo may have been erased while this size was made.
     if (!this.files.has(path)) this.files.removeSize(path, size);

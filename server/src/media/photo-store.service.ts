@@ -2,6 +2,7 @@ import type { UploadedPhoto } from '@care/contract';
 import { Injectable } from '@nestjs/common';
 import type { IncomingMessage } from 'node:http';
 import { timestamp } from '../common/time';
+import { requireDataDir } from '../database/data-dir-marker';
 import { Database } from '../database/database';
 import { pathOf, PhotoFiles } from './photo-files';
 import {
@@ -30,8 +31,10 @@ export class PhotoStoreService {
     request: IncomingMessage,
     owner: PhotoOwner,
   ): Promise<UploadedPhoto> {
+    await requireDataDir(this.database.read, this.files.dataDir);
+    await this.files.requireRoom();
     const rendered = await this.files.withTemporaryFile(async file => {
-      await receiveUpload(request, file);
+      await receiveUpload(request, file, () => this.files.requireRoom());
       return decoding(() => renderUpload(file));
     });
     return this.keep(rendered, owner);
@@ -50,6 +53,7 @@ export class PhotoStoreService {
     rendered: RenderedPhoto,
     { settingId, userId }: PhotoOwner,
   ): Promise<UploadedPhoto> {
+    await this.files.requireRoom();
     const { full, thumb, width, height } = rendered;
     const path = pathOf(settingId, full);
     const touchedAt = timestamp();

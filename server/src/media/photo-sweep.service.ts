@@ -11,6 +11,12 @@ const KEPT_UNUSED = 30 * DAY;
 /** Few enough that requests get their turn between two batches. */
 const BATCH = 500;
 
+/** Set on a photo, this hides it at once. If its files outlast a crash, the next sweep takes them. */
+export const ERASED_PHOTO = {
+  ready: 0,
+  touchedAt: new Date(0).toISOString(),
+} as const;
+
 const isAbandoned = (eb: ExpressionBuilder<Tables, 'photos'>) =>
   eb.and([
     eb('touchedAt', '<', timestamp(-KEPT_UNUSED)),
@@ -39,6 +45,16 @@ export class PhotoSweepService {
       await setImmediate();
     }
     return removed;
+  }
+
+  /** Removes the files of erased photos now. */
+  async removeErased(): Promise<void> {
+    const erased = await this.database.read
+      .selectFrom('photos')
+      .select('path')
+      .where('touchedAt', '=', ERASED_PHOTO.touchedAt)
+      .execute();
+    for (const { path } of erased) await this.removeIfAbandoned(path);
   }
 
   private batchAfter(path: string) {

@@ -2,12 +2,16 @@ import { LIMITS } from '@care/contract';
 import busboy, { type Busboy } from 'busboy';
 import { open, writeFile, type FileHandle } from 'node:fs/promises';
 import type { IncomingMessage } from 'node:http';
-import { finished } from 'node:stream';
+import { finished, type Readable } from 'node:stream';
 import { invalidField, ApiError } from '../common/api-error';
 import { OWNER_ONLY } from '../config/data-dir';
 
 /** What multipart may add around the file. */
 const FRAMING_BYTES = 64 * 1024;
+
+const BYTES_BETWEEN_ROOM_CHECKS = 1024 * 1024;
+
+type RoomCheck = () => Promise<void>;
 
 const tooLarge = () =>
   new ApiError('too_large', {
@@ -29,10 +33,28 @@ function openParser({ headers }: IncomingMessage): Busboy {
   }
 }
 
+/** Many uploads at once could each find room at their start, and fill the disk together. */
+async function* whileThereIsRoom(content: Readable, requireRoom: RoomCheck) {
+  let unchecked = 0;
+  // Destroying the stream on a failure would report a malformed form first.
+  const chunks: AsyncIterable<Buffer> = content.iterator({
+    destroyOnReturn: false,
+  });
+  for await (const chunk of chunks) {
+    unchecked += chunk.length;
+    if (unchecked >= BYTES_BETWEEN_ROOM_CHECKS) {
+      await requireRoom();
+      unchecked = 0;
+    }
+    yield chunk;
+  }
+}
+
 function copyFilePart(
   request: IncomingMessage,
   parser: Busboy,
   target: FileHandle,
+  requireRoom: RoomCheck,
 ): Promise<void> {
   return new Promise((resolve, reject) => {
     const refuse = () => reject(malformed());
@@ -40,7 +62,7 @@ function copyFilePart(
     parser.on('file', (name, content) => {
       content.on('error', refuse).on('limit', () => reject(tooLarge()));
       if (name !== 'file') return refuse();
-      written = writeFile(target, content);
+      written = writeFile(target, whileThereIsRoom(content, requireRoom));
       written.catch(reject);
     });
     parser.on('filesLimit', refuse).on('error', refuse);
@@ -50,15 +72,16 @@ function copyFilePart(
   });
 }
 
-/** Streams the multipart field `file` to disk. */
+/** Streams the multipart field `file` to disk, however slowly it comes. */
 export async function receiveUpload(
   request: IncomingMessage,
   file: string,
+  requireRoom: RoomCheck,
 ): Promise<void> {
   const parser = openParser(request);
   const target = await open(file, 'wx', OWNER_ONLY.file);
   try {
-    await copyFilePart(request, parser, target);
+    await copyFilePart(request, parser, target, requireRoom);
   } finally {
     // The rest is read and dropped: a client that is cut off while sending never sees the refusal.
     request.unpipe(parser).resume();

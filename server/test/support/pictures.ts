@@ -29,3 +29,11 @@ export const noisyJpeg = (width: number, height: number): Promise<Buffer> =>
   })
     .jpeg()
     .toBuffer();
+
+/** The scan header names 0 in place of 63 as its last coefficient. */
+export function withSamsungScanHeader(jpeg: Buffer): Buffer {
+  const odd = Buffer.from(jpeg);
+  const header = odd.indexOf(Buffer.from([0xff, 0xda]));
+  odd[header + odd.readUInt16BE(header + 2)] = 0;
+  return odd;
+}

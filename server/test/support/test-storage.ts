@@ -56,3 +56,12 @@ export function emptyDataDir(dataDir: string): void {
   for (const folder of [...folders, mail])
     rmSync(folder, { recursive: true, force: true });
 }
+
+/** The names of all photo files, temporary ones included. */
+export function photoFilesIn(dataDir: string): string[] {
+  const { photos } = dataPaths(dataDir);
+  if (!existsSync(photos)) return [];
+  return readdirSync(photos, { recursive: true, withFileTypes: true })
+    .filter(entry => entry.isFile() && entry.parentPath !== photos)
+    .map(entry => entry.name);
+}

@@ -1,4 +1,4 @@
-import { FeedKeyService } from '../../family-feed/feed-key.service';
+import { FeedKeyService } from '../../access/feed-key.service';
 import { withInstallation } from '../installation';
 import { storedSetting } from '../records/stored';
 import { counted, print } from '../terminal';

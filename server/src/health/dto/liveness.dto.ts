@@ -1,5 +1,7 @@
 import { OneOf } from '../../http/reply-fields';
 
+const STATUSES = ['ok', 'low_on_space'] as const;
+
 export class LivenessDto {
-  @OneOf(['ok']) status!: 'ok';
+  @OneOf(STATUSES) status!: (typeof STATUSES)[number];
 }
