@@ -1,121 +1,70 @@
-// A backup is a data folder of its own, so backup and restore are one copy in two directions.
-import Sqlite from 'better-sqlite3';
-import { mkdir, readdir, rename, rm, writeFile } from 'node:fs/promises';
-import { join } from 'node:path';
-import { dataPaths, OWNER_ONLY } from '../config/data-dir';
+// A backup is laid out like DATA_DIR, so backup and restore are one copy in two directions.
+import { rename, writeFile } from 'node:fs/promises';
+import { dataPaths, OWNER_ONLY, syncFolder } from '../config/data-dir';
 import { SetupError } from '../config/setup-error';
+import { Sqlite } from '../database/sqlite-driver';
 import { PhotoFiles } from '../media/photo-files';
-import { inParallel } from './in-parallel';
-import { progressOf } from './terminal';
+import { fillEmptyFolder } from './empty-folder';
+import { withSqlite } from './sqlite-file';
+import { readPhotos, STORED_PHOTOS, type StoredPhoto } from './stored-photos';
 
 export interface CopyReport {
   messages: number;
   photos: number;
-  /** Photos that a message or profile shows, but whose files the source lacks. */
+  /** Photos that a message or profile shows, but whose files the source lacks. Their rows are copied, so the files can follow. */
   missing: string[];
 }
 
-function withSqlite<Result>(
-  file: string,
-  work: (handle: Sqlite.Database) => Result,
-): Result {
-  const handle = new Sqlite(file, { fileMustExist: true });
-  try {
-    return work(handle);
-  } finally {
-    handle.close();
-  }
-}
+/** Gets the copied database under its temporary name. */
+type LastStep = (report: CopyReport, sqliteFile: string) => Promise<void>;
 
-const column = <Value>(handle: Sqlite.Database, query: string): Value[] =>
-  handle.prepare(query).pluck().all() as Value[];
-
-/** Returns the photos whose files are gone. */
-async function copyPhotos(
-  paths: string[],
-  from: string,
-  to: string,
-): Promise<Set<string>> {
-  const [source, target] = [new PhotoFiles(from), new PhotoFiles(to)];
-  const advance = progressOf('Copying photos', paths.length);
-  const gone = new Set<string>();
-  await inParallel(paths, async path => {
-    const files = await Promise.all([
-      source.read(path, 'full'),
-      source.read(path, 'thumb'),
-    ]).catch((error: NodeJS.ErrnoException) => {
-      if (error.code !== 'ENOENT') throw error;
-    });
-    if (files) await target.save(path, { full: files[0], thumb: files[1] });
-    else gone.add(path);
-    advance(1);
-  });
-  return gone;
-}
-
-/** The database is copied first: a photo's files are whole before any row relies on them, and never change. */
+/**
+ * The database is copied first: a photo's file is whole before any row relies on it, and never changes.
+ * The smaller sizes are left out, because the server makes them again.
+ */
 async function fill(
   from: string,
   to: string,
-  accept: (report: CopyReport) => void,
+  lastStep?: LastStep,
 ): Promise<CopyReport> {
-  const { sqliteFile } = dataPaths(to);
-  const snapshot = `${sqliteFile}.unfinished`;
-  await writeFile(snapshot, '', { mode: OWNER_ONLY.file, flag: 'wx' });
-  withSqlite(dataPaths(from).sqliteFile, source => {
-    source.pragma('synchronous = FULL');
-    source.prepare('vacuum into ?').run(snapshot);
-  });
-
-  const paths = withSqlite(snapshot, copy =>
-    column<string>(copy, 'select path from photos where ready = 1'),
+  const { sqliteFile, unfinishedCopy } = dataPaths(to);
+  await writeFile(unfinishedCopy, '', { mode: OWNER_ONLY.file, flag: 'wx' });
+  withSqlite(dataPaths(from).sqliteFile, source =>
+    source.prepare('vacuum into ?').run(unfinishedCopy),
   );
-  const gone = await copyPhotos(paths, from, to);
-  const report = withSqlite(snapshot, copy => {
-    const markGone = copy.prepare('update photos set ready = 0 where path = ?');
-    copy.transaction(() => gone.forEach(path => markGone.run(path)))();
-    const shown = column<string>(
-      copy,
-      'select path from messagePhotos union select photoPath from residents union select photoPath from careSettings',
-    );
-    return {
-      messages: column<number>(copy, 'select count(*) from messages')[0] ?? 0,
-      photos: paths.length - gone.size,
-      missing: shown.filter(path => gone.has(path)),
-    };
+  const { messages, stored } = withSqlite(unfinishedCopy, copy => ({
+    messages: copy
+      .prepare('select count(*) from messages')
+      .pluck()
+      .get() as number,
+    stored: copy.prepare(STORED_PHOTOS).all() as StoredPhoto[],
+  }));
+
+  const target = new PhotoFiles(to);
+  let photos = 0;
+  const missing = await readPhotos(stored, from, async (path, full) => {
+    await target.save(path, { full });
+    photos += 1;
   });
-  accept(report);
-  await rename(snapshot, sqliteFile);
+  const report = { messages, photos, missing };
+  await lastStep?.(report, unfinishedCopy);
+  await rename(unfinishedCopy, sqliteFile);
+  await syncFolder(to);
   return report;
 }
 
-/** A new volume's `lost+found` does not count. */
-const entriesOf = async (folder: string): Promise<string[]> =>
-  (await readdir(folder)).filter(name => name !== 'lost+found');
-
 /**
  * Copies SQLite and the photos as of one moment, while a server may be writing, into a new or empty folder.
- * The database gets its name last, so a copy that has one is whole. If `accept` throws, the copy is taken back.
+ * The database gets its name last, so a copy that has one is finished. If `lastStep` throws, the copy is taken back.
  */
 export async function copyData(
   from: string,
   to: string,
-  accept: (report: CopyReport) => void,
+  lastStep?: LastStep,
 ): Promise<CopyReport> {
-  const created = await mkdir(to, { recursive: true, mode: OWNER_ONLY.folder });
-  if ((await entriesOf(to)).length > 0)
-    throw new SetupError(
-      `${to} holds data already. Choose a new or empty folder.`,
-    );
   try {
-    return await fill(from, to, accept);
+    return await fillEmptyFolder(to, () => fill(from, to, lastStep));
   } catch (error) {
-    // Another copy into the same folder came first, and what is there is its own.
-    if ((error as NodeJS.ErrnoException).code === 'EEXIST') throw error;
-    const ours = created
-      ? [to]
-      : (await entriesOf(to)).map(name => join(to, name));
-    for (const path of ours) await rm(path, { recursive: true, force: true });
     if (error instanceof Sqlite.SqliteError)
       throw new SetupError(
         `Cannot copy the database in ${from}: ${error.message}.`,

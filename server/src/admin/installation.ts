@@ -2,6 +2,7 @@ import { existsSync } from 'node:fs';
 import { dataPaths } from '../config/data-dir';
 import { readServerConfig } from '../config/server-config';
 import { SetupError } from '../config/setup-error';
+import { requireUsableDataDir } from '../config/usable-data-dir';
 import type { Database } from '../database/database';
 import { openDatabase } from '../database/open-database';
 
@@ -21,11 +22,12 @@ export function requireSqliteFile(dataDir: string): void {
 /** Opens the data that the environment names, for the time of one command. */
 export async function withInstallation<Result>(
   work: (installation: Installation) => Promise<Result>,
-  { mayBeNew = false } = {},
+  { mayBeNew = false, open = openDatabase } = {},
 ): Promise<Result> {
   const config = readServerConfig();
+  requireUsableDataDir(config.dataDir);
   if (!mayBeNew && !config.databaseUrl) requireSqliteFile(config.dataDir);
-  const database = await openDatabase(config);
+  const database = await open(config);
   try {
     return await work({ database, dataDir: config.dataDir });
   } finally {

@@ -1,13 +1,32 @@
-import { existsSync, readdirSync, rmSync, statSync } from 'node:fs';
+import {
+  cpSync,
+  existsSync,
+  readdirSync,
+  readFileSync,
+  renameSync,
+  rmSync,
+  statSync,
+  writeFileSync,
+} from 'node:fs';
+import { execFileSync } from 'node:child_process';
+import { once } from 'node:events';
 import { join } from 'node:path';
 import { dataPaths } from '../../src/config/data-dir';
 import { PhotoFiles } from '../../src/media/photo-files';
+import { photoForm } from '../support/caller';
+import { plainJpeg } from '../support/pictures';
+import { ServerProcess } from '../support/server-process';
+import { refused } from '../support/suite';
+import { eventually } from '../support/waiting';
 import { built, newOperator, outcomeOf, signInWith } from './operator';
 import { ADMIN, operatorOfMaple } from './records';
 
+const serveFor = async operator =>
+  signInWith(await operator.serve(), ADMIN.email, 'maple');
+
 async function mapleWithPhoto() {
   const operator = await operatorOfMaple();
-  const ada = await signInWith(await operator.serve(), ADMIN.email, 'maple');
+  const ada = await serveFor(operator);
   const { path } = await ada.upload();
   await ada.send({ media: [{ path }] });
   return { operator, ada, path, backup: join(operator.desk, 'backup') };
@@ -33,7 +52,7 @@ test('a backup taken during writes restores to a server on which every message h
 
   const successor = await newOperator();
   await successor.run(['restore', backup]);
-  const restored = ada.at(await successor.serve());
+  const restored = await serveFor(successor);
   const wall = await restored.readAll('/walls/community');
   expect(wall.map(({ id }) => id)).toEqual(
     expect.arrayContaining(beforeBackup),
@@ -51,10 +70,10 @@ test('a backup taken during writes restores to a server on which every message h
 test('neither command writes into a folder that holds data', async () => {
   const operator = await operatorOfMaple();
   await operator.run('backup backup');
-  expect(await operator.apiError('backup backup')).toMatch(
+  expect(await operator.refusal('backup backup')).toMatch(
     /backup holds data already/,
   );
-  expect(await operator.apiError('restore backup')).toMatch(
+  expect(await operator.refusal('restore backup')).toMatch(
     /holds data already/,
   );
   expect(existsSync(dataPaths(join(operator.desk, 'backup')).sqliteFile)).toBe(
@@ -64,30 +83,37 @@ test('neither command writes into a folder that holds data', async () => {
 
 test('what is not a backup is refused, and DATA_DIR stays empty', async () => {
   const operator = await newOperator();
-  const apiError = async (command: string) => {
+  const refusal = async (command: string) => {
     const { status, stderr } = await operator.attempt(command);
     expect(status).toBe(1);
     expect(readdirSync(operator.storage.dataDir)).toEqual([]);
     return stderr;
   };
-  expect(await apiError('restore .')).toMatch(/is not a finished backup/);
+  expect(await refusal('restore .')).toMatch(/is not a finished backup/);
   operator.file(
     'care-home.sqlite',
     'Only text, and long enough to be read.'.repeat(20),
   );
-  expect(await apiError('restore .')).toMatch(
+  expect(await refusal('restore .')).toMatch(
     /Cannot copy the database.*not a database/,
   );
-  expect(await apiError('backup backup')).toMatch(/There is no database in/);
-  expect(await apiError('residents list --setting maple')).toMatch(
+  expect(await refusal('backup backup')).toMatch(/There is no database in/);
+  expect(await refusal('residents list --setting maple')).toMatch(
     /There is no database in/,
   );
 });
 
-test('a backup that has lost a photo is restored only on request', async () => {
+test.each([
+  ['lost', (file: string) => rmSync(file)],
+  ['emptied', (file: string) => writeFileSync(file, '')],
+  [
+    'damaged',
+    (file: string) => writeFileSync(file, readFileSync(file).fill(7, 100, 110)),
+  ],
+])('a backup with a %s photo is restored only on request', async (_, spoil) => {
   const { operator, path, backup } = await mapleWithPhoto();
   await operator.run('backup backup');
-  rmSync(new PhotoFiles(backup).locate(path, 'full'));
+  spoil(new PhotoFiles(backup).locate(path, 'full'));
   const successor = await newOperator();
   expect(await successor.attempt(['restore', backup])).toMatchObject({
     status: 1,
@@ -98,13 +124,91 @@ test('a backup that has lost a photo is restored only on request', async () => {
   ).toContain('1 message and 0 photos');
 });
 
-test('a photo lost from the installation warns, and the backup is still made', async () => {
-  const { operator, path } = await mapleWithPhoto();
-  new PhotoFiles(operator.storage.dataDir).remove(path);
+test('a backup made while the photos are away fails but is kept, and photos that return are served and backed up again', async () => {
+  const { operator, path, backup } = await mapleWithPhoto();
+  const away = join(operator.desk, 'away');
+  cpSync(dataPaths(operator.storage.dataDir).photos, away, { recursive: true });
+  rmSync(dataPaths(operator.storage.dataDir).photos, { recursive: true });
   expect(await operator.attempt('backup backup')).toMatchObject({
+    status: 1,
+    stdout: '',
+    stderr: expect.stringMatching(/lacks 1 photo.*is incomplete/),
+  });
+  expect(
+    await operator.attempt('backup other --allow-missing-photos'),
+  ).toMatchObject({
     status: 0,
     stderr: expect.stringMatching(/^Warning: .* lacks 1 photo/),
   });
+
+  const successor = await newOperator();
+  expect((await successor.attempt(['restore', backup])).status).toBe(1);
+  await successor.run(['restore', backup, '--allow-missing-photos']);
+  const ada = await serveFor(successor);
+  expect(await ada.get(`/media/${path}`)).toMatchObject(refused('not_found'));
+  cpSync(away, dataPaths(successor.storage.dataDir).photos, {
+    recursive: true,
+  });
+  expect((await ada.get(`/media/${path}`)).status).toBe(200);
+  expect(await successor.run('backup backup')).toContain(
+    '1 message and 1 photo',
+  );
+});
+
+test('a lost thumbnail, or a lost upload that nothing shows, leaves a backup whole', async () => {
+  const { operator, ada, path } = await mapleWithPhoto();
+  const files = new PhotoFiles(operator.storage.dataDir);
+  files.removeSize(path, 'thumb');
+  files.remove((await ada.upload()).path);
+  expect(await operator.run('backup backup')).toContain(
+    '1 message and 1 photo',
+  );
+});
+
+test('a server that was left running writes nothing once its folder is moved aside, before or after the restore', async () => {
+  const { operator, ada } = await mapleWithPhoto();
+  await operator.run('backup backup');
+  const { dataDir } = operator.storage;
+  const aside = join(operator.desk, 'aside');
+  const expectRefusals = async () => {
+    for (const reply of [
+      await ada.post('/messages', ada.draft()),
+      await ada.post('/media', photoForm(await plainJpeg())),
+      await ada.get('/health'),
+    ])
+      expect(reply).toMatchObject(refused('unavailable'));
+  };
+
+  renameSync(dataDir, aside);
+  await expectRefusals();
+  expect(existsSync(dataDir)).toBe(false);
+  await operator.run('restore backup');
+  await expectRefusals();
+  expect(await ada.readAll('/walls/community')).toHaveLength(1);
+});
+
+test('an interrupted restore is not taken for an empty installation', async () => {
+  const { operator, path, backup } = await mapleWithPhoto();
+  await operator.run('backup backup');
+  // Reading a pipe never ends, so the restore stays at this photo.
+  const photo = new PhotoFiles(backup).locate(path, 'full');
+  rmSync(photo);
+  execFileSync('mkfifo', [photo]);
+  const successor = await newOperator();
+  const restoring = successor.start(process.execPath, [
+    built('admin'),
+    'restore',
+    backup,
+  ]);
+  await eventually(() => readdirSync(successor.storage.dataDir).length > 0);
+  restoring.kill('SIGKILL');
+  await once(restoring, 'close');
+
+  const server = new ServerProcess(successor.storage);
+  expect(await server.ended).toBe(1);
+  expect(server.stderr).toMatch(/restore .* has not finished/);
+  const { stderr } = await successor.attempt('setting add --id new --name New');
+  expect(stderr).toBe(server.stderr);
 });
 
 test('with DATABASE_URL set, it points to pg_dump and copies no stale SQLite file', async () => {

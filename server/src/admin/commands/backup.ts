@@ -2,48 +2,132 @@ import { existsSync } from 'node:fs';
 import { dataPaths } from '../../config/data-dir';
 import { readServerConfig } from '../../config/server-config';
 import { SetupError } from '../../config/setup-error';
+import { requireUsableDataDir } from '../../config/usable-data-dir';
+import { takeOverDataDir } from '../../database/data-dir-marker';
+import { OPERATOR_LOCK } from '../../database/database';
+import { setFeedPaused } from '../../database/feed-pause';
+import { databaseOn } from '../../database/open-database';
+import { SqliteEngine } from '../../database/sqlite-engine';
+import { endAllSignIns } from '../../sign-in/account-access';
 import { copyData, type CopyReport } from '../copy-data';
-import { requireSqliteFile } from '../installation';
+import {
+  requireSqliteFile,
+  withInstallation,
+  type Installation,
+} from '../installation';
+import { describeMissing, missingPhotos } from '../stored-photos';
 import { counted, print, warn } from '../terminal';
+
+interface Flags {
+  allowMissingPhotos?: true;
+}
+
+const WHAT_TO_REPEAT = `Everyone is signed out, and families see nothing for now.
+Repeat what was done after the backup was made:
+  - in the app: removals, edits and rejections of messages
+  - erasures ("messages erase", "resident erase")
+  - ended memberships, changed roles and new passwords
+  - new family codes, deactivated residents and changed photo consent
+  - revoked feed keys
+Then run "feed resume".`;
 
 function sqliteDataDir(): string {
   const { dataDir, databaseUrl } = readServerConfig();
   if (databaseUrl === null) return dataDir;
   throw new SetupError(
-    'DATABASE_URL is set, and this command is for SQLite. Use pg_dump or pg_restore and copy the photos, as docs/operator.md shows.',
+    'DATABASE_URL is set, and this command is for SQLite. Use pg_dump or pg_restore and copy the photos, as docs/backup.md shows.',
   );
 }
 
 const contents = ({ messages, photos }: CopyReport): string =>
   `${counted(messages, 'message')} and ${counted(photos, 'photo')}`;
 
-const lack = (folder: string, { missing }: CopyReport): string =>
-  `${folder} lacks ${counted(missing.length, 'photo')} that messages or profiles show, such as ${missing[0]}.`;
+function requireAllPhotos(
+  folder: string,
+  missing: string[],
+  { allowMissingPhotos }: Flags,
+  advice: string,
+): void {
+  if (missing.length === 0) return;
+  const problem = describeMissing(folder, missing);
+  if (allowMissingPhotos) return warn(problem);
+  throw new SetupError(`${problem} ${advice}, or add --allow-missing-photos.`);
+}
 
-/** One lost photo must not cost the operator every later backup, so it only warns. */
-export async function backUp(folder: string): Promise<void> {
+/** A restore brings back whatever was withdrawn since the backup. Nobody may use that before the operator has seen to it. */
+async function secureRestoredData({
+  database,
+  dataDir,
+}: Installation): Promise<void> {
+  await database.writeLocked(OPERATOR_LOCK, async tx => {
+    await endAllSignIns(tx);
+    await setFeedPaused(tx, true);
+  });
+  await takeOverDataDir(database, dataDir);
+}
+
+/** An incomplete backup fails but is kept: one lost photo must not cost the operator every later backup. */
+export async function backUp(folder: string, flags: Flags): Promise<void> {
   const dataDir = sqliteDataDir();
   requireSqliteFile(dataDir);
-  const report = await copyData(dataDir, folder, copy => {
-    if (copy.missing.length > 0) warn(lack(dataDir, copy));
-  });
+  const report = await copyData(dataDir, folder);
+  requireAllPhotos(
+    dataDir,
+    report.missing,
+    flags,
+    `The backup in ${folder} is incomplete, and has all the rest. Put the files back`,
+  );
   print(`Saved ${contents(report)} in ${folder}.`);
 }
 
-export async function restore(
-  folder: string,
-  { allowMissingPhotos }: { allowMissingPhotos?: true },
-): Promise<void> {
+export async function restore(folder: string, flags: Flags): Promise<void> {
   const dataDir = sqliteDataDir();
+  requireUsableDataDir(dataDir);
   if (!existsSync(dataPaths(folder).sqliteFile))
     throw new SetupError(
       `${folder} is not a finished backup: it has no database.`,
     );
-  const report = await copyData(folder, dataDir, copy => {
-    if (copy.missing.length > 0 && !allowMissingPhotos)
-      throw new SetupError(
-        `${lack(folder, copy)} Use a whole backup, or add --allow-missing-photos.`,
+  const report = await copyData(
+    folder,
+    dataDir,
+    async ({ missing }, sqliteFile) => {
+      requireAllPhotos(folder, missing, flags, 'Use a whole backup');
+      const database = await databaseOn(new SqliteEngine(sqliteFile));
+      await secureRestoredData({ database, dataDir }).finally(() =>
+        database.close(),
       );
+    },
+  );
+  print(`Restored ${contents(report)} to ${dataDir}.\n${WHAT_TO_REPEAT}`);
+}
+
+/** For data that other tools have restored. */
+export async function afterRestore(flags: Flags): Promise<void> {
+  await withInstallation(async installation => {
+    const { database, dataDir } = installation;
+    const hasSetting = await database.read
+      .selectFrom('careSettings')
+      .select('id')
+      .executeTakeFirst();
+    if (!hasSetting)
+      throw new SetupError(
+        'The database is empty: nothing was restored into it.',
+      );
+    await secureRestoredData(installation);
+    const missing = await missingPhotos(database.read, dataDir);
+    requireAllPhotos(
+      dataDir,
+      missing,
+      flags,
+      'Copy the photos again and repeat this command',
+    );
   });
-  print(`Restored ${contents(report)} to ${dataDir}.`);
+  print(WHAT_TO_REPEAT);
+}
+
+export async function resumeFeed(): Promise<void> {
+  await withInstallation(({ database }) =>
+    database.write(tx => setFeedPaused(tx, false)),
+  );
+  print('Families can read their walls.');
 }

@@ -1,0 +1,151 @@
+// Each folder in samples/ is fictional data as one release stored it (see save-sample.ts). Every later release must open it, so never remake one.
+import { cpSync, readdirSync, readFileSync, rmSync } from 'node:fs';
+import { join } from 'node:path';
+import sharp from 'sharp';
+import { dataPaths } from '../../src/config/data-dir';
+import { openDatabase } from '../../src/database/open-database';
+import { Sqlite } from '../../src/database/sqlite-driver';
+import { PASSWORD } from '../support/fixtures';
+import { runOnPostgres } from '../support/test-storage';
+import { familyAt, newOperator, signInWith, type Operator } from './operator';
+
+const FOLDER = join(__dirname, 'samples');
+const ON_POSTGRES = Boolean(process.env.TEST_DATABASE_URL);
+const SAMPLES = readdirSync(FOLDER).filter(
+  name => name.endsWith('-postgres') === ON_POSTGRES,
+);
+const FIRST_SAMPLE = ON_POSTGRES ? '1.0.0-postgres' : '1.0.0';
+
+/** An installation as that release left it. */
+async function operatorOf(sample: string) {
+  const operator = await newOperator();
+  const { dataDir, databaseUrl } = operator.storage;
+  cpSync(join(FOLDER, sample), dataDir, { recursive: true });
+  if (databaseUrl)
+    await runOnPostgres(
+      databaseUrl,
+      readFileSync(join(dataDir, 'database.sql'), 'utf8'),
+    );
+  return operator;
+}
+
+async function expectWhole(operator: Operator, sample: string) {
+  const url = await operator.serve();
+  const [ada, rita] = await Promise.all(
+    ['ada@example.org', 'rita@example.org'].map(async email => {
+      await operator.run(`user set --email ${email} --new-password`, PASSWORD);
+      return signInWith(url, email, 'maple');
+    }),
+  );
+
+  expect((await rita.get('/me')).body.memberships).toMatchObject([
+    {
+      settingName: 'Maple Example House',
+      role: 'contributor',
+      pendingCount: 1,
+      unseenRejections: 1,
+    },
+  ]);
+  expect((await ada.get('/residents')).body.items).toMatchObject([
+    {
+      lastName: 'Müller',
+      birthDate: '1938-03-01',
+      familyCode: 'ANNA2345',
+      memberNames: ['Paul Müller'],
+    },
+    { firstName: 'Dora', status: 'deactivated' },
+  ]);
+  const [waiting, rejected, personal] = await rita.readAll(
+    '/messages?view=mine',
+  );
+  expect(rejected).toMatchObject({
+    status: 'rejected',
+    rejectReason: 'Too short',
+  });
+  expect(personal).toMatchObject({
+    status: 'published',
+    editedBy: 'ada',
+    version: 2,
+  });
+  expect(await operator.run(`messages history ${personal.id}`)).toMatch(
+    /submitted.*\n.*edited.*"First wording"\n.*approved/,
+  );
+  for (const size of ['', '?size=thumb', '?size=medium']) {
+    const photo = await rita.get(`/media/${personal.media[0].path}${size}`);
+    expect(await sharp(photo.body).raw().toBuffer()).toHaveLength(64 * 48 * 3);
+  }
+
+  if (sample !== FIRST_SAMPLE) {
+    expect((await ada.get('/residents/anna')).body).toMatchObject({
+      knownAs: 'Annie',
+      unit: 'Garden',
+    });
+    const [correction, original] = await ada.readAll('/messages?view=mine');
+    expect(original).toMatchObject({
+      removeReason: 'Wrong family',
+      replacedBy: correction.id,
+    });
+    expect(await operator.run('resident erase --id erased')).toContain(
+      'erased already',
+    );
+  }
+
+  await ada.approve(waiting.id);
+  const key = await operator.run('feed-key create --setting maple');
+  const feed = await familyAt(url, key, 'ANNA2345').readAll('/family/wall');
+  expect(feed.map(post => post.text).sort()).toEqual([
+    'Anna painted today 🎨',
+    'News from the earlier system',
+    'Still waiting',
+  ]);
+  expect(await operator.run('feed-key revoke --setting maple')).toContain(
+    'Revoked 2 keys',
+  );
+}
+
+test.each(SAMPLES)(
+  'the data of %s opens whole, and can be worked on',
+  async sample => expectWhole(await operatorOf(sample), sample),
+);
+
+test.each(SAMPLES)('the data of %s can be restored', async sample => {
+  const source = await operatorOf(sample);
+  const operator = ON_POSTGRES ? source : await newOperator();
+  await operator.run(
+    ON_POSTGRES ? 'after-restore' : ['restore', source.storage.dataDir],
+  );
+  await operator.run('feed resume');
+  await expectWhole(operator, sample);
+});
+
+describe('release 1.0.0 left no marker in its photo folder', () => {
+  test('so a folder without its photos is refused, and the right one is adopted', async () => {
+    const { storage } = await operatorOf(FIRST_SAMPLE);
+    const { photos } = dataPaths(storage.dataDir);
+    rmSync(photos, { recursive: true });
+    await expect(openDatabase(storage)).rejects.toThrow('photos are not in it');
+    cpSync(join(FOLDER, FIRST_SAMPLE, 'photos'), photos, { recursive: true });
+    await (await openDatabase(storage)).close();
+  });
+
+  test('and a new database does not adopt its photos', async () => {
+    const { storage } = await newOperator();
+    cpSync(
+      join(FOLDER, FIRST_SAMPLE, 'photos'),
+      dataPaths(storage.dataDir).photos,
+      { recursive: true },
+    );
+    await expect(openDatabase(storage)).rejects.toThrow(
+      /another database|no SQLite database/,
+    );
+  });
+});
+
+test('a photo that a restore by release 1.0.0 gave up on is served again', async () => {
+  const operator = await operatorOf(FIRST_SAMPLE);
+  const { dataDir, databaseUrl } = operator.storage;
+  const giveUp = 'update photos set ready = 0';
+  if (databaseUrl) await runOnPostgres(databaseUrl, giveUp);
+  else new Sqlite(dataPaths(dataDir).sqliteFile).exec(giveUp).close();
+  await expectWhole(operator, FIRST_SAMPLE);
+});
