@@ -12,6 +12,8 @@ export interface RunOptions {
   env?: NodeJS.ProcessEnv;
   /** Keeps our standard output free for a result. */
   toStderr?: boolean;
+  /** In milliseconds. A command that takes longer is ended, and fails. */
+  timeLimit?: number;
 }
 
 /** Ends this command with a message that says what to do. */
@@ -26,9 +28,12 @@ export function runNode(args: string[], options: RunOptions = {}): void {
     cwd: options.cwd,
     env: { ...process.env, ...options.env },
     stdio: ['inherit', options.toStderr ? 2 : 1, 2],
+    timeout: options.timeLimit,
+    killSignal: 'SIGKILL',
   });
+  if (signal)
+    giveUp(error ? 'Stopped: it took too long.' : `Stopped by ${signal}.`);
   if (error) throw error;
-  if (signal) giveUp(`Stopped by ${signal}.`);
   if (status !== 0) process.exit(status);
 }
 
