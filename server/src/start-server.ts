@@ -1,6 +1,7 @@
 import { NestFactory } from '@nestjs/core';
 import type { NestExpressApplication } from '@nestjs/platform-express';
 import compression from 'compression';
+import { once } from 'node:events';
 import type { Server } from 'node:http';
 import { join } from 'node:path';
 import { SECOND } from './common/time';
@@ -75,12 +76,14 @@ export async function startServer(
 ): Promise<RunningServer> {
   const { config } = dependencies;
   const app = await assemble(dependencies);
+  const server: Server = app.getHttpServer();
   try {
-    await app.listen(config.port, config.host);
+    // `app.listen` would log the failure too, in Nest's words.
+    await once(server.listen(config.port, config.host), 'listening');
   } catch (error) {
     await app.close();
     throw explain(error, config);
   }
-  const url = listeningUrl(app.getHttpServer());
+  const url = listeningUrl(server);
   return { url, app, stop: () => closeGracefully(app) };
 }

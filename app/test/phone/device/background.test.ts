@@ -3,7 +3,6 @@ import {
   postPhoto,
   restartApp,
   server,
-  settle,
   signIn,
 } from '../support/installed-app';
 import AsyncStorage from '@react-native-async-storage/async-storage';
@@ -19,6 +18,11 @@ const [[taskName, runTask]] = phoneSystem.tasks;
 
 let ids: string[];
 const sentIds = () => server.messages.map(({ id }) => id);
+
+async function openApp() {
+ await restartApp();
+ await sessions.session.outbox.wake();
+}
 
 /** Two messages are queued, the app is closed, and the phone finds Wi-Fi. */
 beforeEach(async () => {
@@ -48,19 +52,20 @@ test('it sends nothing when the system starts it on mobile data', async () => {
 });
 
 test('if it never runs, the next opening sends everything', async () => {
-  await restartApp();
+  await openApp();
   expect(sentIds()).toEqual(ids);
 });
 
 test('if it is cut off, the next opening sends the rest', async () => {
-  nativeHttp.serve = request =>
-    request.body?.id === ids[1] ? new Promise(() => {}) : server.serve(request);
-  void runTask();
-  await settle();
+  await new Promise<void>(cutOff => {
+    nativeHttp.serve = request =>
+      request.body?.id === ids[1] ? new Promise(() => cutOff()) : server.serve(request);
+    void runTask();
+  });
   expect(sentIds()).toEqual([ids[0]]);
 
   nativeHttp.serve = server.serve;
-  await restartApp();
+  await openApp();
   expect(sentIds()).toEqual(ids);
 });
 

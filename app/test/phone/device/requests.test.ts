@@ -2,6 +2,7 @@ import {
   installAppForEachTest,
   postPhoto,
   server,
+  settle,
   signIn,
 } from '../support/installed-app';
 import { File } from 'expo-file-system';
@@ -15,7 +16,7 @@ const download = (photoUrl = '/media/a.jpg') =>
   sessions.session.photos.uri('maple', photoUrl, 'thumb');
 
 test('a photo goes as a file part, and the native side is left to set the multipart type', async () => {
-  const [{ file }] = (await postPhoto('tulips')).photos;
+  const [{ file }] = (await postPhoto('tulips')).content.photos;
   const [, upload, submission] = server.requests;
 
   expect(upload.headers).toEqual({
@@ -45,7 +46,8 @@ test('a fetched photo is stored byte for byte', async () => {
 test('the native side’s progress reaches the caller, and its own time limit is out of the way', async () => {
   const { media } = sessions.session.api;
   const [sent, received] = [jest.fn(), jest.fn()];
-  nativeHttp.serve = jest.fn(({ method, reportSent }) => {
+  nativeHttp.serve = jest.fn(async ({ method, reportSent }) => {
+ await settle();
     if (method === 'GET')
       return { status: 200, type: 'image/jpeg', body: 'jpeg' };
     reportSent(1, 4);
