@@ -4,6 +4,7 @@ import type { IconName } from '../../theme/icons';
 import { AppIcon } from '../basics/AppIcon';
 import { Tappable } from '../basics/Tappable';
 import { AppText } from '../basics/AppText';
+import { AvatarLine } from '../residents/AvatarLine';
 
 interface GroupRowProps {
   icon: IconName;
@@ -26,15 +27,17 @@ export function GroupRow({
   guarded,
 }: GroupRowProps) {
   const content = (
-    <>
-      <View style={[styles.square, { backgroundColor: tones[tone].icon }]}>
-        <AppIcon name={icon} size={20} color={colors.onDark} />
-      </View>
-      <View style={styles.text}>
-        <AppText face="label">{label}</AppText>
-        {!!detail && <AppText color={colors.secondary}>{detail}</AppText>}
-      </View>
-    </>
+    <AvatarLine
+      style={styles.text}
+      avatar={
+        <View style={[styles.square, { backgroundColor: tones[tone].icon }]}>
+          <AppIcon name={icon} size={20} color={colors.onDark} />
+        </View>
+      }
+    >
+      <AppText face="label">{label}</AppText>
+      {!!detail && <AppText color={colors.secondary}>{detail}</AppText>}
+    </AvatarLine>
   );
   if (!onPress) return <View style={styles.row}>{content}</View>;
 
@@ -59,7 +62,7 @@ const styles = StyleSheet.create({
     minHeight: 64,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 14,
+    gap: 4,
     paddingHorizontal: 14,
     paddingVertical: 10,
   },

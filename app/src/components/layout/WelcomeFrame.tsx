@@ -26,6 +26,7 @@ export function WelcomeFrame({ title, subtitle, children }: WelcomeFrameProps) {
               color={colors.brand}
               role="heading"
               centered
+              inBar
             >
               {title}
             </AppText>

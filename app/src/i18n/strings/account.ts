@@ -113,7 +113,7 @@ export const en = {
     goOnSending_one: 'Your unsent message still goes out once there is Wi-Fi.',
     goOnSending_other:
       'Your {{count}} unsent messages still go out once there is Wi-Fi.',
-    switchInstead: 'To keep them, use Switch user.',
+    switchInstead: 'Switch user deletes nothing.',
   },
 } as const;
 
@@ -234,6 +234,6 @@ export const de: Translation<typeof en> = {
       'Ihre Nachricht wird trotzdem gesendet, sobald es WLAN gibt.',
     goOnSending_other:
       'Ihre {{count}} Nachrichten werden trotzdem gesendet, sobald es WLAN gibt.',
-    switchInstead: 'Mit „Benutzer wechseln“ bleiben sie erhalten.',
+    switchInstead: '„Benutzer wechseln“ löscht nichts.',
   },
 };

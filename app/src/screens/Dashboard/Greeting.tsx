@@ -7,9 +7,10 @@ import { RoundButton } from '../../components/basics/RoundButton';
 import { Tappable } from '../../components/basics/Tappable';
 import { AppText } from '../../components/basics/AppText';
 import { ProfileAvatar } from '../../components/photos/ProfileAvatar';
+import { AvatarLine } from '../../components/residents/AvatarLine';
 import { useLeaving } from '../../hooks/useLeaving';
 import { useAccountStore } from '../../stores/account';
-import { colors } from '../../theme';
+import { colors, sizes, textLength } from '../../theme';
 
 interface GreetingProps {
   name: string;
@@ -32,21 +33,24 @@ export function Greeting({
   const { settingName, role } = membership;
   return (
     <>
-      <View style={styles.row}>
-        <Tappable
-          guarded
-          aria-label={`${name}, ${t('preferences.switchUser')}`}
-          onPress={switchUser}
-          style={[styles.row, styles.text]}
+      <View style={styles.header}>
+        {/* The avatar is not part of the button: other screens have Back in its place. */}
+        <AvatarLine
+          avatar={<ProfileAvatar name={name} size={50} />}
+          style={styles.person}
         >
-          <ProfileAvatar name={name} size={50} />
-          <View style={styles.text}>
+          <Tappable
+            guarded
+            aria-label={`${name}, ${t('preferences.switchUser')}`}
+            onPress={switchUser}
+            style={styles.name}
+          >
             <AppText face="heading" color={colors.brand} role="heading">
               {name}
             </AppText>
             <AppText face="detail">{t('preferences.switchUser')}</AppText>
-          </View>
-        </Tappable>
+          </Tappable>
+        </AvatarLine>
         <RoundButton
           icon="cog-outline"
           label={t('preferences.title')}
@@ -58,11 +62,13 @@ export function Greeting({
         onPress={onSwitchSetting}
         style={[panelStyles.panel, styles.row]}
       >
-        <AppIcon name="home-heart" size={28} />
-        <View style={styles.text}>
+        <AvatarLine
+          avatar={<AppIcon name="home-heart" size={28} />}
+          style={styles.text}
+        >
           <AppText face="label">{settingName}</AppText>
           <AppText face="detail">{t(`roles.${role}`)}</AppText>
-        </View>
+        </AvatarLine>
         <AppIcon name="chevron-down" color={colors.secondary} />
       </Tappable>
       {sendingForOthers > 0 && (
@@ -75,6 +81,16 @@ export function Greeting({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 14 },
+  // Large text needs the whole width, and the button then goes above it.
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap-reverse',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: 14,
+  },
+  person: { flexBasis: textLength(150), flexGrow: 1, flexShrink: 1 },
+  name: { minHeight: sizes.target, justifyContent: 'center' },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 4 },
   text: { flex: 1 },
 });

@@ -28,7 +28,8 @@ export function Preferences() {
             icon="account-heart-outline"
             tone="good"
             label={user.displayName}
-            detail={user.email}
+            // A long address may break after the @.
+            detail={user.email.replace('@', '@\u200b')}
           />
           <GroupRow
             icon="account-switch-outline"

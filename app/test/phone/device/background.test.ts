@@ -20,8 +20,8 @@ let ids: string[];
 const sentIds = () => server.messages.map(({ id }) => id);
 
 async function openApp() {
- await restartApp();
- await sessions.session.outbox.wake();
+  await restartApp();
+  await sessions.session.outbox.wake();
 }
 
 /** Two messages are queued, the app is closed, and the phone finds Wi-Fi. */
@@ -59,7 +59,9 @@ test('if it never runs, the next opening sends everything', async () => {
 test('if it is cut off, the next opening sends the rest', async () => {
   await new Promise<void>(cutOff => {
     nativeHttp.serve = request =>
-      request.body?.id === ids[1] ? new Promise(() => cutOff()) : server.serve(request);
+      request.body?.id === ids[1]
+        ? new Promise(() => cutOff())
+        : server.serve(request);
     void runTask();
   });
   expect(sentIds()).toEqual([ids[0]]);

@@ -47,7 +47,7 @@ test('the native side’s progress reaches the caller, and its own time limit is
   const { media } = sessions.session.api;
   const [sent, received] = [jest.fn(), jest.fn()];
   nativeHttp.serve = jest.fn(async ({ method, reportSent }) => {
- await settle();
+    await settle();
     if (method === 'GET')
       return { status: 200, type: 'image/jpeg', body: 'jpeg' };
     reportSent(1, 4);
