@@ -3,7 +3,7 @@ import { mkdir, rename, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { transformFile } from '@swc/core';
 import { build, type Plugin } from 'esbuild';
-import { dependencies } from './package.json';
+import { dependencies, optionalDependencies } from './package.json';
 
 const PROGRAMS = {
   main: 'src/main.ts',
@@ -47,7 +47,7 @@ async function bundlePrograms(): Promise<void> {
     bundle: true,
     platform: 'node',
     target: 'node20',
-    external: Object.keys(dependencies),
+    external: Object.keys({ ...dependencies, ...optionalDependencies }),
     keepNames: true,
     sourcemap: true,
     plugins: [decoratorMetadata],

@@ -93,7 +93,7 @@ test('nobody who has died or left is active', async () => {
   expect(
     await listed(
       operator,
-      `Forename(s),Surname,Status,Discharge date,Deceased
+      `Forename(s),Surname,Status,Discharge date,Deceased (Y/N)
 Ada,Quist,Current,,No
 Bo,Rask,Discharged,2025-11-02,
 Cy,Sand,,03/04/24,
@@ -127,6 +127,12 @@ test('what could be misread stops the import', async () => {
     [
       'name,room\nIda Brandt,1\nname,date of death\nOtto Lange,2025-01-01',
       /^Row 3: other headings/,
+    ],
+    ['name,room\nIda Brandt †,1', /^Row 2: .*has died or left/],
+    ['name,room\nIda Brandt,01. Okt', /^Row 2, room: .*turned into a date/],
+    [
+      'name,Auszug,Todesfall am\nIda Brandt,,2025-01-01',
+      /"Todesfall am" may hold/,
     ],
     ['name,room,DOB\nVacant,1,1930-01-01', /^Row 2: .*but no name/],
     ['name,room\n"Brandt, Ida, Otto",1', /^Row 2: .*several commas/],

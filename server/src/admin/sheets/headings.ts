@@ -17,7 +17,7 @@ export interface Column {
   isLiteral?: true;
   isDate?: true;
   isRequired?: true;
-  /** An unknown heading of this kind stops the import if the column is missing, since skipping it could do harm. */
+  /** An unknown heading of this kind stops the import, since skipping it could do harm. */
   resembles?: RegExp;
 }
 
@@ -40,14 +40,16 @@ export class Headings<Name extends string> {
     );
   }
 
-  /** "Next of kin (phone)" counts as "Next of kin" only where no heading says just that. */
+  /** "Next of kin (phone)" counts as "Next of kin" only where no heading says just that. After a date's heading, brackets hold its format. */
   private columnsOf(row: string[]): (Name | undefined)[] {
     const exact = row.map(this.meaningOf);
     const taken = new Set(exact);
     return row.map((heading, at) => {
       if (exact[at]) return exact[at];
       const loose = this.meaningOf(withoutBrackets(heading));
-      return taken.has(loose) ? undefined : loose;
+      return loose && (!taken.has(loose) || this.columns[loose].isDate)
+        ? loose
+        : undefined;
     });
   }
 

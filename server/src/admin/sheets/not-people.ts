@@ -1,5 +1,7 @@
 // The rows of a list that are nobody: vacant rooms, totals, notes and headings of a section.
 import { plainWords } from '@care/contract';
+import { quoted, type Problems } from '../problems';
+import type { ImportReport } from '../records/import-report';
 import { list } from './words';
 
 const TOTAL = new Set(
@@ -14,7 +16,7 @@ const VACANT = new Set(
 );
 const FILLERS = new Set(
   list(
-    'grand, number, of, residents, staff, room, rooms, bed, beds, post, occupied, n, a, bewohner, mitarbeiter, nicht, zimmer, bett, platz',
+    'grand, number, of, residents, staff, room, rooms, bed, beds, post, occupied, bewohner, mitarbeiter, nicht, zimmer, bett, platz',
   ),
 );
 
@@ -23,9 +25,12 @@ const SIGN_OF_NOTE = /[\d:*#=]/;
 /** Those below such a heading have left, which their own rows may not say. */
 const LEAVERS =
   /former|discharg|deceas|leaver|\bleft\b|ehemalig|verstorb|ausgezog|entlass/i;
+const MARKED_AS_LEFT =
+  /[†✝]|\((rip|r\.i\.p|died|deceas|discharg|left|verstorb|ausgezog)/i;
 const LAST_COMMA_FIRST = /^\p{Lu}\S*, \p{Lu}\S*( \p{Lu}\S*)?$/u;
 
-export interface RowOutline {
+interface RowOutline {
+  place: string;
   /** The cells of the name columns, joined. */
   name: string;
   /** Every cell that is not empty. */
@@ -36,15 +41,25 @@ export interface RowOutline {
   hasOtherColumns: boolean;
 }
 
-export type RowKind =
-  'person' | 'total' | 'vacant' | 'note' | 'nameless' | 'doubtful';
+const SKIPPED_AS = { total: 'a total', vacant: 'vacant', note: 'a note' };
+const REFUSED_BECAUSE = {
+  nameless:
+    'has details of a person, but no name. Add the name, or delete the row.',
+  doubtful:
+    'stands alone, like a heading or a note. Delete the row or, if it is a person, fill in another of its cells.',
+  marked:
+    'says in the name that the person has died or left. Say it under "status" instead.',
+};
+
+type RowKind =
+  'person' | keyof typeof SKIPPED_AS | keyof typeof REFUSED_BECAUSE;
 
 const wordsOf = (text: string): string[] =>
   plainWords(text).filter(word => !/^\d+[a-z]?$/.test(word));
 const isStock = (word: string): boolean =>
   TOTAL.has(word) || VACANT.has(word) || FILLERS.has(word);
 
-export function kindOfRow({
+function kindOfRow({
   name,
   filled,
   isPersonal,
@@ -53,6 +68,7 @@ export function kindOfRow({
   const [first = ''] = filled;
   const isLone = filled.length === 1;
   if (isLone && LEAVERS.test(first)) return 'doubtful';
+  if (MARKED_AS_LEFT.test(name)) return 'marked';
 
   const words = wordsOf(name);
   if (words.every(isStock)) {
@@ -67,4 +83,19 @@ export function kindOfRow({
   return hasOtherColumns && !LAST_COMMA_FIRST.test(first)
     ? 'doubtful'
     : 'person';
+}
+
+/** Any other row is listed as skipped or, if it may be a person, reported as a problem. */
+export function isPerson(
+  row: RowOutline,
+  report: ImportReport,
+  problems: Problems,
+): boolean {
+  const kind = kindOfRow(row);
+  if (kind === 'person') return true;
+  const text = quoted(row.filled.join(', '));
+  if (kind === 'total' || kind === 'vacant' || kind === 'note')
+    report.list('Skip', `${row.place}, which is ${SKIPPED_AS[kind]}: ${text}`);
+  else problems.add(row.place, `${text} ${REFUSED_BECAUSE[kind]}`);
+  return false;
 }

@@ -1,101 +1,51 @@
 // What rosters and staff lists have in common: names, who has left, and rows that are nobody.
-import { plainWords, type ResidentStatus } from '@care/contract';
-import { SetupError } from '../../config/setup-error';
+import type { ResidentStatus } from '@care/contract';
 import { quoted, type Problems } from '../problems';
 import type { ImportReport } from '../records/import-report';
 import { RESIDENT_FIELDS } from '../records/resident-fields';
+import { cellsByColumn, checkHeadings } from './columns';
 import { SheetDates } from './dates';
 import { Headings, type Column } from './headings';
-import { kindOfRow } from './not-people';
+import { layoutOf, NAME_COLUMNS, type NameColumn } from './name-columns';
+import { isPerson } from './not-people';
 import { MOST_PEOPLE, type SheetFlags } from './options';
-import { LEAVING, leavingCells, readStatus } from './status';
-import { readTable, tooManyRows, type Table } from './table';
+import { dateTexts, LEAVING, readStatus } from './status';
+import { readTable, tooManyRows } from './table';
 import { splitName, type NameParts } from './whole-names';
-import { list } from './words';
 
-const NAME_COLUMNS = {
-  firstName: RESIDENT_FIELDS.firstName,
-  lastName: RESIDENT_FIELDS.lastName,
-  /** Beside a first name it is the last name, as in German, and beside a last name the first. */
-  name: { label: 'name', headings: [] },
-  wholeName: {
-    label: 'full name',
-    headings: list(
-      'resident, resident name, residents name, name of resident, client, client name, service user, staff name, staff member, employee, employee name, display name, first and last name, first name last name, ' +
-        'Bewohner, Bewohner/in, Bewohnername, Name des Bewohners, Mitarbeiter, Mitarbeiter/in, Vor- und Nachname, Vorname Name, Vorname Nachname',
-    ),
-  },
-  reversedName: {
-    label: 'last name, first name',
-    headings: list(
-      'last first, name last first, surname first name, surname forename, Name Vorname, Nachname Vorname',
-    ),
-  },
-} satisfies Record<string, Column>;
+const COMMON_COLUMNS = {
+  ...NAME_COLUMNS,
+  status: RESIDENT_FIELDS.status,
+  leaving: LEAVING,
+};
 
-type NameColumn = keyof typeof NAME_COLUMNS;
-type CommonColumn = NameColumn | 'status' | 'leaving';
-
-/** The columns that may hold the name, from the most telling. */
-const NAME_LAYOUTS: NameColumn[][] = [
-  ['firstName', 'lastName'],
-  ['firstName', 'name'],
-  ['name', 'lastName'],
-  ['reversedName'],
-  ['wholeName'],
-  ['name'],
-];
-
-const layoutOf = (found: { has(column: NameColumn): boolean }) =>
-  NAME_LAYOUTS.find(layout => layout.every(column => found.has(column)));
-
-/** What people and exports write in place of nothing. */
-const PLACEHOLDER = /^(\p{Pd}+|\?+|n\/a|n\.a\.|null|unknown|unbekannt)$/iu;
-const FORMULA_ERROR = /^#(N\/A|NV|[A-Z/0]+[!?]|#+)$/;
-
-export interface PersonRow<Name extends string> extends NameParts {
-  place: string;
+interface RowName extends NameParts {
   /** The cell that the names were split from, if the sheet has one column for both. */
   wholeName?: string;
+}
+
+export interface PersonRow<Name extends string> extends RowName {
+  place: string;
   status?: ResidentStatus;
   /** Empty for a column that the sheet lacks. */
   cells: Record<Name, string>;
 }
 
-const SKIPPED = { total: 'a total', vacant: 'vacant', note: 'a note' };
-
-function checkHeadings<Name extends string>(
-  { headings, positions, rows }: Table<Name>,
-  columns: [Name, Column][],
-  report: ImportReport,
-): void {
-  const read = new Set([...positions.values()].flat());
-  const unread = headings.filter((heading, at) => heading && !read.has(at));
-  for (const [name, { label, isRequired, resembles }] of columns) {
-    if (positions.has(name)) continue;
-    if (isRequired)
-      throw new SetupError(
-        `The sheet needs a column with the heading "${label}".`,
-      );
-    const alike = unread.find(heading =>
-      resembles?.test(plainWords(heading).join(' ')),
+function readName(
+  place: string,
+  names: string[],
+  layout: NameColumn[],
+  problems: Problems,
+): RowName {
+  const [first = '', lastName] = names;
+  if (lastName !== undefined) return { firstName: first, lastName };
+  const parts = splitName(first, layout.includes('reversedName'));
+  if (!parts)
+    problems.add(
+      place,
+      `the name ${quoted(first)} has several commas. Write it like "Hale, Edith".`,
     );
-    if (alike)
-      throw new SetupError(
-        `The column ${quoted(alike)} may hold the ${label}. If it does, rename it "${label}" and check its values. If not, delete it.`,
-      );
-  }
-  if (unread.length > 0)
-    report.warnings.push(
-      `these columns were not read: ${unread.map(quoted).join(', ')}.`,
-    );
-  const stray = rows.find(({ cells }) =>
-    cells.some((cell, at) => cell && !headings[at]),
-  );
-  if (stray)
-    report.warnings.push(
-      `cells under no heading were not read, as in ${stray.place}.`,
-    );
+  return { firstName: first, lastName: '', ...parts, wholeName: first };
 }
 
 /** Reads a list of people with the given columns besides those of name and status. It reports what it skips. */
@@ -106,114 +56,47 @@ export async function readPeople<Own extends string>(
   report: ImportReport,
   problems: Problems,
 ): Promise<{ people: PersonRow<Own>[]; dates: SheetDates }> {
-  type Name = Own | CommonColumn;
-  const columns = {
-    ...NAME_COLUMNS,
-    status: RESIDENT_FIELDS.status,
-    leaving: LEAVING,
-    ...ownColumns,
-  } as Record<Name, Column>;
-  const entries = Object.entries(columns) as [Name, Column][];
-  const table = await readTable(
-    file,
-    flags,
-    new Headings(columns, found => Boolean(layoutOf(found))),
-    problems,
-  );
+  type Name = Own | keyof typeof COMMON_COLUMNS;
+  const byName = { ...COMMON_COLUMNS, ...ownColumns } as Record<Name, Column>;
+  const columns = Object.entries(byName) as [Name, Column][];
+  const headings = new Headings(byName, found => Boolean(layoutOf(found)));
+  const table = await readTable(file, flags, headings, problems);
   const layout = layoutOf(table.positions) ?? [];
   for (const column of Object.keys(NAME_COLUMNS) as NameColumn[])
     if (!layout.includes(column)) table.positions.delete(column);
-  checkHeadings(table, entries, report);
+  checkHeadings(table, columns, report);
+
   const hasOtherColumns = table.headings.filter(Boolean).length > layout.length;
-
-  function cellOf(row: string[], name: Name, place: string): string {
-    const { label, joiner, isLiteral } = columns[name];
-    const texts = (table.positions.get(name) ?? []).map(at => row[at] ?? '');
-    const failed = texts.find(text => FORMULA_ERROR.test(text));
-    if (failed)
-      problems.add(
-        `${place}, ${label}`,
-        `${quoted(failed)} is a spreadsheet's error. Put the value there.`,
-      );
-    return texts
-      .filter(text => text && !failed && (isLiteral || !PLACEHOLDER.test(text)))
-      .join(joiner);
-  }
-
-  const rows: {
-    place: string;
-    cells: Record<Name, string>;
-    names: string[];
-  }[] = [];
-  for (const { place, cells: row } of table.rows) {
-    const cells = Object.fromEntries(
-      entries.map(([name]) => [name, cellOf(row, name, place)]),
-    ) as Record<Name, string>;
+  const rows = table.rows.flatMap(row => {
+    const { place } = row;
+    const cells = cellsByColumn(row, table, columns, problems);
     const names = layout.map(column => cells[column].replace(/\s+/g, ' '));
-    const filled = row.filter(Boolean);
-    const isPersonal = entries.some(
-      ([name, column]) => column.isPersonal && cells[name],
-    );
-    const kind = kindOfRow({
+    const outline = {
+      place,
       name: names.join(' '),
-      filled,
-      isPersonal,
+      filled: row.cells.filter(Boolean),
+      isPersonal: columns.some(
+        ([name, { isPersonal }]) => isPersonal && cells[name],
+      ),
       hasOtherColumns,
-    });
-    if (kind === 'person') rows.push({ place, cells, names });
-    else if (kind === 'nameless')
-      problems.add(
-        place,
-        'it has details of a person, but no name. Add the name, or delete the row.',
-      );
-    else if (kind === 'doubtful')
-      problems.add(
-        place,
-        `${quoted(filled.join())} stands alone, like a heading or a note. Delete the row or, if it is a person, fill in another of its cells.`,
-      );
-    else
-      report.list(
-        'Skip',
-        `${place}, which is ${SKIPPED[kind]}: ${quoted(filled.join(', '))}`,
-      );
-    if (rows.length > MOST_PEOPLE) throw tooManyRows();
-  }
+    };
+    return isPerson(outline, report, problems)
+      ? { place, cells, ...readName(place, names, layout, problems) }
+      : [];
+  });
+  if (rows.length > MOST_PEOPLE) throw tooManyRows();
 
-  const dateColumns = entries
-    .filter(([, column]) => column.isDate)
-    .map(([name]) => name);
-  const dates = new SheetDates(
-    rows.flatMap(({ place, cells }) =>
-      [
-        ...dateColumns.map(name => cells[name]),
-        ...leavingCells(cells.leaving),
-      ].map(text => ({ place, text })),
-    ),
-    flags.dateOrder,
-    problems,
-  );
-  const people = rows.flatMap(
-    ({ place, cells, names: [firstName = '', lastName] }) => {
-      const parts =
-        lastName === undefined
-          ? splitName(firstName, layout.includes('reversedName'))
-          : { firstName, lastName };
-      if (!parts) {
-        problems.add(
-          place,
-          `the name ${quoted(firstName)} has several commas. Write it like "Hale, Edith".`,
-        );
-        return [];
-      }
-      const status = readStatus(place, cells, dates, report, problems);
-      return {
-        ...parts,
-        wholeName: lastName === undefined ? firstName : undefined,
-        place,
-        status,
-        cells,
-      };
-    },
-  );
+  const dateCells = columns
+    .filter(([, { isDate }]) => isDate)
+    .flatMap(([name]) =>
+      rows.flatMap(({ place, cells }) =>
+        dateTexts(cells[name]).map(text => ({ place, text })),
+      ),
+    );
+  const dates = new SheetDates(dateCells, flags.dateOrder, problems);
+  const people = rows.map(row => ({
+    ...row,
+    status: readStatus(row.place, row.cells, dates, report, problems),
+  }));
   return { people, dates };
 }

@@ -4,11 +4,12 @@ import { quoted, type Problems } from '../problems';
 import type { ImportReport } from '../records/import-report';
 import { RESIDENT_FIELDS } from '../records/resident-fields';
 import type { SheetDates } from './dates';
+import type { Column } from './headings';
 import { glossary, list, wordReader } from './words';
 
 const BETWEEN_CELLS = '\0';
 
-export const LEAVING = {
+export const LEAVING: Column = {
   label: 'date of leaving',
   headings: list(
     'date of death, death date, DOD, died, died on, deceased, deceased date, date deceased, discharge, discharged, discharged on, discharge date, date of discharge, date discharged, ' +
@@ -17,6 +18,7 @@ export const LEAVING = {
       'Entlassung, Entlassungsdatum, Entlassdatum, entlassen, entlassen am, Austritt, Austrittsdatum',
   ),
   joiner: BETWEEN_CELLS,
+  isDate: true,
   resembles:
     /^(?=.*(date|dt\b|dat\b|datum|\bam\b|\bon\b)).*(death|died|deceas|disch|leaving|left|depart(ed|ure)|exit|terminat|sterbe|storben|todes|auszug|entlass|austritt)/,
 };
@@ -31,7 +33,8 @@ const statusOf = wordReader<ResidentStatus>(
   RESIDENT_FIELDS.status.words ?? {},
 );
 
-export const leavingCells = (joined: string): string[] =>
+/** The separate cells of a column of dates. */
+export const dateTexts = (joined: string): string[] =>
   joined.split(BETWEEN_CELLS).filter(Boolean);
 
 /** Someone who has died or left is deactivated, whatever the status says. */
@@ -43,7 +46,7 @@ export function readStatus(
   problems: Problems,
 ): ResidentStatus | undefined {
   const status = statusOf(cells.status, place, problems);
-  const leavings = leavingCells(cells.leaving).filter(
+  const leavings = dateTexts(cells.leaving).filter(
     text => answerOf(text) !== 'no',
   );
   const past = leavings.filter(
