@@ -1,6 +1,6 @@
 // No import undoes what was done here to shut someone out. Everyone here is fictional.
 import { sql } from 'kysely';
-import { dataPaths, prepareDataDir } from '../../src/config/data-dir';
+import { dataPaths } from '../../src/config/data-dir';
 import { firstRelease } from '../../src/database/migrations/001-first-release';
 import { openDatabase } from '../../src/database/open-database';
 import {
@@ -199,7 +199,6 @@ describe('what release 1.0.0 stored', () => {
   async function operatorAfterUpgrade() {
     const operator = await newOperator();
     const { dataDir, databaseUrl } = operator.storage;
-    prepareDataDir(dataDir);
     const engine = databaseUrl
       ? new PostgresEngine(databaseUrl, COMMAND_LIMITS)
       : new SqliteEngine(dataPaths(dataDir).sqliteFile);

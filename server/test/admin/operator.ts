@@ -152,8 +152,6 @@ export class Operator {
     return stderr.trim();
   }
 
-  apiError = this.refusal;
-
   import(records: object) {
     return this.run(['import', this.file('records.json', records)]);
   }
