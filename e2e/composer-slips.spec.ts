@@ -23,6 +23,18 @@ const addResident = (home: Home, name: string, ...flags: string[]) => {
 const setConsent = (home: Home, id: string, consent: string) =>
   home.admin('resident', 'set', '--id', id, '--photo-consent', consent);
 
+/** The app then reads the user's memberships again. */
+const returnToApp = (phone: Phone) =>
+  phone.page.evaluate(() => {
+    for (const value of ['hidden', 'visible']) {
+      Object.defineProperty(document, 'visibilityState', {
+        value,
+        configurable: true,
+      });
+      document.dispatchEvent(new Event('visibilitychange'));
+    }
+  });
+
 async function changeRecipient(phone: Phone, to: string) {
   await phone.tap('Change recipient');
   await phone.go(to);
@@ -240,9 +252,7 @@ test('a change of memberships or role leaves the composer open, and is announced
       ...['member', 'set', '--email', email, '--setting', setting, ...flags],
     );
     const read = phone.page.waitForResponse('**/me');
-    await phone.page.evaluate(
-      `document.dispatchEvent(new Event('visibilitychange', { bubbles: true }))`,
-    );
+    await returnToApp(phone);
     await (await read).finished();
   }
   await phone.write('Half a thought', { to: 'Anna Sample' });
@@ -313,9 +323,7 @@ test('an edit keeps its text when its administrator is demoted', async ({
     ...['member', 'set', '--email', STAFF.admin.email],
     ...['--setting', 'maple', '--role', 'regular'],
   );
-  await phone.page.evaluate(
-    `document.dispatchEvent(new Event('visibilitychange', { bubbles: true }))`,
-  );
+  await returnToApp(phone);
   await expect(phone.text('Your role does not allow this')).toBeVisible();
   await expect(phone.field('Message')).toHaveValue('Worded with care');
   await expect(phone.button('Save changes')).toBeDisabled();

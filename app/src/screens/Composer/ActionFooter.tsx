@@ -13,7 +13,7 @@ export function ActionFooter({ above, children }: ActionFooterProps) {
   return (
     <>
       <ToastSlot />
-      <View style={styles.footer}>
+      <View style={styles.upper}>
         {!!above && (
           <ScrollView
             keyboardShouldPersistTaps="handled"
@@ -23,22 +23,29 @@ export function ActionFooter({ above, children }: ActionFooterProps) {
             {above}
           </ScrollView>
         )}
-        {children}
       </View>
+      <View style={styles.lower}>{children}</View>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  footer: {
-    maxHeight: '55%',
-    gap: 8,
+  upper: {
+    maxHeight: '30%',
+    flexShrink: 1,
     paddingHorizontal: sizes.edge,
-    paddingVertical: 12,
+    paddingTop: 12,
     borderTopLeftRadius: radii.card,
     borderTopRightRadius: radii.card,
     backgroundColor: colors.card,
     boxShadow: shadows.floating,
+  },
+  lower: {
+    gap: 8,
+    paddingHorizontal: sizes.edge,
+    paddingTop: 6,
+    paddingBottom: 12,
+    backgroundColor: colors.card,
   },
   above: { flexGrow: 0 },
 });

@@ -20,7 +20,7 @@ import { PhotoConsentLine } from '../../components/residents/PhotoConsentLine';
 import { useCopy } from '../../hooks/useCopy';
 import { withText } from '../../services/outbox/content';
 import { confirm } from '../../stores/overlays';
-import { tones } from '../../theme';
+import { sizes, tones } from '../../theme';
 import { ActionFooter } from './ActionFooter';
 import { Attachments } from './Attachments';
 import { useCollage } from './Collage/useCollage';
@@ -137,7 +137,7 @@ export function ComposerForm(props: ComposerFormProps) {
     <ScreenFrame compact title={props.title} actions={props.titleActions}>
       <Scroller
         ref={scroller}
-        style={styles.fill}
+        style={styles.page}
         onLayout={event => setSpace(event.nativeEvent.layout.height)}
       >
         <IntakeNotice intake={intake} />
@@ -253,4 +253,6 @@ export function ComposerForm(props: ComposerFormProps) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  // Above a keyboard, a line of the text stays in view before the recipient does.
+  page: { flex: 1, minHeight: sizes.target },
 });

@@ -47,8 +47,8 @@ export function useEdit(params: StaffRoutes['EditMessage']) {
   useEffect(() => {
     // The last message's "Published" would seem to be about this one.
     if (!openEdits.has(params)) hideToast();
-    openEdits.set(params, edit);
-  }, [edit, params]);
+  }, [params]);
+  useEffect(() => void openEdits.set(params, edit), [edit, params]);
   const { base, content, lastSave } = edit;
   const { settingId } = base;
 
