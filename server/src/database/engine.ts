@@ -18,8 +18,7 @@ export interface Engine {
   readonly queries: Queries;
   /** The column type of text that is compared and sorted byte by byte. */
   readonly keyType: RawBuilder<unknown>;
-  /** A string is one exclusive lock. */
-  transact<Result>(work: Work<Result>, locks?: Locks | string): Promise<Result>;
+  transact<Result>(work: Work<Result>, locks?: Locks): Promise<Result>;
   /** For work of one statement, which is atomic by itself. */
   runStatement<Result>(work: Work<Result>): Promise<Result>;
   /** From now on this SQL is parsed and planned once per connection. */

@@ -5,7 +5,14 @@ import {
   sql,
   type PostgresPoolClient,
 } from 'kysely';
-import { DatabaseError, Pool, TypeOverrides, types, type ClientBase } from 'pg';
+import {
+  DatabaseError,
+  escapeLiteral,
+  Pool,
+  TypeOverrides,
+  types,
+  type ClientBase,
+} from 'pg';
 import { ApiError } from '../common/api-error';
 import { MINUTE, SECOND } from '../common/time';
 import type { Engine, Locks, Queries, Work } from './engine';
@@ -40,15 +47,21 @@ export const COMMAND_LIMITS: TimeLimits = {
 /** SQLSTATEs that pass by themselves: connection, deadlock, resources other than disk, shutdown, a read-only standby, a time limit. */
 const PASSING_TROUBLE = /^(08|40|53[2-4]|57|25006|25P03|55P03)/;
 
-const TAKE_LOCKS = `select case when shared then pg_advisory_xact_lock_shared(key) else pg_advisory_xact_lock(key) end
-  from (select hashtextextended(name, 0) as key, place <= $2 as shared from unnest($1::text[]) with ordinality as wanted (name, place)) as locks`;
+/** Advisory locks hold for the whole database, which installations in different schemas may share. */
+const lockKey = (name: string) =>
+  `hashtextextended(concat(current_schema(), ' ', ${escapeLiteral(name)}), 0)`;
 
-/** The shared lock first, then the others in one order, so that no two transactions wait for each other. */
-function takeLocks({ shared, exclusive }: Locks): CompiledQuery {
-  const first = shared === undefined ? [] : [shared];
-  const names = [...first, ...[...exclusive].sort()];
-  return CompiledQuery.raw(TAKE_LOCKS, [names, first.length]);
-}
+/** In one round trip: the shared lock first, then the others in one order, so that no two transactions wait for each other. */
+const beginWith = ({ shared, exclusive }: Locks): string =>
+  [
+    'begin',
+    ...(shared
+      ? [`select pg_advisory_xact_lock_shared(${lockKey(shared)})`]
+      : []),
+    ...[...exclusive]
+      .sort()
+      .map(name => `select pg_advisory_xact_lock(${lockKey(name)})`),
+  ].join('; ');
 
 /** An error without an SQLSTATE comes from the connection. */
 const meansUnavailable = (error: unknown): boolean =>
@@ -96,19 +109,23 @@ export class PostgresEngine implements Engine {
   constructor(url: string, limits: TimeLimits) {
     this.queries = this.queriesOn(openPool(url, limits));
     this.writes = this.queriesOn(openPool(url, limits));
-    this.keepPrepared(TAKE_LOCKS);
   }
 
   transact<Result>(
     work: Work<Result>,
-    locks?: Locks | string,
+    locks: Locks = { exclusive: [] },
   ): Promise<Result> {
-    return this.writes.transaction().execute(async tx => {
-      if (locks)
-        await tx.executeQuery(
-          takeLocks(typeof locks === 'string' ? { exclusive: [locks] } : locks),
-        );
-      return work(tx);
+    return this.writes.connection().execute(async tx => {
+      const run = (text: string) => tx.executeQuery(CompiledQuery.raw(text));
+      try {
+        await run(beginWith(locks));
+        const result = await work(tx);
+        await run('commit');
+        return result;
+      } catch (error) {
+        await run('rollback');
+        throw error;
+      }
     });
   }
 

@@ -7,10 +7,14 @@ import type { Queries } from '../database/engine';
 import type { QueryTemplate } from '../database/prepared-query';
 import type { MessageRow } from '../database/tables';
 import { IS_UNSEEN_BAD_NEWS, selectMessages } from './message-queries';
-import { pageFrom, type Position, type TimeColumn } from './paging';
+import {
+  pageFrom,
+  type Messages,
+  type Position,
+  type TimeColumn,
+} from './paging';
 
 type ListArgs = Position & Pick<SettingMember, 'settingId' | 'userId'>;
-type Messages = ReturnType<typeof selectMessages>;
 
 interface MessageList {
   ability: Ability;
@@ -23,7 +27,10 @@ const list = (
   ability: Ability,
   column: TimeColumn,
   direction: MessageList['direction'],
-  narrow: (messages: Messages, args: ListArgs) => Messages,
+  narrow: (
+    messages: Messages<MessageRow>,
+    args: ListArgs,
+  ) => Messages<MessageRow>,
 ): MessageList => ({
   ability,
   column,

@@ -6,6 +6,8 @@ import type {
   Recipient,
   StaffMessage,
 } from '@care/contract';
+import { sql, type RawBuilder } from 'kysely';
+import type { JsonSql } from '../database/json-sql';
 import type { MessageRow } from '../database/tables';
 
 const NO_CONTENT: MessageContent = { text: '', media: [] };
@@ -79,9 +81,10 @@ export const ID_ONLY = {
   rejectionSeen: 1,
 } as const satisfies Partial<MessageRow>;
 
-export const MESSAGE_COLUMNS = Object.keys(
-  newMessageRow({} as NewMessageFields),
-) as (keyof MessageRow)[];
+/** Only for the names of its fields. */
+const EMPTY_ROW = newMessageRow({} as NewMessageFields);
+
+export const MESSAGE_COLUMNS = Object.keys(EMPTY_ROW) as (keyof MessageRow)[];
 
 /** Field by field, which V8 runs several times faster than a spread that replaces some. */
 export const toStaffMessage = (
@@ -115,3 +118,19 @@ export const toStaffMessage = (
   handledAt: row.handledAt,
   rejectionSeen: row.rejectionSeen === 1,
 });
+
+/** `toStaffMessage` in SQL, for the same fields. The recipient is JSON text. */
+export function staffMessageJson(
+  json: JsonSql,
+  recipient?: string,
+): RawBuilder<string> {
+  const names = Object.keys(toStaffMessage(EMPTY_ROW)).filter(
+    name => name !== 'recipient',
+  );
+  return json.object({
+    ...Object.fromEntries(names.map(name => [name, sql.ref(name)])),
+    media: json.embedded(sql.ref('media')),
+    rejectionSeen: json.boolean(sql.ref('rejectionSeen')),
+    ...(recipient && { recipient: json.embedded(recipient) }),
+  });
+}

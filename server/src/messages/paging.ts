@@ -4,6 +4,8 @@ import { LIMITS, type Page } from '@care/contract';
 import { sql, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import type { MessageRow, Tables } from '../database/tables';
 
+export type Messages<Row> = SelectQueryBuilder<Tables, 'messages', Row>;
+
 export interface Position {
   time: string;
   id: string;
@@ -32,7 +34,7 @@ export const startAt = (
 
 /** Selects a page and one row more, which tells whether another page follows. */
 export const pageFrom = <Row>(
-  messages: SelectQueryBuilder<Tables, 'messages', Row>,
+  messages: Messages<Row>,
   column: TimeColumn,
   direction: 'asc' | 'desc',
   { time, id }: Position,
@@ -45,10 +47,10 @@ export const pageFrom = <Row>(
     .orderBy('id', direction)
     .limit(sql.lit(LIMITS.pageSize + 1));
 
-export function toPage<Row extends Pick<MessageRow, 'id' | TimeColumn>>(
-  rows: Row[],
-  column: TimeColumn,
-): Page<Row> {
+export function toPage<
+  Column extends TimeColumn,
+  Row extends Pick<MessageRow, 'id' | Column>,
+>(rows: Row[], column: Column): Page<Row> {
   const items = rows.slice(0, LIMITS.pageSize);
   const last = rows.length > items.length && items.at(-1);
   const next = last

@@ -1,5 +1,0 @@
-import { KeyField } from './fields';
-
-export class IdParamDto {
-  @KeyField() id!: string;
-}
