@@ -188,7 +188,7 @@ describe('the log', () => {
       detail: 'hidden-row',
     });
     jest
-      .spyOn(home.standIn.database, 'writeStatement')
+      .spyOn(home.standIn.database, 'write')
       .mockRejectedValue(failure);
     const reply = await home.regular.post('/messages', home.regular.draft());
     expect(reply).toMatchObject(refused('internal'));

@@ -145,3 +145,16 @@ test("an administrator's own post counts as handled when it is sent", async () =
   expect(post).toMatchObject({ handledAt: post.publishedAt, handledBy: null });
   expect(await home.admin.readAll('/messages?view=handled')).toEqual([post]);
 });
+
+test('a wall gives each post exactly as `GET /messages/:id` does, whatever its text', async () => {
+  const text = '"Quoted" \\ \u0001\t\n\u2028 🙂 </script> [1, {"a": null}]';
+  for (const fields of [{}, { familyId }]) {
+    const media = [await home.regular.upload()];
+    const { id } = await home.regular.send({ ...fields, text, media });
+    await home.admin.approve(id);
+    const wall = fields.familyId ? `family/${familyId}` : 'community';
+    expect(await home.admin.readAll(`/walls/${wall}`)).toEqual([
+      (await home.admin.get(`/messages/${id}`)).body,
+    ]);
+  }
+});

@@ -2,12 +2,13 @@ import { careHome } from '../support/care-home';
 import { StaffPhone } from '../support/staff-phone';
 
 const home = careHome();
+let author: StaffPhone;
 let ada: StaffPhone;
 let ben: StaffPhone;
 let shown;
 
 beforeEach(async () => {
-  const author = await StaffPhone.of(home, 'bo');
+  author = await StaffPhone.of(home, 'bo');
   await author.post({ text: 'As written', photos: [10] });
   ada = await StaffPhone.of(home, 'ada');
   ben = await StaffPhone.of(home, 'ben');
@@ -17,8 +18,9 @@ beforeEach(async () => {
 const decide = (phone, verdict) =>
   phone.session.moderation.decide(shown, verdict);
 const edit = (phone, text) =>
-  phone.session.moderation.edit(shown, text, shown.media);
+  phone.session.moderation.edit(shown, { text, media: shown.media });
 
+/** The reply is lost, and so is the reply to the question whether the action stood. */
 async function loseReplyTo(action) {
   ada.network.mishap = () => 'lost reply';
   await expect(action()).rejects.toThrow('unreachable');
@@ -31,9 +33,21 @@ describe.each([
   ['remove', 'removed'],
 ])('%s', (verdict, status) => {
   beforeEach(async () => {
-    if (verdict === 'remove') await decide(ada, 'approve');
+    if (verdict === 'remove') shown = (await decide(ada, 'approve')).message;
   });
   const done = { outcome: 'done', message: { status } };
+
+  test('is found to be done when its reply is lost', async () => {
+    const mishaps = ['lost reply'];
+    ada.network.mishap = () => mishaps.pop();
+    expect(await decide(ada, verdict)).toMatchObject(done);
+  });
+
+  test('fails when its request is lost', async () => {
+    const mishaps = ['lost request'];
+    ada.network.mishap = () => mishaps.pop();
+    await expect(decide(ada, verdict)).rejects.toThrow('unreachable');
+  });
 
   test('is done for a second tap after a lost reply', async () => {
     await loseReplyTo(() => decide(ada, verdict));
@@ -73,6 +87,7 @@ test('approval is refused after a colleague’s edit, and brings the new text', 
 test.each([
   ['the same text', 'Corrected', 2],
   ['further changes', 'Corrected again', 3],
+  ['the first text again', 'As written', 3],
 ])('saving %s after a lost reply is done', async (_name, text, version) => {
   await loseReplyTo(() => edit(ada, 'Corrected'));
   expect(await edit(ada, text)).toMatchObject({
@@ -91,10 +106,56 @@ test('an edit never overwrites a colleague’s', async () => {
 
 test('an edit never overwrites a colleague’s that lies under a later one of one’s own', async () => {
   const { message } = await edit(ben, 'By a colleague');
-  await ada.session.moderation.edit(message, 'Built on it', message.media);
+  await ada.session.moderation.edit(message, {
+    ...message,
+    text: 'Built on it',
+  });
   expect(await edit(ada, 'From the stale card')).toMatchObject({
     outcome: 'changed',
     message: { text: 'Built on it' },
+  });
+});
+
+test('an edit of the text leaves the photos alone', async () => {
+  const sent = jest.spyOn(ada.session.api.messages, 'edit');
+  await edit(ada, 'Mine');
+  expect(sent.mock.calls[0][1]).toEqual({ text: 'Mine', version: 1 });
+});
+
+test('an edit that began before a colleague’s approval is not saved', async () => {
+  await decide(ben, 'approve');
+  expect(await edit(ada, 'Unfinished')).toMatchObject({
+    outcome: 'already_handled',
+    message: { text: 'As written', handledByName: 'Ben Example' },
+  });
+});
+
+test('a removal names its version, and carries its reason', async () => {
+  shown = (await decide(ada, 'approve')).message;
+  const { message } = await edit(ben, 'Corrected');
+  expect(await decide(ada, 'remove')).toMatchObject({ outcome: 'changed' });
+  expect(
+    await ada.session.moderation.decide(message, 'remove', 'Wrong family'),
+  ).toMatchObject({ message: { removeReason: 'Wrong family' } });
+});
+
+describe('withdrawing', () => {
+  const withdraw = () => author.session.moderation.withdraw(shown);
+
+  test('is done for both of a double tap', async () => {
+    const done = { outcome: 'done', message: { status: 'removed' } };
+    expect(await Promise.all([withdraw(), withdraw()])).toMatchObject([
+      done,
+      done,
+    ]);
+  });
+
+  test('tells the author when the message is live', async () => {
+    await decide(ada, 'approve');
+    expect(await withdraw()).toMatchObject({
+      outcome: 'already_handled',
+      message: { status: 'published' },
+    });
   });
 });
 
