@@ -2,7 +2,7 @@
 // SIMULATION_RUNS sets how many, and SIMULATION_SEED which.
 import fc from 'fast-check';
 import { careHome } from '../support/care-home';
-import { DAY } from '../support/fake-clock';
+import { MINUTE, SECOND } from '../support/fake-clock';
 import { picture } from '../support/pictures';
 import { schedules } from './schedules';
 import { World } from './world';
@@ -11,6 +11,9 @@ const USUAL_RUNS = 300;
 const numRuns = Number(process.env.SIMULATION_RUNS || USUAL_RUNS);
 const seed = Number(process.env.SIMULATION_SEED || 1);
 
+/** A schedule takes a small part of a second, so one that takes this long hangs. */
+const SCHEDULE_TIME_LIMIT = 60 * SECOND;
+
 /** A run of the usual length that misses one of these has stopped proving much. */
 const SITUATIONS = [
   'crash before a write',
@@ -18,7 +21,20 @@ const SITUATIONS = [
   'crash before a request',
   'crash after a request',
   'delete during a try',
-  'resend',
+  'edit during a try',
+  'edit: queued',
+  'edit: rejected',
+  'edit left changed',
+  'edit left unchanged',
+  'change of recipient',
+  'correct: pending_review',
+  'correction stored',
+  'copy',
+  'send first',
+  'request that is: slow',
+  'request that is: stalls',
+  'request for an absent author',
+  'told: held_back',
   'request on mobile',
   'failure: device_storage',
   'told: delivered',
@@ -41,11 +57,21 @@ test(
     const tally = {};
     const count = situation => (tally[situation] = (tally[situation] ?? 0) + 1);
 
+    // Each shorter schedule that hangs too would take the whole limit, so a hang is not shrunk.
+    let isHanging = false;
     const property = fc.asyncProperty(schedules, async schedule => {
+      if (isHanging) return;
+      isHanging = true;
       await home.server.reset();
-      await new World(home, pictures, count).live(schedule);
+      await new World(home, pictures, count)
+        .live(schedule)
+        .finally(() => (isHanging = false));
     });
-    const run = await fc.check(property, { seed, numRuns });
+    const run = await fc.check(property, {
+      seed,
+      numRuns,
+      timeout: SCHEDULE_TIME_LIMIT,
+    });
     if (run.failed)
       throw new Error(
         [
@@ -61,5 +87,5 @@ test(
     if (numRuns >= USUAL_RUNS)
       expect(Object.keys(tally)).toEqual(expect.arrayContaining(SITUATIONS));
   },
-  DAY,
+  10 * MINUTE + numRuns * SECOND,
 );

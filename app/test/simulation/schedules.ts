@@ -13,31 +13,79 @@ const resident = oneOf('anna', 'bert', 'wilma');
 /** Chooses among whatever there is at that moment. */
 const pick = fc.nat(5);
 
-/** Each thing that can happen, with how often it does and its details. `World` has a method for each. */
+export const chosen = (list, picked: number) => list[picked % list.length];
+
+const recipient = fc.oneof(
+  oneOf('anna', 'anna', 'anna', 'maple'),
+  resident,
+  setting,
+);
+
+/** What someone does in the composer, and how they leave it. With `linger`, the next events come first. */
+const inComposer = (photos = oneOf(0, 0, 0, 1)) => ({
+  types: oneOf(true, true, false),
+  photos,
+  removesPhoto: sometimes,
+  movesTo: fc.oneof(oneOf(null), oneOf(null), recipient),
+  ending: oneOf(
+    'publish',
+    'publish',
+    'publish',
+    'publish',
+    'tap twice',
+    'back',
+    'back',
+    'discard',
+  ),
+  linger: sometimes,
+  /** What becomes of the next `POST /messages`. */
+  fate: oneOf(
+    null,
+    null,
+    null,
+    null,
+    'lost reply',
+    'lost reply',
+    'late request',
+    'server 500',
+  ),
+});
+
+/** Each thing that can happen, with how often it does and its details. `Carer` or `World` has a method for each. */
 const EVENTS = {
   compose: [
+    16,
+    {
+      to: recipient,
+      doomed: oneOf(false, false, false, false, false, true),
+      ...inComposer(oneOf(0, 0, 1, 2)),
+      types: oneOf(true),
+      ending: oneOf('publish', 'publish', 'publish', 'tap twice', 'back'),
+    },
+  ],
+  edit: [
     14,
     {
-      to: fc.oneof(resident, setting),
-      photos: oneOf(0, 0, 1, 2),
-      doomed: sometimes,
-      ending: oneOf('publish', 'publish', 'publish', 'tap twice', 'walk away'),
-    },
-  ],
-  resend: [
-    9,
-    {
       pick,
-      to: fc.option(resident),
-      walkAway: sometimes,
       mended: oneOf(true, true, false),
+      isApproved: sometimes,
+      ...inComposer(),
     },
   ],
+  readQueued: [
+    3,
+    { pick, ending: oneOf('back', 'back', 'publish'), linger: fc.boolean() },
+  ],
+  correctSent: [4, { pick, isRejected: fc.boolean(), ...inComposer() }],
+  copy: [3, { pick, to: recipient, ...inComposer() }],
+  withdraw: [1, { pick }],
+  sendFirst: [4, { pick }],
+  judge: [1, { pick, status: oneOf('published', 'rejected') }],
   deleteItem: [4, { pick }],
-  retry: [3, { pick, onMobileData: fc.boolean() }],
+  retry: [4, { pick, onMobileData: fc.boolean(), leavesWifi: fc.boolean() }],
   reopen: [2, {}],
   crash: [2, {}],
-  leave: [2, { how: oneOf('switch_user', 'switch_user', 'sign_out'), user }],
+  leave: [4, { how: oneOf('switch_user', 'switch_user', 'sign_out'), user }],
   connect: [
     8,
     {
@@ -46,20 +94,33 @@ const EVENTS = {
     },
   ],
   spoilRequests: [
-    7,
+    9,
     {
       after: fc.nat(2),
       mishaps: fc.array(
-        fc.oneof(oneOf('lost reply'), oneOf(...Object.keys(MISHAPS))),
+        fc.oneof(
+          oneOf('lost reply', 'late request'),
+          oneOf(...Object.keys(MISHAPS), 'unknown refusal'),
+        ),
         { minLength: 1, maxLength: 3 },
       ),
     },
   ],
+  slowLink: [
+    4,
+    {
+      paces: fc.array(oneOf('slow', 'slow', 'stalls', undefined), {
+        minLength: 1,
+        maxLength: 4,
+      }),
+    },
+  ],
+  deliverLate: [1, {}],
   expireAccessTokens: [2, {}],
   endSignIns: [1, {}],
   lockPhone: [1, { locked: fc.boolean() }],
   setDisk: [4, { condition: oneOf('sound', 'sound', 'full', 'failing') }],
-  wait: [4, { time: oneOf(5 * SECOND, 30 * SECOND, 2 * MINUTE) }],
+  wait: [5, { time: oneOf(5 * SECOND, 30 * SECOND, 3 * MINUTE, 3 * MINUTE) }],
   setClock: [1, { by: oneOf(-400 * DAY, -60 * MINUTE, DAY) }],
   setRole: [
     4,

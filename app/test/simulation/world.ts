@@ -1,37 +1,53 @@
 import assert from 'node:assert/strict';
 import { Failure } from '../../src/services/failure';
-import { filesOf } from '../../src/services/outbox/item';
-import { emailOf, PASSWORD, targetFor, STAFF } from '../support/cast';
+import { filesOf } from '../../src/services/outbox/content';
+import { recipientKey } from '../../src/services/outbox/item';
+import { emailOf, PASSWORD, STAFF } from '../support/cast';
 import { MINUTE } from '../support/fake-clock';
 import { FakePhone } from '../support/fake-phone';
+import { Carer } from './carer';
 import { Ledger } from './ledger';
-import { USERS } from './schedules';
+import { OrderLedger } from './order-ledger';
+import { chosen, USERS } from './schedules';
 
 const SENDING = ['POST /media', 'POST /messages'];
 const isWriteOrRequest = (label: string) => label !== 'read';
-const chosen = (list, pick: number) => list[pick % list.length];
+/** A message may wait for room only while this many others are being sent. */
+const PARALLEL_TRIES = 3;
+
+const signInIdOf = (token: string) =>
+  JSON.parse(Buffer.from(token.split('.')[1], 'base64url').toString()).sid;
 
 /** One shared phone, its users and the stand-in, living through a schedule. */
 export class World {
-  private readonly phone: FakePhone;
-  private readonly ledger = new Ledger();
+  readonly phone: FakePhone;
+  readonly ledger = new Ledger();
+  readonly order = new OrderLedger();
+  /** The outboxes of those who have signed out. */
+  readonly erased = new Set();
+  private readonly carer = new Carer(this);
   private readonly roles = JSON.parse(JSON.stringify(STAFF));
-  private readonly seen = { requests: new Set(), replies: new Set() };
+  private readonly seen = { requests: 0, unanswered: new Set(), session: null };
+  private readonly userOfSignIn = new Map();
+  /** The ids of refused items. A failing disk may still call them queued. */
+  private readonly refused = new Set();
   private readonly surprises = [];
   private holder = USERS[0];
-  private lastSignedIn = USERS[0];
-  private isTyping = false;
-  /** The refused or queued items that a dialog or the composer is still busy with. */
-  private occupied = new Set();
-  private missedChange = false;
+  /** The users whose queued messages must go on sending while they are away. */
+  private readonly promised = new Set();
+  /** Switch user promises nothing for a sign-in that was ended on the server, or is being left already. */
+  private isSignInSpoiled = false;
+  /** How often a sign-in was ended or the phone locked. */
+  private troubles = 0;
+  private needsReopening = false;
   private texts = 0;
   private photosTaken = 0;
 
   /** `count` notes each situation that comes about. */
   constructor(
-    private readonly home,
+    readonly home,
     private readonly pictures,
-    private readonly count: (situation: string) => void,
+    readonly count: (situation: string) => void,
   ) {
     this.phone = new FakePhone(home.url);
   }
@@ -43,7 +59,9 @@ export class World {
     await this.signIn();
     phone.steps.holdIf = isWriteOrRequest;
     for (const event of schedule) {
-      await this[event.kind](event);
+      await (event.kind in Carer.prototype ? this.carer : this)[event.kind](
+        event,
+      );
       await phone.steps.quiet();
       this.watch();
       for (let n = 0; n < event.ticks && phone.steps.held.length > 0; n++)
@@ -53,77 +71,47 @@ export class World {
         await phone.steps.quiet();
         this.watch();
       }
+      this.checkNothingWaitsNeedlessly();
     }
     await this.settle();
   }
 
-  // What people do.
-
-  /** A `doomed` message is one that the server has a reason to refuse. */
-  async compose({ to, photos, ending, doomed }) {
-    if (!(await this.takeUpPhone())) return;
-    const target = targetFor(to);
-    if (doomed && target.recipient)
-      await this.setResident({ resident: to, status: 'deactivated' });
-    else if (doomed)
-      await this.setRole({ user: this.userId, setting: to, role: null });
-    const draft = this.phone.outbox.drafts.open(target);
-    this.write(draft, target, { photos, ending });
-  }
-
-  /** With `mended`, the reason for the refusal is gone. */
-  async resend({ pick, to, walkAway, mended }) {
-    if (!(await this.takeUpPhone())) return;
-    const refused = chosen(this.itemsIn('rejected'), pick);
-    if (!refused || this.occupied.has(refused.id)) return;
-    this.count('resend');
-    if (mended) {
-      const { authorId: user, settingId: setting, recipient } = refused;
-      await this.setRole({ user, setting, role: 'regular' });
-      if (recipient)
-        await this.setResident({
-          resident: recipient.id,
-          status: 'active',
-        });
-    }
-    const draft = this.phone.outbox.drafts.resendRefused(refused);
-    const other = to && targetFor(to);
-    const target = other?.settingId === refused.settingId ? other : refused;
-    this.meanwhile(draft.readdress(target.recipient));
-    const ending = walkAway ? 'walk away' : 'publish';
-    this.write(draft, target, { photos: 0, ending, replacing: refused.id });
-  }
-
-  deleteItem({ pick }) {
-    const item = chosen(this.itemsIn('queued', 'rejected'), pick);
-    if (!item || this.isTyping || this.occupied.has(item.id)) return;
-    const { outbox } = this.phone;
-    if (outbox.view().sendingId === item.id) this.count('delete during a try');
-    this.ledger.deleting(item.id);
-    this.occupy(item.id, async () => {
-      await outbox.delete(item.id);
-      this.ledger.deleted(item);
-    });
-  }
-
-  retry({ pick, onMobileData }) {
-    const item = chosen(this.itemsIn('queued'), pick);
-    if (!item) return;
-    if (onMobileData) this.ledger.allowOnMobile(item);
-    this.meanwhile(this.phone.outbox.retry(item.id, { onMobileData }));
-  }
+  // What people do, apart from writing.
 
   reopen() {
-    if (this.phone.session) this.meanwhile(this.phone.outbox.wake());
+    this.meanwhile(this.phone.sessions.sendAll());
   }
 
+  /** The sign-in can also end under an open composer, as when it expires. */
   async leave({ how, user }) {
-    if (how === 'sign_out' && this.phone.session) {
-      await this.finishTyping();
-      this.ledger.signingOut(this.userId);
-    }
+    const { sessions, keychain } = this.phone;
+    await this.finishTyping();
+    const { userId } = this;
     this.holder = user;
-    this.meanwhile(this.phone.sessions.leave(how));
+    if (!userId) return;
+    this.carer.interrupt();
+    if (how === 'sign_out') {
+      this.erased.add(this.phone.outbox);
+      this.ledger.signingOut(userId);
+      this.order.signingOut(userId);
+    }
+    const promises =
+      how === 'switch_user' && !this.isSignInSpoiled && !keychain.locked;
+    const { troubles } = this;
+    this.isSignInSpoiled = true;
+    this.meanwhile(
+      sessions.leave(how).then(() => {
+        if (promises && troubles === this.troubles) this.promised.add(userId);
+      }),
+    );
+  }
+
+  async judge({ pick, status }) {
+    const waiting = (await this.home.messages()).filter(
+      message => message.status === 'pending_review',
+    );
+    if (waiting.length > 0)
+      await this.home.judge(chosen(waiting, pick).id, status);
   }
 
   // What happens to them.
@@ -131,19 +119,18 @@ export class World {
   crash() {
     const { phone } = this;
     for (const { label, outcome } of phone.steps.held) {
-      const what = label.startsWith('POST') ? 'request' : 'write';
+      const what = /^(POST|GET)/.test(label) ? 'request' : 'write';
       this.count(`crash ${outcome ? 'after' : 'before'} a ${what}`);
     }
-    this.isTyping = false;
-    this.occupied = new Set();
-    this.ledger.forgetPermissions();
+    this.carer.crashed();
+    this.ledger.crashed();
     phone.boot();
     phone.steps.holdIf = isWriteOrRequest;
     this.meanwhile(phone.sessions.restore());
   }
 
   connect({ connection, silently }) {
-    this.missedChange = silently;
+    this.needsReopening ||= silently;
     this.phone.network.change(connection, { announced: !silently });
   }
 
@@ -152,15 +139,30 @@ export class World {
     this.phone.network.mishap = () => coming.shift();
   }
 
+  slowLink({ paces }) {
+    const coming = [...paces];
+    this.phone.network.pace = ({ route }) =>
+      SENDING.includes(route) ? coming.shift() : undefined;
+  }
+
+  deliverLate() {
+    return this.phone.network.deliverLate();
+  }
+
   expireAccessTokens() {
     this.home.server.expireAccessTokens();
   }
 
   endSignIns() {
+    this.troubles++;
+    this.isSignInSpoiled = true;
+    this.promised.delete(this.holder);
     return this.home.server.endSignIns(this.holder);
   }
 
   lockPhone({ locked }) {
+    if (locked) this.troubles++;
+    this.needsReopening ||= locked;
     this.phone.keychain.locked = locked;
   }
 
@@ -168,8 +170,23 @@ export class World {
     this.phone.disk.condition = condition;
   }
 
-  wait({ time }) {
-    return this.phone.wait(time);
+  /** Time alone must not end a request whose bytes still move. */
+  async wait({ time }) {
+    const { network } = this.phone;
+    const slow = network.requests.filter(
+      ({ crawling, signal, connection }) =>
+        crawling === 'slow' &&
+        !signal.aborted &&
+        connection === network.connection,
+    );
+    await this.phone.wait(time);
+    for (const request of slow) {
+      if (request.file && !request.crawling) this.count('slow upload has left');
+      assert(
+        !request.crawling || !request.signal.aborted,
+        'A slow request was cut off',
+      );
+    }
   }
 
   setClock({ by }) {
@@ -191,69 +208,37 @@ export class World {
 
   // The machinery.
 
-  private get userId() {
+  get userId() {
     return this.phone.sessions.sessionState.user?.id;
   }
 
-  private itemsIn(...statuses) {
+  itemsIn(...statuses) {
     if (!this.phone.session) return [];
     return this.phone.items.filter(item => statuses.includes(item.status));
   }
 
-  /** Lets work go on beside the schedule. The app may fail, but only in ways that it can show. */
-  private meanwhile(work: Promise<unknown>) {
-    work.catch(error => {
-      if (error instanceof Failure) this.count(`failure: ${error.code}`);
-      else this.surprises.push(error);
-    });
+  newText() {
+    return `News ${++this.texts} 🌷\nfrom the garden`;
   }
 
-  private occupy(id: string, work: () => Promise<unknown>) {
-    this.occupied.add(id);
-    this.meanwhile(work().finally(() => this.occupied.delete(id)));
+  newPicture() {
+    return chosen(this.pictures, this.photosTaken++);
   }
 
-  private write(
-    draft,
-    { settingId, recipient },
-    { photos, ending, replacing },
-  ) {
-    const { outbox } = this.phone;
-    const authorId = this.userId;
-    const text = `News ${++this.texts} 🌷\nfor ${recipient?.name ?? 'all'}`;
-    const type = async () => {
-      await draft.setText(text);
-      for (let n = 0; n < photos; n++)
-        await draft.addPhoto(chosen(this.pictures, this.photosTaken++));
-    };
-    const publish = async () => {
-      const { id } = draft.item;
-      const familyId = recipient?.familyId ?? null;
-      const widths = draft.item.photos.map(photo => photo.width);
-      const content = { authorId, settingId, familyId, text, widths };
-      this.ledger.tapped(id, content, replacing);
-      if (ending === 'tap twice') this.meanwhile(outbox.publish(draft));
-      const { outcome } = await outbox.publish(draft);
-      this.ledger.told(id);
-      this.count(`told: ${outcome}`);
-    };
+  /** The app may fail, but only in ways that it can show. */
+  readonly noteFailure = (error: unknown) => {
+    if (error instanceof Failure) this.count(`failure: ${error.code}`);
+    else this.surprises.push(error);
+  };
 
-    this.isTyping = true;
-    const work = async () => {
-      await type().finally(() => (this.isTyping = false));
-      if (ending !== 'walk away') await publish();
-    };
-    if (replacing) this.occupy(replacing, work);
-    else this.meanwhile(work());
-  }
-
-  private async finishTyping() {
-    while (this.isTyping) await this.tick();
+  /** Lets work go on beside the schedule. */
+  meanwhile(work: Promise<unknown>) {
+    work.catch(this.noteFailure);
   }
 
   /** Whether someone is signed in and free to write, after trying to bring that about. */
-  private async takeUpPhone() {
-    await this.finishTyping();
+  async takeUpPhone() {
+    await this.leaveComposer();
     const { sessions, steps } = this.phone;
     while (!sessions.session && steps.held.length > 0) await this.tick();
     if (!sessions.session) {
@@ -261,10 +246,25 @@ export class World {
       await steps.quiet();
       while (!sessions.session && steps.held.length > 0) await this.tick();
     }
+    this.watch();
     return sessions.session !== null;
   }
 
+  private async finishTyping() {
+    await this.phone.steps.quiet();
+    this.watch();
+    while (this.carer.isBusy) await this.tick();
+  }
+
+  async leaveComposer() {
+    await this.finishTyping();
+    this.carer.stopLingering();
+    await this.finishTyping();
+  }
+
   private signIn() {
+    this.promised.delete(this.holder);
+    this.isSignInSpoiled = false;
     return this.phone.sessions.signIn(emailOf(this.holder), PASSWORD);
   }
 
@@ -278,27 +278,65 @@ export class World {
   /** What must hold at every moment. */
   private watch() {
     if (this.surprises.length > 0) throw this.surprises[0];
-    this.lastSignedIn = this.userId ?? this.lastSignedIn;
-    const { requests, replies } = this.seen;
-    for (const request of this.phone.network.requests) {
-      if (!SENDING.includes(request.route)) continue;
-      if (!requests.has(request)) {
-        requests.add(request);
-        this.ledger.checkDeparture(request, this.lastSignedIn);
-        this.count(`request on ${request.connection}`);
-      }
-      if (request.reply && !replies.has(request)) {
-        replies.add(request);
+    const { phone, seen } = this;
+    if (seen.session !== phone.session) this.carer.interrupt();
+    seen.session = phone.session;
+    for (const request of seen.unanswered)
+      if (request.reply) {
+        seen.unanswered.delete(request);
         this.checkReply(request);
       }
+    for (const request of phone.network.requests.slice(seen.requests)) {
+      seen.requests++;
+      if (SENDING.includes(request.route)) this.checkDeparture(request);
+      if (request.reply) this.checkReply(request);
+      else seen.unanswered.add(request);
     }
-    for (const { authorId } of this.phone.session ? this.phone.items : [])
+    for (const { authorId } of phone.session ? phone.items : [])
       assert.equal(authorId, this.userId, 'Shown to the next user');
   }
 
-  private checkReply({ route, body, reply }) {
+  private checkDeparture(request) {
+    const sender = this.userOfSignIn.get(signInIdOf(request.authorization));
+    this.ledger.checkDeparture(request, sender);
+    if (request.body)
+      this.order.checkDeparture(this.ledger.entryOfRequest(request).id);
+    this.count(`request on ${request.connection}`);
+    if (request.crawling) this.count(`request that is: ${request.crawling}`);
+    if (sender !== this.userId) this.count(`request for an absent author`);
+  }
+
+  /** With nothing else to do, the app is sending the first message to each recipient, unless that one has failed. */
+  private checkNothingWaitsNeedlessly() {
+    const { phone, carer } = this;
+    const isIdle =
+      phone.session && phone.steps.held.length === 0 && !carer.isInComposer;
+    if (!isIdle) return;
+    const { connection, tries, backoffIds } = phone.outbox.view();
+    if (connection !== 'wifi' || tries.size >= PARALLEL_TRIES) return;
+    const recipients = new Set();
+    for (const item of this.itemsIn('queued')) {
+      const isFirst = !recipients.has(recipientKey(item));
+      recipients.add(recipientKey(item));
+      if (isFirst && !backoffIds.has(item.id))
+        assert(tries.has(item.id), `${item.id} is held back`);
+    }
+  }
+
+  private checkReply(request) {
+    const { route, body, reply } = request;
+    if (route === 'POST /auth/sign-in' && reply.status < 300) {
+      const { accessToken, user } = JSON.parse(reply.data);
+      this.userOfSignIn.set(signInIdOf(accessToken), user.id);
+    }
+    if (!SENDING.includes(route)) return;
     const { status, code } = JSON.parse(reply.data);
     this.count(`${route}: ${code ?? reply.status}`);
+    const isAnswered = reply.status < 300 ? !!body : reply.status !== 401;
+    const { id } = this.ledger.entryOfRequest(request);
+    if (isAnswered) this.order.release(id);
+    if (isAnswered && reply.status >= 400) this.refused.add(id);
+    if (body?.replaces && reply.status === 201) this.count('correction stored');
     if (!body || reply.status !== 201) return;
     const { authorId, settingId } = this.ledger.contentOf(body.id);
     const role = this.roles[authorId].roles[settingId];
@@ -309,19 +347,32 @@ export class World {
   /** All troubles end, and each user has the phone in turn. */
   private async settle() {
     const { phone, ledger } = this;
+    await this.leaveComposer();
     phone.network.mishap = () => undefined;
+    phone.network.pace = () => undefined;
     this.lockPhone({ locked: false });
     this.setDisk({ condition: 'sound' });
-    const needsReopening = this.missedChange;
     this.connect({ connection: 'wifi', silently: false });
-    if (needsReopening) this.reopen();
+    if (this.needsReopening) this.reopen();
     await phone.steps.quiet();
     while (phone.steps.held.length > 0) await this.tick();
     await phone.steps.letGo();
 
-    await phone.wait(30 * MINUTE);
-    this.watch();
+    await phone.clock.pass(60 * MINUTE, async () => {
+      await phone.steps.quiet();
+      this.watch();
+    });
     assert.deepEqual(this.itemsIn('queued'), [], 'Not sent without a tap');
+    for (const user of this.promised)
+      for (const key of phone.disk.keysWith(`/users/${user}/outbox/`)) {
+        const { id, status } = JSON.parse(phone.disk.values.get(key));
+        assert(
+          status !== 'queued' || this.refused.has(id),
+          'Not sent after Switch user',
+        );
+      }
+    const { former = [] } = JSON.parse(phone.keychain.secret) ?? {};
+    assert.deepEqual(former, [], 'A token outlives its messages');
 
     const left = [];
     for (const user of USERS) {
@@ -332,10 +383,12 @@ export class World {
       this.watch();
       left.push(...phone.items);
     }
+    await this.deliverLate();
+    this.watch();
     ledger.checkOutcome(await this.home.messages(), left);
 
     const files = phone.disk.pathsUnder('kept/').map(p => p.split('/').at(-1));
-    const shown = new Set(left.flatMap(item => filesOf(item)));
+    const shown = new Set(left.flatMap(item => filesOf(item.content)));
     assert.deepEqual(files.sort(), [...shown].sort(), 'Photo files differ');
   }
 }

@@ -35,6 +35,20 @@ export function careHome() {
       }));
     },
 
+    /** A quick verdict on a message that awaits review, without an administrator's phone. */
+    judge(id: string, status: 'published' | 'rejected') {
+      const publishedAt =
+        status === 'published' ? new Date().toISOString() : null;
+      return home.server.database.write(tx =>
+        tx
+          .updateTable('messages')
+          .set({ status, publishedAt, handledBy: 'ben' })
+          .where('id', '=', id)
+          .where('status', '=', 'pending_review')
+          .execute(),
+      );
+    },
+
     async texts() {
       return (await home.messages()).map(({ text }) => text);
     },

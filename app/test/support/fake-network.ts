@@ -1,6 +1,7 @@
 import { SERVER_HEADER } from '@care/contract';
 import axios from 'axios';
 import { Agent } from 'node:http';
+import { SECOND, type FakeClock } from './fake-clock';
 
 const http = axios.getAdapter('http');
 const httpAgent = new Agent({ keepAlive: true });
@@ -53,8 +54,17 @@ export const MISHAPS = {
 
 /** What a later release of the server might answer. */
 const REFUSALS = {
-  'unknown refusal': serverError(422, 'quiet_hours', 'No posts after 10 pm.'),
+  'unknown refusal': request =>
+    (request.reply = serverError(
+      422,
+      'quiet_hours',
+      'No posts after 10 pm.',
+    )()),
 };
+
+/** On a slow link an upload takes this many pauses, longer in all than any time-out. */
+const SLOW_UPLOAD_PARTS = 16;
+const SLOW_PAUSE = 10 * SECOND;
 
 /** The phone's connection, and all that lies between it and the stand-in. */
 export class FakeNetwork {
@@ -65,7 +75,13 @@ export class FakeNetwork {
   /** Names what becomes of a request, if it is not to get through. */
   mishap = (_request): string | undefined => undefined;
 
-  constructor(private readonly standInUrl: () => string) {}
+  /** Says of a request that it is `slow`, or that it `stalls` for good. */
+  pace = (_request): string | undefined => undefined;
+
+  constructor(
+    private readonly standInUrl: () => string,
+    private readonly clock: FakeClock,
+  ) {}
 
   change(connection, { announced = true } = {}) {
     this.connection = connection;
@@ -109,6 +125,8 @@ export class FakeNetwork {
       const request = {
         route: `${method.toUpperCase()} ${url}`,
         connection: this.connection,
+        authorization: config.headers.Authorization,
+        signal,
         body: typeof data === 'string' ? JSON.parse(data) : undefined,
         file: data?.get?.('file').name,
         /** Tells the app how much of an upload has left, from 0 to 1. */
@@ -117,15 +135,44 @@ export class FakeNetwork {
       };
       this.requests.push(request);
       const forward = () => this.forward(request, config);
-      const travel = () => {
+      const travel = async () => {
         if (this.connection === 'none') throw new Error('No network');
         const mishap = this.mishap(request);
-        return mishap
-          ? (MISHAPS[mishap] ?? REFUSALS[mishap])(request, forward)
-          : forward();
+        if (!mishap) return forward();
+        const reply = await (MISHAPS[mishap] ?? REFUSALS[mishap])(
+          request,
+          forward,
+        );
+        const isBinary = config.responseType === 'arraybuffer';
+        return isBinary ? { ...reply, data: Buffer.from(reply.data) } : reply;
       };
-      return perform(request.route, travel, signal);
+      const leave = () => perform(request.route, travel, signal);
+      const pace = this.pace(request);
+      return pace ? this.crawl(request, pace).then(leave) : leave();
     };
+  }
+
+  /** Resolves once the request's bytes have left, by the fake clock. */
+  private crawl(request, pace: string) {
+    request.crawling = pace;
+    return new Promise<void>((resolve, reject) => {
+      const parts = request.file ? SLOW_UPLOAD_PARTS : 1;
+      let cancel = () => {};
+      const move = (done: number) => {
+        if (done > 0) request.report(done / parts);
+        if (done < parts)
+          cancel = this.clock.after(SLOW_PAUSE, () => move(done + 1));
+        else {
+          request.crawling = undefined;
+          resolve();
+        }
+      };
+      request.signal.addEventListener('abort', () => {
+        cancel();
+        reject(new Error('Aborted'));
+      });
+      if (pace === 'slow') move(0);
+    });
   }
 
   private async forward(request, config) {

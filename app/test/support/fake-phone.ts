@@ -21,7 +21,7 @@ export class FakePhone {
   private uuids = 0;
 
   constructor(standInUrl?: () => string) {
-    this.network = new FakeNetwork(standInUrl);
+    this.network = new FakeNetwork(standInUrl, this.clock);
   }
 
   get session() {

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useChosenMembership, useSignedIn } from '../../hooks/useSignedIn';
@@ -20,6 +20,9 @@ interface UnsentLineProps {
   onOpen(tab: 'Outbox' | 'Mine'): void;
 }
 
+/** My messages lists the active setting only. A change of setting builds every screen anew, so the wish to open it is kept here. */
+let settingToOpenMineIn: string | null = null;
+
 /** "2 unsent · 1 not delivered", until each is dealt with or seen. Another setting's counts have a line with its name. */
 export function UnsentLine({ onOpen }: UnsentLineProps) {
   const { user } = useSignedIn();
@@ -31,12 +34,18 @@ export function UnsentLine({ onOpen }: UnsentLineProps) {
     [items, unreadable, user.memberships, activeId],
   );
 
+  useEffect(() => {
+    if (settingToOpenMineIn !== activeId) return;
+    settingToOpenMineIn = null;
+    onOpen('Mine');
+  }, [activeId, onOpen]);
+
   /** Leads to what was not delivered, before what only waits. */
   function open({ settingId, refused, unseenRejections }: SettingCounts) {
     if (refused > 0 || unseenRejections === 0) return onOpen('Outbox');
-    // My messages lists the active setting only.
+    if (settingId === activeId) return onOpen('Mine');
+    settingToOpenMineIn = settingId;
     activateSetting(settingId);
-    onOpen('Mine');
   }
 
   return (

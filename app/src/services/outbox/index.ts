@@ -160,7 +160,7 @@ export class Outbox {
 
   /** Takes no new message, stops sending and awaits every write. With `erase`, the drafts and messages go too. */
   async close({ erase }: { erase: boolean }): Promise<void> {
-    this.closing = { erase };
+    this.closing = { erase: erase || this.isErased() };
     await this.sender.stop();
     await this.drafts.settled();
     await this.storage.close();
