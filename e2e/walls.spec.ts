@@ -14,6 +14,9 @@ async function openWall(home, phoneOf, posts: number) {
   for (let number = 1; number <= posts; number++)
     await api.send({ text: `Post ${number}.` });
   const phone = await phoneOf(STAFF.regular);
+  // As on a busy device, which is never idle.
+  await phone.context.addInitScript('window.requestIdleCallback = () => 1');
+  await phone.page.reload();
   await phone.go('Community wall');
   await expect(phone.card(`Post ${posts}.`)).toBeInViewport();
   return phone;

@@ -54,7 +54,7 @@ export const de: Translation<typeof en> = {
     write: 'Nachrichten',
     read: 'Im Haus',
     toReview: '{{count}} zu prüfen',
-    unsent: '{{count}} ungesendet',
+    unsent: '{{count}} nicht gesendet',
     notDelivered: '{{count}} nicht zugestellt',
     draft: 'Entwurf',
     feedPaused:
