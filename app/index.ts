@@ -2,6 +2,8 @@ import { registerRootComponent } from 'expo';
 import { CareApp } from './App';
 import { sendInBackground } from './src/services/sessions';
 import { keepWorkingInBackground } from './src/services/device/background';
+import { drawListsWithoutIdleWait } from './src/services/device/list-drawing';
 
 keepWorkingInBackground(sendInBackground);
+drawListsWithoutIdleWait();
 registerRootComponent(CareApp);
