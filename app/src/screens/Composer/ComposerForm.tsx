@@ -51,6 +51,8 @@ interface ComposerFormProps extends PropsWithChildren {
   action: {
     label: string;
     busy: boolean;
+    /** What stopped the last try. The children say it in words. */
+    failure: unknown;
     disabled?: boolean;
     /** Why no change to the content would let it go. Its text can then be copied. */
     obstacle: string | null;
@@ -76,9 +78,8 @@ export function ComposerForm(props: ComposerFormProps) {
   const collage = useCollage(composition, intake, removal, drawScene);
   const copyText = useCopy(text, t('composer.copied'));
   const [space, setSpace] = useState(Infinity);
-  // Whatever stops the action is said at the top.
   const scroller = useScrollToNews({
-    top: action.busy || intake.problem,
+    top: intake.problem ?? action.failure,
     end: removal.latest,
   });
 
@@ -231,7 +232,10 @@ export function ComposerForm(props: ComposerFormProps) {
             isPreparing ||
             contentProblem(text, photos.length) !== null
           }
-          onPress={action.onPress}
+          onPress={() => {
+            intake.dismiss();
+            return action.onPress();
+          }}
         />
       </ActionFooter>
     </ScreenFrame>

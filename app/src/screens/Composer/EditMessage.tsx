@@ -56,6 +56,7 @@ export function EditMessage({
       action={{
         label: t(wentLive ? 'composer.changeLive' : 'composer.save'),
         busy,
+        failure: error ?? lastSave,
         disabled: !online || !isChanged,
         obstacle: obstacle(),
         onPress: () =>

@@ -134,6 +134,7 @@ function DraftComposer({
       action={{
         label: t(publishesAtOnce ? 'composer.publish' : 'composer.submit'),
         busy,
+        failure: error,
         obstacle: obstacle(),
         onPress: publish,
       }}

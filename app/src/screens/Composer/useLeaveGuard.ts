@@ -31,5 +31,14 @@ export function useLeaveGuard({
     [navigation],
   );
 
-  useEffect(() => leave?.(), [leave]);
+  // Changing screens is slow on a slow phone, so the frame with the toast is drawn first.
+  useEffect(() => {
+    if (!leave) return undefined;
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    const frame = requestAnimationFrame(() => (timer = setTimeout(leave)));
+    return () => {
+      cancelAnimationFrame(frame);
+      clearTimeout(timer);
+    };
+  }, [leave]);
 }

@@ -6,6 +6,7 @@ import { Failure } from '../failure';
 import {
   coverBox,
   fitWithinLimit,
+  type Box,
   type Extent,
   type JpegOptions,
   type Scene,
@@ -24,8 +25,7 @@ export async function toJpeg(
   );
   const size = fitWithinLimit(bitmap);
   const context = whiteCanvas(size);
-  context.drawImage(bitmap, 0, 0, size.width, size.height);
-  bitmap.close();
+  draw(context, bitmap, { ...size, left: 0, top: 0 });
   return encode(context.canvas);
 }
 
@@ -45,27 +45,39 @@ export async function drawOnCanvas({
   await Promise.all(
     cells.map(async ({ item, box }) => {
       const bitmap = await createImageBitmap(await blobAt(item.uri));
-      const { left, top, width, height } = coverBox(bitmap, box);
       context.save();
       context.translate(Math.round(box.left), Math.round(box.top));
       context.beginPath();
       context.rect(0, 0, Math.round(box.width), Math.round(box.height));
       context.clip();
-      context.drawImage(bitmap, left, top, width, height);
+      draw(context, bitmap, coverBox(bitmap, box));
       context.restore();
-      bitmap.close();
     }),
   );
   return encode(context.canvas);
 }
 
 function whiteCanvas({ width, height }: Extent) {
-  const context = new OffscreenCanvas(width, height).getContext('2d');
+  const context = new OffscreenCanvas(width, height).getContext('2d', {
+    alpha: false,
+  });
   if (!context) throw new Error('The browser gave no canvas');
   context.fillStyle = PHOTO_BACKDROP;
   context.fillRect(0, 0, width, height);
-  context.imageSmoothingQuality = 'medium';
   return context;
+}
+
+/** Draws a bitmap and frees it. */
+function draw(
+  context: OffscreenCanvasRenderingContext2D,
+  bitmap: ImageBitmap,
+  { left, top, width, height }: Box,
+): void {
+  // The quick filter is as good down to about half size, which covers a 12 MP photo and a grid of four.
+  context.imageSmoothingQuality =
+    width / bitmap.width > 0.48 ? 'low' : 'medium';
+  context.drawImage(bitmap, left, top, width, height);
+  bitmap.close();
 }
 
 async function encode(canvas: OffscreenCanvas): Promise<LocalImage> {
