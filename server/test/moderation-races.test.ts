@@ -58,6 +58,11 @@ class Player {
       version: 1,
       status: this.author === 'admin' ? 'published' : 'pending_review',
     };
+    const statusHasChanged = this.wins.some(
+      win =>
+        !['submit', 'edit'].includes(win.action) &&
+        win.body.version > read.version,
+    );
     const text = `Edit ${++this.edits}`;
     const { status, body } = await (action === 'submit'
       ? home[this.author].post('/messages', this.draft)
@@ -66,6 +71,8 @@ class Player {
           text,
         }));
     expect([200, 201, 404, 409]).toContain(status);
+    if (statusHasChanged && action === 'edit')
+      expect(body.code).toBe('already_handled');
     if (status < 300) this.wins.push({ action, status, read, body });
   }
 
