@@ -1,4 +1,4 @@
-import { useSyncExternalStore } from 'react';
+import { useCallback, useSyncExternalStore } from 'react';
 import { useSession } from '../../hooks/useSignedIn';
 import { releaseImage } from '../../services/device/jpeg';
 import type { ContentPhoto } from '../../services/outbox/content';
@@ -28,7 +28,7 @@ export function useDraft(draft: Draft) {
 
   const composition: Composition = {
     content: item.content,
-    change: change => void draft.change(change),
+    change: useCallback(change => void draft.change(change), [draft]),
     keepPhoto: ({ uri }) =>
       draft.keepPhoto(uri).finally(() => releaseImage(uri)),
     sourceOf,

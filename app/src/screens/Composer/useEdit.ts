@@ -52,8 +52,11 @@ export function useEdit(params: StaffRoutes['EditMessage']) {
   const { base, content, lastSave } = edit;
   const { settingId } = base;
 
-  const change = (apply: ContentChange) =>
-    setEdit(before => ({ ...before, content: apply(before.content) }));
+  const change = useCallback(
+    (apply: ContentChange) =>
+      setEdit(before => ({ ...before, content: apply(before.content) })),
+    [],
+  );
 
   const composition: Composition = {
     content,

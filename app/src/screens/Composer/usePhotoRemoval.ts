@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import {
   withoutPhoto,
   withPhoto,
@@ -9,35 +9,46 @@ import type { Composition } from './types';
 export type PhotoRemoval = ReturnType<typeof usePhotoRemoval>;
 
 type Removed = { photo: ContentPhoto; index: number }[];
-type Editable = Pick<Composition, 'content' | 'change'>;
+
+/** The photos as they are on screen, and how to change them. */
+interface PhotoList {
+  photos: ContentPhoto[];
+  change: Composition['change'];
+}
 
 /** Removes photos, and can bring them back, latest first, for as long as the screen is open. */
-export function usePhotoRemoval(composition: Editable) {
+export function usePhotoRemoval({ content, change }: Composition) {
   const [removals, setRemovals] = useState<Removed[]>([]);
   const latest = removals.at(-1);
+
+  const { photos } = content;
+
+  const remove = useCallback(
+    (unwanted: ContentPhoto[], from: PhotoList = { photos, change }) => {
+      const removed = unwanted.map(photo => ({
+        photo,
+        index: from.photos.indexOf(photo),
+      }));
+      setRemovals(before => [...before, removed]);
+      from.change(before =>
+        unwanted.reduce((rest, { file }) => withoutPhoto(rest, file), before),
+      );
+    },
+    [change, photos],
+  );
 
   return {
     /** What Undo would bring back. */
     latest,
 
-    remove(photos: ContentPhoto[], { content, change } = composition) {
-      if (photos.length === 0) return;
-      const removed = photos.map(photo => ({
-        photo,
-        index: content.photos.indexOf(photo),
-      }));
-      setRemovals(before => [...before, removed]);
-      change(before =>
-        photos.reduce((rest, { file }) => withoutPhoto(rest, file), before),
-      );
-    },
+    remove,
 
     undo() {
       if (!latest) return;
       setRemovals(before => before.filter(removed => removed !== latest));
-      composition.change(before =>
+      change(before =>
         latest.reduce(
-          (content, { photo, index }) => withPhoto(content, photo, index),
+          (restored, { photo, index }) => withPhoto(restored, photo, index),
           before,
         ),
       );

@@ -115,7 +115,7 @@ export function useCollage(
     include: ({ file }: ContentPhoto) =>
       change(before => withPhotoInCollage(before, file)),
     remove: (photo: ContentPhoto) =>
-      removal.remove([photo], { content, change }),
+      removal.remove([photo], { photos: content.photos, change }),
 
     swap(oneIndex: number, otherIndex: number) {
       const [one, other] = [photos[oneIndex], photos[otherIndex]];
