@@ -1,0 +1,97 @@
+// Each screen and dialog, and the way there. Their controls are found by the test.
+import type { TestUser } from '../../../server/test/support/fixtures';
+import type { Home } from '../home';
+import type { Phone } from '../phone';
+import { plainPhotos } from '../photos';
+import { RESIDENTS, STAFF } from '../test';
+
+export interface Scene {
+  /** An administrator, if not given. */
+  user?: TestUser;
+  /** Leaves on the phone what the scene needs. */
+  arrange?(phone: Phone): Promise<unknown>;
+  /** From the dashboard to the screen. */
+  open(phone: Phone): Promise<unknown>;
+}
+
+/** Short messages, so that the buttons of each card lie where those of other screens do. */
+export async function fillServer(home: Home): Promise<void> {
+  const [author, admin] = [await home.api(STAFF.regular), await home.api(STAFF.admin)];
+  const { familyId } = RESIDENTS.anna;
+  const { id } = await author.send({ text: 'Rejected note' });
+  await admin.reject(id);
+  await author.post(`/messages/${id}/seen`);
+  for (const text of ['First post', 'Second post']) await admin.send({ text });
+  await admin.send({ text: 'Family post', familyId });
+  await author.send({ text: 'First waiting' });
+  await author.send({ text: 'Second waiting', familyId });
+}
+
+const draftTo = (to?: string) => async (phone: Phone) => {
+  await phone.write('Half written', { to });
+  await phone.back(to ? 2 : 1);
+};
+
+async function draftWithPhotos(phone: Phone) {
+  await phone.write('With photos', { photos: await plainPhotos('red', 'green', 'blue') });
+  await phone.button('Remove photo 3').waitFor();
+}
+
+async function queueTwo(phone: Phone) {
+  for (const text of ['First queued', 'Second queued']) await phone.send(text);
+}
+
+/** Opens a tile or row, and then presses the first button of each label. */
+const via = (entry: string, ...labels: string[]) => async (phone: Phone) => {
+  await phone.go(entry);
+  for (const label of labels) await phone.button(label).first().click();
+};
+
+async function editWaiting(phone: Phone) {
+  await via('Pending', 'Edit')(phone);
+  await phone.field('Message').fill('Corrected');
+}
+
+export const SCENES: Record<string, Scene> = {
+  dashboard: { arrange: draftTo(), open: async () => {} },
+  'recipient picker': { arrange: draftTo('Anna Sample'), open: via('Personal message') },
+  composer: { arrange: draftWithPhotos, open: via('Message to all') },
+  'photo viewer': { arrange: draftWithPhotos, open: via('Message to all', 'Photo 2') },
+  'question before discarding': { arrange: draftTo(), open: via('Message to all', 'Discard draft') },
+  'change of recipient': { arrange: draftTo(), open: via('Message to all', 'Change recipient') },
+  collage: {
+    async arrange(phone) {
+      await draftWithPhotos(phone);
+      await phone.tap('Collage');
+      await phone.button('Use collage').waitFor();
+    },
+    open: via('Message to all', 'Continue'),
+  },
+  waiting: { open: via('Pending') },
+  'question before rejecting': { open: via('Pending', 'Reject') },
+  'edit message': { open: editWaiting },
+  'question before leaving an edit': {
+    open: phone => editWaiting(phone).then(() => phone.back()),
+  },
+  handled: { open: via('Pending', 'Handled') },
+  'question before removing': { open: via('Pending', 'Handled', 'Remove') },
+  'my messages': { user: STAFF.regular, open: phone => phone.openPending('My messages') },
+  'awaiting connection': { arrange: queueTwo, open: via('Pending') },
+  'question before deleting': { arrange: queueTwo, open: via('Pending', 'Delete') },
+  'question before using mobile data': { arrange: queueTwo, open: via('Pending', 'Retry') },
+  wall: { open: via('Community wall', 'More actions') },
+  residents: { open: via('Residents') },
+  'resident profile': {
+    arrange: draftTo('Anna Sample'),
+    open: phone => phone.go('Residents', 'Anna Sample'),
+  },
+  'community profile': { open: via('Community profile') },
+  'setting picker': {
+    open: phone => phone.page.getByRole('button', { name: 'Switch care setting' }).click(),
+  },
+  settings: { arrange: draftTo(), open: via('Settings') },
+  'question before signing out': {
+    arrange: draftTo(),
+    open: phone => phone.go('Settings', 'Sign out'),
+  },
+};
