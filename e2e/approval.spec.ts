@@ -23,7 +23,9 @@ test('someone who was rejecting learns that the post is live, and removes it', a
   await phone.tap('Remove', phone.card('Approved by Ben Example'));
   await expect(phone.field('Reason (optional)')).toHaveValue('It is cancelled');
   await phone.tap('Remove', phone.dialog);
-  await expect(phone.card('Quiz night')).toContainText('Removed by Ada Example');
+  await expect(phone.card('Quiz night')).toContainText(
+    'Removed by Ada Example',
+  );
   expect(await author.readAll('/messages?view=mine')).toMatchObject([
     { status: 'removed', removeReason: 'It is cancelled' },
   ]);
@@ -109,22 +111,41 @@ test('Approve waits for whole photos, names who must not be in them, and is off 
   const media = [await author.upload(wide), await author.upload(wide)];
   await author.send({ text: 'Group photo', media });
   await author.send({ text: 'For Anna', familyId: RESIDENTS.anna.familyId });
-  await home.admin('resident', 'set', '--id', 'bert', '--photo-consent', 'none');
+  await home.admin(
+    'resident',
+    'set',
+    '--id',
+    'bert',
+    '--photo-consent',
+    'none',
+  );
   const phone = await phoneOf(STAFF.admin);
-  await phone.context.route('**/media/**', route => route.fulfill({ status: 503 }));
+  await phone.context.route('**/media/**', route =>
+    route.fulfill({ status: 503 }),
+  );
   await phone.openPending('Pending review');
 
   const group = phone.card('Group photo');
   await expect(group).toContainText('Bert Sample');
-  await expect(group.getByRole('img', { name: /not available/ })).toHaveCount(2);
+  await expect(group.getByRole('img', { name: /not available/ })).toHaveCount(
+    2,
+  );
   await expect(phone.button('Approve', group)).toBeDisabled();
   await phone.context.unroute('**/media/**');
   await expect(phone.button('Approve', group)).toBeEnabled({ timeout: 40_000 });
-  await expect(
-    group.locator('[style*="background-image"]').last(),
-  ).toHaveCSS('background-size', 'contain');
+  await expect(group.locator('[style*="background-image"]').last()).toHaveCSS(
+    'background-size',
+    'contain',
+  );
 
-  await home.admin('resident', 'deactivate', '--id', 'anna');
+  await home.admin(
+    'resident',
+    'set',
+    '--id',
+    'anna',
+    '--status',
+    'deactivated',
+  );
   const personal = phone.card('For Anna');
   await phone.tap('Approve', personal);
   await expect(personal).toContainText('Resident deactivated');
@@ -192,12 +213,20 @@ test('late news says when it was written, in review and on the wall, unless the 
   const author = await home.api(STAFF.regular);
   const written = new Date(Date.now() - 3 * 24 * 3600_000);
   await author.send({ text: 'We baked', createdAt: written.toISOString() });
-  await author.send({ text: 'Bad clock', createdAt: '2001-01-01T00:00:00.000Z' });
-  const day = written.toLocaleString('en-GB', { day: 'numeric', month: 'long' });
+  await author.send({
+    text: 'Bad clock',
+    createdAt: '2001-01-01T00:00:00.000Z',
+  });
+  const day = written.toLocaleString('en-GB', {
+    day: 'numeric',
+    month: 'long',
+  });
   const phone = await phoneOf(STAFF.admin);
   const expectDates = async () => {
     await expect(phone.card('We baked')).toContainText(`Written ${day}`);
-    await expect(phone.card('Bad clock')).not.toContainText(/Written \d|days ago/);
+    await expect(phone.card('Bad clock')).not.toContainText(
+      /Written \d|days ago/,
+    );
   };
 
   await phone.openPending('Pending review');
@@ -231,4 +260,3 @@ test('offline, the queue can be read but not moderated', async ({
   await phone.tap('Approve');
   await expect(phone.toast).toHaveText(/Published/);
 });
-

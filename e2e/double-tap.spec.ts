@@ -21,6 +21,7 @@ test(`no double tap publishes or deletes what one tap would not (seed ${SEED})`,
   test.setTimeout(20 * 60_000);
   const scenes = [...Object.entries(SCENES).entries()];
   const faults: string[] = [];
+  const effective: string[] = [];
 
   async function tryScene(trials: Trials, title: string, seed: number) {
     const names = await trials.controls();
@@ -29,22 +30,23 @@ test(`no double tap publishes or deletes what one tap would not (seed ${SEED})`,
       await test.step(`${title}: ${name}`, async () => {
         const harm = await trials.harmOf(name, gapsFor[index]);
         if (harm.length === 0) return;
+        effective.push(name);
         const stray = missingFrom(await trials.harmOf(name, []), harm);
         if (stray.length > 0)
-          faults.push(`${title}, "${name}", gaps ${gapsFor[index]}: ${stray.join('; ')}`);
+          faults.push(
+            `${title}, "${name}", gaps ${gapsFor[index]}: ${stray.join('; ')}`,
+          );
       });
   }
 
   async function work() {
     const home = await Home.open();
-    for (let next; (next = scenes.shift()); ) {
+    for (let next; (next = scenes.shift());) {
       const [number, [title, scene]] = next;
       const trials = new Trials(browser, home, scene);
-      const t0 = Date.now();
       await tryScene(trials, title, SEED + number).catch(error =>
         faults.push(`${title} could not be tried: ${error.message}`),
       );
-      console.log(title, Date.now() - t0, faults.filter(f => f.startsWith(title))); // TEMP
       await trials.close();
     }
     await home.close();
@@ -52,4 +54,7 @@ test(`no double tap publishes or deletes what one tap would not (seed ${SEED})`,
 
   await Promise.all(Array.from({ length: AT_ONCE }, work));
   expect(faults).toEqual([]);
+  // A finger's first tap does count, and the test sees what it does.
+  for (const label of ['Approve', 'Publish', 'Withdraw', 'Remove', 'Delete'])
+    expect(effective.join()).toContain(label);
 });

@@ -1,6 +1,9 @@
 import { expect, RESIDENTS, STAFF, test } from './support/test';
 
-const LONG_TEXT = Array.from({ length: 45 }, (_, line) => `Line ${line + 1}.`).join('\n');
+const LONG_TEXT = Array.from(
+  { length: 45 },
+  (_, line) => `Line ${line + 1}.`,
+).join('\n');
 
 test('bad news comes first however old it is, and is seen only once it has been on the screen', async ({
   home,
@@ -23,7 +26,9 @@ test('bad news comes first however old it is, and is seen only once it has been 
   await expect(phone.text('Reason: Too long')).toBeInViewport();
   await expect(phone.card().first()).toContainText('Rejected by Ada Example');
   const text = phone.text('Line 45.');
-  expect(await text.evaluate(view => view.scrollHeight - view.clientHeight)).toBe(0);
+  expect(
+    await text.evaluate(view => view.scrollHeight - view.clientHeight),
+  ).toBe(0);
 
   // Only an edge of the second card shows, for as long as it takes to read the first.
   await expect.poll(unseen).toEqual([removed.id]);
@@ -31,13 +36,17 @@ test('bad news comes first however old it is, and is seen only once it has been 
   await second.evaluate(card => {
     const list = card.closest('[tabindex="0"]');
     list.scrollTop +=
-      card.getBoundingClientRect().top - list.getBoundingClientRect().bottom + 30;
+      card.getBoundingClientRect().top -
+      list.getBoundingClientRect().bottom +
+      30;
   });
   await phone.page.waitForTimeout(3000);
   expect(await unseen()).toEqual([removed.id]);
 
   await second.scrollIntoViewIfNeeded();
-  await expect(second).toContainText(/Reason: Wrong day.*Removed by Ada Example/);
+  await expect(second).toContainText(
+    /Reason: Wrong day.*Removed by Ada Example/,
+  );
   await expect.poll(unseen).toEqual([]);
   await expect(phone.tab('My messages')).toHaveAccessibleName('My messages');
   await phone.back();
@@ -55,11 +64,15 @@ test('a waiting message names who can approve it, and is withdrawn unless it is 
   const phone = await phoneOf(STAFF.regular);
   await phone.openPending('My messages');
   const [inTime, tooLate] = [phone.card('In time'), phone.card('Too late')];
-  await expect(inTime).toContainText('Can be approved by Ada Example, Ben Example');
+  await expect(inTime).toContainText(
+    'Can be approved by Ada Example, Ben Example',
+  );
 
   await admin.approve(id);
   await phone.tap('Withdraw', tooLate);
-  await expect(phone.toast).toContainText('Approved by Ada Example. Families can see it');
+  await expect(phone.toast).toContainText(
+    'Approved by Ada Example. Families can see it',
+  );
   await expect(tooLate.getByRole('button')).toHaveCount(0);
 
   await phone.tap('Withdraw', inTime);

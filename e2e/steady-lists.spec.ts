@@ -7,6 +7,7 @@ const lines = (title: string, count: number) =>
 /** Opens the queue in a browser that, like a phone, does not correct its own scroll position. */
 async function openQueue(phone: Phone) {
   await phone.page.clock.install();
+  await phone.page.reload();
   await phone.page.addStyleTag({ content: '* { overflow-anchor: none }' });
   await phone.openPending('Pending review');
 }
@@ -99,15 +100,19 @@ test('after each verdict the next card begins at the top, and the toast covers n
   for (let index = 1; index < lengths.length - 1; index++) {
     await phone.tap('Approve', phone.card(`Note ${index}.`));
     await expect(phone.card(`Note ${index}.`)).toHaveCount(0);
-    const gap = await phone.card(`Note ${index + 1}.`).evaluate(
-      card =>
-        card.getBoundingClientRect().top -
-        card.closest('[tabindex="0"]').getBoundingClientRect().top,
-    );
+    const gap = await phone
+      .card(`Note ${index + 1}.`)
+      .evaluate(
+        card =>
+          card.getBoundingClientRect().top -
+          card.closest('[tabindex="0"]').getBoundingClientRect().top,
+      );
     expect(gap).toBeCloseTo(4, -1);
 
     const toast = await phone.toast.boundingBox();
-    const list = await phone.page.locator('div[tabindex="0"]:has(article)').boundingBox();
+    const list = await phone.page
+      .locator('div[tabindex="0"]:has(article)')
+      .boundingBox();
     const tabs = await phone.page.getByRole('tablist').boundingBox();
     expect(toast.y).toBeGreaterThanOrEqual(list.y + list.height);
     expect(toast.y + toast.height).toBeLessThanOrEqual(tabs.y);
@@ -122,7 +127,9 @@ test('a finger’s tap counts once the card has been there a moment, also straig
   for (const text of [lines('Read', 50), 'By key', 'Unread'])
     await author.send({ text });
   const published = async () =>
-    (await author.readAll('/walls/community')).map(({ text }) => text.split('\n')[0]);
+    (await author.readAll('/walls/community')).map(
+      ({ text }) => text.split('\n')[0],
+    );
   const phone = await phoneOf(STAFF.admin, { hasTouch: true });
   await openQueue(phone);
   await phone.useFingers();

@@ -17,8 +17,6 @@ import { ask, hideToast, showToast } from '../stores/overlays';
 import { useSession } from './useSignedIn';
 import { useUserId } from './useUserId';
 
-export { describeConflict };
-
 interface Decision {
   message: StaffMessage;
   transition: Transition;

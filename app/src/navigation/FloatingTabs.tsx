@@ -17,6 +17,10 @@ interface FloatingTabsProps extends BottomTabBarProps {
   looks: Record<string, TabLook>;
 }
 
+/** Tabs share the bar by their longest words, so that a narrow screen breaks none. */
+const longestWord = (label: string): number =>
+  Math.max(...label.split(' ').map(word => word.length));
+
 export function FloatingTabs({ state, navigation, looks }: FloatingTabsProps) {
   return (
     <View role="tablist" style={styles.bar}>
@@ -34,7 +38,11 @@ export function FloatingTabs({ state, navigation, looks }: FloatingTabsProps) {
               look.count ? `${look.label}, ${look.count}` : look.label
             }
             onPress={() => navigation.navigate(name)}
-            style={[styles.tab, selected && styles.selected]}
+            style={[
+              styles.tab,
+              { flex: longestWord(look.label) },
+              selected && styles.selected,
+            ]}
           >
             <View style={styles.icon}>
               <AppIcon name={look.icon} color={foreground} />
@@ -61,20 +69,19 @@ const styles = StyleSheet.create({
   bar: {
     minHeight: 60,
     flexDirection: 'row',
-    margin: 10,
+    marginHorizontal: 6,
     marginTop: 4,
+    marginBottom: 10,
     padding: 4,
     borderRadius: radii.bar,
     backgroundColor: colors.card,
     boxShadow: shadows.floating,
   },
   tab: {
-    flexGrow: 1,
-    flexShrink: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    padding: 4,
     paddingTop: 7,
+    paddingBottom: 4,
     borderRadius: radii.bar - 4,
   },
   selected: { backgroundColor: colors.accentBackground },

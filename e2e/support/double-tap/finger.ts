@@ -1,20 +1,27 @@
 // Taps come from within the page, on its own timers, so that a slow machine cannot stretch their gaps.
 import type { Page } from '@playwright/test';
 
-const CONTROLS = 'button, [role=tab], [role=radio], [role=checkbox], [role=switch]';
+const CONTROLS =
+  'button, [role=tab], [role=radio], [role=checkbox], [role=switch]';
 
 /** Runs in the page. Its controls are those that a finger could reach, by name; of namesakes, the first. */
 function installFinger(selector: string) {
   const wait = (time: number) => new Promise(done => setTimeout(done, time));
-  const controlAt = ({ x, y }) => document.elementFromPoint(x, y)?.closest(selector);
+  const controlAt = ({ x, y }) =>
+    document.elementFromPoint(x, y)?.closest(selector);
 
   function controls() {
-    const area = [...document.querySelectorAll('[role=dialog]')].at(-1) ?? document;
+    const area =
+      [...document.querySelectorAll('[role=dialog]')].at(-1) ?? document;
     const found = new Map<string, Element>();
     for (const control of area.querySelectorAll(selector)) {
-      const name = (control.ariaLabel ?? control.textContent).replace(/just now|\d+ min ago/, '');
+      const name = (control.ariaLabel ?? control.textContent).replace(
+        /just now|\d+ min ago/,
+        '',
+      );
       const isUsable =
-        control.checkVisibility() && !control.closest('[aria-hidden=true], [aria-disabled=true]');
+        control.checkVisibility() &&
+        !control.closest('[aria-hidden=true], [aria-disabled=true]');
       if (isUsable && !found.has(name)) found.set(name, control);
     }
     return found;
@@ -24,14 +31,23 @@ function installFinger(selector: string) {
     const { left, top, width, height } = control.getBoundingClientRect();
     const steps = [0.05, 0.2, 0.35, 0.5, 0.65, 0.8, 0.95];
     return steps
-      .flatMap(across => steps.map(down => ({ x: left + width * across, y: top + height * down })))
+      .flatMap(across =>
+        steps.map(down => ({
+          x: left + width * across,
+          y: top + height * down,
+        })),
+      )
       .filter(point => controlAt(point) === control);
   }
 
   function tap(control: Element) {
     for (const type of ['mousedown', 'mouseup', 'click'])
       control.dispatchEvent(
-        new MouseEvent(type, { bubbles: true, detail: 1, buttons: Number(type === 'mousedown') }),
+        new MouseEvent(type, {
+          bubbles: true,
+          detail: 1,
+          buttons: Number(type === 'mousedown'),
+        }),
       );
   }
 
@@ -63,7 +79,9 @@ function installFinger(selector: string) {
     }
   }
 
-  Object.assign(window, { finger: { names: () => [...controls().keys()], tapAgain } });
+  Object.assign(window, {
+    finger: { names: () => [...controls().keys()], tapAgain },
+  });
 }
 
 export const FINGER_SCRIPT = `(${installFinger})(${JSON.stringify(CONTROLS)})`;
@@ -73,6 +91,12 @@ export const controlNames = (page: Page): Promise<string[]> =>
 
 /** Without gaps it is a single tap. */
 export async function tapWithGaps(page: Page, name: string, gaps: number[]) {
-  await page.waitForFunction(name => window.finger.names().includes(name), name);
-  await page.evaluate(({ name, gaps }) => window.finger.tapAgain(name, gaps), { name, gaps });
+  await page.waitForFunction(
+    name => window.finger.names().includes(name),
+    name,
+  );
+  await page.evaluate(({ name, gaps }) => window.finger.tapAgain(name, gaps), {
+    name,
+    gaps,
+  });
 }

@@ -16,7 +16,10 @@ export interface Scene {
 
 /** Short messages, so that the buttons of each card lie where those of other screens do. */
 export async function fillServer(home: Home): Promise<void> {
-  const [author, admin] = [await home.api(STAFF.regular), await home.api(STAFF.admin)];
+  const [author, admin] = [
+    await home.api(STAFF.regular),
+    await home.api(STAFF.admin),
+  ];
   const { familyId } = RESIDENTS.anna;
   const { id } = await author.send({ text: 'Rejected note' });
   await admin.reject(id);
@@ -33,7 +36,9 @@ const draftTo = (to?: string) => async (phone: Phone) => {
 };
 
 async function draftWithPhotos(phone: Phone) {
-  await phone.write('With photos', { photos: await plainPhotos('red', 'green', 'blue') });
+  await phone.write('With photos', {
+    photos: await plainPhotos('red', 'green', 'blue'),
+  });
   await phone.button('Remove photo 3').waitFor();
 }
 
@@ -42,10 +47,12 @@ async function queueTwo(phone: Phone) {
 }
 
 /** Opens a tile or row, and then presses the first button of each label. */
-const via = (entry: string, ...labels: string[]) => async (phone: Phone) => {
-  await phone.go(entry);
-  for (const label of labels) await phone.button(label).first().click();
-};
+const via =
+  (entry: string, ...labels: string[]) =>
+  async (phone: Phone) => {
+    await phone.go(entry);
+    for (const label of labels) await phone.button(label).first().click();
+  };
 
 async function editWaiting(phone: Phone) {
   await via('Pending', 'Edit')(phone);
@@ -54,11 +61,23 @@ async function editWaiting(phone: Phone) {
 
 export const SCENES: Record<string, Scene> = {
   dashboard: { arrange: draftTo(), open: async () => {} },
-  'recipient picker': { arrange: draftTo('Anna Sample'), open: via('Personal message') },
+  'recipient picker': {
+    arrange: draftTo('Anna Sample'),
+    open: via('Personal message'),
+  },
   composer: { arrange: draftWithPhotos, open: via('Message to all') },
-  'photo viewer': { arrange: draftWithPhotos, open: via('Message to all', 'Photo 2') },
-  'question before discarding': { arrange: draftTo(), open: via('Message to all', 'Discard draft') },
-  'change of recipient': { arrange: draftTo(), open: via('Message to all', 'Change recipient') },
+  'photo viewer': {
+    arrange: draftWithPhotos,
+    open: via('Message to all', 'Photo 2'),
+  },
+  'question before discarding': {
+    arrange: draftTo(),
+    open: via('Message to all', 'Discard draft'),
+  },
+  'change of recipient': {
+    arrange: draftTo(),
+    open: via('Message to all', 'Change recipient'),
+  },
   collage: {
     async arrange(phone) {
       await draftWithPhotos(phone);
@@ -75,10 +94,19 @@ export const SCENES: Record<string, Scene> = {
   },
   handled: { open: via('Pending', 'Handled') },
   'question before removing': { open: via('Pending', 'Handled', 'Remove') },
-  'my messages': { user: STAFF.regular, open: phone => phone.openPending('My messages') },
+  'my messages': {
+    user: STAFF.regular,
+    open: phone => phone.openPending('My messages'),
+  },
   'awaiting connection': { arrange: queueTwo, open: via('Pending') },
-  'question before deleting': { arrange: queueTwo, open: via('Pending', 'Delete') },
-  'question before using mobile data': { arrange: queueTwo, open: via('Pending', 'Retry') },
+  'question before deleting': {
+    arrange: queueTwo,
+    open: via('Pending', 'Delete'),
+  },
+  'question before using mobile data': {
+    arrange: queueTwo,
+    open: via('Pending', 'Retry'),
+  },
   wall: { open: via('Community wall', 'More actions') },
   residents: { open: via('Residents') },
   'resident profile': {
@@ -87,7 +115,8 @@ export const SCENES: Record<string, Scene> = {
   },
   'community profile': { open: via('Community profile') },
   'setting picker': {
-    open: phone => phone.page.getByRole('button', { name: 'Switch care setting' }).click(),
+    open: phone =>
+      phone.page.getByRole('button', { name: 'Switch care setting' }).click(),
   },
   settings: { arrange: draftTo(), open: via('Settings') },
   'question before signing out': {

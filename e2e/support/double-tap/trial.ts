@@ -60,7 +60,10 @@ export class Trials {
     await fillServer(home);
     this.admin = await home.api(STAFF.secondAdmin);
 
-    const context = await browser.newContext({ ...PHONE_SCREEN, serviceWorkers: 'block' });
+    const context = await browser.newContext({
+      ...PHONE_SCREEN,
+      serviceWorkers: 'block',
+    });
     await context.addInitScript(FINGER_SCRIPT);
     this.phone = await Phone.open(context, home.url);
     await this.phone.signIn((scene.user ?? STAFF.admin).email, PASSWORD);
@@ -76,7 +79,9 @@ export class Trials {
       ...(await this.admin.readAll('/messages?view=review', 'after')),
       ...(await this.admin.readAll('/messages?view=handled')),
     ];
-    const entries = (await this.phone.page.evaluate(() => Object.entries(localStorage)))
+    const entries = (
+      await this.phone.page.evaluate(() => Object.entries(localStorage))
+    )
       .filter(([key]) => !key.includes('/cache/'))
       .sort();
     const items = entries
@@ -86,7 +91,10 @@ export class Trials {
     return {
       entries,
       sent: [
-        ...messages.map(({ status, version, text }) => `${status} in version ${version}: ${text}`),
+        ...messages.map(
+          ({ status, version, text }) =>
+            `${status} in version ${version}: ${text}`,
+        ),
         ...items
           .filter(({ status }) => status === 'queued')
           .map(({ content }) => `queued: ${content.text}`),
