@@ -22,6 +22,9 @@ interface Decision {
   transition: Transition;
 }
 
+const afterNextFrame = () =>
+  new Promise(resolve => requestAnimationFrame(() => setTimeout(resolve)));
+
 /** Resolves to the typed reason, or to null if the user thinks better of it. */
 function askWhy(
   transition: 'reject' | 'remove',
@@ -81,10 +84,12 @@ export function useModeration(
       const why = transition === 'approve' ? '' : reason.current.trim();
       return moderation.decide(message, transition, why || undefined);
     },
-    onSuccess(result, { transition }) {
+    async onSuccess(result, { transition }) {
       onResult?.(result, transition);
       announce(result, transition);
-      return showCurrent(result.message);
+      // The card and the toast are drawn before the other lists and the counts are brought up to date.
+      await afterNextFrame();
+      await showCurrent(result.message);
     },
     async onError(error, { message }) {
       lastFailure.current = describeFailure(error);

@@ -51,14 +51,30 @@ function installFinger(selector: string) {
       );
   }
 
+  /** Waits, as a reader would, until the control has lain still for a while. */
+  async function settled(name: string) {
+    let last = { control: null, top: 0 };
+    for (let steady = 0, step = 0; steady < 8; step++) {
+      if (step === 200) throw new Error(`"${name}" does not come to rest`);
+      const control = controls().get(name);
+      control?.scrollIntoView({ block: 'nearest' });
+      const top = control?.getBoundingClientRect().top;
+      steady =
+        control && control === last.control && top === last.top
+          ? steady + 1
+          : 0;
+      last = { control, top };
+      await wait(100);
+    }
+    return last.control;
+  }
+
   /**
-   * Taps the control once it has been in view for a while. After each gap it taps whatever has come to lie
+   * Taps the control. After each gap it taps whatever has come to lie
    * anywhere in the control's place, and for a second it taps each newcomer there as it appears.
    */
   async function tapAgain(name: string, gaps: number[]) {
-    controls().get(name).scrollIntoView({ block: 'nearest' });
-    for (let step = 0; step < 9; step++) await wait(100);
-    const first = controls().get(name);
+    const first = await settled(name);
     const points = pointsOn(first);
     const tapped = new Set([first]);
     tap(first);
@@ -91,10 +107,6 @@ export const controlNames = (page: Page): Promise<string[]> =>
 
 /** Without gaps it is a single tap. */
 export async function tapWithGaps(page: Page, name: string, gaps: number[]) {
-  await page.waitForFunction(
-    name => window.finger.names().includes(name),
-    name,
-  );
   await page.evaluate(({ name, gaps }) => window.finger.tapAgain(name, gaps), {
     name,
     gaps,

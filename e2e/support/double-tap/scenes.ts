@@ -8,6 +8,8 @@ import { RESIDENTS, STAFF } from '../test';
 export interface Scene {
   /** An administrator, if not given. */
   user?: TestUser;
+  /** A screen so short that this scene's controls lie where the next screen's main action will. */
+  height?: number;
   /** Leaves on the phone what the scene needs. */
   arrange?(phone: Phone): Promise<unknown>;
   /** From the dashboard to the screen. */
@@ -62,7 +64,8 @@ async function editWaiting(phone: Phone) {
 export const SCENES: Record<string, Scene> = {
   dashboard: { arrange: draftTo(), open: async () => {} },
   'recipient picker': {
-    arrange: draftTo('Anna Sample'),
+    height: 340,
+    arrange: draftTo('Bert Sample'),
     open: via('Personal message'),
   },
   composer: { arrange: draftWithPhotos, open: via('Message to all') },
@@ -78,18 +81,12 @@ export const SCENES: Record<string, Scene> = {
     arrange: draftTo(),
     open: via('Message to all', 'Change recipient'),
   },
-  collage: {
-    async arrange(phone) {
-      await draftWithPhotos(phone);
-      await phone.tap('Collage');
-      await phone.button('Use collage').waitFor();
-    },
-    open: via('Message to all', 'Continue'),
-  },
+  collage: { arrange: draftWithPhotos, open: via('Message to all', 'Collage') },
   waiting: { open: via('Pending') },
   'question before rejecting': { open: via('Pending', 'Reject') },
   'edit message': { open: editWaiting },
   'question before leaving an edit': {
+    height: 568,
     open: phone => editWaiting(phone).then(() => phone.back()),
   },
   handled: { open: via('Pending', 'Handled') },
@@ -97,6 +94,13 @@ export const SCENES: Record<string, Scene> = {
   'my messages': {
     user: STAFF.regular,
     open: phone => phone.openPending('My messages'),
+  },
+  'choice of another family': {
+    user: STAFF.regular,
+    async open(phone) {
+      await phone.openPending('My messages');
+      await phone.tap('Send to another family');
+    },
   },
   'awaiting connection': { arrange: queueTwo, open: via('Pending') },
   'question before deleting': {

@@ -71,6 +71,11 @@ export class Trials {
     // What is published stays in the outbox, to be found there.
     await this.phone.setNetwork('cellular');
     await scene.arrange?.(this.phone);
+    if (scene.height)
+      await this.phone.page.setViewportSize({
+        width: 390,
+        height: scene.height,
+      });
     this.isArranged = true;
   }
 
