@@ -134,12 +134,18 @@ test('an ended membership refuses its messages', async () => {
   expect(await submit(sender)).toMatchObject(refused('not_member'));
 });
 
-test('a sign-in’s id is no token', async () => {
-  const id = signInIdOf(home.admin);
-  expect(await auth('switch-user', { sendToken: id })).toMatchObject(
-    refused('signed_out'),
-  );
-  expect(await auth('refresh', { refreshToken: id })).toMatchObject(
-    refused('signed_out'),
-  );
+test('no stored value of a sign-in works as a token', async () => {
+  await sendOnly();
+  const rows = await home.standIn.database.read
+    .selectFrom('signIns')
+    .selectAll()
+    .execute();
+  for (const value of rows.flatMap(row => [row.id, row.sendTokenDigest])) {
+    expect(await auth('switch-user', { sendToken: value })).toMatchObject(
+      refused('signed_out'),
+    );
+    expect(await auth('refresh', { refreshToken: value })).toMatchObject(
+      refused('signed_out'),
+    );
+  }
 });

@@ -119,7 +119,12 @@ test('an author who comes back takes over, and the send token ends', async () =>
   const phone = await handedOnOffline();
   phone.hold('POST /messages');
   await phone.join('wifi');
+  let stillRunning: number;
+  phone.sessions.changed.listen(
+    () => (stillRunning ??= phone.steps.held.length),
+  );
   await phone.signIn('bo');
+  expect(stillRunning).toBe(0);
   expect(phone.sessions.leftBehind).toEqual([]);
   expect(phone.steps.held).toHaveLength(1);
 

@@ -22,6 +22,9 @@ const SIGN_IN_LIFETIME = 30 * DAY;
 /** After Switch user, counted from the same moment: a phone that is offline cannot prove when it was handed on. */
 const SEND_ONLY_LIFETIME = 7 * DAY;
 
+const storedDigestOf = (refreshToken: string): string =>
+  digestOf(digestOf(refreshToken));
+
 const findAccount = (db: Queries, email: string) =>
   db
     .selectFrom('users')
@@ -51,7 +54,7 @@ export class SignInService {
       tx
         .updateTable('signIns')
         .set({ expiresAt: timestamp(SIGN_IN_LIFETIME) })
-        .where('refreshDigest', '=', digestOf(refreshToken))
+        .where('sendTokenDigest', '=', storedDigestOf(refreshToken))
         .where('expiresAt', '>', timestamp())
         .where('sendOnly', '=', 0)
         .returning('id')
@@ -65,7 +68,7 @@ export class SignInService {
     await this.database.writeStatement(tx =>
       tx
         .deleteFrom('signIns')
-        .where('refreshDigest', '=', digestOf(refreshToken))
+        .where('sendTokenDigest', '=', storedDigestOf(refreshToken))
         .execute(),
     );
   }
@@ -86,7 +89,7 @@ export class SignInService {
       const found = await tx
         .selectFrom('signIns')
         .select(['id', 'expiresAt', 'sendOnly'])
-        .where('refreshDigest', '=', sendToken)
+        .where('sendTokenDigest', '=', digestOf(sendToken))
         .executeTakeFirst();
       if (!found || found.sendOnly) return found;
       const lastRefresh = Date.parse(found.expiresAt) - SIGN_IN_LIFETIME;
@@ -133,7 +136,7 @@ export class SignInService {
           .values({
             id,
             userId: account.id,
-            refreshDigest: digestOf(refreshToken),
+            sendTokenDigest: storedDigestOf(refreshToken),
             expiresAt: timestamp(SIGN_IN_LIFETIME),
           })
           .execute();

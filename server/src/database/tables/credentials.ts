@@ -4,7 +4,8 @@ import type { Flag } from './flag';
 export interface SignInRow {
   id: string;
   userId: string;
-  refreshDigest: string;
+  /** The send token is itself the refresh token's digest, so either token finds the row and neither is stored. */
+  sendTokenDigest: string;
   expiresAt: string;
   /** Set by Switch user: from then on the sign-in can only upload and submit. */
   sendOnly: Generated<Flag>;

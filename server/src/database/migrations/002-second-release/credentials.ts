@@ -1,8 +1,11 @@
 import { sql } from 'kysely';
+import { digestOf } from '../../../common/secret-token';
+import type { Queries } from '../../engine';
 import type { MigrationPart } from './part';
 
 export const credentials: MigrationPart = key => [
   sql`alter table "signIns" add column "sendOnly" integer not null default 0`,
+  sql`alter table "signIns" rename column "refreshDigest" to "sendTokenDigest"`,
   sql`alter table strikes rename to attempts`,
   sql`drop index "strikesByEmail"`,
   sql`create index "attemptsByEmail" on attempts ("emailDigest")`,
@@ -22,3 +25,14 @@ export const credentials: MigrationPart = key => [
     primary key ("settingId", "userId")
   )`,
 ];
+
+/** What the first release stored for a sign-in is now its send token, which must not be stored. SQLite has no SHA-256. */
+export async function hashSendTokens(tx: Queries): Promise<void> {
+  const { rows } = await sql<{
+    token: string;
+  }>`select "sendTokenDigest" as token from "signIns"`.execute(tx);
+  for (const { token } of rows)
+    await sql`update "signIns" set "sendTokenDigest" = ${digestOf(token)} where "sendTokenDigest" = ${token}`.execute(
+      tx,
+    );
+}
