@@ -86,6 +86,7 @@ const TABLES = [
   'messages',
   'photos',
   'feedKeys',
+  'safeguards',
 ] as const;
 
 export class Operator {
@@ -184,15 +185,15 @@ export class Operator {
   }
 }
 
-const atWork: Operator[] = [];
+const operators: Operator[] = [];
 afterEach(async () => {
   await killServerProcesses();
-  await Promise.all(atWork.splice(0).map(operator => operator.leave()));
+  await Promise.all(operators.splice(0).map(operator => operator.leave()));
 });
 
 /** An operator with an empty installation, which goes when the test ends. */
 export async function newOperator() {
   const operator = new Operator(await freshStorage());
-  atWork.push(operator);
+  operators.push(operator);
   return operator;
 }

@@ -39,7 +39,7 @@ test('the usual headings in both languages', async () => {
     'Name;Vorname;Zimmer-Nr.;Geb.-Datum;Wohnbereich\nNovak;Jan;2;21.03.1938;WB 1',
     'Name:;Haus Linde\n\nZi.;Name, Vorname;geb. am;Station\n2;Novak, Jan;21.3.38;WB 1\n3;frei;;WB 1\nSumme;1;;',
     'Nachname Vorname;Zimmer;Geburtstag;Etage\nNovak Jan;2;21. März 1938;WB 1\nStand: 01.01.2026',
-    'Name,Surname,Room #,Date of Birth (dd/mm/yyyy),Wing\nJan,Novak,2,21/03/1938,WB 1\n,,3,,WB 1',
+    'Name,Surname,Room #,Date of Birth (dd/mm/yyyy),Wing\nJan,Novak,2,21/03/1938,WB 1\n,,3,,WB 1\nVacant (being painted),,4,,\nTotal on site,,1,,',
     'Full name,Forename(s),Last Name*,Rm,Born,Unit,Known as\nMr J Novak,Jan,Novak,2,21 Mar 1938,WB 1,n/a',
   ])
     expect((await listed(operator, roster)).at(-1)).toMatch(

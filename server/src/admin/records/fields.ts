@@ -154,11 +154,14 @@ export const birthDate = v.pipe(
 
 export const pastTime = v.pipe(
   anyText,
-  must(
-    'be a time with its zone, written like 2026-01-01T10:00:00Z',
-    value => parseTime(value) !== null,
-  ),
-  v.transform(value => parseTime(value) ?? value),
+  v.rawTransform(({ dataset: { value }, addIssue, NEVER }) => {
+    const time = parseTime(value);
+    if (!time)
+      addIssue({
+        message: `must be a time with its zone, written like 2026-01-01T10:00:00Z, not ${quoted(value)}.`,
+      });
+    return time ?? NEVER;
+  }),
   must('lie in the past', isPast),
 );
 

@@ -135,13 +135,22 @@ async function writeResidents(
   await upsert(tx, 'residents', rows);
 }
 
-const messageRow = ({
-  media: _none,
-  ...message
-}: Checked<'messages'>): MessageRow =>
+/** Field by field, which V8 runs several times faster than a spread that replaces some. */
+const messageRow = (message: Checked<'messages'>): MessageRow =>
   newMessageRow({
-    ...message,
+    id: message.id,
+    settingId: message.settingId,
+    authorId: message.authorId,
+    authorName: message.authorName,
+    familyId: message.familyId,
+    text: message.text,
+    status: message.status,
+    rejectReason: message.rejectReason,
+    createdAt: message.createdAt,
     submittedAt: message.submittedAt ?? undefined,
+    publishedAt: message.publishedAt,
+    editedBy: message.editedBy,
+    editedAt: message.editedAt,
     // An earlier system's rejections and removals are no news to their authors.
     rejectionSeen: asFlag(['rejected', 'removed'].includes(message.status)),
   });

@@ -20,6 +20,10 @@ const FILLERS = new Set(
   ),
 );
 
+/** No name begins so, whatever follows. */
+const OPENS_A_TOTAL = /^((sub)?totals?|(ins)?gesamt)\b/i;
+const OPENS_A_VACANCY =
+  /^(vacant|unoccupied|reserved|unbelegt|leerstand|reserviert)\b/i;
 /** No name has these. */
 const SIGN_OF_NOTE = /[\d:*#=]/;
 /** Those below such a heading have left, which their own rows may not say. */
@@ -71,7 +75,8 @@ function kindOfRow({
   if (MARKED_AS_LEFT.test(name)) return 'marked';
 
   const words = wordsOf(name);
-  if (words.every(isStock)) {
+  if (OPENS_A_TOTAL.test(first) && !isPersonal) return 'total';
+  if (words.every(isStock) || OPENS_A_VACANCY.test(name.trim())) {
     if ([...words, ...wordsOf(first)].some(word => TOTAL.has(word)))
       return 'total';
     if (isLone && (words.length === 0 || !words.some(word => VACANT.has(word))))
