@@ -281,3 +281,38 @@ test('the roster of a setting that was never opened is there offline', async ({
   await phone.go('Residents');
   await expect(listed(phone)).toHaveText(['Wilma Sample']);
 });
+
+test('a row that a refresh moves stays the same resident under the finger', async ({
+  home,
+  phoneOf,
+}) => {
+  const phone = await phoneOf(STAFF.regular);
+  await phone.installed();
+  await setResident(home, 'anna', '--status', 'deactivated');
+  const release = await phone.holdBack('**/residents');
+  await phone.go('Personal message');
+  const row = await phone.entry('Bert Sample').elementHandle();
+  await expect(phone.entry('Anna Sample')).toBeVisible();
+  release();
+  await expect(phone.entry('Anna Sample')).toHaveCount(0);
+  expect(await row.textContent()).toContain('Bert Sample');
+});
+
+test('administrators alone are told while the family feed is paused', async ({
+  home,
+  phoneOf,
+}) => {
+  const notice = /^Families see no messages/;
+  await home.stop();
+  await home.admin('after-restore');
+  await home.start();
+  await expect((await phoneOf(STAFF.regular)).text(notice)).toHaveCount(0);
+  const phone = await phoneOf(STAFF.admin);
+  await expect(phone.text(notice)).toBeVisible();
+
+  await home.admin('feed', 'resume');
+  await phone.go('Residents');
+  await phone.back();
+  await expect(phone.entry('Message to all')).toBeVisible();
+  await expect(phone.text(notice)).toHaveCount(0);
+});

@@ -1,9 +1,14 @@
-import { HAS_DIGIT, slipCounter } from './resident-slips';
 import {
-  residentTerms,
-  type Description,
+  indexOf,
+  lettersMissing,
+  textsOfPlace,
+  toTerm,
+  type RosterIndex,
   type Searchable,
-} from './resident-terms';
+  type Term,
+  type Vocabulary,
+} from './resident-index';
+import { HAS_DIGIT, slipCounter } from './resident-slips';
 import { spellings } from './spelling';
 import type { SearchMatch } from './wire';
 
@@ -45,105 +50,134 @@ function readQuery(typed: string[]): Query {
   return { typed: typed.join(''), words: [...new Set(words)], room };
 }
 
-/** Lower is better, and Infinity is no match. */
-type Ranker = (description: Description) => number;
+type Index = RosterIndex<Searchable>;
+/** One for each description of the index. Lower is better, and Infinity is no match. */
+type Ranks = Float64Array;
 
 const [AS_TYPED, WHOLE, STARTS, INSIDE] = [0, 1, 2, 3];
-const isOwnName = ({ field }: Description) =>
-  field === 'name' || field === 'knownAs';
-
+/** A unit or a relative ranks behind every true match on a resident's own name or room. */
+const NOT_OWN_NAME = INSIDE + 1;
+/** Among near matches, behind an own name with as many slips, and before one with more. */
+const NOT_OWN_NAME_SLIPS = 0.75;
+/** Scripts such as Chinese put no space between two names. */
 const NOT_LATIN = /[^a-z\d]/;
 
-/** Returns the test for whether the word starts a term. Scripts such as Chinese put no space between two names. */
-function startTest(word: string): (description: Description) => boolean {
-  const starts = (term: string) => term.startsWith(word);
-  const mayRunOn = NOT_LATIN.test(word);
-  return ({ terms, wholes }) =>
-    terms.some(starts) || (mayRunOn && wholes.some(starts));
+const isOwnName = ({ field }: Pick<SearchMatch, 'field'>) =>
+  field === 'name' || field === 'knownAs';
+
+const ranksOf = (index: Index, rank: number): Ranks =>
+  new Float64Array(index.descriptions.length).fill(rank);
+
+function improve(ranks: Ranks, holders: number[], rank: number): void {
+  for (const holder of holders)
+    if (rank < (ranks[holder] ?? 0)) ranks[holder] = rank;
 }
 
-const fewest = (terms: string[], count: (term: string) => number) =>
-  terms.reduce((least, term) => Math.min(least, count(term)), Infinity);
-
-function trueRanker({ typed, words }: Query): Ranker {
-  const whole = words.join('');
-  const tests = words.map(word => ({
-    startsIn: startTest(word),
-    // Room 4 is not room 14.
-    mayBeInside: !HAS_DIGIT.test(word),
-    shareNotTyped: (term: string) =>
-      term.includes(word) ? 1 - word.length / term.length : Infinity,
-  }));
-
-  function rank(description: Description): number {
-    if (description.wholes.includes(typed)) return AS_TYPED;
-    if (description.wholes.includes(whole)) return WHOLE;
-    let worst = STARTS;
-    for (const { startsIn, mayBeInside, shareNotTyped } of tests) {
-      if (startsIn(description)) continue;
-      if (!mayBeInside || !isOwnName(description)) return Infinity;
-      worst = Math.max(
-        worst,
-        INSIDE + fewest(description.terms, shareNotTyped),
-      );
-      if (worst === Infinity) break;
-    }
-    return worst;
+/** Improves each description's rank to that of its best term. */
+function rankTerms(
+  ranks: Ranks,
+  { terms }: Vocabulary,
+  rankOf: (term: Term) => number,
+): void {
+  for (const term of terms) {
+    const rank = rankOf(term);
+    if (rank < Infinity) improve(ranks, term.holders, rank);
   }
-  // A unit or a relative ranks behind every match on a resident's own name or room.
-  return description =>
-    rank(description) + (isOwnName(description) ? 0 : INSIDE + 1);
 }
 
-/** In slips: a relative or unit ranks behind a resident's own name with as many, and before one with more. */
-const NOT_OWN_NAME = 0.75;
-
-function nearRanker({ words }: Query): Ranker {
-  const counters = words.map(word => ({
-    startsIn: startTest(word),
-    count: slipCounter(word),
-  }));
-  const countWhole = slipCounter(words.join(''));
-
-  return description => {
-    let slips = 0;
-    for (const { startsIn, count } of counters) {
-      if (!startsIn(description)) slips += fewest(description.terms, count);
-      if (slips === Infinity) break;
-    }
-    // The slip may be in a space: "Mc Donald".
-    if (slips === Infinity) slips = fewest(description.wholes, countWhole);
-    return slips + (isOwnName(description) ? 0 : NOT_OWN_NAME);
-  };
+/** How well one word fits each description: `ifStarts` where it starts a term, else what `otherwise` says. */
+function rankWord(
+  index: Index,
+  word: Term,
+  ifStarts: number,
+  otherwise: (term: Term) => number,
+): Ranks {
+  const ranks = ranksOf(index, Infinity);
+  const starts = (term: Term) =>
+    lettersMissing(word, term) === 0 && term.text.startsWith(word.text);
+  rankTerms(ranks, index.words, term =>
+    starts(term) ? ifStarts : otherwise(term),
+  );
+  if (NOT_LATIN.test(word.text))
+    rankTerms(ranks, index.wholes, term =>
+      starts(term) ? ifStarts : Infinity,
+    );
+  return ranks;
 }
 
+/** A description is as good as the word that fits it worst. */
+function trueRanks(index: Index, { typed, words }: Query): Ranks {
+  const ranks = ranksOf(index, STARTS);
+  for (const word of words.map(toTerm)) {
+    // Room 4 is not room 14.
+    const mayBeInside = !HAS_DIGIT.test(word.text);
+    const its = rankWord(index, word, STARTS, term =>
+      mayBeInside &&
+      lettersMissing(word, term) === 0 &&
+      term.text.includes(word.text)
+        ? INSIDE + 1 - word.text.length / term.text.length
+        : Infinity,
+    );
+    for (let at = 0; at < ranks.length; at++)
+      ranks[at] = Math.max(ranks[at] ?? 0, its[at] ?? 0);
+  }
+  improve(ranks, index.wholes.holdersOf(words.join('')), WHOLE);
+  improve(ranks, index.wholes.holdersOf(typed), AS_TYPED);
+  return ranks;
+}
+
+/** The slips of all words add up. */
+function nearRanks(index: Index, { words }: Query): Ranks {
+  const ranks = ranksOf(index, 0);
+  for (const word of words.map(toTerm)) {
+    const count = slipCounter(word, { mayBeUnfinished: true });
+    const its = rankWord(index, word, 0, count);
+    for (let at = 0; at < ranks.length; at++)
+      ranks[at] = (ranks[at] ?? 0) + (its[at] ?? 0);
+  }
+  // The slip may be in a space: "Mc Donald".
+  const whole = toTerm(words.join(''));
+  rankTerms(
+    ranks,
+    index.wholes,
+    slipCounter(whole, { mayBeUnfinished: false }),
+  );
+  return ranks;
+}
+
+/** Each resident who matches, by their best description. All words of a query must fit the same one. */
 function rankAll<Item extends Searchable>(
-  residents: readonly Item[],
+  index: RosterIndex<Item>,
   queries: Query[],
   near: boolean,
 ): Found<Item>[] {
-  const rankers = queries.map(near ? nearRanker : trueRanker);
-  const room = queries[0]?.room;
-  const ranked: (Found<Item> & { rank: number })[] = [];
-  for (const resident of residents) {
-    const { descriptions, roomTerms } = residentTerms(resident);
-    if (room && !roomTerms.some(term => term.startsWith(room))) continue;
-    let best: Description | undefined;
-    let rank = Infinity;
-    for (const description of descriptions)
-      for (const ranker of rankers) {
-        const itsRank = ranker(description);
-        if (itsRank >= rank) continue;
-        best = description;
-        rank = itsRank;
+  const best = new Map<Item, Found<Item> & { rank: number; at: number }>();
+  for (const query of queries) {
+    const ranks = (near ? nearRanks : trueRanks)(index, query);
+    for (let at = 0; at < ranks.length; at++) {
+      let rank = ranks[at] ?? Infinity;
+      const description = rank < Infinity && index.descriptions[at];
+      if (!description) continue;
+      const { resident, field, text } = description;
+      if (!isOwnName(description)) {
+        if (!near && rank >= INSIDE) continue;
+        rank += near ? NOT_OWN_NAME_SLIPS : NOT_OWN_NAME;
       }
-    if (best) {
-      const match = { field: best.field, text: best.text, near };
-      ranked.push({ resident, match, rank });
+      const isBetter = rank < (best.get(resident)?.rank ?? Infinity);
+      if (isBetter && isInRoom(resident, query.room))
+        best.set(resident, {
+          resident,
+          match: { field, text, near },
+          rank,
+          at,
+        });
     }
   }
-  return ranked.sort((a, b) => a.rank - b.rank);
+  return [...best.values()].sort((a, b) => a.rank - b.rank || a.at - b.at);
 }
+
+const isInRoom = (resident: Searchable, room?: string) =>
+  !room || textsOfPlace(resident.room).words.some(it => it.startsWith(room));
 
 /**
  * Searches names, known-as names, rooms, units and relatives, with words in any order. Better matches come first,
@@ -156,22 +190,31 @@ export function searchResidents<Item extends Searchable>(
   residents: readonly Item[],
   text: string,
 ): Found<Item>[] {
-  const spelled = spellings(text);
-  const queries = spelled.map(readQuery);
-  if (queries.some(query => query.words.length > 0)) {
-    const found = rankAll(residents, queries, false);
-    return found.length > 0 ? found : rankAll(residents, queries, true);
+  const everyone = () => residents.map(resident => ({ resident }));
+  const spelled = spellings(text).filter(words => words.length > 0);
+  if (spelled.length === 0) return everyone();
+
+  const index = indexOf(residents);
+  index.extend(Infinity);
+  const queries = spelled
+    .map(readQuery)
+    .filter(({ words }) => words.length > 0);
+  if (queries.length > 0) {
+    const found = rankAll(index, queries, false);
+    return found.length > 0 ? found : rankAll(index, queries, true);
   }
 
   // A title at the end may be the start of a name, as "Frau" is of Frauke. Otherwise the name is still to come.
-  const asNames = spelled.flatMap(words =>
-    words.slice(-1).map(word => ({ typed: word, words: [word] })),
-  );
-  const found = asNames.length > 0 ? rankAll(residents, asNames, false) : [];
-  return found.length > 0 ? found : residents.map(resident => ({ resident }));
+  const asNames = spelled.map(words => ({
+    typed: words.join(''),
+    words: words.slice(-1),
+  }));
+  const found = rankAll(index, asNames, false);
+  return found.length > 0 ? found : everyone();
 }
 
-/** Does ahead of time what the first search of these residents would have to do. */
-export function prepareSearch(residents: readonly Searchable[]): void {
-  residents.forEach(residentTerms);
-}
+/** Does for `count` more residents what the roster's first search would have to do, and says whether any are left. */
+export const prepareSearch = (
+  residents: readonly Searchable[],
+  count: number,
+): boolean => indexOf(residents).extend(count);

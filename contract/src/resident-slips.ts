@@ -1,5 +1,6 @@
 // How far a typed word is from a name.
 import { distance } from 'fastest-levenshtein';
+import { lettersMissing, type Term } from './resident-index';
 
 export const HAS_DIGIT = /\d/;
 /** A name that is not typed to its end ranks behind a whole one with as many slips. */
@@ -12,56 +13,56 @@ const UNFINISHED_MIN_LETTERS = 4;
 const slipsAllowed = (letters: number): number =>
   letters < 3 ? 0 : letters < 6 ? 1 : 2;
 
-function withTwoLettersSwapped(word: string): string[] {
-  return Array.from(
-    { length: word.length - 1 },
-    (_, at) =>
-      word.slice(0, at) +
-      word.charAt(at + 1) +
-      word.charAt(at) +
-      word.slice(at + 2),
-  );
-}
+/** Each way to swap two neighbouring letters: the two as they then stand, and the whole word. */
+const swapsOf = (word: string) =>
+  Array.from({ length: word.length - 1 }, (_, at) => {
+    const pair = word.charAt(at + 1) + word.charAt(at);
+    return { pair, swapped: word.slice(0, at) + pair + word.slice(at + 2) };
+  });
 
 /**
- * Returns the function that counts the slips between `word` and a term: letters dropped, added, changed or swapped.
+ * Returns the function that counts the slips between the typed word and a term: letters dropped, added, changed or swapped.
  * It gives Infinity for too many, and wherever a number is involved.
  */
-export function slipCounter(word: string): (term: string) => number {
+export function slipCounter(
+  typed: Term,
+  { mayBeUnfinished }: { mayBeUnfinished: boolean },
+): (term: Term) => number {
+  const word = typed.text;
   if (HAS_DIGIT.test(word)) return () => Infinity;
-  const swaps = withTwoLettersSwapped(word);
+  const swaps = swapsOf(word);
+  const startLengths =
+    mayBeUnfinished && word.length >= UNFINISHED_MIN_LETTERS
+      ? [word.length - 1, word.length, word.length + 1]
+      : [];
 
-  function slipsTo(term: string, allowed: number): number {
-    if (Math.abs(term.length - word.length) > allowed) return Infinity;
-    let slips = distance(word, term);
+  function slipsTo(text: string, allowed: number): number {
+    if (Math.abs(text.length - word.length) > allowed) return Infinity;
+    let slips = distance(word, text);
     // Levenshtein's distance counts a swap as two changes.
     if (slips >= 2 && slips <= allowed + 1)
-      for (const swapped of swaps)
-        slips = Math.min(slips, 1 + distance(swapped, term));
-    if (slips > allowed) return Infinity;
-    const hasOtherLetter = [...word].some(letter => !term.includes(letter));
-    return hasOtherLetter ? slips + OTHER_LETTER : slips;
+      for (const { pair, swapped } of swaps)
+        if (text.includes(pair))
+          slips = Math.min(slips, 1 + distance(swapped, text));
+    return slips <= allowed ? slips : Infinity;
   }
 
-  function slipsToStart(term: string): number {
+  function slipsToStart(text: string): number {
     let slips = Infinity;
-    if (word.length >= UNFINISHED_MIN_LETTERS)
-      for (const length of [word.length - 1, word.length, word.length + 1])
-        if (length < term.length)
-          slips = Math.min(slips, slipsTo(term.slice(0, length), 1));
+    for (const length of startLengths)
+      if (length < text.length)
+        slips = Math.min(slips, slipsTo(text.slice(0, length), 1));
     return slips + UNFINISHED;
   }
 
-  const counted = new Map<string, number>();
   return term => {
-    let slips = counted.get(term);
-    if (slips === undefined) {
-      const allowed = slipsAllowed(Math.max(word.length, term.length));
-      slips = HAS_DIGIT.test(term)
-        ? Infinity
-        : Math.min(slipsTo(term, allowed), slipsToStart(term));
-      counted.set(term, slips);
-    }
-    return slips;
+    const { text } = term;
+    const allowed = slipsAllowed(Math.max(word.length, text.length));
+    const missing = lettersMissing(typed, term);
+    if (missing > allowed) return Infinity;
+    let slips = slipsTo(text, allowed);
+    if (slips > 1 && missing <= 1) slips = Math.min(slips, slipsToStart(text));
+    if (slips === Infinity || HAS_DIGIT.test(text)) return Infinity;
+    return missing > 0 ? slips + OTHER_LETTER : slips;
   };
 }

@@ -25,9 +25,6 @@ interface ResidentListProps extends Pick<
   onPress(resident: RosterResident): unknown;
 }
 
-/** A search changes which residents are listed, and rows that keep their place are quicker to draw than new ones. */
-const placeOf = (_: ListedResident, index: number) => String(index);
-
 export function ResidentList({
   settingId,
   roster,
@@ -53,7 +50,6 @@ export function ResidentList({
     <ServerCardList
       list={{ ...roster, items: roster.data && items }}
       initialNumToRender={7}
-      keyExtractor={placeOf}
       renderItem={({ item: { resident, match } }) => {
         const { id, familyId } = resident;
         return (

@@ -147,7 +147,7 @@ function Matches({
         header={header}
         footer={footer}
         // Each key redraws every mounted row, so a search keeps few mounted.
-        windowSize={query ? 1.4 : 5}
+        windowSize={query ? 1.4 : 3}
         empty={
           otherStatus + otherUnits > 0
             ? null

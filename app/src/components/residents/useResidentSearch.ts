@@ -9,7 +9,7 @@ import type { RosterResident } from '../../services/cache/roster';
 import { longestWithoutNews } from '../../services/roster';
 
 /** Few enough for a slow phone to prepare between two frames. */
-const PREPARED_AT_ONCE = 100;
+const PREPARED_AT_ONCE = 50;
 
 export interface Arrangement {
   order: 'byRoom' | 'byNews';
@@ -31,30 +31,19 @@ export function useResidentSearch(
 ) {
   // The list is drawn first, and the search is ready by the first key.
   useEffect(() => {
-    let timer: ReturnType<typeof setTimeout> | undefined;
-    function prepareFrom(start: number) {
-      if (!residents || start >= residents.length) return;
-      timer = setTimeout(() => {
-        prepareSearch(residents.slice(start, start + PREPARED_AT_ONCE));
-        prepareFrom(start + PREPARED_AT_ONCE);
-      });
-    }
-    prepareFrom(0);
+    if (!residents) return undefined;
+    const prepare = () => {
+      if (prepareSearch(residents, PREPARED_AT_ONCE))
+        timer = setTimeout(prepare);
+    };
+    let timer = setTimeout(prepare);
     return () => clearTimeout(timer);
   }, [residents]);
-
-  const ordered = useMemo(
-    () =>
-      order === 'byNews'
-        ? residents?.slice().sort(longestWithoutNews)
-        : residents,
-    [residents, order],
-  );
 
   return useMemo(() => {
     const shown: Found<RosterResident>[] = [];
     const hidden = { otherStatus: 0, otherUnits: 0 };
-    for (const found of searchResidents(ordered ?? [], query)) {
+    for (const found of searchResidents(residents ?? [], query)) {
       const { resident, match } = found;
       const hasDraft =
         !!resident.familyId && draftFamilyIds?.includes(resident.familyId);
@@ -64,6 +53,9 @@ export function useResidentSearch(
         hidden.otherUnits += match ? 1 : 0;
       else shown.push(found);
     }
+    // Of near matches, the closest stays first.
+    if (order === 'byNews' && !shown[0]?.match?.near)
+      shown.sort((a, b) => longestWithoutNews(a.resident, b.resident));
     return { shown, ...hidden };
-  }, [ordered, query, status, unit, draftFamilyIds]);
+  }, [residents, query, status, order, unit, draftFamilyIds]);
 }

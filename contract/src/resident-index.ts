@@ -1,0 +1,150 @@
+// From each word of a roster to the residents that it describes, so that a search reads each word once.
+import { fullName } from './residents';
+import { spellings } from './spelling';
+import type { Resident, SearchMatch } from './wire';
+
+export type Searchable = Pick<
+  Resident,
+  'firstName' | 'lastName' | 'knownAs' | 'room' | 'unit' | 'memberNames'
+>;
+
+/** A word to compare, typed or stored. */
+export interface Term {
+  text: string;
+  /** A bit for each letter in it, by which most comparisons end before they read the text. Rare letters share bits. */
+  letters: number;
+}
+
+export function toTerm(text: string): Term {
+  let letters = 0;
+  for (let at = 0; at < text.length; at++)
+    letters |= 1 << (text.charCodeAt(at) % 32);
+  return { text, letters };
+}
+
+/** How many different letters of `word` are surely not in `term`. */
+export function lettersMissing(word: Term, term: Term): number {
+  let count = 0;
+  for (let bits = word.letters & ~term.letters; bits; bits &= bits - 1) count++;
+  return count;
+}
+
+/** Terms, each with the numbers of the descriptions that have it. */
+export class Vocabulary {
+  readonly terms: (Term & { holders: number[] })[] = [];
+  private readonly holders = new Map<string, number[]>();
+
+  add(texts: string[], description: number): void {
+    for (const text of texts) {
+      const known = this.holders.get(text);
+      if (known) known.push(description);
+      else {
+        const holders = [description];
+        this.holders.set(text, holders);
+        this.terms.push({ text, letters: toTerm(text).letters, holders });
+      }
+    }
+  }
+
+  holdersOf(text: string): number[] {
+    return this.holders.get(text) ?? [];
+  }
+}
+
+/** One way to describe a resident: by name and room, by those and more, or by one relative. */
+export interface Description<Item> extends Pick<SearchMatch, 'field' | 'text'> {
+  resident: Item;
+}
+
+interface Texts {
+  wholes: string[];
+  words: string[];
+}
+
+function textsOf(text: string): Texts {
+  const texts: Texts = { wholes: [], words: [] };
+  for (const words of spellings(text)) {
+    if (words.length === 0) continue;
+    const whole = words.join('');
+    texts.wholes.push(whole);
+    texts.words.push(whole);
+    if (words.length > 1) texts.words.push(...words);
+  }
+  return texts;
+}
+
+/** Finds the 12 in "B12". */
+const NUMBER_AFTER_LETTER = /\D(\d.*)/;
+
+export function textsOfPlace(place: string | null): Texts {
+  const texts = textsOf(place ?? '');
+  const number = NUMBER_AFTER_LETTER.exec(texts.wholes[0] ?? '')?.[1];
+  if (number) texts.words.push(number);
+  return texts;
+}
+
+function inBothOrders(first: Texts, last: Texts): Texts {
+  const wholes: string[] = [];
+  for (const a of first.wholes)
+    for (const b of last.wholes) wholes.push(a + b, b + a);
+  return { wholes, words: [] };
+}
+
+export class RosterIndex<Item extends Searchable> {
+  /** In the roster's order. Each resident's name and room come first, so another is the reason for a match only where they are not enough. */
+  readonly descriptions: Description<Item>[] = [];
+  /** Each name, room or unit without its spaces, and full names in both orders. */
+  readonly wholes = new Vocabulary();
+  /** Each name, room or unit without its spaces, and each of their words. */
+  readonly words = new Vocabulary();
+  private indexed = 0;
+
+  constructor(private readonly residents: readonly Item[]) {}
+
+  /** Indexes this many more residents, and says whether any are left. */
+  extend(count: number): boolean {
+    const next = this.residents.slice(this.indexed, this.indexed + count);
+    for (const resident of next) this.describe(resident);
+    this.indexed += next.length;
+    return this.indexed < this.residents.length;
+  }
+
+  private describe(resident: Item): void {
+    const { knownAs, unit, memberNames } = resident;
+    const first = textsOf(resident.firstName);
+    const last = textsOf(resident.lastName);
+    const room = textsOfPlace(resident.room);
+    const own = [first, last, inBothOrders(first, last), room];
+    this.add({ resident, field: 'name', text: fullName(resident) }, own);
+    if (knownAs) {
+      const known = textsOf(knownAs);
+      own.push(known, inBothOrders(known, last));
+      this.add({ resident, field: 'knownAs', text: knownAs }, own);
+    }
+    if (unit) {
+      own.push(textsOfPlace(unit));
+      this.add({ resident, field: 'unit', text: unit }, own);
+    }
+    for (const text of memberNames)
+      this.add({ resident, field: 'relative', text }, [textsOf(text)]);
+  }
+
+  private add(description: Description<Item>, parts: Texts[]): void {
+    const number = this.descriptions.push(description) - 1;
+    for (const { wholes, words } of parts) {
+      this.wholes.add(wholes, number);
+      this.words.add(words, number);
+    }
+  }
+}
+
+const indexes = new WeakMap<object, unknown>();
+
+/** One index for each array of residents, which therefore must not be changed. It is empty until it is extended. */
+export function indexOf<Item extends Searchable>(
+  residents: readonly Item[],
+): RosterIndex<Item> {
+  if (!indexes.has(residents))
+    indexes.set(residents, new RosterIndex(residents));
+  return indexes.get(residents) as RosterIndex<Item>;
+}
