@@ -1,8 +1,10 @@
 // Work on the SQLite file as a whole, which no transaction can do.
+import { setTimeout } from 'node:timers/promises';
 import { SECOND } from '../common/time';
 import { Sqlite, type SqliteHandle } from '../database/sqlite-driver';
 
 const LOCK_TIMEOUT = 45 * SECOND;
+const RETRY_MS = 50;
 
 export function withSqlite<Result>(
   file: string,
@@ -20,12 +22,22 @@ export function withSqlite<Result>(
   }
 }
 
+/** SQLite waits for readers and writers here, but not for a checkpoint of the server's own. */
+const isLogEmptied = (file: string): boolean =>
+  withSqlite(
+    file,
+    handle => handle.pragma('wal_checkpoint(truncate)', { simple: true }) === 0,
+  );
+
 /** Deleted text lingers in free pages and in the write-ahead log. This writes the file anew and empties the log. */
-export function dropDeletedBytes(file: string): void {
-  withSqlite(file, handle => {
-    handle.exec('vacuum');
-    const isBusy = handle.pragma('wal_checkpoint(truncate)', { simple: true });
-    if (isBusy)
-      throw new Error('another program, such as a backup, is still reading it');
-  });
+export async function dropDeletedBytes(file: string): Promise<void> {
+  withSqlite(file, handle => handle.exec('vacuum'));
+  const giveUpAt = performance.now() + LOCK_TIMEOUT;
+  while (!isLogEmptied(file)) {
+    if (performance.now() > giveUpAt)
+      throw new Error(
+        'another program, such as a backup, is still reading the database',
+      );
+    await setTimeout(RETRY_MS);
+  }
 }

@@ -29,6 +29,8 @@ const holdsPhotos = (dataDir: string): boolean =>
   photoFoldersIn(dataDir).some(folder => readdirSync(folder).length > 0);
 
 const ADVICE = {
+  unmarked:
+    'it has photos, but not the file that ties them to a database. If it is a backup, use "restore"',
   foreign:
     'it holds the data of another database. Check DATA_DIR and DATABASE_URL',
   empty:
@@ -97,7 +99,11 @@ export async function claimDataDir(
       if (!hasMarker(dataDir, id)) {
         if (markersIn(dataDir).length > 0)
           throw wrongFolder(dataDir, 'foreign');
-        if (hasDataDir) throw wrongFolder(dataDir, 'empty');
+        if (hasDataDir)
+          throw wrongFolder(
+            dataDir,
+            holdsPhotos(dataDir) ? 'unmarked' : 'empty',
+          );
         await requireMatchingContents(tx, engine.name, dataDir);
       }
       await writeMarker(tx, dataDir, id);
@@ -125,7 +131,7 @@ export async function requireDataDir(
   if (!hasDataDir || hasMarker(dataDir, id)) return id;
   throw new ApiError('unavailable', {
     cause: new SetupError(
-      `DATA_DIR, ${dataDir}, was moved, unmounted or restored while this program ran, so nothing is written. Put it back, or restart the program.`,
+      `DATA_DIR, ${dataDir}, was moved, unmounted or restored while this program ran, so nothing is written. Mount it again, or restart the program.`,
     ),
   });
 }

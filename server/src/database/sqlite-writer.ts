@@ -33,6 +33,8 @@ export class SqliteWriter {
   constructor(
     private readonly handle: SqliteHandle,
     private readonly queries: Queries,
+    /** Throws to prevent a commit. */
+    private readonly beforeCommit: () => void,
   ) {
     this.savepoint = handle.prepare('savepoint work');
     this.release = handle.prepare('release work');
@@ -73,6 +75,7 @@ export class SqliteWriter {
     try {
       const answers = [];
       for (const write of batch) answers.push(await this.attempt(write, tx));
+      this.beforeCommit();
       this.handle.exec('commit');
       for (const answer of answers) answer();
       return true;

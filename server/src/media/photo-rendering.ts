@@ -23,7 +23,11 @@ const FULL: Output = {
   // It would save a few percent, but holds the whole picture in memory and takes twice the time.
   optimiseCoding: false,
 };
-const SMALLER_QUALITY = 70;
+const SMALLER: Record<SmallerSize, Output> = {
+  thumb: { edge: PHOTO_EDGES.thumb, quality: 70 },
+  // At this size, optimising would add some 30 MB to the server's peak.
+  medium: { edge: PHOTO_EDGES.medium, quality: 70, optimiseCoding: false },
+};
 const JPEG_START = Buffer.from([0xff, 0xd8, 0xff]);
 
 /**
@@ -47,15 +51,11 @@ const asJpeg = (picture: Sharp, { edge, ...options }: Output): Sharp =>
     .flatten({ background: 'white' })
     .jpeg(options);
 
-/** `full` is a photo as it is stored. */
+/** `full` is a photo as it is stored: its file or its bytes. */
 export const renderSmaller = (
-  full: Buffer,
+  full: string | Buffer,
   size: SmallerSize,
-): Promise<Buffer> =>
-  asJpeg(sharp(full), {
-    edge: PHOTO_EDGES[size],
-    quality: SMALLER_QUALITY,
-  }).toBuffer();
+): Promise<Buffer> => asJpeg(sharp(full), SMALLER[size]).toBuffer();
 
 async function render(
   source: string | Buffer,

@@ -28,8 +28,13 @@ export class PhotoSizesService {
   private async make(path: string, size: SmallerSize): Promise<Buffer> {
     const madeMeanwhile = await this.files.readIfWhole(path, size);
     if (madeMeanwhile) return madeMeanwhile;
-    const full = await this.read(path);
-    const smaller = await decoding(() => renderSmaller(full, size));
+    // Read from its file, the full photo does not stay in memory until the next garbage collection.
+    const full = this.files.locate(path, 'full');
+    const smaller = await decoding(() =>
+      renderSmaller(full, size).catch((error: unknown) => {
+        throw this.lost(path, error);
+      }),
+    );
     await this.keep(path, size, smaller).catch((error: unknown) =>
       this.log.warn({ error }, 'A smaller size of a photo was not saved'),
     );
@@ -43,8 +48,8 @@ export class PhotoSizesService {
     if (!this.files.has(path)) this.files.removeSize(path, size);
   }
 
-  private lost(path: string): ApiError {
-    this.log.error({ path }, "A photo's file is missing or damaged");
+  private lost(path: string, error?: unknown): ApiError {
+    this.log.error({ path, error }, "A photo's file is missing or damaged");
     return new ApiError('not_found');
   }
 }

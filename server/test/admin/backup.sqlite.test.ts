@@ -187,6 +187,25 @@ test('a server that was left running writes nothing once its folder is moved asi
   expect(await ada.readAll('/walls/community')).toHaveLength(1);
 });
 
+test('nor does it write once a copy has taken the place of its folder', async () => {
+  const { operator, ada } = await mapleWithPhoto();
+  const { dataDir } = operator.storage;
+  const aside = join(operator.desk, 'aside');
+  renameSync(dataDir, aside);
+  cpSync(aside, dataDir, { recursive: true });
+  expect(await ada.post('/messages', ada.draft())).toMatchObject(
+    refused('unavailable'),
+  );
+});
+
+test('a backup is not served without a restore', async () => {
+  const { operator, backup } = await mapleWithPhoto();
+  await operator.run('backup backup');
+  const server = new ServerProcess({ ...operator.storage, dataDir: backup });
+  expect(await server.ended).toBe(1);
+  expect(server.stderr).toContain('If it is a backup, use "restore"');
+});
+
 test('an interrupted restore is not taken for an empty installation', async () => {
   const { operator, path, backup } = await mapleWithPhoto();
   await operator.run('backup backup');

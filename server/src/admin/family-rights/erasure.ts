@@ -73,7 +73,7 @@ export async function eraseFromDisk({
     // An upload that a crash interrupted may be one of the photos.
     await files.removeLeftovers(HOUR);
     if (database.engineName === 'sqlite')
-      dropDeletedBytes(dataPaths(dataDir).sqliteFile);
+      await dropDeletedBytes(dataPaths(dataDir).sqliteFile);
   } catch (cause) {
     throw new SetupError(
       'Nobody can read it any more, but some of it is still on the disk. Repeat this command.',
