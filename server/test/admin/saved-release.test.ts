@@ -65,7 +65,8 @@ async function expectWhole(operator: Operator, sample: string) {
   expect(personal).toMatchObject({
     status: 'published',
     editedBy: 'ada',
-    version: 2,
+    // Release 1.0.0 did not count an approval.
+    version: sample === FIRST_SAMPLE ? 2 : 3,
   });
   expect(await operator.run(`messages history ${personal.id}`)).toMatch(
     /submitted.*\n.*edited.*"First wording"\n.*approved/,
