@@ -51,6 +51,43 @@ test('format 1 opens, and its queued message is sent', async () => {
   ]);
 });
 
+test('format 2 opens, and its correction and a colleague’s message are sent', async () => {
+  const phone = await offlinePhoneFrom('format-2');
+  expect(phone.sessions.sessionState.user.displayName).toBe('Bo Example');
+  expect(phone.session.preferences.get()).toMatchObject({
+    lastSettingId: 'maple',
+    language: 'de',
+  });
+  expect(phone.sessions.leftBehind).toMatchObject([
+    { authorId: 'ada', sending: 1 },
+  ]);
+  const [collage] = phone.draftFor('bert').item.content.photos;
+  expect(collage.madeFrom.photos).toHaveLength(2);
+  expect(
+    await phone.outbox.photoUri(collage.madeFrom.photos[1].file),
+  ).not.toBeNull();
+  expect(phone.items).toMatchObject([
+    { status: 'draft_local' },
+    { status: 'queued', originalMayHaveArrived: true },
+    { status: 'rejected', serverMessage: 'No posts after 10 pm.' },
+  ]);
+  const [, { id, messageId }] = phone.items;
+
+  await phone.join('wifi');
+  await phone.signIn('bo');
+  await phone.handTo('ada');
+  expect(await home.messages()).toMatchObject([
+    {
+      id: messageId,
+      familyId: familyOf('anna'),
+      text: 'Anna planted tulips 🌷',
+      widths: [24],
+    },
+    { authorId: 'ada', text: 'Concert at 3' },
+  ]);
+  expect(phone.network.sent('POST /messages')[0].body.replaces).toBe(id);
+});
+
 describe('format 1 with a resend beside the refused message', () => {
   const RESEND_ID = '5d1f0c1e-7a52-4c0b-9d3e-0a6b1f2c3d04';
 
