@@ -134,20 +134,67 @@ const EVENTS = {
   forgetUploads: [1, {}],
 };
 
-const event = fc.oneof(
-  ...Object.entries(EVENTS).map(([kind, [weight, details]]) => ({
-    weight,
-    arbitrary: fc.record({
+/** An event of this kind, with some of its details fixed. */
+const eventOf = (kind: string, fixed = {}) =>
+  fc
+    .record({
       kind: fc.constant(kind),
-      ...details,
+      ...EVENTS[kind][1],
       /** How many halves of writes and requests happen before the next event. */
       ticks: fc.noBias(fc.oneof(fc.nat(3), fc.nat(12), fc.nat(30))),
       /** Which goes first when several are under way. */
       turn: fc.nat(2),
       /** The app is then killed, if it is in the middle of something. */
       cutShort: sometimes,
+    })
+    .map(event => ({ ...event, ...fixed }));
+
+/** Published to one family, and left alone until its try has ended. */
+const tried = (fate: string | null) => ({
+  to: 'anna',
+  movesTo: null,
+  doomed: false,
+  types: true,
+  ending: 'publish',
+  linger: false,
+  fate,
+  ticks: 30,
+});
+
+/** Runs of events that chance alone brings about too rarely. */
+const RUNS = [
+  // Two wait for one family, and then one is edited or sent first.
+  fc.tuple(
+    eventOf('compose', tried('server 500')),
+    eventOf('compose', tried('server 500')),
+    fc.oneof(eventOf('edit', { pick: 0 }), eventOf('sendFirst')),
+  ),
+  // A is stored, B is lost, C corrects B.
+  fc.tuple(
+    eventOf('compose', tried('lost reply')),
+    eventOf('edit', { ...tried('lost request'), pick: 0 }),
+    eventOf('edit', { pick: 0 }),
+  ),
+  // A sent message is opened for a correction, and left as it is.
+  fc.tuple(
+    eventOf('compose', tried(null)),
+    eventOf('correctSent', {
+      types: false,
+      photos: 0,
+      movesTo: null,
+      ending: 'back',
     }),
+  ),
+];
+
+const part = fc.oneof(
+  ...Object.entries(EVENTS).map(([kind, [weight]]) => ({
+    weight,
+    arbitrary: fc.tuple(eventOf(kind)),
   })),
+  ...RUNS.map(arbitrary => ({ weight: 2, arbitrary })),
 );
 
-export const schedules = fc.array(event, { maxLength: 40, size: 'max' });
+export const schedules = fc
+  .array(part, { maxLength: 32, size: 'max' })
+  .map(parts => parts.flat());
