@@ -1,5 +1,5 @@
 import { Logger } from '@nestjs/common';
-import { spawn } from 'node:child_process';
+import { spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import { join } from 'node:path';
 import { PassThrough } from 'node:stream';
@@ -28,35 +28,29 @@ describe('Nest’s own', () => {
 });
 
 describe('a reader that stalls', () => {
+  let server: ChildProcess;
+  afterEach(() => void server?.kill('SIGKILL'));
   const storage = storageForEachTest();
 
   test('holds up neither requests nor a stop', async () => {
     const PORT = String(await freePort());
-    const server = spawn(
-      process.execPath,
-      [join(__dirname, '../dist/main.js')],
-      {
-        stdio: ['ignore', 'pipe', 'ignore'],
-        env: {
-          PORT,
-          DATA_DIR: storage.dataDir,
-          DATABASE_URL: storage.databaseUrl ?? '',
-        },
+    server = spawn(process.execPath, [join(__dirname, '../dist/main.js')], {
+      stdio: ['ignore', 'pipe', 'ignore'],
+      env: {
+        PORT,
+        DATA_DIR: storage.dataDir,
+        DATABASE_URL: storage.databaseUrl ?? '',
       },
-    );
-    try {
-      const caller = new HttpCaller(`http://127.0.0.1:${PORT}`);
-      await once(server.stdout, 'readable');
-      // Their lines are more than the pipe holds.
-      for (let round = 0; round < 100; round++)
-        await atOnce(30, () => caller.get('/me'));
-      expect((await caller.get('/health')).status).toBe(200);
-      server.kill('SIGTERM');
-      await eventually(() => server.exitCode !== null);
-      expect(server.exitCode).toBe(0);
-    } finally {
-      server.kill('SIGKILL');
-    }
+    });
+    const caller = new HttpCaller(`http://127.0.0.1:${PORT}`);
+    await once(server.stdout, 'readable');
+    // Their lines are more than the pipe holds.
+    for (let round = 0; round < 100; round++)
+      await atOnce(30, () => caller.get('/me'));
+    expect((await caller.get('/health')).status).toBe(200);
+    server.kill('SIGTERM');
+    await eventually(() => server.exitCode !== null);
+    expect(server.exitCode).toBe(0);
   });
 
   test('costs 1 MB of memory at most, and is told how many lines it missed', async () => {

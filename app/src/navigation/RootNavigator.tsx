@@ -1,7 +1,9 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScreenBackground } from '../components/layout/ScreenBackground';
 import { FullNotice } from '../components/layout/FullNotice';
 import { ChoosePassword } from '../screens/ChoosePassword';
+import { takeNewReleasesWhen } from '../services/device/releases';
 import { useAccountStore } from '../stores/account';
 import { startUp } from '../stores/wiring';
 import { SignedOutNavigator } from './SignedOutNavigator';
@@ -10,6 +12,12 @@ import { SignedInNavigator } from './SignedInNavigator';
 export function RootNavigator() {
   const { t } = useTranslation();
   const { sessionState, halted, resetToken } = useAccountStore();
+
+  // No navigator is there to let a browser take the newer release.
+  useEffect(
+    () => (halted === 'outdated' ? takeNewReleasesWhen(() => true) : undefined),
+    [halted],
+  );
 
   if (halted === 'displaced')
     return (
