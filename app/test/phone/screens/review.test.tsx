@@ -9,7 +9,8 @@ import {
   requestPermissionsAsync,
   setBadgeCountAsync,
 } from 'expo-notifications';
-import { Modal } from 'react-native';
+import { Modal, ScrollView } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Emitter } from '../../../src/utils/emitter';
 import { nativeHttp } from '../support/native-http';
 import { realServer } from './support/real-server';
@@ -45,6 +46,36 @@ describe('a message that awaits review', () => {
     expect(await realServer.messages()).toMatchObject([
       { status: 'rejected', rejectReason: 'It is on Saturday' },
     ]);
+  });
+
+  test('is asked about in a dialog that scrolls clear of the status bar', async () => {
+    useSafeAreaInsets.mockReturnValue({
+      top: 59,
+      bottom: 34,
+      left: 0,
+      right: 0,
+    });
+    await tap('Reject');
+    await see('Reject this message?');
+    const dialog = within(screen.UNSAFE_getByType(Modal));
+    expect(dialog.UNSAFE_getByType(ScrollView).props.style).toMatchObject({
+      marginTop: 59,
+      marginBottom: 34,
+    });
+    await tap('Cancel');
+  });
+
+  test('is found under Handled once approved, with its history, and removed there', async () => {
+    await tap('Approve');
+    await see('Nothing waiting');
+    await tap('Handled');
+    await tap(/History/);
+    await see('Sent by Cody Example');
+    await tap('Remove');
+    await fill('Reason (optional)', 'Wrong day');
+    await tap('Remove', within(screen.UNSAFE_getByType(Modal)));
+    await see('Reason: Wrong day');
+    expect(await realServer.messages()).toMatchObject([{ status: 'removed' }]);
   });
 
   test('gives no buzz when the approval fails', async () => {
