@@ -79,6 +79,8 @@ export function useModeration(
   }
 
   const { mutate, isPending, variables } = useMutation({
+    // Nothing reads a verdict once its card has gone.
+    gcTime: 0,
     mutationFn({ message, transition }: Decision) {
       if (transition === 'withdraw') return moderation.withdraw(message);
       const why = transition === 'approve' ? '' : reason.current.trim();

@@ -20,7 +20,7 @@ export function AuthorActions({ message, onChange }: AuthorActionsProps) {
 
   const { status, kind, replacedBy } = message;
   const isWaiting = status === 'pending_review';
-  const canResend = status !== 'published' && replacedBy === null;
+  const canResend = status !== 'published' && !replacedBy;
   const canCopy = kind === 'personal' && (isWaiting || status === 'published');
   if (!canResend && !canCopy) return null;
 

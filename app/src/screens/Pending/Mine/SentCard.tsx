@@ -49,8 +49,8 @@ export const SentCard = memo(function SentCard({
       <View ref={headRef} collapsable={false} style={styles.head}>
         <ButtonRow>
           <OutcomePill message={message} />
-          {replacedBy !== null && <Pill tone="info" label={t('mine.resent')} />}
-          {replacedBy === null && hasUnsentCorrection && (
+          {!!replacedBy && <Pill tone="info" label={t('mine.resent')} />}
+          {!replacedBy && hasUnsentCorrection && (
             <Pill tone="waiting" label={t('mine.correctionUnsent')} />
           )}
           <AppText face="detail">

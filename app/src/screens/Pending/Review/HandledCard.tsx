@@ -71,7 +71,7 @@ export const HandledCard = memo(function HandledCard({
         text={message.text}
         photos={serverPhotos(settingId, message.media)}
       />
-      {reason !== null && (
+      {!!reason && (
         <AppText face="detail">{t('mine.reason', { reason })}</AppText>
       )}
       {status === 'published' && (

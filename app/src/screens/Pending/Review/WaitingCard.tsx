@@ -103,7 +103,7 @@ export const WaitingCard = memo(function WaitingCard({
         />
         <AppText face="detail">{byline.filter(Boolean).join(' · ')}</AppText>
         <LateNews message={message} />
-        {message.earlierReason !== null && (
+        {!!message.earlierReason && (
           <Notice
             tone="quiet"
             icon="history"
