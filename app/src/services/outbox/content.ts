@@ -82,7 +82,8 @@ export const withText = (content: Content, text: string): Content => ({
   ...content,
   text: text
     .replace(/\r\n?|[\v\f\x85]/g, '\n')
-    .replace(/(?![\n\t])[\p{Cc}\p{Cs}]/gu, ''),
+    .replace(/(?![\n\t])\p{Cc}/gu, '')
+    .replace(/([\ud800-\udbff][\udc00-\udfff])|[\ud800-\udfff]/g, '$1'),
 });
 
 export const withoutPhoto = (content: Content, file: string): Content => ({
@@ -99,11 +100,6 @@ export function withPhoto(
   photos.splice(index, 0, photo);
   return { ...content, photos };
 }
-
-export const withoutPhotos = (content: Content): Content => ({
-  ...content,
-  photos: [],
-});
 
 export function withPhotosSwapped(
   content: Content,

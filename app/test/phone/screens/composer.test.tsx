@@ -92,7 +92,7 @@ describe('a contributor’s personal message', () => {
     expect(screen.queryByRole('button', { name: 'Photo 1' })).toBeNull();
 
     await tap('Back');
-    await tap(/^Anna Sample.*Draft$/);
+    await tap(/^Anna Sample.*Draft/);
     await control('Photo 1');
     expect(screen.getByLabelText('Message')).toHaveDisplayValue(
       'Anna won at bingo',
