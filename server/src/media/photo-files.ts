@@ -81,7 +81,7 @@ export class PhotoFiles {
     work: (file: string) => Promise<Result>,
   ): Promise<Result> {
     await makeFolder(this.folders.incoming);
-    const file = join(this.folders.incoming, randomUUID());
+    const file = this.temporaryName();
     try {
       return await work(file);
     } finally {
@@ -95,26 +95,25 @@ export class PhotoFiles {
     sizes: Partial<Record<PhotoSize, Buffer>>,
   ): Promise<void> {
     const folder = dirname(this.locate(path, 'full'));
-    await this.writeTogether(
-      path,
-      Object.entries(sizes) as [PhotoSize, Buffer][],
-    );
+    const files = Object.entries(sizes).map(([size, bytes]) => ({
+      bytes,
+      temporary: this.temporaryName(),
+      final: this.locate(path, size as PhotoSize),
+    }));
+    await makeFolder(this.folders.incoming);
+    try {
+      for (const { temporary, bytes } of files)
+        await writeFile(temporary, bytes, {
+          mode: OWNER_ONLY.file,
+          flush: true,
+        });
+      await makeFolder(folder);
+      for (const { temporary, final } of files) await rename(temporary, final);
+    } catch (error) {
+      for (const { temporary } of files) await rm(temporary, { force: true });
+      throw error;
+    }
     await Promise.all([folder, this.folders.photos].map(syncFolder));
-  }
-
-  /** Writes every file under a temporary name before it renames the first. */
-  private async writeTogether(
-    path: string,
-    [first, ...rest]: [PhotoSize, Buffer][],
-  ): Promise<void> {
-    if (!first)
-      return void (await makeFolder(dirname(this.locate(path, 'full'))));
-    const [size, bytes] = first;
-    await this.withTemporaryFile(async file => {
-      await writeFile(file, bytes, { mode: OWNER_ONLY.file, flush: true });
-      await this.writeTogether(path, rest);
-      await rename(file, this.locate(path, size));
-    });
   }
 
   /**
@@ -122,7 +121,8 @@ export class PhotoFiles {
    * The full photo goes first: whoever saves a smaller size meanwhile looks for it afterwards.
    */
   remove(path: string): void {
-    for (const size of [...PHOTO_SIZES].reverse()) this.removeSize(path, size);
+    this.removeSize(path, 'full');
+    for (const size of PHOTO_SIZES) this.removeSize(path, size);
   }
 
   removeSize(path: string, size: PhotoSize): void {
@@ -138,5 +138,9 @@ export class PhotoFiles {
       if (found && found.mtimeMs < Date.now() - olderThanMs)
         await rm(file, { force: true });
     }
+  }
+
+  private temporaryName(): string {
+    return join(this.folders.incoming, randomUUID());
   }
 }

@@ -28,7 +28,6 @@ export class PhotoSizesService {
   private async make(path: string, size: SmallerSize): Promise<Buffer> {
     const madeMeanwhile = await this.files.readIfWhole(path, size);
     if (madeMeanwhile) return madeMeanwhile;
-    // Read from its file, the full photo does not stay in memory until the next garbage collection.
     const full = this.files.locate(path, 'full');
     const smaller = await decoding(() =>
       renderSmaller(full, size).catch((error: unknown) => {

@@ -23,10 +23,10 @@ import {
 } from './records';
 
 const RITA = {
+  ...ADMIN,
   id: 'rita',
   email: 'rita@example.org',
   displayName: 'Rita Example',
-  memberships: [{ settingId: 'maple', role: 'regular', active: true }],
 };
 const BERT = {
   id: 'bert',
@@ -41,7 +41,13 @@ const TO_ANNA = { familyId: ANNA.familyId };
 async function maple() {
   const operator = await operatorOfMaple();
   await operator.import({
-    users: [{ ...RITA, password: PASSWORD }],
+    users: [
+      {
+        ...RITA,
+        password: PASSWORD,
+        memberships: [{ settingId: 'maple', role: 'regular', active: true }],
+      },
+    ],
     residents: [BERT],
     families: [{ id: BERT.familyId, residentId: BERT.id, memberNames: [] }],
   });

@@ -62,7 +62,7 @@ const RECORDS = {
   ],
 };
 
-async function useEveryFeature(storage: TestStorage) {
+async function fillWithSampleData(storage: TestStorage) {
   const file = join(storage.dataDir, 'records.json');
   writeFileSync(file, JSON.stringify(RECORDS));
   admin(storage, 'import', file);
@@ -134,7 +134,7 @@ async function save(name: string, databaseUrl: string | null) {
     throw new Error(`${folder} exists, and a sample is never remade.`);
   const storage = { ...(await freshStorage('')), databaseUrl };
   try {
-    await useEveryFeature(storage);
+    await fillWithSampleData(storage);
     mkdirSync(folder);
     for (const entry of databaseUrl
       ? ['photos']
