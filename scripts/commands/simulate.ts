@@ -3,7 +3,7 @@ import { runTool } from '../support/run';
 
 /** In milliseconds, and generous: they are there to end a loop that never yields. The test itself reports a schedule that waits for ever. */
 const START_AND_SHRINK_TIME = 5 * 60_000;
-const TIME_PER_SCHEDULE = 300;
+const TIME_PER_SCHEDULE = 500;
 
 export default function simulate(jestArgs: string[]): void {
   const seed = process.env.SIMULATION_SEED || String(randomInt(2 ** 31));

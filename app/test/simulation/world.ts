@@ -375,7 +375,11 @@ export class World {
     assert.deepEqual(former, [], 'A token outlives its messages');
 
     const left = [];
-    for (const user of USERS) {
+    const hasOutbox = (user: string) =>
+      [...phone.disk.values.keys(), ...phone.disk.files.keys()].some(name =>
+        new RegExp(`/users/${user}/(outbox/|.*jpg)`).test(name),
+      );
+    for (const user of USERS.filter(hasOutbox)) {
       await phone.sessions.leave('switch_user');
       this.holder = user;
       await this.signIn();

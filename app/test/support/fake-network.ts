@@ -182,7 +182,11 @@ export class FakeNetwork {
       allowAbsoluteUrls: false,
       proxy: false,
       maxRedirects: 0,
+      // These follow real time. Tests report progress and let time pass by themselves.
       signal: undefined,
+      timeout: 0,
+      onUploadProgress: undefined,
+      onDownloadProgress: undefined,
       httpAgent,
     });
     return { ...request.reply };
