@@ -6,6 +6,8 @@ interface OutboxState extends OutboxView {
   reachable: boolean;
   /** A Wi-Fi login page answered it instead. */
   loginPage: boolean;
+  /** The setting whose My messages opens once it is active. A change of setting builds every screen anew. */
+  opensMineIn: string | null;
 }
 
 /** A mirror for the screens. The outbox itself holds the truth. */
@@ -18,4 +20,5 @@ export const useOutboxStore = create<OutboxState>(() => ({
   connection: null,
   reachable: true,
   loginPage: false,
+  opensMineIn: null,
 }));

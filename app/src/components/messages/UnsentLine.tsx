@@ -1,13 +1,11 @@
-import { useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useChosenMembership, useSignedIn } from '../../hooks/useSignedIn';
 import {
-  unsentBySetting,
-  type SettingCounts,
-} from '../../services/outbox/counts';
-import { activateSetting } from '../../stores/active-setting';
-import { useOutboxStore } from '../../stores/outbox';
+  useUnsentLines,
+  useUploadIn,
+  type OpenPendingTab,
+} from '../../hooks/useUnsentLines';
+import type { SettingCounts } from '../../services/outbox/counts';
 import { tones, radii, sizes } from '../../theme';
 import { AppIcon } from '../basics/AppIcon';
 import { TONE_ICONS } from '../basics/Notice';
@@ -17,37 +15,12 @@ import { StorageWarning } from './StorageWarning';
 import { UploadProgressBar } from './UploadProgressBar';
 
 interface UnsentLineProps {
-  onOpen(tab: 'Outbox' | 'Mine'): void;
+  onOpen: OpenPendingTab;
 }
-
-/** My messages lists the active setting only. A change of setting builds every screen anew, so the wish to open it is kept here. */
-let settingToOpenMineIn: string | null = null;
 
 /** "2 unsent · 1 not delivered", until each is dealt with or seen. Another setting's counts have a line with its name. */
 export function UnsentLine({ onOpen }: UnsentLineProps) {
-  const { user } = useSignedIn();
-  const activeId = useChosenMembership()?.settingId;
-  const items = useOutboxStore(state => state.items);
-  const unreadable = useOutboxStore(state => state.unreadable.length);
-  const lines = useMemo(
-    () => unsentBySetting({ items, unreadable }, user.memberships, activeId),
-    [items, unreadable, user.memberships, activeId],
-  );
-
-  useEffect(() => {
-    if (settingToOpenMineIn !== activeId) return;
-    settingToOpenMineIn = null;
-    onOpen('Mine');
-  }, [activeId, onOpen]);
-
-  /** Leads to what was not delivered, before what only waits. */
-  function open({ settingId, refused, unseenRejections }: SettingCounts) {
-    if (refused > 0 || unseenRejections === 0) return onOpen('Outbox');
-    if (settingId === activeId) return onOpen('Mine');
-    settingToOpenMineIn = settingId;
-    activateSetting(settingId);
-  }
-
+  const { lines, open } = useUnsentLines(onOpen);
   return (
     <>
       {lines.map(counts => (
@@ -72,12 +45,7 @@ interface SettingLineProps {
 function SettingLine({ counts, onPress }: SettingLineProps) {
   const { t } = useTranslation();
   const { settingId, otherSettingName, unsent } = counts;
-  const progress = useOutboxStore(({ items, tries }) =>
-    items
-      .filter(item => tries.has(item.id) && item.settingId === settingId)
-      .map(item => tries.get(item.id)?.upload)
-      .find(Boolean),
-  );
+  const progress = useUploadIn(settingId);
 
   const undelivered = counts.refused + counts.unseenRejections;
   const tone = undelivered > 0 ? 'bad' : 'waiting';

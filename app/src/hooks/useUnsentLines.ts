@@ -1,0 +1,44 @@
+import { useEffect, useMemo } from 'react';
+import { unsentBySetting, type SettingCounts } from '../services/outbox/counts';
+import { activateSetting } from '../stores/active-setting';
+import { useOutboxStore } from '../stores/outbox';
+import { useChosenMembership, useSignedIn } from './useSignedIn';
+
+export type OpenPendingTab = (tab: 'Outbox' | 'Mine') => void;
+
+/** What is unsent or not delivered in each setting, and the way to its cards. */
+export function useUnsentLines(openTab: OpenPendingTab) {
+  const { memberships } = useSignedIn().user;
+  const activeId = useChosenMembership()?.settingId;
+  const items = useOutboxStore(state => state.items);
+  const unreadable = useOutboxStore(state => state.unreadable.length);
+  const lines = useMemo(
+    () => unsentBySetting({ items, unreadable }, memberships, activeId),
+    [items, unreadable, memberships, activeId],
+  );
+
+  useEffect(() => {
+    if (useOutboxStore.getState().opensMineIn !== activeId) return;
+    useOutboxStore.setState({ opensMineIn: null });
+    openTab('Mine');
+  }, [activeId, openTab]);
+
+  /** Leads to what was not delivered, before what only waits. */
+  function open({ settingId, refused, unseenRejections }: SettingCounts) {
+    if (refused > 0 || unseenRejections === 0) return openTab('Outbox');
+    if (settingId === activeId) return openTab('Mine');
+    useOutboxStore.setState({ opensMineIn: settingId });
+    activateSetting(settingId);
+  }
+
+  return { lines, open };
+}
+
+/** The progress of the first upload that is under way for this setting. */
+export const useUploadIn = (settingId: string) =>
+  useOutboxStore(({ items, tries }) =>
+    items
+      .filter(item => tries.has(item.id) && item.settingId === settingId)
+      .map(item => tries.get(item.id)?.upload)
+      .find(Boolean),
+  );
