@@ -1,12 +1,12 @@
 import type { Membership, MessageStatus, Recipient } from '@care/contract';
 import {
   queryOptions,
-  skipToken,
   useQueries,
   useQuery,
   type QueryClient,
 } from '@tanstack/react-query';
 import { useMemo } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 import { useSession, useSignedIn } from '../hooks/useSignedIn';
 import type { Session } from '../services/account/session';
 import {
@@ -15,6 +15,7 @@ import {
   readRoster,
   type RosterResident,
 } from '../services/cache/roster';
+import { Failure } from '../services/failure';
 import { useAccountStore } from '../stores/account';
 import { POLL_INTERVAL } from './client';
 import { useRefetchOnFocus } from './screen-focus';
@@ -24,11 +25,13 @@ import { fetchWithCache, serverData, type ServerData } from './server-data';
 const BACKGROUND_STALE_TIME = 5 * 60_000;
 
 /** What the user may see of a setting's roster. Undefined without a membership. */
-type Access = `${Membership['role']} ${'with' | 'without'} codes` | undefined;
+type Access = Pick<Membership, 'role' | 'seesFamilyCodes'> | undefined;
 
 const accessOf = (membership?: Membership): Access =>
-  membership &&
-  `${membership.role} ${membership.seesFamilyCodes ? 'with' : 'without'} codes`;
+  membership && {
+    role: membership.role,
+    seesFamilyCodes: membership.seesFamilyCodes,
+  };
 
 export const residentKeys = {
   rosters: (settingId: string) => ['residents', settingId, 'roster'] as const,
@@ -47,29 +50,30 @@ function rosterOptions(
 ) {
   return queryOptions({
     queryKey: residentKeys.roster(settingId, access),
-    queryFn: access
-      ? context =>
-          fetchWithCache<RosterResident[], RosterResident>(context, {
-            fetch: () => api.directory.residents(settingId),
-            async readCache() {
-              if (access.endsWith('without codes'))
-                await dropCodes(lists, settingId);
-              return readRoster(lists, settingId);
-            },
-            fromCache: residents => residents,
-            writeCache: residents => keepRoster(lists, settingId, residents),
-          })
-      : skipToken,
+    queryFn(context) {
+      if (!access) throw new Failure('not_member');
+      return fetchWithCache<RosterResident[], RosterResident>(context, {
+        fetch: () => api.directory.residents(settingId),
+        async readCache() {
+          if (!access.seesFamilyCodes) await dropCodes(lists, settingId);
+          return readRoster(lists, settingId);
+        },
+        fromCache: residents => residents,
+        writeCache: residents => keepRoster(lists, settingId, residents),
+      });
+    },
   });
 }
 
 export function useRosterOptions(settingId: string) {
-  const access = useAccountStore(({ sessionState }) =>
-    sessionState.phase === 'signed_in'
-      ? accessOf(
-          sessionState.user.memberships.find(m => m.settingId === settingId),
-        )
-      : undefined,
+  const access = useAccountStore(
+    useShallow(({ sessionState }) =>
+      sessionState.phase === 'signed_in'
+        ? accessOf(
+            sessionState.user.memberships.find(m => m.settingId === settingId),
+          )
+        : undefined,
+    ),
   );
   return rosterOptions(useSession(), settingId, access);
 }

@@ -4,6 +4,9 @@ import { BAR_TEXT_CAP, barTypefaces, colors, radii, sizes } from '../../theme';
 import { AppIcon } from '../basics/AppIcon';
 import { RoundButton } from '../basics/RoundButton';
 
+/** Longer than any name, and short enough that a pasted message does not hold up the search. */
+const MOST_CHARACTERS = 200;
+
 interface SearchBoxProps {
   value: string;
   onChange(value: string): void;
@@ -19,6 +22,7 @@ export function SearchBox({ value, onChange }: SearchBoxProps) {
         placeholderTextColor={colors.secondary}
         value={value}
         onChangeText={onChange}
+        maxLength={MOST_CHARACTERS}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
