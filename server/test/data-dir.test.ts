@@ -28,7 +28,7 @@ async function mapleWithPhoto() {
   const ada = await signInWith(await operator.serve(), ADMIN.email, 'maple');
   await ada.send({ media: [await ada.upload()] });
   const { photos } = dataPaths(operator.storage.dataDir);
-  const volume = join(operator.desk, 'volume');
+  const volume = join(operator.folder, 'volume');
   return {
     operator,
     ada,

@@ -29,7 +29,7 @@ async function mapleWithPhoto() {
   const ada = await serveFor(operator);
   const { path } = await ada.upload();
   await ada.send({ media: [{ path }] });
-  return { operator, ada, path, backup: join(operator.desk, 'backup') };
+  return { operator, ada, path, backup: join(operator.folder, 'backup') };
 }
 
 test('a backup taken during writes restores to a server on which every message has its photos', async () => {
@@ -76,7 +76,7 @@ test('neither command writes into a folder that holds data', async () => {
   expect(await operator.refusal('restore backup')).toMatch(
     /holds data already/,
   );
-  expect(existsSync(dataPaths(join(operator.desk, 'backup')).sqliteFile)).toBe(
+  expect(existsSync(dataPaths(join(operator.folder, 'backup')).sqliteFile)).toBe(
     true,
   );
 });
@@ -126,7 +126,7 @@ test.each([
 
 test('a backup made while the photos are away fails but is kept, and photos that return are served and backed up again', async () => {
   const { operator, path, backup } = await mapleWithPhoto();
-  const away = join(operator.desk, 'away');
+  const away = join(operator.folder, 'away');
   cpSync(dataPaths(operator.storage.dataDir).photos, away, { recursive: true });
   rmSync(dataPaths(operator.storage.dataDir).photos, { recursive: true });
   expect(await operator.attempt('backup backup')).toMatchObject({
@@ -169,7 +169,7 @@ test('a server that was left running writes nothing once its folder is moved asi
   const { operator, ada } = await mapleWithPhoto();
   await operator.run('backup backup');
   const { dataDir } = operator.storage;
-  const aside = join(operator.desk, 'aside');
+  const aside = join(operator.folder, 'aside');
   const expectRefusals = async () => {
     for (const reply of [
       await ada.post('/messages', ada.draft()),
@@ -190,7 +190,7 @@ test('a server that was left running writes nothing once its folder is moved asi
 test('nor does it write once a copy has taken the place of its folder', async () => {
   const { operator, ada } = await mapleWithPhoto();
   const { dataDir } = operator.storage;
-  const aside = join(operator.desk, 'aside');
+  const aside = join(operator.folder, 'aside');
   renameSync(dataDir, aside);
   cpSync(aside, dataDir, { recursive: true });
   expect(await ada.post('/messages', ada.draft())).toMatchObject(

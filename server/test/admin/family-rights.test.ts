@@ -120,7 +120,7 @@ describe('resident export', () => {
     expect(
       await operator.run('resident export --id anna out --language de'),
     ).toContain('2 messages and 1 photo');
-    const folder = join(operator.desk, 'out');
+    const folder = join(operator.folder, 'out');
     const page = readFileSync(join(folder, 'index.html'), 'utf8');
     expect(page).toMatch(
       /lang="de"[^]*Anna Müller[^]*Ada Example[^]*First &#60;script&#62;.*🎨[^]*Second/,
@@ -150,7 +150,7 @@ describe('resident export', () => {
       /lacks 1 photo/,
     );
     expect(
-      readFileSync(join(operator.desk, 'other', 'index.html'), 'utf8'),
+      readFileSync(join(operator.folder, 'other', 'index.html'), 'utf8'),
     ).toContain('This photo is missing');
   });
 });
@@ -352,6 +352,6 @@ describe('resident erase', () => {
     expect(await operator.refusal('resident export --id anna out')).toContain(
       'has been erased',
     );
-    expect(existsSync(join(operator.desk, 'out'))).toBe(false);
+    expect(existsSync(join(operator.folder, 'out'))).toBe(false);
   });
 });

@@ -262,7 +262,7 @@ test('a bad record gives one clear message, and the good ones beside it are not 
 test('a file that cannot be read gives one clear message, which quotes none of it', async () => {
   const operator = await operatorOfMaple();
   truncateSync(
-    join(operator.desk, operator.file('huge.json', '')),
+    join(operator.folder, operator.file('huge.json', '')),
     251 * 1024 * 1024,
   );
   for (const [file, cause] of [
@@ -292,7 +292,7 @@ test('a file that cannot be read gives one clear message, which quotes none of i
 
 test('a file over the limit is refused by its size, without being read', async () => {
   const operator = await newOperator();
-  const path = join(operator.desk, operator.file('huge.json', ''));
+  const path = join(operator.folder, operator.file('huge.json', ''));
   truncateSync(path, 2 * MEGABYTE);
   const reading = jest.spyOn(fs, 'createReadStream');
   await expect(readBytes(path, 1)).rejects.toThrow(/over the limit of 1 MB/);

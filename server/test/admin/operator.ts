@@ -91,7 +91,7 @@ const TABLES = [
 
 export class Operator {
   /** Where commands are typed and their files lie. */
-  readonly desk = mkdtempSync(join(tmpdir(), 'care-desk-'));
+  readonly folder = mkdtempSync(join(tmpdir(), 'care-operator-'));
   private readonly processes: ChildProcess[] = [];
 
   constructor(readonly storage: TestStorage) {}
@@ -110,7 +110,7 @@ export class Operator {
   file(name: string, content: unknown) {
     const isRaw = typeof content === 'string' || Buffer.isBuffer(content);
     writeFileSync(
-      join(this.desk, name),
+      join(this.folder, name),
       isRaw ? content : JSON.stringify(content),
     );
     return name;
@@ -119,7 +119,7 @@ export class Operator {
   /** Ends with the test. */
   start(command: string, args: string[], options = {}) {
     const child = spawn(command, args, {
-      cwd: this.desk,
+      cwd: this.folder,
       env: this.env,
       ...options,
     });
@@ -180,7 +180,7 @@ export class Operator {
 
   async leave() {
     await Promise.all(this.processes.map(stopProcess));
-    rmSync(this.desk, { recursive: true, force: true });
+    rmSync(this.folder, { recursive: true, force: true });
     await this.storage.remove();
   }
 }

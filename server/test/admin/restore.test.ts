@@ -96,10 +96,10 @@ test('a restore ends sign-ins and reset links, and keeps the feed shut until the
   const kept = await earlier.send({ media: [{ path }] });
   const removedSince = await earlier.send({ text: 'For another family' });
   const token = await resetTokenFor(before, earlier.url);
-  await follow(before, BACK_UP, before.desk);
+  await follow(before, BACK_UP, before.folder);
 
   const after = await operatorWithOwnDatabase();
-  expect(await follow(after, RESTORE, before.desk)).toMatch(
+  expect(await follow(after, RESTORE, before.folder)).toMatch(
     /signed out[^]*removals[^]*erasures[^]*"feed resume"/,
   );
   const server = await new ServerProcess(after.storage).ready();
