@@ -230,6 +230,23 @@ describe('.xlsx', () => {
     expect(await listed(operator, two, '--sheet Roster')).toEqual(ADDED);
   });
 
+  test('a cell that shows an error stops the import, and is not taken for an empty one', async () => {
+    const operator = await operatorOfMaple();
+    const rows = [
+      ['Name', 'Photo consent'],
+      ['Ida Brandt', 'no'],
+    ];
+    // As LibreOffice Calc 7.4 saves it.
+    const failed =
+      '<c r="B2" s="0" t="e"><f aca="false">NA()</f><v>#N/A</v></c>';
+    const file = await workbook({ Roster: rows }, xml =>
+      xml.replace(/<c r="B2".*?<\/c>/, failed),
+    );
+    expect(await operator.refusal(command(operator, file))).toMatch(
+      /^Row 2, photo consent: "#N\/A" is a spreadsheet's error/,
+    );
+  });
+
   test('a file that is damaged, of another kind or huge once unpacked is refused', async () => {
     const operator = await operatorOfMaple();
     const whole = await workbook({ Roster: ROSTER });
