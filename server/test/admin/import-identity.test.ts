@@ -164,3 +164,34 @@ test('no import brings back an erased resident or message, and the rest of the f
     await operator.refusal('resident set --id anna --status active'),
   ).toMatch(/no resident "anna"/);
 });
+
+test('nor does a roster without ids, until the resident is added again on purpose', async () => {
+  const operator = await operatorOfMaple();
+  await operator.run('resident erase --id anna --yes');
+  const importRow = (row: string, flags = '') =>
+    operator.attempt(
+      `residents import ${operator.file('roster.csv', `name,birth date,family code,room\n${row}`)} ${flags || '--setting maple'}`,
+    );
+  for (const row of ['ANNA MUELLER,1 March 1938,,2', 'Anna Lange,,anna2345,2'])
+    expect(await importRow(row)).toMatchObject({
+      status: 0,
+      stderr: expect.stringContaining(
+        'Row 2 describes a resident who was erased',
+      ),
+    });
+  expect(await operator.residents('maple')).toEqual([]);
+
+  for (const [row, setting] of [
+    ['Anna Müller,1941-07-09,,2', 'maple'],
+    ['Anna Müller,1938-03-01,,2', 'willow'],
+  ])
+    expect(
+      (await importRow(row, `--setting ${setting} --dry-run`)).stdout,
+    ).toMatch(/^Add +Anna Müller/);
+
+  await operator.run(
+    'resident add --setting maple --first-name Anna --last-name Müller --birth-date 1938-03-01',
+  );
+  expect((await importRow('Anna Müller,1938-03-01,,5')).stderr).toBe('');
+  expect(await operator.residents('maple')).toMatchObject([{ room: '5' }]);
+});

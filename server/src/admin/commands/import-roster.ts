@@ -3,8 +3,8 @@ import { withInstallation } from '../installation';
 import { Problems } from '../problems';
 import { ImportReport, runImport } from '../records/import-report';
 import { storedResidents, storedSetting } from '../records/stored';
-import { erasedResidentIds, erasedWarning } from '../records/without-erased';
 import { writeRecords } from '../records/write-records';
+import { withoutErasedRows } from '../roster/erased-rows';
 import { planRoster } from '../roster/plan';
 import { readRoster } from '../roster/read-roster';
 import type { SheetFlags } from '../sheets/options';
@@ -22,13 +22,11 @@ export async function importRoster(
   await withInstallation(({ database }) =>
     runImport(database, flags, report, async (tx, safeguards) => {
       await storedSetting(tx, flags.setting);
-      const erased = await erasedResidentIds(tx);
-      for (const { id = '' } of inFile)
-        if (erased.has(id)) report.warnings.push(erasedWarning(id));
+      const stored = await storedResidents(tx, 'settingId', [flags.setting]);
       const { records, summary } = planRoster(
-        inFile.filter(({ id = '' }) => !erased.has(id)),
+        await withoutErasedRows(tx, inFile, flags.setting, stored, report),
         flags.setting,
-        await storedResidents(tx, 'settingId', [flags.setting]),
+        stored,
         safeguards,
         report,
       );

@@ -13,8 +13,10 @@ import {
 import { eraseMessages } from '../../messages/erase-messages';
 import type { Installation } from '../installation';
 import { batchesOf } from '../records/batches';
+import { rememberErased } from '../roster/erased-rows';
 import { dropDeletedBytes } from '../sqlite-file';
 import type { ErasurePlan } from './erasure-plan';
+import { residentRowOf } from './stored-resident';
 
 export async function eraseRows(
   tx: Queries,
@@ -37,6 +39,7 @@ export async function eraseResidentRows(
   tx: Queries,
   id: string,
 ): Promise<void> {
+  await rememberErased(tx, await residentRowOf(tx, id));
   const now = timestamp();
   // The type asks for a value here whenever residents get a new column.
   const blank: Omit<ResidentRow, 'id' | 'settingId' | 'familyId'> = {

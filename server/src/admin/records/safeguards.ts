@@ -3,7 +3,7 @@ import type { Queries } from '../../database/engine';
 import type { SafeguardRow } from '../../database/tables';
 import { batchesOf } from './batches';
 
-type Field = SafeguardRow['field'];
+type Field = Exclude<SafeguardRow['field'], 'erased'>;
 type Value = string | boolean;
 
 interface Guarded {
@@ -55,7 +55,11 @@ function opens(field: Field, from: Value, to: Value): boolean {
 export const membershipKey = (userId: string, settingId: string): string =>
   `${userId} ${settingId}`;
 
-const unmark = (tx: Queries, field: Field, subjects: string[]) =>
+const unmark = (
+  tx: Queries,
+  field: SafeguardRow['field'],
+  subjects: string[],
+) =>
   tx
     .deleteFrom('safeguards')
     .where('field', '=', field)

@@ -72,8 +72,9 @@ export interface SafeguardRow {
     | 'email'
     | 'active'
     | 'role'
-    | 'contributorSeesCodes';
-  /** The id of the resident, user or setting; for a membership, both ids with a space between. */
+    | 'contributorSeesCodes'
+    | 'erased';
+  /** The id of the resident, user or setting; for a membership, both ids with a space between; for `erased`, a hash. */
   subject: string;
   /** 1 for a value from before there were marks, which a command or an import may have set. */
   assumed: Flag;
