@@ -9,11 +9,15 @@ import { openServerLog } from './logging/server-log';
 import { StaffService } from './staff/staff.service';
 import { startServer } from './start-server';
 
-const FIRST_STEPS = `Nobody can sign in yet. In another terminal, add a care setting and its first administrator:
+const firstSteps = (
+  dataDir: string,
+) => `Nobody can sign in yet. In another terminal, add a care setting and its first administrator:
 
   npm run -s admin -- setting add --id ID --name NAME
   npm run -s admin -- user add --email EMAIL --name NAME
   npm run -s admin -- member set --email EMAIL --setting ID --role admin
+
+If this installation is not new, stop the server. Check DATABASE_URL and DATA_DIR, ${dataDir}, and that its volume is mounted.
 `;
 
 const FEED_PAUSED =
@@ -33,7 +37,8 @@ async function serve(): Promise<void> {
   try {
     const { url, app, stop } = await startServer({ config, database, log });
     const stopping = stopSignal();
-    if (!(await app.get(StaffService).hasAnyAccount())) tell(FIRST_STEPS);
+    if (!(await app.get(StaffService).hasAnyAccount()))
+      tell(firstSteps(config.dataDir));
     if (await isFeedPaused(database.read)) log.warn({}, FEED_PAUSED);
     log.info(
       {

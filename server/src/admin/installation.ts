@@ -1,10 +1,11 @@
 import { existsSync } from 'node:fs';
 import { dataPaths } from '../config/data-dir';
-import { readServerConfig } from '../config/server-config';
+import { readServerConfig, type ServerConfig } from '../config/server-config';
 import { SetupError } from '../config/setup-error';
 import { requireUsableDataDir } from '../config/usable-data-dir';
 import type { Database } from '../database/database';
-import { openDatabase } from '../database/open-database';
+import { databaseOn, openDatabase } from '../database/open-database';
+import { IN_MEMORY, SqliteEngine } from '../database/sqlite-engine';
 
 export interface Installation {
   database: Database;
@@ -18,6 +19,14 @@ export function requireSqliteFile(dataDir: string): void {
     `There is no database in ${dataDir}. Use the server's DATA_DIR or DATABASE_URL, or begin with "setting add".`,
   );
 }
+
+/** For a dry run, which must leave no new installation behind. */
+export const openWithoutCreating = (
+  config: Pick<ServerConfig, 'dataDir' | 'databaseUrl'>,
+): Promise<Database> =>
+  config.databaseUrl || existsSync(dataPaths(config.dataDir).sqliteFile)
+    ? openDatabase(config)
+    : databaseOn(new SqliteEngine(IN_MEMORY));
 
 /** Opens the data that the environment names, for the time of one command. */
 export async function withInstallation<Result>(

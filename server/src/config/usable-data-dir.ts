@@ -26,7 +26,7 @@ function requireOwnFiles(dataDir: string): void {
     const { uid } = statSync(path);
     if (uid !== user)
       throw new SetupError(
-        `${path} belongs to the user with id ${uid}, and this runs as ${user}. Run the server and every command as the owner of DATA_DIR. If that is this user, mend it with "chown -R".`,
+        `${path} belongs to the user with id ${uid}, and this runs as ${user}. Run the server and every command as the server's user, for example with "sudo -u". If that is this user, give it DATA_DIR with "chown -R".`,
       );
   }
 }

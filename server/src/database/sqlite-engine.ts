@@ -1,8 +1,8 @@
 import { Kysely, SqliteDialect, sql } from 'kysely';
-import { closeSync, existsSync, openSync, statSync } from 'node:fs';
-import { ApiError } from '../common/api-error';
+import { closeSync, existsSync, openSync } from 'node:fs';
 import { OWNER_ONLY } from '../config/data-dir';
 import type { Engine, Queries, Work } from './engine';
+import { sameFileCheck } from './same-file-check';
 import {
   Sqlite,
   type SqliteHandle,
@@ -23,21 +23,6 @@ function enterWalMode(handle: SqliteHandle, triesLeft = 5): void {
     handle.exec('begin immediate; commit');
     enterWalMode(handle, triesLeft - 1);
   }
-}
-
-/** SQLite would go on writing into a file that was moved or deleted, even after a copy has taken its place. */
-function sameFileCheck(file: string): () => void {
-  if (file === IN_MEMORY) return () => {};
-  const inode = () =>
-    statSync(file, { bigint: true, throwIfNoEntry: false })?.ino;
-  const opened = inode();
-  return () => {
-    if (inode() === opened) return;
-    const cause = new Error(
-      `${file} was moved or replaced while this program ran, so nothing is written. Restart the program.`,
-    );
-    throw new ApiError('unavailable', { cause });
-  };
 }
 
 export class SqliteEngine implements Engine {
@@ -68,7 +53,11 @@ export class SqliteEngine implements Engine {
         },
       }),
     });
-    this.writer = new SqliteWriter(handle, this.queries, sameFileCheck(file));
+    this.writer = new SqliteWriter(
+      handle,
+      this.queries,
+      file === IN_MEMORY ? () => {} : sameFileCheck(file),
+    );
   }
 
   /** SQLite has one write lock, which stands for every named one. */

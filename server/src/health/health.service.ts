@@ -1,9 +1,11 @@
 import { Injectable } from '@nestjs/common';
 import { ApiError } from '../common/api-error';
+import { dataPaths } from '../config/data-dir';
 import { freeBytesAt, RESERVED_BYTES } from '../config/free-space';
 import { ServerConfig } from '../config/server-config';
 import { requireDataDir } from '../database/data-dir-marker';
 import { Database } from '../database/database';
+import { sameFileCheck } from '../database/same-file-check';
 import { PhotoFiles } from '../media/photo-files';
 import type { LivenessDto } from './dto/liveness.dto';
 
@@ -12,11 +14,17 @@ const SQLITE_NEEDS_BYTES = 1024 * 1024;
 
 @Injectable()
 export class HealthService {
+  private readonly requireSameSqliteFile: () => void;
+
   constructor(
     private readonly database: Database,
     private readonly files: PhotoFiles,
     private readonly config: ServerConfig,
-  ) {}
+  ) {
+    this.requireSameSqliteFile = sameFileCheck(
+      dataPaths(config.dataDir).sqliteFile,
+    );
+  }
 
   /** Low space is no error: a load balancer would take away servers that still do everything but uploads. */
   async check(): Promise<LivenessDto> {
@@ -24,9 +32,8 @@ export class HealthService {
       await requireDataDir(this.database.read, this.config.dataDir);
       const forDatabase =
         this.database.engineName === 'sqlite'
-          ? await freeBytesAt(this.config.dataDir)
+          ? await this.freeBytesForSqlite()
           : Infinity;
-      if (forDatabase < SQLITE_NEEDS_BYTES) throw new ApiError('storage_full');
       const hasRoom =
         forDatabase >= RESERVED_BYTES && (await this.files.hasRoom());
       return { status: hasRoom ? 'ok' : 'low_on_space' };
@@ -35,5 +42,13 @@ export class HealthService {
         ? cause
         : new ApiError('unavailable', { cause });
     }
+  }
+
+  /** Throws if SQLite cannot write. */
+  private async freeBytesForSqlite(): Promise<number> {
+    this.requireSameSqliteFile();
+    const free = await freeBytesAt(this.config.dataDir);
+    if (free < SQLITE_NEEDS_BYTES) throw new ApiError('storage_full');
+    return free;
   }
 }

@@ -1,4 +1,4 @@
-import {
+import fs, {
   cpSync,
   existsSync,
   readdirSync,
@@ -11,6 +11,7 @@ import {
 import { execFileSync } from 'node:child_process';
 import { once } from 'node:events';
 import { join } from 'node:path';
+import { restore } from '../../src/admin/commands/backup';
 import { dataPaths } from '../../src/config/data-dir';
 import { PhotoFiles } from '../../src/media/photo-files';
 import { photoForm } from '../support/caller';
@@ -76,9 +77,9 @@ test('neither command writes into a folder that holds data', async () => {
   expect(await operator.refusal('restore backup')).toMatch(
     /holds data already/,
   );
-  expect(existsSync(dataPaths(join(operator.folder, 'backup')).sqliteFile)).toBe(
-    true,
-  );
+  expect(
+    existsSync(dataPaths(join(operator.folder, 'backup')).sqliteFile),
+  ).toBe(true);
 });
 
 test('what is not a backup is refused, and DATA_DIR stays empty', async () => {
@@ -122,6 +123,32 @@ test.each([
   expect(
     await successor.run(['restore', backup, '--allow-missing-photos']),
   ).toContain('1 message and 0 photos');
+});
+
+test('a dry run makes no installation in an empty DATA_DIR', async () => {
+  const operator = await newOperator();
+  const file = operator.file('new.json', {
+    settings: [{ id: 'maple', name: 'Maple' }],
+  });
+  expect(await operator.run(`import ${file} --dry-run`)).toMatch(
+    /^Add +the setting maple/,
+  );
+  expect(readdirSync(operator.storage.dataDir)).toEqual([]);
+});
+
+test("another user's backup is not called unfinished", async () => {
+  const operator = await newOperator();
+  // Permissions do not stop root, as whom the tests may run.
+  const { accessSync } = fs;
+  jest.spyOn(fs, 'accessSync').mockImplementation((path, mode) => {
+    if (!String(path).startsWith(operator.folder))
+      return accessSync(path, mode);
+    throw Object.assign(new Error('permission denied'), { code: 'EACCES' });
+  });
+  jest.replaceProperty(process, 'env', operator.env);
+  await expect(
+    restore(operator.folder, {}).finally(() => jest.restoreAllMocks()),
+  ).rejects.toThrow(/may not read.*chown -R/);
 });
 
 test('a backup made while the photos are away fails but is kept, and photos that return are served and backed up again', async () => {
@@ -193,6 +220,7 @@ test('nor does it write once a copy has taken the place of its folder', async ()
   const aside = join(operator.folder, 'aside');
   renameSync(dataDir, aside);
   cpSync(aside, dataDir, { recursive: true });
+  expect(await ada.get('/health')).toMatchObject(refused('unavailable'));
   expect(await ada.post('/messages', ada.draft())).toMatchObject(
     refused('unavailable'),
   );

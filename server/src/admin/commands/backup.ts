@@ -1,4 +1,4 @@
-import { existsSync } from 'node:fs';
+import { accessSync, constants } from 'node:fs';
 import { dataPaths } from '../../config/data-dir';
 import { readServerConfig } from '../../config/server-config';
 import { SetupError } from '../../config/setup-error';
@@ -80,13 +80,22 @@ export async function backUp(folder: string, flags: Flags): Promise<void> {
   print(`Saved ${contents(report)} in ${folder}.`);
 }
 
+function requireReadableBackup(folder: string): void {
+  try {
+    accessSync(dataPaths(folder).sqliteFile, constants.R_OK);
+  } catch (error) {
+    throw new SetupError(
+      (error as NodeJS.ErrnoException).code === 'EACCES'
+        ? `This user may not read ${folder}. A backup belongs to whoever made it: give it to the server's user with "chown -R".`
+        : `${folder} is not a finished backup: it has no database.`,
+    );
+  }
+}
+
 export async function restore(folder: string, flags: Flags): Promise<void> {
   const dataDir = sqliteDataDir();
   requireUsableDataDir(dataDir);
-  if (!existsSync(dataPaths(folder).sqliteFile))
-    throw new SetupError(
-      `${folder} is not a finished backup: it has no database.`,
-    );
+  requireReadableBackup(folder);
   const report = await copyData(
     folder,
     dataDir,

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { SetupError } from '../../config/setup-error';
 import { readText } from '../input-file';
-import { withInstallation } from '../installation';
+import { openWithoutCreating, withInstallation } from '../installation';
 import {
   checkRecords,
   RECORD_KINDS,
@@ -106,6 +106,6 @@ export async function importRecords(
         return summaryOf(records, newMessages);
       });
     },
-    { mayBeNew: true },
+    { mayBeNew: true, open: flags.dryRun && openWithoutCreating },
   );
 }
