@@ -117,7 +117,10 @@ function defineUser(program: Command): void {
     .option('--new-email <address>', 'a new address')
     .option('--name <name>', 'a new name')
     .option('--new-password', 'ask for a new password, and sign the user out')
-    .option('--sign-out', 'sign the user out on every device')
+    .option(
+      '--sign-out',
+      'sign the user out on every device, and end their reset links',
+    )
     .action(async flags => (await actions()).changeUser(flags));
 
   const members = program
@@ -156,7 +159,7 @@ function defineResident(program: Command): void {
   const actions = () => import('./commands/resident');
   const group = program
     .command('resident')
-    .description('add or change one resident');
+    .description('add, change, export or erase one resident');
   const add = group
     .command('add')
     .description('add a resident, with a family and a family code')
@@ -215,7 +218,7 @@ function defineFeedKey(program: Command): void {
 function defineData(program: Command): void {
   program
     .command('messages')
-    .description('look into a message')
+    .description("show a message's history, or erase it")
     .command('history')
     .description(
       'who submitted, edited, approved, rejected or removed it, and when',

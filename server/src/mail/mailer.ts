@@ -1,11 +1,11 @@
 import { Injectable } from '@nestjs/common';
 import { randomUUID } from 'node:crypto';
-import { mkdir, writeFile } from 'node:fs/promises';
+import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { createTransport } from 'nodemailer';
 import MimeNode from 'nodemailer/lib/mime-node';
 import { SECOND } from '../common/time';
-import { dataPaths, OWNER_ONLY } from '../config/data-dir';
+import { dataPaths, makeFolder, OWNER_ONLY } from '../config/data-dir';
 import { ServerConfig } from '../config/server-config';
 import { ServerLog } from '../logging/server-log';
 
@@ -66,7 +66,7 @@ export class Mailer {
     const raw = [head.buildHeaders(), '', ...lines, ''].join('\r\n');
     const folder = dataPaths(this.config.dataDir).mail;
     const file = join(folder, `${Date.now()}-${randomUUID()}.eml`);
-    await mkdir(folder, { recursive: true, mode: OWNER_ONLY.folder });
+    await makeFolder(folder);
     await writeFile(file, raw, { mode: OWNER_ONLY.file });
     this.log.warn(
       { file },

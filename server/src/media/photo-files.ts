@@ -76,7 +76,7 @@ export class PhotoFiles {
     if (!(await this.hasRoom())) throw new ApiError('storage_full');
   }
 
-  /** Lends out a temporary name, and removes whatever is left under it. */
+  /** Gives `work` a temporary file name, and removes that file afterwards. */
   async withTemporaryFile<Result>(
     work: (file: string) => Promise<Result>,
   ): Promise<Result> {

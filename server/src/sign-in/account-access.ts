@@ -2,20 +2,20 @@ import type { Queries } from '../database/engine';
 import { forgetFailedSignIns } from './rate-limit';
 
 /** In this order, so that an e-mail which is being sent just now leaves no working link. */
-const WAYS_IN = ['queuedMail', 'resetLinks', 'signIns'] as const;
+const CREDENTIAL_TABLES = ['queuedMail', 'resetLinks', 'signIns'] as const;
 
 /** Signs the user out on every device, also where they chose Switch user, and ends their reset links and queued e-mails. */
 export async function endSignIns(tx: Queries, userId: string): Promise<void> {
-  for (const table of WAYS_IN)
+  for (const table of CREDENTIAL_TABLES)
     await tx.deleteFrom(table).where('userId', '=', userId).execute();
 }
 
 /** `endSignIns` for every user. */
 export async function endAllSignIns(tx: Queries): Promise<void> {
-  for (const table of WAYS_IN) await tx.deleteFrom(table).execute();
+  for (const table of CREDENTIAL_TABLES) await tx.deleteFrom(table).execute();
 }
 
-/** Also does `endSignIns`, and lifts a pause. */
+/** Also does `endSignIns`, and forgets the failed sign-ins that may have paused the address. */
 export async function replacePassword(
   tx: Queries,
   userId: string,

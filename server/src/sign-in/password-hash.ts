@@ -32,8 +32,12 @@ export async function passwordFits(
   password: string,
   hash: string,
 ): Promise<boolean> {
-  checksUnderWay++;
-  const fits = await checking(() => timedCompare(password, hash)).finally(() => checksUnderWay--);
+  checksUnderWay += 1;
+  const fits = await checking(() => timedCompare(password, hash)).finally(
+    () => {
+      checksUnderWay -= 1;
+    },
+  );
   return fits && passwordProblem(password) !== 'too_long';
 }
 

@@ -25,7 +25,7 @@ export function sameName(one: string, other: string): boolean {
   return Boolean(keys?.some(key => otherKeys?.includes(key)));
 }
 
-/** Returns a look-up of the items that share a key with someone. It gives few: callers only tell none, one and more. */
+/** Returns a look-up of the items that share a key with someone. It keeps two for each key, enough to tell none, one and several. */
 export function indexBy<Key, Item extends Key>(
   items: Item[],
   keysOfItem: (item: Key) => string[],
@@ -84,8 +84,9 @@ export function checkResidentIdentities(
     const [namesake] = storedWithName(claim);
     if (namesake)
       return `${renaming}, which is that of the resident ${namesake.id}`;
-    const [heir] = claimsWithName(stored);
-    if (heir) return `${renaming}, while ${heir.place} takes the old one`;
+    const [takesOldName] = claimsWithName(stored);
+    if (takesOldName)
+      return `${renaming}, while ${takesOldName.place} takes the old one`;
     return keepsAName(claim, stored) ? undefined : renaming;
   }
 

@@ -12,7 +12,7 @@ export const GUARDED_RESIDENT_FIELDS = [
 ] as const;
 type Guarded = (typeof GUARDED_RESIDENT_FIELDS)[number];
 
-/** The values that admit or shut out a family, after a file has had its say. */
+/** The values that admit or shut out a family: the file's, unless a safeguard keeps the stored one. */
 export function guardedValues(
   safeguards: Safeguards,
   stored: ResidentRecord,

@@ -9,7 +9,7 @@ export type MembershipRecord = UserRecord['memberships'][number];
 export const membershipIn = (user: UserRecord | undefined, settingId: string) =>
   user?.memberships.find(entry => entry.settingId === settingId);
 
-/** A stored membership after a file has had its say. */
+/** A stored membership with the file's values, except those that a safeguard keeps. */
 export function guardedMembership(
   safeguards: Safeguards,
   user: UserRecord,

@@ -69,10 +69,11 @@ export class Headings<Name extends string> {
     return { index, count: counts[index] ?? 0 };
   }
 
-  /** Whether a row begins another table. `telling` are the positions that are worth a first look. */
-  areIn(row: string[], telling: number[]): boolean {
+  /** Whether a row begins another table. For speed, only a row with a heading at one of `positions` is read whole. */
+  areIn(row: string[], positions: number[]): boolean {
     return (
-      telling.some(at => this.meaningOf(row[at] ?? '')) && this.countIn(row) > 1
+      positions.some(at => this.meaningOf(row[at] ?? '')) &&
+      this.countIn(row) > 1
     );
   }
 

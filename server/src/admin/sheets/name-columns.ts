@@ -25,7 +25,7 @@ export const NAME_COLUMNS = {
 
 export type NameColumn = keyof typeof NAME_COLUMNS;
 
-/** The columns that may hold the name, from the most telling. */
+/** The columns that may hold the name, in order of preference. */
 const NAME_LAYOUTS: NameColumn[][] = [
   ['firstName', 'lastName'],
   ['firstName', 'name'],
