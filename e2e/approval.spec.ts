@@ -121,7 +121,9 @@ test('Approve waits for whole photos, names who must not be in them, and is off 
   );
   const phone = await phoneOf(STAFF.admin);
   await phone.context.route('**/media/**', route =>
-    route.fulfill({ status: 503 }),
+    route
+      .fetch()
+      .then(response => route.fulfill({ response, body: '', status: 500 })),
   );
   await phone.openPending('Pending review');
 
@@ -130,6 +132,7 @@ test('Approve waits for whole photos, names who must not be in them, and is off 
   await expect(group.getByRole('img', { name: /not available/ })).toHaveCount(
     2,
   );
+  await expect(phone.button('Reject', group)).toBeEnabled();
   await expect(phone.button('Approve', group)).toBeDisabled();
   await phone.context.unroute('**/media/**');
   await expect(phone.button('Approve', group)).toBeEnabled({ timeout: 40_000 });

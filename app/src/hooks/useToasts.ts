@@ -5,8 +5,7 @@ import { hideToast, useOverlayStore } from '../stores/overlays';
 import type { ToastNote } from '../types/overlays';
 
 const SHOWN_FOR = 4500;
-/** For a toast that brings bad news or offers an action. */
-const SHOWN_LONGER_FOR = 8000;
+const BAD_NEWS_SHOWN_FOR = 8000;
 
 /** Announces each toast and hides it when its time is up, whichever slot shows it. */
 export function useToastTimers(): void {
@@ -18,20 +17,15 @@ export function useToastTimers(): void {
 function useToastTimer(toast: ToastNote | undefined): void {
   useEffect(() => {
     if (!toast) return undefined;
-    const { text, tone, action } = toast;
+    const { text, tone } = toast;
     // Phones speak this; a browser reads the live region.
     AccessibilityInfo.announceForAccessibility(text);
     const timer = setTimeout(
       () => hideToast(text),
-      action || tone === 'bad' ? SHOWN_LONGER_FOR : SHOWN_FOR,
+      tone === 'bad' ? BAD_NEWS_SHOWN_FOR : SHOWN_FOR,
     );
     return () => clearTimeout(timer);
   }, [toast]);
-}
-
-export function pressToastAction({ text, action }: ToastNote): void {
-  hideToast(text);
-  action?.onPress();
 }
 
 /** The toasts that a slot must show, or null while another slot shows them. No id means the default slot. */

@@ -1,5 +1,5 @@
 import { create } from 'zustand';
-import type { Question, ToastAction, ToastNote } from '../types/overlays';
+import type { Question, ToastNote } from '../types/overlays';
 import type { Tone } from '../theme';
 
 interface OverlayState {
@@ -19,17 +19,10 @@ export const useOverlayStore = create<OverlayState>(() => ({
 let lastToastId = 0;
 
 /** Replaces the toast on show, except that only bad news replaces bad news. */
-export function showToast(
-  text: string,
-  tone: Tone = 'good',
-  { action }: { action?: ToastAction } = {},
-): void {
+export function showToast(text: string, tone: Tone = 'good'): void {
   const stays = (old: ToastNote) => old.tone === 'bad' && tone !== 'bad';
   useOverlayStore.setState(({ toasts }) => ({
-    toasts: [
-      ...toasts.filter(stays),
-      { id: ++lastToastId, text, tone, action },
-    ],
+    toasts: [...toasts.filter(stays), { id: ++lastToastId, text, tone }],
   }));
 }
 

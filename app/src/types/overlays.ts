@@ -1,15 +1,9 @@
 import type { Tone } from '../theme';
 
-export interface ToastAction {
-  label: string;
-  onPress(): unknown;
-}
-
 export interface ToastNote {
   id: number;
   text: string;
   tone: Tone;
-  action?: ToastAction;
 }
 
 export interface Question {

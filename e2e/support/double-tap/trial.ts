@@ -13,6 +13,8 @@ export class Trials {
   private admin: StaffCaller;
   /** Nothing stored has changed since the scene was arranged. */
   private isArranged = false;
+  /** The screen's text when it was opened. While that holds, the next trial can begin on it. */
+  private openedAs: string | null = null;
 
   constructor(
     private readonly browser: Browser,
@@ -27,6 +29,7 @@ export class Trials {
       await this.phone.page.waitForTimeout(500);
       [before, names] = [names, await controlNames(this.phone.page)];
     }
+    this.openedAs = await this.screenText();
     return names;
   }
 
@@ -46,8 +49,11 @@ export class Trials {
 
   close = () => this.phone?.context.close();
 
+  private screenText = () => this.phone.page.locator('body').innerText();
+
   private async start(): Promise<void> {
     if (!this.isArranged) await this.arrange();
+    else if ((await this.screenText()) === this.openedAs) return;
     await this.phone.page.goto(`${this.home.url}/app/`);
     await this.phone.button('Settings').waitFor();
     await this.scene.open(this.phone);

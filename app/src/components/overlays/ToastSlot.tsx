@@ -2,7 +2,6 @@
 import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
-  pressToastAction,
   useToastsIn,
   useToastSlot,
   useToastTimers,
@@ -38,11 +37,7 @@ function LiveRegion({ toasts }: { toasts: ToastNote[] | null }) {
       aria-live={Platform.select({ web: 'polite' })}
     >
       {toasts?.map(toast => (
-        <Toast
-          key={toast.id}
-          toast={toast}
-          onAction={() => pressToastAction(toast)}
-        />
+        <Toast key={toast.id} toast={toast} />
       ))}
     </View>
   );
