@@ -117,6 +117,12 @@ export const SCENES: Record<string, Scene> = {
     arrange: draftTo('Anna Sample'),
     open: phone => phone.go('Residents', 'Anna Sample'),
   },
+  'families without news': {
+    open: phone =>
+      phone.page
+        .getByRole('button', { name: /no personal message for/ })
+        .click(),
+  },
   'community profile': { open: via('Community profile') },
   'setting picker': {
     open: phone =>

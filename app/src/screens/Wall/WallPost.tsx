@@ -6,6 +6,7 @@ import { Notice } from '../../components/basics/Notice';
 import { Panel } from '../../components/basics/Panel';
 import { RoundButton } from '../../components/basics/RoundButton';
 import { AppText } from '../../components/basics/AppText';
+import { AvatarLine } from '../../components/residents/AvatarLine';
 import { LateNews } from '../../components/messages/LateNews';
 import { MessageBody } from '../../components/messages/MessageBody';
 import { ProfileAvatar } from '../../components/photos/ProfileAvatar';
@@ -40,13 +41,15 @@ export const WallPost = memo(function WallPost({
   return (
     <Panel role="article">
       <View style={styles.byline}>
-        <ProfileAvatar name={authorName} size={42} />
-        <View style={styles.names}>
+        <AvatarLine
+          avatar={<ProfileAvatar name={authorName} size={42} />}
+          style={styles.names}
+        >
           <AppText face="label">{authorName}</AppText>
           <AppText face="detail">
             {editedAt ? `${when} · ${t('message.edited')}` : when}
           </AppText>
-        </View>
+        </AvatarLine>
         {moderated && (
           <RoundButton
             bare
