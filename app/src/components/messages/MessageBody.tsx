@@ -1,22 +1,41 @@
+import type { MessageContent } from '@care/contract';
 import type { ComponentProps } from 'react';
 import { AppText } from '../basics/AppText';
 import { PhotoGrid } from '../photos/PhotoGrid';
+import { serverPhotos } from '../photos/shown-photos';
 
-interface MessageBodyProps extends ComponentProps<typeof PhotoGrid> {
-  text: string;
-  /** A few lines and small photos. */
+interface MessageTextProps {
+  content: Omit<MessageContent, 'media'>;
+  /** Only a few lines. */
   preview?: boolean;
 }
 
-export function MessageBody({ text, preview, ...grid }: MessageBodyProps) {
+/** What a message says, whether it is on the server or in the outbox. */
+export function MessageText({ content: { text }, preview }: MessageTextProps) {
+  if (text === '') return null;
+  return (
+    <AppText selectable numberOfLines={preview ? 4 : undefined}>
+      {text}
+    </AppText>
+  );
+}
+
+interface MessageBodyProps extends Omit<
+  ComponentProps<typeof PhotoGrid>,
+  'photos'
+> {
+  message: MessageContent & { settingId: string };
+}
+
+/** The text and photos of a message that the server has. */
+export function MessageBody({ message, ...grid }: MessageBodyProps) {
   return (
     <>
-      {text !== '' && (
-        <AppText selectable numberOfLines={preview ? 4 : undefined}>
-          {text}
-        </AppText>
-      )}
-      <PhotoGrid small={preview} {...grid} />
+      <MessageText content={message} />
+      <PhotoGrid
+        photos={serverPhotos(message.settingId, message.media)}
+        {...grid}
+      />
     </>
   );
 }

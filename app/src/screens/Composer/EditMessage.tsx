@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/basics/AppText';
 import { Notice } from '../../components/basics/Notice';
 import { MessageBody } from '../../components/messages/MessageBody';
-import { serverPhotos } from '../../components/photos/shown-photos';
 import { useCurrentRecipient } from '../../hooks/useCurrentRecipient';
 import { useOnline } from '../../hooks/useOnline';
 import { useMembershipOf, useSignedIn } from '../../hooks/useSignedIn';
@@ -102,10 +101,7 @@ function NewerContent({ read, current }: NewerContentProps) {
           name: current.editedByName ?? t('roles.admin'),
         })}
       </AppText>
-      <MessageBody
-        text={current.text}
-        photos={serverPhotos(current.settingId, current.media)}
-      />
+      <MessageBody message={current} />
     </>
   );
 }

@@ -7,7 +7,7 @@ import { Notice } from '../../components/basics/Notice';
 import { Panel } from '../../components/basics/Panel';
 import { Pill } from '../../components/basics/Pill';
 import { AppText } from '../../components/basics/AppText';
-import { MessageBody } from '../../components/messages/MessageBody';
+import { MessageText } from '../../components/messages/MessageBody';
 import {
   CorrectionNotices,
   LastErrorNotice,
@@ -82,7 +82,7 @@ export const OutboxCard = memo(function OutboxCard({
           <AppText face="detail">{item.settingName}</AppText>
         )}
       </RecipientLine>
-      <MessageBody preview={isDraft(item)} text={content.text} photos={[]} />
+      <MessageText preview={isDraft(item)} content={content} />
       <PhotoGrid small photos={outboxPhotos(content.photos)} />
       {underWay?.upload && <UploadProgressBar progress={underWay.upload} />}
       <CorrectionNotices item={item} />

@@ -10,7 +10,6 @@ import { AvatarLine } from '../../components/residents/AvatarLine';
 import { LateNews } from '../../components/messages/LateNews';
 import { MessageBody } from '../../components/messages/MessageBody';
 import { ProfileAvatar } from '../../components/photos/ProfileAvatar';
-import { serverPhotos } from '../../components/photos/shown-photos';
 import { useOnline } from '../../hooks/useOnline';
 import { formatMoment } from '../../i18n/dates';
 import { PostActions } from './PostActions';
@@ -28,15 +27,7 @@ export const WallPost = memo(function WallPost({
   const { t } = useTranslation();
   const online = useOnline();
   const [isMenuOpen, setMenuOpen] = useState(false);
-  const {
-    authorName,
-    publishedAt,
-    submittedAt,
-    editedAt,
-    settingId,
-    text,
-    media,
-  } = message;
+  const { authorName, publishedAt, submittedAt, editedAt } = message;
   const when = formatMoment(publishedAt ?? submittedAt);
   return (
     <Panel role="article">
@@ -67,7 +58,7 @@ export const WallPost = memo(function WallPost({
         <PostActions message={message} onEdit={() => setMenuOpen(false)} />
       )}
       <LateNews message={message} />
-      <MessageBody text={text} photos={serverPhotos(settingId, media)} />
+      <MessageBody message={message} />
     </Panel>
   );
 });

@@ -10,7 +10,6 @@ import { Pill } from '../../../components/basics/Pill';
 import { MessageBody } from '../../../components/messages/MessageBody';
 import { OutcomePill } from '../../../components/messages/OutcomePill';
 import { RecipientLine } from '../../../components/messages/RecipientLine';
-import { serverPhotos } from '../../../components/photos/shown-photos';
 import { useHasCorrection } from '../../../hooks/useCounts';
 import { formatAgo } from '../../../i18n/dates';
 import { describeOutcome } from '../../../i18n/outcomes';
@@ -70,11 +69,7 @@ export const SentCard = memo(function SentCard({
           recipient={recipient}
         />
       </View>
-      <MessageBody
-        small
-        text={message.text}
-        photos={serverPhotos(settingId, message.media)}
-      />
+      <MessageBody small message={message} />
       {status === 'pending_review' && (
         <AppText face="detail">
           {approvers

@@ -9,7 +9,6 @@ import { Tappable } from '../../../components/basics/Tappable';
 import { MessageBody } from '../../../components/messages/MessageBody';
 import { OutcomePill } from '../../../components/messages/OutcomePill';
 import { RecipientLine } from '../../../components/messages/RecipientLine';
-import { serverPhotos } from '../../../components/photos/shown-photos';
 import { formatAgo } from '../../../i18n/dates';
 import { describeOutcome } from '../../../i18n/outcomes';
 import { colors, sizes } from '../../../theme';
@@ -66,11 +65,7 @@ export const HandledCard = memo(function HandledCard({
         setting={{ settingId, settingName }}
         recipient={recipient}
       />
-      <MessageBody
-        small
-        text={message.text}
-        photos={serverPhotos(settingId, message.media)}
-      />
+      <MessageBody small message={message} />
       {!!reason && (
         <AppText face="detail">{t('mine.reason', { reason })}</AppText>
       )}

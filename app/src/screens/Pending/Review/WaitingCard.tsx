@@ -10,7 +10,6 @@ import { LateNews } from '../../../components/messages/LateNews';
 import { MessageBody } from '../../../components/messages/MessageBody';
 import { ModerationBar } from '../../../components/messages/ModerationBar';
 import { RecipientLine } from '../../../components/messages/RecipientLine';
-import { serverPhotos } from '../../../components/photos/shown-photos';
 import { PhotoConsentLine } from '../../../components/residents/PhotoConsentLine';
 import { useModeration } from '../../../hooks/useModeration';
 import { useOnline } from '../../../hooks/useOnline';
@@ -117,12 +116,7 @@ export const WaitingCard = memo(function WaitingCard({
             text={t('errors.changed')}
           />
         )}
-        <MessageBody
-          whole
-          text={message.text}
-          photos={serverPhotos(settingId, media)}
-          onLoaded={setPhotosLoaded}
-        />
+        <MessageBody whole message={message} onLoaded={setPhotosLoaded} />
         {problem ? (
           <Notice tone="bad" text={t(`errors.${problem}`)} />
         ) : (
