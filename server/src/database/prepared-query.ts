@@ -42,7 +42,8 @@ export class PreparedQuery<Args extends object, Row> {
     const parameters = this.compiled.parameters.map(value =>
       value instanceof Placeholder ? args[value.name as keyof Args] : value,
     );
-    return { ...this.compiled, parameters };
+    const { sql, query, queryId } = this.compiled;
+    return { sql, query, queryId, parameters };
   }
 
   /** A placeholder is never null or empty. So each mix of such arguments is tried once on the template itself. */

@@ -106,8 +106,6 @@ export class SubmissionService {
     const status = statusOnSubmit(author.role);
     const now = timestamp();
     const row = newMessageRow({
-      ...contentOf(sent),
-      media,
       id,
       settingId,
       familyId,
@@ -119,6 +117,9 @@ export class SubmissionService {
       createdAt: sent.createdAt,
       submittedAt: now,
       publishedAt: status === 'published' ? now : null,
+      // After the named fields: V8 is slow to add fields to a literal that starts with a spread.
+      ...contentOf(sent),
+      media,
     });
     const added = await this.database.runPrepared(insertUnlessKnown, row, tx);
     if (added.length === 0) throw new ApiError('id_taken');

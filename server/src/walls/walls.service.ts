@@ -72,7 +72,8 @@ export class WallsService {
   ): Promise<string> {
     if (page && before)
       throw invalidField('page', 'must not be combined with before');
-    const args = { ...startAt(before, NEWEST), ...owner };
+    const { time, id } = startAt(before, NEWEST);
+    const args = { time, id, ...owner };
     const skipped = (Number(page || 1) - 1) * LIMITS.pageSize;
     const rows = await (skipped === 0
       ? this.database.runPrepared(wall, args)
