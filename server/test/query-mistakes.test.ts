@@ -1,5 +1,5 @@
 import type { Queries } from '../src/database/engine';
-import { homeForEachTest } from './support/suite';
+import { atOnce, homeForEachTest } from './support/suite';
 
 const home = homeForEachTest();
 const users = (db: Queries) => db.selectFrom('users').select('id');
@@ -18,6 +18,29 @@ describe('inside a write', () => {
     });
     await expect(write).rejects.toThrow('must use the write');
     expect((await home.admin.get('/me')).status).toBe(200);
+  });
+
+  test('the mistake throws when a write beside it has ended meanwhile', async () => {
+    const { database } = home.standIn;
+    const other = database.write(tx => users(tx).execute());
+    const write = database.write(async tx => {
+      for (let query = 0; query < 20; query += 1) await users(tx).execute();
+      await users(database.read).execute();
+    });
+    await expect(write).rejects.toThrow('must use the write');
+    await other;
+  });
+
+  test('the mistake throws again a second after a flood of writes', async () => {
+    const { database } = home.standIn;
+    await atOnce(300, () => database.write(async () => {}));
+    const now = performance.now.bind(performance);
+    const clock = jest
+      .spyOn(performance, 'now')
+      .mockImplementation(() => now() + 1000);
+    const write = database.write(async () => database.read);
+    clock.mockRestore();
+    await expect(write).rejects.toThrow('must use the write');
   });
 
   test('work that is left for after the commit may read', async () => {

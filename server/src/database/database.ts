@@ -1,28 +1,9 @@
-import { AsyncLocalStorage } from 'node:async_hooks';
-import type { Engine, Locks, Queries, Work } from './engine';
+import type { Engine, Locks, Queries, TransactionStart, Work } from './engine';
 import { PreparedQuery, type QueryTemplate } from './prepared-query';
+import { refuseInsideWrite, watched } from './write-watch';
 
 /** The operator's commands hold it alone. Writes to messages share it, so that neither runs during the other. */
 export const OPERATOR_LOCK = 'operator';
-
-const runningWrite = new AsyncLocalStorage<{ isOpen: boolean }>();
-
-const tracked =
-  <Result>(work: Work<Result>): Work<Result> =>
-  async tx => {
-    const write = { isOpen: true };
-    try {
-      return await runningWrite.run(write, work, tx);
-    } finally {
-      write.isOpen = false;
-    }
-  };
-
-/** Such a query would wait for ever on SQLite, and miss the transaction on PostgreSQL. */
-function refuseInsideWrite(): void {
-  if (runningWrite.getStore()?.isOpen)
-    throw new Error('A query inside a write must use the write’s `tx`.');
-}
 
 export class Database {
   private readonly prepared = new WeakMap<object, unknown>();
@@ -40,9 +21,8 @@ export class Database {
   }
 
   /** One transaction, on disk when it resolves. Without locks it stops no race: use a conditional statement then. */
-  write<Result>(work: Work<Result>, locks?: Locks): Promise<Result> {
-    refuseInsideWrite();
-    return this.engine.transact(tracked(work), locks);
+  write<Result>(work: Work<Result>, start?: TransactionStart): Promise<Result> {
+    return this.engine.transact(watched(work), start);
   }
 
   /** A transaction that first waits for all others with the same lock name, in any process. */
@@ -50,10 +30,22 @@ export class Database {
     return this.write(work, { exclusive: [lock] });
   }
 
+  /** Like `write`, for work that starts from a prepared read. It is read under the locks, in the round trip that takes them. */
+  writeAfterRead<Args extends object, Row, Result>(
+    { shared, exclusive }: Locks,
+    template: QueryTemplate<Args, Row>,
+    args: NoInfer<Args>,
+    work: (tx: Queries, rows: Row[]) => Promise<Result>,
+  ): Promise<Result> {
+    return this.write(
+      async tx => work(tx, await this.runPrepared(template, args, tx)),
+      { shared, exclusive, readsFirst: true },
+    );
+  }
+
   /** Like `write` for work of exactly one statement, without PostgreSQL's round trips to begin and commit. */
   writeStatement<Result>(work: Work<Result>): Promise<Result> {
-    refuseInsideWrite();
-    return this.engine.runStatement(tracked(work));
+    return this.engine.runStatement(watched(work));
   }
 
   /** For busy queries. Each template, a module-level constant, is built, compiled and planned once. */

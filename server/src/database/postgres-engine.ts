@@ -1,21 +1,9 @@
-import {
-  CompiledQuery,
-  Kysely,
-  PostgresDialect,
-  sql,
-  type PostgresPoolClient,
-} from 'kysely';
-import {
-  DatabaseError,
-  escapeLiteral,
-  Pool,
-  TypeOverrides,
-  types,
-  type ClientBase,
-} from 'pg';
-import { ApiError } from '../common/api-error';
+import { Kysely, PostgresDialect, sql, type PostgresPoolClient } from 'kysely';
+import { escapeLiteral, Pool, TypeOverrides, types, type ClientBase } from 'pg';
 import { MINUTE, SECOND } from '../common/time';
-import type { Engine, Locks, Queries, Work } from './engine';
+import type { Engine, Locks, Queries, TransactionStart, Work } from './engine';
+import { PostgresConnection, type Statement } from './postgres-connection';
+import { SharedReads } from './shared-reads';
 import type { Tables } from './tables';
 
 /** In milliseconds; 0 for no limit. */
@@ -44,9 +32,6 @@ export const COMMAND_LIMITS: TimeLimits = {
   reply: 0,
 };
 
-/** SQLSTATEs that pass by themselves: connection, deadlock, resources other than disk, shutdown, a read-only standby, a time limit. */
-const PASSING_TROUBLE = /^(08|40|53[2-4]|57|25006|25P03|55P03)/;
-
 /** Advisory locks hold for the whole database, which installations in different schemas may share. */
 const lockKey = (name: string) =>
   `hashtextextended(concat(current_schema(), ' ', ${escapeLiteral(name)}), 0)`;
@@ -62,10 +47,6 @@ const beginWith = ({ shared, exclusive }: Locks): string =>
       .sort()
       .map(name => `select pg_advisory_xact_lock(${lockKey(name)})`),
   ].join('; ');
-
-/** An error without an SQLSTATE comes from the connection. */
-const meansUnavailable = (error: unknown): boolean =>
-  !(error instanceof DatabaseError) || PASSING_TROUBLE.test(error.code ?? '');
 
 /** A lost connection also fails its query, and the pool replaces it. Unheard, its event would end the process. */
 const ignoreLoss = () => {};
@@ -90,6 +71,7 @@ function openPool(connectionString: string, limits: TimeLimits): Pool {
   return new Pool({
     connectionString,
     types: numbers,
+    pipeline: true,
     connectionTimeoutMillis: 10 * SECOND,
     keepAlive: true,
     keepAliveInitialDelayMillis: 10 * SECOND,
@@ -98,39 +80,61 @@ function openPool(connectionString: string, limits: TimeLimits): Pool {
   }).on('error', ignoreLoss);
 }
 
+const isPrepared = (statement: Statement): boolean =>
+  typeof statement !== 'string' && statement.name !== undefined;
+
+/** What Kysely borrows for one query. */
+type Lease = Pick<PostgresConnection, 'run' | 'release'>;
+
 export class PostgresEngine implements Engine {
   readonly name = 'postgres';
   readonly keyType = sql`text collate "C"`;
   readonly queries: Queries;
-  /** Has a pool of its own, so that writes that wait for a lock leave connections for reads. */
-  private readonly writes: Queries;
+  private readonly readPool: Pool;
+  /** Apart, so that writes that wait for a lock leave connections for reads. */
+  private readonly writePool: Pool;
+  private readonly sharedReads: SharedReads;
+  private readonly singleWrites: Queries;
   private readonly statementNames = new Map<string, string>();
 
   constructor(url: string, limits: TimeLimits) {
-    this.queries = this.queriesOn(openPool(url, limits));
-    this.writes = this.queriesOn(openPool(url, limits));
+    this.readPool = openPool(url, limits);
+    this.writePool = openPool(url, limits);
+    this.sharedReads = new SharedReads(this.readPool);
+    this.queries = this.queriesOn(() => this.leaseForReading());
+    this.singleWrites = this.queriesOn(() =>
+      PostgresConnection.borrow(this.writePool),
+    );
   }
 
-  transact<Result>(
+  async transact<Result>(
     work: Work<Result>,
-    locks: Locks = { exclusive: [] },
+    start: TransactionStart = { exclusive: [] },
   ): Promise<Result> {
-    return this.writes.connection().execute(async tx => {
-      const run = (text: string) => tx.executeQuery(CompiledQuery.raw(text));
-      try {
-        await run(beginWith(locks));
-        const result = await work(tx);
-        await run('commit');
-        return result;
-      } catch (error) {
-        await run('rollback');
-        throw error;
-      }
-    });
+    const connection = await PostgresConnection.borrow(this.writePool);
+    const begun = connection.run(beginWith(start));
+    // Work may throw before it has run a statement.
+    begun.catch(() => {});
+    // No statement gives a result unless the transaction has begun and holds its locks.
+    const run = (statement: Statement) =>
+      Promise.all([begun, connection.run(statement)]).then(
+        ([, result]) => result,
+      );
+    try {
+      if (!start.readsFirst) await begun;
+      const result = await work(this.queriesOn(() => ({ run, release() {} })));
+      await run('commit');
+      return result;
+    } catch (error) {
+      await connection.run('rollback');
+      throw error;
+    } finally {
+      connection.release();
+    }
   }
 
   runStatement<Result>(work: Work<Result>): Promise<Result> {
-    return work(this.writes);
+    return work(this.singleWrites);
   }
 
   keepPrepared(text: string): void {
@@ -144,39 +148,38 @@ export class PostgresEngine implements Engine {
   }
 
   async close(): Promise<void> {
-    await Promise.all([this.queries.destroy(), this.writes.destroy()]);
+    const open = [this.readPool, this.writePool].filter(pool => !pool.ending);
+    await Promise.all(open.map(pool => pool.end()));
   }
 
-  private queriesOn(pool: Pool): Queries {
-    return new Kysely<Tables>({
-      dialect: new PostgresDialect({
-        pool: { connect: () => this.borrow(pool), end: () => pool.end() },
-      }),
-    });
+  /** Prepared queries are the busy and quick ones, and share connections. Any other has one to itself. */
+  private leaseForReading(): Lease {
+    let own: PostgresConnection | undefined;
+    return {
+      run: async statement => {
+        if (!own && isPrepared(statement))
+          return this.sharedReads.run(statement);
+        own ??= await PostgresConnection.borrow(this.readPool);
+        return own.run(statement);
+      },
+      release: discard => own?.release(discard),
+    };
   }
 
   /** Kysely neither names statements nor tells a lost connection from a faulty query. */
-  private async borrow(pool: Pool): Promise<PostgresPoolClient> {
-    const client = await pool.connect().catch((cause: unknown) => {
-      throw new ApiError('unavailable', { cause });
+  private queriesOn(borrow: () => Lease | Promise<Lease>): Queries {
+    const connect = async (): Promise<PostgresPoolClient> => {
+      const lease = await borrow();
+      const query = (text: string, values: unknown[]) =>
+        lease.run({ name: this.statementNames.get(text), text, values });
+      return {
+        // The type's other overload is for cursors, which nothing here uses.
+        query: query as unknown as PostgresPoolClient['query'],
+        release: (discard?: boolean) => lease.release(discard),
+      };
+    };
+    return new Kysely<Tables>({
+      dialect: new PostgresDialect({ pool: { connect, end: async () => {} } }),
     });
-    let failure: ApiError | undefined;
-    const query = async (text: string, values: unknown[]) => {
-      // A rollback would wait for the silent connection again. Dropping the connection rolls back too.
-      if (failure) throw failure;
-      try {
-        const name = this.statementNames.get(text);
-        return await client.query({ name, text, values });
-      } catch (cause) {
-        if (!meansUnavailable(cause)) throw cause;
-        failure = new ApiError('unavailable', { cause });
-        throw failure;
-      }
-    };
-    return {
-      // The type's other overload is for cursors, which nothing here uses.
-      query: query as unknown as PostgresPoolClient['query'],
-      release: (discard?: boolean) => client.release(failure ?? discard),
-    };
   }
 }
