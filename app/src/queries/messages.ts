@@ -1,4 +1,4 @@
-import type { Page, StaffMessage } from '@care/contract';
+import { photoUrlOf, type Page, type StaffMessage } from '@care/contract';
 import { useIsFocused } from '@react-navigation/native';
 import {
   infiniteQueryOptions,
@@ -30,9 +30,12 @@ export interface ServerList<Item> extends ServerStatus {
 
 type LoadedPages = InfiniteData<Page<StaffMessage>, string | undefined>;
 
+const photoUrlsOf = (messages: StaffMessage[]): string[] =>
+  messages.flatMap(({ media }) => media.map(({ path }) => photoUrlOf(path)));
+
 /**
  * A wall or a queue, read again whenever its screen is shown and, with `poll`, every 30 s meanwhile.
- * Its first page is cached on the device under `name`.
+ * Its first page is cached on the device under `name`, with its thumbnails.
  */
 export function useMessageList(
   settingId: string,
@@ -40,7 +43,7 @@ export function useMessageList(
   fetchPage: (cursor?: string) => Promise<Page<StaffMessage>>,
   { poll = false } = {},
 ): ServerList<StaffMessage> {
-  const { lists } = useSession();
+  const { lists, photos } = useSession();
   const client = useQueryClient();
   const options = infiniteQueryOptions({
     queryKey: messageKeys.list(settingId, name),
@@ -55,7 +58,11 @@ export function useMessageList(
               pages: [{ items, next: null }],
               pageParams: [undefined],
             }),
-            writeCache: page => lists.write(settingId, name, page.items),
+            writeCache: ({ items }) =>
+              Promise.all([
+                lists.write(settingId, name, items),
+                photos.keepThumbnails(settingId, photoUrlsOf(items)),
+              ]),
           })
         : fetchPage(context.pageParam),
   });
