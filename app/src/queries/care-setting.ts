@@ -5,7 +5,7 @@ import { fetchWithCache, serverData, type ServerData } from './server-data';
 
 const CACHE_NAME = 'profile';
 
-export const careSettingKeys = {
+const careSettingKeys = {
   profile: (settingId: string) => ['care-setting', settingId] as const,
 };
 

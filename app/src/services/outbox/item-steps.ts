@@ -12,7 +12,7 @@ const Format1Addressee = v.nullable(
 );
 
 /** Format 1 called the recipient `addressee`. */
-export function recipientFromFormat1(addressee: unknown) {
+function recipientFromFormat1(addressee: unknown) {
   const stored = v.parse(Format1Addressee, addressee);
   if (!stored) return null;
   const { residentId: id, ...rest } = stored;
