@@ -34,6 +34,7 @@ export function ModerationBar({
       />
       <ActionButton
         {...state}
+        guarded
         look="softDanger"
         label={t(`review.${refusal}`)}
         busy={running === refusal}
