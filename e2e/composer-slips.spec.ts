@@ -80,41 +80,17 @@ test('the second tap of a double tap neither publishes nor removes another photo
   phoneOf,
 }) => {
   const phone = await phoneOf(STAFF.admin);
-  /** Clicks the control, and at once whatever is then called `next`, as a finger would. */
-  async function tapThen(label: string, next: string) {
-    const second = phone.page.evaluate(async next => {
-      const find = () =>
-        [...document.querySelectorAll('button')].find(
-          button =>
-            !button.disabled &&
-            (button.ariaLabel ?? button.textContent) === next,
-        );
-      await new Promise(resolve =>
-        addEventListener('click', resolve, { once: true, capture: true }),
-      );
-      do await new Promise(requestAnimationFrame);
-      while (!find());
-      window.usesFingers = true;
-      find().dispatchEvent(
-        new MouseEvent('click', { bubbles: true, detail: 1 }),
-      );
-      window.usesFingers = false;
-    }, next);
-    await phone.go(label);
-    await second;
-  }
-
   await phone.write('Half a thought', {
     to: 'Anna Sample',
     photos: await plainPhotos('red', 'green', 'blue'),
   });
   await expect(phone.sendButton).toBeEnabled();
   await phone.back();
-  await tapThen('Anna Sample', 'Publish');
-  await tapThen('Remove photo 1', 'Remove photo 1');
+  await phone.tapThenAtOnce('Anna Sample', 'Publish');
+  await phone.tapThenAtOnce('Remove photo 1', 'Remove photo 1');
   await expect(phone.page.getByLabel(/^Remove photo/)).toHaveCount(2);
   await phone.tap('Collage');
-  await tapThen('Use collage', 'Publish');
+  await phone.tapThenAtOnce('Use collage', 'Publish');
   await phone.tap('Edit collage');
   expect(
     await (await home.api(STAFF.admin)).readAll('/messages?view=mine'),

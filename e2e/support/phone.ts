@@ -140,6 +140,23 @@ export class Phone {
     for (const label of labels) await this.entry(label).click();
   }
 
+  /** Clicks a control and then, as a finger would, the one whose name starts with `next` as soon as that is there. */
+  async tapThenAtOnce(label: string, next: string): Promise<void> {
+    const second = this.page.evaluate(`(async () => {
+      const find = () => [...document.querySelectorAll('button')].find(button =>
+        !button.disabled && button.checkVisibility() &&
+        (button.ariaLabel ?? button.textContent).startsWith(${JSON.stringify(next)}));
+      await new Promise(resolve => addEventListener('click', resolve, { once: true, capture: true }));
+      do await new Promise(requestAnimationFrame);
+      while (!find());
+      window.usesFingers = true;
+      find().dispatchEvent(new MouseEvent('click', { bubbles: true, detail: 1 }));
+      window.usesFingers = false;
+    })()`);
+    await this.go(label);
+    await second;
+  }
+
   async back(times = 1): Promise<void> {
     for (let step = 0; step < times; step++) await this.tap('Back');
   }

@@ -6,7 +6,6 @@ import { describeFailure } from '../i18n';
 import { useShowCurrent } from '../queries/messages';
 import { failureCode } from '../services/failure';
 import type { Draft } from '../services/outbox/draft';
-import type { OutboxItem } from '../services/outbox/item';
 import { targetFor } from '../services/recipients';
 import { hideToast, showToast } from '../stores/overlays';
 import type { ComposerRoutes, Copying } from '../types/composer-routes';
@@ -14,6 +13,12 @@ import { useChosenMembership, useSession } from './useSignedIn';
 
 /** The second tap of a double tap gets the draft that the first has opened. */
 const shownDrafts = new WeakSet<Draft>();
+
+interface CopyOptions {
+  withPhotos: boolean;
+  /** Asked once the copy is made. If not, it is dropped. */
+  isWanted(): boolean;
+}
 
 /** Every way into the composer. Each says in a toast why it failed, and never throws. */
 export function useOpenComposer() {
@@ -50,42 +55,57 @@ export function useOpenComposer() {
       }
     }
 
-    async function correct(shown: StaffMessage): Promise<void> {
+    async function correct(
+      shown: StaffMessage,
+      onChange: (current: StaffMessage) => void,
+    ): Promise<void> {
       if (shown.status !== 'pending_review')
         return show(await drafts.correctSent(shown, settingName));
       const { outcome, message } = await moderation.withdraw(shown);
+      onChange(message);
       void showCurrent(message);
       if (message.status === 'published')
-        return void showToast(t('composer.alreadyPublished'), 'bad');
-      const justWithdrawn = outcome === 'done';
-      show(await drafts.correctSent(message, settingName, { justWithdrawn }));
-      if (justWithdrawn) showToast(t('composer.withdrawn'), 'waiting');
+        return showToast(t('composer.alreadyPublished'), 'bad');
+      if (outcome !== 'done')
+        return show(await drafts.correctSent(message, settingName));
+      try {
+        show(
+          await drafts.correctSent(message, settingName, {
+            justWithdrawn: true,
+          }),
+        );
+        showToast(t('composer.withdrawn'), 'waiting');
+      } catch (error) {
+        const reason = describeFailure(error);
+        showToast(t('composer.withdrawnNotOpened', { reason }), 'bad');
+      }
     }
 
     return {
       /** To a resident's family or, without one, to all. */
       write: (resident?: Resident) =>
         show(drafts.open(targetFor(setting, resident))),
-      openDraft: edit,
-      editQueued: ({ id }: OutboxItem) => edit(id),
-      /** A message that awaits review is withdrawn first. */
-      editAndResend: (original: StaffMessage | OutboxItem) =>
-        'version' in original
-          ? correct(original).catch(sayWhy)
-          : edit(original.id),
+      /** A draft, or a queued or refused message, by its id in the outbox. */
+      edit,
+      /** A message that awaits review is withdrawn first. `onChange` gets what became of it. */
+      editAndResend: (...call: Parameters<typeof correct>) =>
+        correct(...call).catch(sayWhy),
       sendToAnotherFamily: (message: StaffMessage) =>
         navigation.navigate('RecipientPicker', { message, sentTo: [] }),
 
       async writeCopy(
         copying: Copying,
         resident: Resident,
-        { withPhotos }: { withPhotos: boolean },
+        { withPhotos, isWanted }: CopyOptions,
       ): Promise<void> {
         const { message } = copying;
         const source = withPhotos ? message : { ...message, media: [] };
         await drafts
           .copyTo(source, targetFor(setting, resident))
-          .then(copy => show(copy, copying), sayWhy);
+          .then(
+            copy => (isWanted() ? show(copy, copying) : copy.leave()),
+            sayWhy,
+          );
       },
     };
   }, [moderation, navigation, outbox, settingId, settingName, showCurrent]);

@@ -9,6 +9,7 @@ import { useEffect, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { browserHistory } from '../services/device/page';
 import { reloadIfPickerIsStuck } from '../services/device/photo-picker';
+import { dismissDialogIf } from '../stores/overlays';
 import { colors } from '../theme';
 import { useNewRelease } from './useNewRelease';
 
@@ -23,6 +24,10 @@ const NAVIGATION_THEME = {
 
 /** Every screen draws its own title bar. */
 export const NO_HEADER = { headerShown: false };
+
+/** A browser's Back button changes the screen even while a question is open. */
+const dismissScreensQuestion = () =>
+  dismissDialogIf(question => !question.outlastsScreen);
 
 interface NavigatorContainerProps extends PropsWithChildren {
   initialState?: InitialState;
@@ -43,6 +48,7 @@ export function NavigatorContainer({
       theme={NAVIGATION_THEME}
       linking={browserHistory}
       initialState={initialState}
+      onStateChange={dismissScreensQuestion}
       documentTitle={{ formatter: () => t('appName') }}
     >
       {children}

@@ -3,21 +3,29 @@ import i18next from 'i18next';
 import { describeFailure } from '../i18n';
 import type { Outbox, PublishResult } from '../services/outbox';
 import type { OutboxItem } from '../services/outbox/item';
-import { confirm, showToast } from './overlays';
+import type { Question } from '../types/overlays';
+import { confirm, dismissDialogIf, showToast } from './overlays';
 
-/** For a message that an earlier one holds back. */
+/** For a message that an earlier one holds back. The question goes once that is no longer so. */
 export async function offerToSendFirst(
   outbox: Outbox,
   id: string,
 ): Promise<void> {
   const { t } = i18next;
-  const agreed = await confirm({
+  const question: Question = {
     title: t('outbox.sendFirstQuestion'),
     body: t('outbox.sendFirstBody'),
     action: t('outbox.sendFirst'),
     decline: t('outbox.keepOrder'),
     harmless: true,
+    // The composer closes while it is asked.
+    outlastsScreen: true,
+  };
+  const stopWatching = outbox.onChange(() => {
+    if (!outbox.view().heldBackIds.has(id))
+      dismissDialogIf(shown => shown === question);
   });
+  const agreed = await confirm(question).finally(stopWatching);
   if (agreed)
     outbox
       .sendFirst(id)

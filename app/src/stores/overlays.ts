@@ -1,5 +1,5 @@
 import { create } from 'zustand';
-import type { Question, ToastNote } from '../types/overlays';
+import type { Answer, Question, ToastNote } from '../types/overlays';
 import type { Tone } from '../theme';
 
 interface OverlayState {
@@ -7,7 +7,7 @@ interface OverlayState {
   toasts: ToastNote[];
   /** The slots that screens offer for toasts. The last one shows them. */
   toastSlots: string[];
-  dialog: { question: Question; answer(value: string | null): void } | null;
+  dialog: { question: Question; answer(value: Answer): void } | null;
 }
 
 export const useOverlayStore = create<OverlayState>(() => ({
@@ -35,11 +35,10 @@ export function hideToast(text?: string): void {
   if (rest.length < toasts.length) useOverlayStore.setState({ toasts: rest });
 }
 
-/** Resolves to what was typed (empty without a field) if the user agrees, else to null. */
-export function ask(question: Question): Promise<string | null> {
+function open(question: Question): Promise<Answer> {
   dismissDialog();
   return new Promise(resolve => {
-    const answer = (value: string | null) => {
+    const answer = (value: Answer) => {
       useOverlayStore.setState({ dialog: null });
       resolve(value);
     };
@@ -47,9 +46,24 @@ export function ask(question: Question): Promise<string | null> {
   });
 }
 
+/** Resolves to what was typed if the user agrees, else to null. */
+export async function ask(question: Question): Promise<string | null> {
+  const answer = await open(question);
+  return typeof answer === 'object' ? answer.typed : null;
+}
+
 export const confirm = async (question: Question): Promise<boolean> =>
   (await ask(question)) !== null;
 
-export function dismissDialog(): void {
-  useOverlayStore.getState().dialog?.answer(null);
+/** For a question whose two buttons both go on. Null means that the user pressed neither. */
+export async function askYesOrNo(question: Question): Promise<boolean | null> {
+  const answer = await open(question);
+  return answer === 'dismissed' ? null : answer !== 'declined';
 }
+
+export function dismissDialogIf(test: (question: Question) => boolean): void {
+  const { dialog } = useOverlayStore.getState();
+  if (dialog && test(dialog.question)) dialog.answer('dismissed');
+}
+
+export const dismissDialog = (): void => dismissDialogIf(() => true);

@@ -16,4 +16,9 @@ export interface Question {
   /** Agreeing destroys nothing. */
   harmless?: boolean;
   field?: { label: string; initial: string; maxCharacters: number };
+  /** It stays when the screen beneath it changes. */
+  outlastsScreen?: boolean;
 }
+
+/** `dismissed`: closed without either button, as by Back or Escape. `typed` is empty without a field. */
+export type Answer = { typed: string } | 'declined' | 'dismissed';

@@ -5,7 +5,7 @@ import { KeyboardAvoidingView, Modal, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCoversControls } from '../../hooks/useTapGuard';
 import { colors, sizes } from '../../theme';
-import type { Question } from '../../types/overlays';
+import type { Answer, Question } from '../../types/overlays';
 import { ActionButton } from '../basics/ActionButton';
 import { ButtonRow } from '../basics/ButtonRow';
 import { LabelledField } from '../basics/LabelledField';
@@ -15,7 +15,7 @@ import { Scroller } from '../layout/Scroller';
 
 interface QuestionDialogProps {
   question: Question;
-  answer(value: string | null): void;
+  answer(value: Answer): void;
 }
 
 export function QuestionDialog({ question, answer }: QuestionDialogProps) {
@@ -27,7 +27,11 @@ export function QuestionDialog({ question, answer }: QuestionDialogProps) {
   useCoversControls();
 
   return (
-    <Modal transparent aria-label={title} onRequestClose={() => answer(null)}>
+    <Modal
+      transparent
+      aria-label={title}
+      onRequestClose={() => answer('dismissed')}
+    >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <Scroller
           tabIndex={-1}
@@ -60,7 +64,7 @@ export function QuestionDialog({ question, answer }: QuestionDialogProps) {
                 guarded
                 look="soft"
                 label={decline ?? t('common.cancel')}
-                onPress={() => answer(null)}
+                onPress={() => answer('declined')}
               />
               <ActionButton
                 grow
@@ -68,7 +72,7 @@ export function QuestionDialog({ question, answer }: QuestionDialogProps) {
                 look={harmless ? 'filled' : 'danger'}
                 label={action}
                 disabled={excess > 0}
-                onPress={() => answer(typed)}
+                onPress={() => answer({ typed })}
               />
             </ButtonRow>
           </Panel>

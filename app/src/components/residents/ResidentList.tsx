@@ -22,6 +22,7 @@ interface ResidentListProps extends Pick<
   shown: Found<RosterResident>[];
   /** Given when a recipient is being chosen: the families for which there is a draft. */
   draftFamilyIds?: readonly (string | null)[];
+  guarded?: boolean;
   onPress(resident: RosterResident): unknown;
 }
 
@@ -30,6 +31,7 @@ export function ResidentList({
   roster,
   shown,
   draftFamilyIds,
+  guarded,
   onPress,
   ...rest
 }: ResidentListProps) {
@@ -61,6 +63,7 @@ export function ResidentList({
             hasDraft={!!familyId && !!draftFamilyIds?.includes(familyId)}
             hasQueued={!!familyId && queuedFamilyIds.has(familyId)}
             now={now}
+            guarded={guarded}
             onPress={onPress}
           />
         );

@@ -20,6 +20,7 @@ interface ResidentRowProps extends Partial<SearchMatch> {
   hasDraft: boolean;
   hasQueued: boolean;
   now: number;
+  guarded?: boolean;
   onPress(resident: RosterResident): unknown;
 }
 
@@ -33,6 +34,7 @@ export const ResidentRow = memo(function ResidentRow({
   text = '',
   near,
   now,
+  guarded,
   onPress,
 }: ResidentRowProps) {
   const { t } = useTranslation();
@@ -67,6 +69,7 @@ export const ResidentRow = memo(function ResidentRow({
         [name, ...facts, ...warnings, ...notes, ...news],
         ', ',
       )}
+      guarded={guarded}
       disabled={blocked}
       onPress={() => onPress(resident)}
       style={[panelStyles.panel, styles.row]}

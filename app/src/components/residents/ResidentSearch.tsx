@@ -28,6 +28,8 @@ interface ResidentSearchProps extends PropsWithChildren {
   onStatusChange?(status: ResidentStatus): void;
   /** Given when a recipient is being chosen: the families for which there is a draft. */
   draftFamilyIds?: readonly (string | null)[];
+  /** Makes each row a guarded control. */
+  guarded?: boolean;
   onPress(resident: Resident): unknown;
 }
 
@@ -43,6 +45,7 @@ function Matches({
   status,
   onStatusChange,
   draftFamilyIds,
+  guarded,
   onPress,
   children,
 }: ResidentSearchProps & { roster: ServerData<RosterResident[]> }) {
@@ -143,6 +146,7 @@ function Matches({
         roster={roster}
         shown={shown}
         draftFamilyIds={draftFamilyIds}
+        guarded={guarded}
         onPress={onPress}
         header={header}
         footer={footer}

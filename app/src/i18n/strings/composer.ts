@@ -85,6 +85,8 @@ export const en = {
     writeAgain: 'Write again',
     done: 'Done',
     withdrawn: 'Withdrawn. Submit it again when you are ready.',
+    withdrawnNotOpened:
+      'Withdrawn, but not opened. Tap Edit and resend again. {{reason}}',
     alreadyPublished:
       'It has been published meanwhile. Only an administrator can change it now.',
     alreadySent: 'It was sent before it could be opened. See My messages.',
@@ -206,6 +208,8 @@ export const de: Translation<typeof en> = {
     writeAgain: 'Noch einmal',
     done: 'Fertig',
     withdrawn: 'Zurückgezogen. Senden Sie sie erneut, wenn sie fertig ist.',
+    withdrawnNotOpened:
+      'Zurückgezogen, aber nicht geöffnet. Bitte versuchen Sie es noch einmal. {{reason}}',
     alreadyPublished:
       'Sie wurde inzwischen veröffentlicht. Nur ein Admin kann sie jetzt ändern.',
     alreadySent:

@@ -1,10 +1,11 @@
 import { shownName, type Recipient } from '@care/contract';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../components/basics/ActionButton';
 import { useSubmission } from '../../hooks/useSubmission';
 import type { Draft } from '../../services/outbox/draft';
 import { familyOf } from '../../services/recipients';
-import { confirm } from '../../stores/overlays';
+import { confirm, dismissDialog } from '../../stores/overlays';
 import { takePhotosAlong } from '../RecipientPicker/photo-question';
 import { RecipientList } from '../RecipientPicker/RecipientList';
 
@@ -25,6 +26,8 @@ export function ChangeRecipient({
   const { t } = useTranslation();
   const { settingId, settingName: setting } = draft.item;
   const { submit } = useSubmission();
+  // A browser's Back button closes this view even while it asks a question.
+  useEffect(() => dismissDialog, []);
 
   const agreesToWiden = (family: Recipient) =>
     confirm({
@@ -38,7 +41,9 @@ export function ChangeRecipient({
     if (recipient?.familyId === from?.familyId) return onDone();
     if (from && !recipient && !(await agreesToWiden(from))) return;
     const hasPhotos = draft.item.content.photos.length > 0;
-    if (hasPhotos && !(await takePhotosAlong(from))) onLeavePhotos();
+    const keepsPhotos = !hasPhotos || (await takePhotosAlong(from));
+    if (keepsPhotos === null) return;
+    if (!keepsPhotos) onLeavePhotos();
     void draft.changeRecipient(recipient);
     onDone();
   }
@@ -47,6 +52,7 @@ export function ChangeRecipient({
     <RecipientList
       title={t('composer.changeRecipient')}
       settingId={settingId}
+      guarded
       onChoose={resident => void submit(() => moveTo(familyOf(resident)))}
     >
       {from && (

@@ -88,10 +88,14 @@ function DraftComposer({
     });
 
   async function discard() {
+    // Whoever edits a queued message must not take this for discarding their changes.
+    const isWholeMessage = isEditOfQueued(item);
     const question = {
-      title: t('composer.discardQuestion'),
+      title: t(
+        isWholeMessage ? 'outbox.deleteQuestion' : 'composer.discardQuestion',
+      ),
       body: deletionWarning(item) ?? t('composer.discardBody'),
-      action: t('common.discard'),
+      action: t(isWholeMessage ? 'common.delete' : 'common.discard'),
       decline: t('composer.keepEditing'),
     };
     if (await confirm(question))

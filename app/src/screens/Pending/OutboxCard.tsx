@@ -119,7 +119,7 @@ export const OutboxCard = memo(function OutboxCard({
           grow
           look="soft"
           label={t(isRefused ? 'outbox.resend' : 'common.edit')}
-          onPress={() => actions.edit(item)}
+          onPress={() => actions.edit(id)}
         />
         {item.status === 'queued' && (
           <ActionButton

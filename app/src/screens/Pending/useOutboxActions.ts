@@ -3,7 +3,6 @@ import { useMemo } from 'react';
 import { useOpenComposer } from '../../hooks/useOpenComposer';
 import { useSession } from '../../hooks/useSignedIn';
 import { describeFailure } from '../../i18n';
-import { isDraft, type OutboxItem } from '../../services/outbox/item';
 import {
   deletionWarning,
   offerToSendFirst,
@@ -64,15 +63,8 @@ export function useOutboxActions() {
         await outbox.retry(id, { onMobileData }).catch(showFailure);
     }
 
-    function edit(item: OutboxItem): Promise<void> {
-      if (isDraft(item)) return composer.openDraft(item.id);
-      return item.status === 'queued'
-        ? composer.editQueued(item)
-        : composer.editAndResend(item);
-    }
-
     const sendFirst = (id: string) => offerToSendFirst(outbox, id);
 
-    return { remove, retry, edit, sendFirst };
+    return { remove, retry, edit: composer.edit, sendFirst };
   }, [composer, outbox]);
 }

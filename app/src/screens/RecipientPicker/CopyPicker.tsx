@@ -1,11 +1,11 @@
 import { shownName, type Resident } from '@care/contract';
 import { useNavigation } from '@react-navigation/native';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/basics/AppText';
 import { RoundButton } from '../../components/basics/RoundButton';
 import { Spinner } from '../../components/basics/Spinner';
 import { useOpenComposer } from '../../hooks/useOpenComposer';
-import { useSubmission } from '../../hooks/useSubmission';
 import type { StaffNavigation } from '../../navigation/routes';
 import { confirm } from '../../stores/overlays';
 import type { Copying } from '../../types/composer-routes';
@@ -24,9 +24,12 @@ export function CopyPicker({ copying }: CopyPickerProps) {
   const navigation = useNavigation<StaffNavigation>();
   const { writeCopy } = useOpenComposer();
   const about = useCurrentRecipient(message.settingId, message.recipient);
-  const { busy, submit } = useSubmission();
+  // Fetching the photos takes a while on a weak link. Of the choices made meanwhile, the last one counts.
+  const lastChoice = useRef('');
+  const [underWay, setUnderWay] = useState(0);
 
   async function choose(resident: Resident): Promise<void> {
+    lastChoice.current = '';
     const hasIt = [message.recipient, ...sentTo].some(
       recipient => recipient?.id === resident.id,
     );
@@ -42,7 +45,13 @@ export function CopyPicker({ copying }: CopyPickerProps) {
       resident.photoConsent !== 'none' &&
       (resident.id === about.recipient?.id ||
         (await takePhotosAlong(about.recipient)));
-    await writeCopy(copying, resident, { withPhotos });
+    if (withPhotos === null) return;
+
+    const choice = (lastChoice.current = `${resident.id} ${withPhotos}`);
+    const isWanted = () => lastChoice.current === choice;
+    setUnderWay(count => count + 1);
+    await writeCopy(copying, resident, { withPhotos, isWanted });
+    setUnderWay(count => count - 1);
   }
 
   const latest = sentTo.at(-1);
@@ -57,9 +66,10 @@ export function CopyPicker({ copying }: CopyPickerProps) {
   return (
     <RecipientList
       title={t('composer.anotherFamily')}
-      titleActions={busy ? <Spinner /> : done}
+      titleActions={underWay > 0 ? <Spinner /> : done}
       settingId={message.settingId}
-      onChoose={resident => void submit(() => choose(resident))}
+      guarded
+      onChoose={resident => void choose(resident)}
     >
       {latest && (
         <AppText face="detail">

@@ -8,6 +8,8 @@ interface RecipientListProps extends PropsWithChildren {
   title: string;
   titleActions?: ReactNode;
   settingId: string;
+  /** For a choice that puts a finished text under a family's name, where the second tap of a double tap must not choose. */
+  guarded?: boolean;
   onChoose(resident: Resident): void;
 }
 
@@ -16,6 +18,7 @@ export function RecipientList({
   title,
   titleActions,
   settingId,
+  guarded,
   onChoose,
   children,
 }: RecipientListProps) {
@@ -24,6 +27,7 @@ export function RecipientList({
       <ResidentSearch
         settingId={settingId}
         status="active"
+        guarded={guarded}
         draftFamilyIds={useDraftFamilyIds(settingId)}
         onPress={onChoose}
       >

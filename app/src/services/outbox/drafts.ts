@@ -98,7 +98,7 @@ export class Drafts {
 
   /** A new draft with a sent message's text and photos. Left unchanged, it goes again. */
   copyTo(message: StaffMessage, target: DraftTarget): Promise<Draft> {
-    const key = `copy of ${message.id} to ${recipientKey(target)}`;
+    const key = `copy of ${message.id} with ${message.media.length} photos to ${recipientKey(target)}`;
     return this.once(key, async () => {
       const item = await this.storeCopy(message, this.blank(target));
       return this.use(item, { kind: 'copied', item });

@@ -26,7 +26,7 @@ export function AuthorActions({ message, onChange }: AuthorActionsProps) {
 
   async function resend() {
     setOpening(true);
-    await composer.editAndResend(message);
+    await composer.editAndResend(message, onChange);
     setOpening(false);
   }
 
