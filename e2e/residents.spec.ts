@@ -214,7 +214,7 @@ test('photo consent shows in the profile and the picker, and the composer says w
   );
   await phone.go('Anna Sample');
   await phone.pick('Gallery', await plainPhotos('red'));
-  await phone.tap('Not in photos: Bert Sample');
+  await phone.tap('Keep out of photos: Bert Sample');
   await expect(phone.text('Room 10 · No photos')).toBeVisible();
 });
 

@@ -52,7 +52,7 @@ export const en = {
     all: 'May be shown to all families',
     family_only: 'Photos for own family only',
     none: 'No photos',
-    keepOut: 'Not in photos: {{names}}',
+    keepOut: 'Keep out of photos: {{names}}',
     unknown: 'Photo consent could not be checked.',
   },
   profile: {
@@ -127,7 +127,7 @@ export const de: Translation<typeof en> = {
     all: 'Dürfen alle Familien sehen',
     family_only: 'Fotos nur für die eigene Familie',
     none: 'Keine Fotos',
-    keepOut: 'Nicht auf Fotos: {{names}}',
+    keepOut: 'Nicht auf Fotos zeigen: {{names}}',
     unknown: 'Wer auf Fotos sein darf, ließ sich nicht prüfen.',
   },
   profile: {

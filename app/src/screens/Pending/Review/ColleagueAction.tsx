@@ -72,6 +72,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
+    alignContent: 'center',
     justifyContent: 'flex-end',
     borderRadius: radii.input,
     backgroundColor: tones.waiting.background,
