@@ -1,3 +1,5 @@
+// Every screen needs the translations, but none imports them.
+import './src/i18n';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';

@@ -15,4 +15,12 @@ config.resolver.resolveRequest = (context, name, platform) => {
   return context.resolveRequest(context, wanted, platform);
 };
 
+// A browser has no precompiled bytecode, so it runs a module only when that is first used.
+config.transformer.getTransformOptions = async (_entries, { platform }) => ({
+  transform: {
+    experimentalImportSupport: true,
+    inlineRequires: platform === 'web',
+  },
+});
+
 module.exports = config;

@@ -1,6 +1,6 @@
-import { getLocales } from 'expo-localization';
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
+import { deviceLanguages } from '../services/device/languages';
 import { markPageLanguage } from '../services/device/page';
 import { Failure } from '../services/failure';
 import { de, en } from './strings';
@@ -13,9 +13,7 @@ const isLanguage = (code?: string | null): code is Language =>
   !!code && Object.keys(LANGUAGE_NAMES).includes(code);
 
 const deviceLanguage = (): Language =>
-  getLocales()
-    .map(locale => locale.languageCode)
-    .find(isLanguage) ?? 'en';
+  deviceLanguages().find(isLanguage) ?? 'en';
 
 i18next.on('languageChanged', markPageLanguage);
 void i18next.use(initReactI18next).init({

@@ -63,30 +63,40 @@ function StaffScreens({
     return resumed && { index: 1, routes: [first, resumed] };
   });
 
+  // With `getComponent`, a browser runs a screen's code only once it is opened.
   return (
     <NavigatorContainer initialState={initialState}>
       <Navigator screenOptions={NO_HEADER} screenListeners={listeners}>
         {membership && (
           <Group>
             <Screen name="Dashboard" component={Dashboard} />
-            <Screen name="RecipientPicker" component={RecipientPicker} />
-            <Screen name="Wall" component={Wall} />
-            <Screen name="Residents" component={Residents} />
-            <Screen name="NoNews" component={NoNews} />
-            <Screen name="ResidentProfile" component={ResidentProfile} />
+            <Screen
+              name="RecipientPicker"
+              getComponent={() => RecipientPicker}
+            />
+            <Screen name="Wall" getComponent={() => Wall} />
+            <Screen name="Residents" getComponent={() => Residents} />
+            <Screen name="NoNews" getComponent={() => NoNews} />
+            <Screen
+              name="ResidentProfile"
+              getComponent={() => ResidentProfile}
+            />
           </Group>
         )}
         {membership && can(membership.role, 'view_community_profile') && (
-          <Screen name="CommunityProfile" component={CommunityProfile} />
+          <Screen
+            name="CommunityProfile"
+            getComponent={() => CommunityProfile}
+          />
         )}
         {/* These need no active setting: what the user has written stays reachable without one. */}
-        <Screen name="SettingPicker" component={SettingPicker} />
-        <Screen name="Pending" component={PendingTabs} />
+        <Screen name="SettingPicker" getComponent={() => SettingPicker} />
+        <Screen name="Pending" getComponent={() => PendingTabs} />
         <Group screenOptions={WRITING}>
-          <Screen name="Composer" component={Composer} />
-          <Screen name="EditMessage" component={EditMessage} />
+          <Screen name="Composer" getComponent={() => Composer} />
+          <Screen name="EditMessage" getComponent={() => EditMessage} />
         </Group>
-        <Screen name="Preferences" component={Preferences} />
+        <Screen name="Preferences" getComponent={() => Preferences} />
       </Navigator>
     </NavigatorContainer>
   );

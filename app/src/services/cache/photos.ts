@@ -3,7 +3,7 @@ import { tolerate } from '../../utils/log';
 import { SerialQueue } from '../../utils/serial-queue';
 import type { StaffApi } from '../api';
 import type { Device, PhotoFolder } from '../device/ports';
-import { Failure, failureCode, isRefusal } from '../failure';
+import { Failure, failureCode } from '../failure';
 import { safeName } from '../storage-layout';
 
 const BYTES_PER_SETTING = 60 * 1024 * 1024;
@@ -56,7 +56,7 @@ export class PhotoCache {
     return held.filter(Boolean).at(-1) ?? null;
   }
 
-  /** Fetches thumbnails for use offline, behind whatever a screen is loading. It stops once the server cannot be reached. */
+  /** Fetches thumbnails for use offline, behind whatever a screen is loading. It stops at any failure but a missing photo. */
   async keepThumbnails(settingId: string, photoUrls: string[]): Promise<void> {
     for (const photoUrl of photoUrls) {
       try {
@@ -64,7 +64,7 @@ export class PhotoCache {
           this.uri(settingId, photoUrl, 'thumb'),
         );
       } catch (error) {
-        if (!isRefusal(failureCode(error))) return;
+        if (failureCode(error) !== 'not_found') return;
       }
     }
   }
