@@ -315,6 +315,20 @@ describe('photos that the server no longer has', () => {
     expect(await home.messages()).toMatchObject([{ widths: [10, 11] }]);
   });
 
+  test('and a change made meanwhile still goes under a new id', async () => {
+    const phone = await StaffPhone.of(home, 'ada', 'none');
+    const { id } = await phone.post({ photos: [10] });
+    phone.hold('POST /messages');
+    await phone.join('wifi');
+    await home.server.forgetUnusedUploads();
+    phone.network.spoilNext('POST /media', 'lost request');
+    await phone.steps.letGo();
+
+    const draft = await phone.outbox.drafts.edit(id);
+    await draft.setText('Coffee');
+    expect(draft.item.messageId).not.toBe(id);
+  });
+
   test('but only once, and then the message is kept with the reason', async () => {
     const phone = await StaffPhone.of(home, 'ada', 'none');
     await phone.post({ photos: [10] });

@@ -72,7 +72,6 @@ export async function deliver(
     if (failureCode(error) !== 'media_missing') throw error;
     const reset = await store(item, parts, ({ content }) => ({
       content: withoutUploads(content),
-      mayHaveArrived: item.mayHaveArrived,
     }));
     return uploadAndSubmit(reset, parts);
   }
