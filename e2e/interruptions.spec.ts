@@ -23,8 +23,6 @@ async function openCopyPicker(phone: Phone) {
   await phone.tap('Send to another family');
 }
 
-
-
 test('the second tap of a double tap chooses no family for a finished text', async ({
   home,
   phoneOf,

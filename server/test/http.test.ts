@@ -187,9 +187,7 @@ describe('the log', () => {
     const failure = Object.assign(new Error('Broken index'), {
       detail: 'hidden-row',
     });
-    jest
-      .spyOn(home.standIn.database, 'write')
-      .mockRejectedValue(failure);
+    jest.spyOn(home.standIn.database, 'write').mockRejectedValue(failure);
     const reply = await home.regular.post('/messages', home.regular.draft());
     expect(reply).toMatchObject(refused('internal'));
     expect(reply.body.message).not.toContain('Broken');
