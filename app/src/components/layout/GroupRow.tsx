@@ -4,7 +4,7 @@ import type { IconName } from '../../theme/icons';
 import { AppIcon } from '../basics/AppIcon';
 import { Tappable } from '../basics/Tappable';
 import { AppText } from '../basics/AppText';
-import { AvatarLine } from '../residents/AvatarLine';
+import { AvatarLine } from './AvatarLine';
 
 interface GroupRowProps {
   icon: IconName;

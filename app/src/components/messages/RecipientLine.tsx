@@ -9,7 +9,7 @@ import { AppText } from '../basics/AppText';
 import { Pill } from '../basics/Pill';
 import { Tappable } from '../basics/Tappable';
 import { ProfileAvatar } from '../photos/ProfileAvatar';
-import { AvatarLine } from '../residents/AvatarLine';
+import { AvatarLine } from '../layout/AvatarLine';
 import { RELATIVES_IN_FULL, shortList } from '../residents/resident-texts';
 import { ResidentAvatar } from '../residents/ResidentAvatar';
 

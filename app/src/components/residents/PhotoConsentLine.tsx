@@ -14,7 +14,7 @@ import { AppIcon } from '../basics/AppIcon';
 import { AppText } from '../basics/AppText';
 import { Notice } from '../basics/Notice';
 import { Tappable } from '../basics/Tappable';
-import { AvatarLine } from './AvatarLine';
+import { AvatarLine } from '../layout/AvatarLine';
 import { shortList } from './resident-texts';
 import { ResidentAvatar } from './ResidentAvatar';
 

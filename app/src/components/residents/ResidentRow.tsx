@@ -7,7 +7,7 @@ import { colors, tones } from '../../theme';
 import { AppText } from '../basics/AppText';
 import { panelStyles } from '../basics/Panel';
 import { Tappable } from '../basics/Tappable';
-import { AvatarLine } from './AvatarLine';
+import { AvatarLine } from '../layout/AvatarLine';
 import { lastMessageText, shortList } from './resident-texts';
 import { ResidentAvatar } from './ResidentAvatar';
 

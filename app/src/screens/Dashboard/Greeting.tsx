@@ -1,16 +1,17 @@
 import type { Membership } from '@care/contract';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { AppIcon } from '../../components/basics/AppIcon';
 import { panelStyles } from '../../components/basics/Panel';
 import { RoundButton } from '../../components/basics/RoundButton';
 import { Tappable } from '../../components/basics/Tappable';
 import { AppText } from '../../components/basics/AppText';
 import { ProfileAvatar } from '../../components/photos/ProfileAvatar';
-import { AvatarLine } from '../../components/residents/AvatarLine';
+import { AvatarLine } from '../../components/layout/AvatarLine';
+import { NameRow } from '../../components/layout/NameRow';
 import { useLeaving } from '../../hooks/useLeaving';
 import { useAccountStore } from '../../stores/account';
-import { colors, sizes, textLength } from '../../theme';
+import { colors, sizes } from '../../theme';
 
 interface GreetingProps {
   name: string;
@@ -33,12 +34,17 @@ export function Greeting({
   const { settingName, role } = membership;
   return (
     <>
-      <View style={styles.header}>
+      <NameRow
+        button={
+          <RoundButton
+            icon="cog-outline"
+            label={t('preferences.title')}
+            onPress={onPreferences}
+          />
+        }
+      >
         {/* The avatar is not part of the button: other screens have Back in its place. */}
-        <AvatarLine
-          avatar={<ProfileAvatar name={name} size={50} />}
-          style={styles.person}
-        >
+        <AvatarLine avatar={<ProfileAvatar name={name} size={50} />}>
           <Tappable
             guarded
             aria-label={`${name}, ${t('preferences.switchUser')}`}
@@ -51,12 +57,7 @@ export function Greeting({
             <AppText face="detail">{t('preferences.switchUser')}</AppText>
           </Tappable>
         </AvatarLine>
-        <RoundButton
-          icon="cog-outline"
-          label={t('preferences.title')}
-          onPress={onPreferences}
-        />
-      </View>
+      </NameRow>
       <Tappable
         aria-label={`${settingName}, ${t(`roles.${role}`)}, ${t('dashboard.switchSetting')}`}
         onPress={onSwitchSetting}
@@ -81,15 +82,6 @@ export function Greeting({
 }
 
 const styles = StyleSheet.create({
-  // Large text needs the whole width, and the button then goes above it.
-  header: {
-    flexDirection: 'row',
-    flexWrap: 'wrap-reverse',
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-    columnGap: 14,
-  },
-  person: { flexBasis: textLength(150), flexGrow: 1, flexShrink: 1 },
   name: { minHeight: sizes.target, justifyContent: 'center' },
   row: { flexDirection: 'row', alignItems: 'center', gap: 4 },
   text: { flex: 1 },

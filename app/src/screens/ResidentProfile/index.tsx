@@ -8,7 +8,7 @@ import { Placeholder } from '../../components/layout/Placeholder';
 import { RowGroup } from '../../components/layout/RowGroup';
 import { ScreenFrame } from '../../components/layout/ScreenFrame';
 import { Scroller } from '../../components/layout/Scroller';
-import { AvatarLine } from '../../components/residents/AvatarLine';
+import { AvatarLine } from '../../components/layout/AvatarLine';
 import { lastMessageText } from '../../components/residents/resident-texts';
 import { ResidentAvatar } from '../../components/residents/ResidentAvatar';
 import { useNow } from '../../hooks/useNow';

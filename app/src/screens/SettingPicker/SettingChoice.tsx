@@ -1,12 +1,13 @@
 import type { Membership } from '@care/contract';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { ButtonRow } from '../../components/basics/ButtonRow';
 import { AppIcon } from '../../components/basics/AppIcon';
 import { panelStyles } from '../../components/basics/Panel';
 import { Pill } from '../../components/basics/Pill';
 import { Tappable } from '../../components/basics/Tappable';
 import { AppText } from '../../components/basics/AppText';
+import { AvatarLine } from '../../components/layout/AvatarLine';
 import { ProfileAvatar } from '../../components/photos/ProfileAvatar';
 import { useUnsentCounts } from '../../hooks/useCounts';
 import { colors } from '../../theme';
@@ -29,8 +30,10 @@ export function SettingChoice({
   const count = pendingCount + unsent + refused;
   return (
     <Tappable onPress={onPress} style={[panelStyles.panel, styles.choice]}>
-      <ProfileAvatar name={settingName} icon="home-heart" />
-      <View style={styles.text}>
+      <AvatarLine
+        avatar={<ProfileAvatar name={settingName} icon="home-heart" />}
+        style={styles.text}
+      >
         <AppText face="label">{settingName}</AppText>
         <AppText face="detail">{t(`roles.${role}`)}</AppText>
         <ButtonRow>
@@ -46,13 +49,13 @@ export function SettingChoice({
           )}
           {!!note && <Pill tone="info" label={note} />}
         </ButtonRow>
-      </View>
+      </AvatarLine>
       <AppIcon name="chevron-right" color={colors.outline} />
     </Tappable>
   );
 }
 
 const styles = StyleSheet.create({
-  choice: { flexDirection: 'row', alignItems: 'center' },
-  text: { flex: 1, gap: 3 },
+  choice: { flexDirection: 'row', alignItems: 'center', gap: 4 },
+  text: { flex: 1 },
 });

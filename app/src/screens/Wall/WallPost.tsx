@@ -1,12 +1,12 @@
 import type { StaffMessage } from '@care/contract';
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { Notice } from '../../components/basics/Notice';
 import { Panel } from '../../components/basics/Panel';
 import { RoundButton } from '../../components/basics/RoundButton';
 import { AppText } from '../../components/basics/AppText';
-import { AvatarLine } from '../../components/residents/AvatarLine';
+import { AvatarLine } from '../../components/layout/AvatarLine';
+import { NameRow } from '../../components/layout/NameRow';
 import { LateNews } from '../../components/messages/LateNews';
 import { MessageBody } from '../../components/messages/MessageBody';
 import { ProfileAvatar } from '../../components/photos/ProfileAvatar';
@@ -31,26 +31,26 @@ export const WallPost = memo(function WallPost({
   const when = formatMoment(publishedAt ?? submittedAt);
   return (
     <Panel role="article">
-      <View style={styles.byline}>
-        <AvatarLine
-          avatar={<ProfileAvatar name={authorName} size={42} />}
-          style={styles.names}
-        >
+      <NameRow
+        button={
+          moderated && (
+            <RoundButton
+              bare
+              icon="dots-horizontal"
+              label={t('review.more')}
+              aria-expanded={isMenuOpen}
+              onPress={() => setMenuOpen(!isMenuOpen)}
+            />
+          )
+        }
+      >
+        <AvatarLine avatar={<ProfileAvatar name={authorName} size={42} />}>
           <AppText face="label">{authorName}</AppText>
           <AppText face="detail">
             {editedAt ? `${when} · ${t('message.edited')}` : when}
           </AppText>
         </AvatarLine>
-        {moderated && (
-          <RoundButton
-            bare
-            icon="dots-horizontal"
-            label={t('review.more')}
-            aria-expanded={isMenuOpen}
-            onPress={() => setMenuOpen(!isMenuOpen)}
-          />
-        )}
-      </View>
+      </NameRow>
       {isMenuOpen && !online && (
         <Notice tone="waiting" icon="wifi-off" text={t('review.connect')} />
       )}
@@ -61,9 +61,4 @@ export const WallPost = memo(function WallPost({
       <MessageBody message={message} />
     </Panel>
   );
-});
-
-const styles = StyleSheet.create({
-  byline: { flexDirection: 'row', alignItems: 'center', gap: 10 },
-  names: { flex: 1 },
 });
