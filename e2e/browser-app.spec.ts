@@ -28,6 +28,15 @@ test('it can go on the home screen and open without browser bars', async ({
   }
 });
 
+test('its icon font is loaded', async ({ phoneOf }) => {
+  const { page } = await phoneOf(null);
+  await expect
+    .poll(() =>
+      page.evaluate(() => [...document.fonts].map(({ status }) => status)),
+    )
+    .toEqual(['loaded']);
+});
+
 test('when its code fails at start, the page says so', async ({
   browser,
   home,

@@ -1,3 +1,5 @@
+// The icons load their font only if this has run before them.
+import 'expo-font';
 import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons';
 import { colors } from '../../theme';
 import type { IconName } from '../../theme/icons';

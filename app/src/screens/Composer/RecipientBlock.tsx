@@ -61,9 +61,11 @@ const styles = StyleSheet.create({
     alignItems: 'flex-start',
     columnGap: 4,
   },
-  recipient: { flexGrow: 1, flexShrink: 1, flexBasis: textLength(196) },
+  // On a narrow screen the link goes below, on a line of its own.
+  recipient: { flexGrow: 100, flexShrink: 1, flexBasis: textLength(220) },
   change: {
-    width: textLength(84),
+    flexBasis: textLength(84),
+    flexGrow: 1,
     minHeight: sizes.target,
     justifyContent: 'center',
   },
