@@ -1,11 +1,10 @@
 // Debian's WebKitGTK, an open-source build of Safari's engine, in a private window.
 import { spawn, type ChildProcess } from 'node:child_process';
-import { once } from 'node:events';
 import { existsSync, readdirSync } from 'node:fs';
-import { createServer } from 'node:net';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { expect } from '@playwright/test';
 import { Builder, By, until } from 'selenium-webdriver';
+import { freePort } from '../../server/test/support/waiting';
 import type { PhotoFile } from './phone';
 
 const DRIVER = '/usr/bin/WebKitWebDriver';
@@ -19,14 +18,6 @@ const browserProgram = () =>
   readdirSync('/usr/lib')
     .map(folder => `/usr/lib/${folder}/webkit2gtk-4.1/MiniBrowser`)
     .find(existsSync);
-
-async function freePort(): Promise<number> {
-  const probe = createServer().listen(0, '127.0.0.1');
-  await once(probe, 'listening');
-  const { port } = probe.address();
-  await new Promise(resolve => probe.close(resolve));
-  return port;
-}
 
 /** The app in WebKit, worked by what the controls are called. */
 export class WebKitPhone {

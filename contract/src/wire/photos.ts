@@ -23,5 +23,6 @@ export const PHOTO_EDGES = {
   full: LIMITS.photoEdge,
 } as const;
 export type PhotoSize = keyof typeof PHOTO_EDGES;
+export const PHOTO_SIZES = Object.keys(PHOTO_EDGES) as PhotoSize[];
 
 export const photoUrlOf = (path: string): string => `/media/${path}`;

@@ -1,4 +1,4 @@
-import { PHOTO_EDGES, type PhotoSize } from '@care/contract';
+import { PHOTO_SIZES, type PhotoSize } from '@care/contract';
 import { createHash, randomUUID } from 'node:crypto';
 import { existsSync, rmSync, statSync } from 'node:fs';
 import {
@@ -19,7 +19,6 @@ import {
 } from '../config/data-dir';
 import { freeBytesAt, RESERVED_BYTES } from '../config/free-space';
 
-export const PHOTO_SIZES = Object.keys(PHOTO_EDGES) as PhotoSize[];
 /** The sizes that can be made again from the full photo. */
 export type SmallerSize = Exclude<PhotoSize, 'full'>;
 

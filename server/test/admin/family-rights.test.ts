@@ -1,3 +1,4 @@
+import { PHOTO_SIZES } from '@care/contract';
 import {
   existsSync,
   mkdirSync,
@@ -7,7 +8,7 @@ import {
   statSync,
 } from 'node:fs';
 import { join } from 'node:path';
-import { PHOTO_SIZES, PhotoFiles } from '../../src/media/photo-files';
+import { PhotoFiles } from '../../src/media/photo-files';
 import { bodyOf } from '../support/caller';
 import { PASSWORD } from '../support/fixtures';
 import { plainJpeg } from '../support/pictures';

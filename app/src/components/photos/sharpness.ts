@@ -1,10 +1,8 @@
-import { PHOTO_EDGES, type PhotoSize } from '@care/contract';
+import { PHOTO_EDGES, PHOTO_SIZES, type PhotoSize } from '@care/contract';
 import type { Extent } from '../../services/photos/geometry';
 
 /** A picture that is stretched more than this looks blurred. */
 const MOST_STRETCH = 1.3;
-
-const SMALLEST_FIRST = Object.keys(PHOTO_EDGES) as PhotoSize[];
 
 export interface Drawing {
   /** The smallest size that is sharp in the frame. */
@@ -27,7 +25,7 @@ export function drawingFor(
   const longEdge = Math.max(photo.width, photo.height);
   const neededEdge = (longEdge * pointsPerPixel * density) / MOST_STRETCH;
   const size =
-    SMALLEST_FIRST.find(
+    PHOTO_SIZES.find(
       candidate => PHOTO_EDGES[candidate] >= Math.min(neededEdge, longEdge),
     ) ?? 'full';
   if (neededEdge <= longEdge) return { size };

@@ -1,4 +1,4 @@
-import { PHOTO_EDGES, type PhotoSize } from '@care/contract';
+import { PHOTO_SIZES, type PhotoSize } from '@care/contract';
 import { tolerate } from '../../utils/log';
 import { SerialQueue } from '../../utils/serial-queue';
 import type { StaffApi } from '../api';
@@ -9,8 +9,6 @@ import { safeName } from '../storage-layout';
 const BYTES_PER_SETTING = 60 * 1024 * 1024;
 /** Listing a folder is slow, so it is trimmed on the first write and then after each this many bytes. */
 const TRIM_EVERY = BYTES_PER_SETTING / 10;
-
-const PHOTO_SIZES = Object.keys(PHOTO_EDGES) as PhotoSize[];
 
 const fileName = (photoUrl: string, size: PhotoSize): string =>
   `${size}${safeName(photoUrl)}.jpg`;

@@ -1,7 +1,6 @@
-import type { PhotoSize } from '@care/contract';
+import { PHOTO_SIZES, type PhotoSize } from '@care/contract';
 import { ApiProperty } from '@nestjs/swagger';
 import { ChoiceField } from '../../http/fields';
-import { PHOTO_SIZES } from '../photo-files';
 
 export class PhotoUploadDto {
   @ApiProperty({ type: String, format: 'binary' }) file!: unknown;
