@@ -14,9 +14,10 @@ const mayNotImport = (files, group, message) => ({
 });
 
 const APP_ORDER =
-  'Imports run screens → hooks and queries → stores → services → contract.';
+  'Imports run screens → components → hooks → queries → stores → services → contract.';
 const HOOKS = ['**/hooks/**', '**/queries/**'];
-const UI = ['**/screens/**', '**/navigation/**', '**/components/**'];
+const SCREENS = ['**/screens/**', '**/navigation/**', '**/startup/**'];
+const UI = [...SCREENS, '**/components/**'];
 
 module.exports = defineConfig([
   globalIgnores([
@@ -70,11 +71,16 @@ module.exports = defineConfig([
     [...UI, ...HOOKS, '**/stores/**', 'react', 'zustand'],
     APP_ORDER,
   ),
-  mayNotImport(['app/src/stores/**'], [...UI, ...HOOKS], APP_ORDER),
-  mayNotImport(['app/src/{hooks,queries}/**'], UI, APP_ORDER),
+  mayNotImport(
+    ['app/src/stores/**'],
+    [...UI, ...HOOKS, '**/i18n', 'i18next'],
+    APP_ORDER,
+  ),
+  mayNotImport(['app/src/queries/**'], [...UI, '**/hooks/**'], APP_ORDER),
+  mayNotImport(['app/src/hooks/**'], UI, APP_ORDER),
   mayNotImport(
     ['app/src/components/**'],
-    ['**/screens/**', '**/navigation/**', '**/stores/**'],
+    [...SCREENS, '**/stores/**'],
     'Shared components take props.',
   ),
   mayNotImport(

@@ -15,9 +15,9 @@ import { sessions } from './src/services/sessions';
 import {
   localPushGateway,
   type PushGateway,
-} from './src/services/push-gateway';
+} from './src/services/account/push-gateway';
 import { useOverlayStore } from './src/stores/overlays';
-import { startUp, wireStores } from './src/stores/wiring';
+import { startUp, wireStores } from './src/startup/wiring';
 import { colors, sizes } from './src/theme';
 
 const LOCAL_PUSH = localPushGateway(sessions);

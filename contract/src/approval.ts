@@ -35,5 +35,9 @@ export const isWithdrawn = (
   message.handledBy === message.authorId;
 
 /** Rejected, or removed by someone else: what its author must be told. */
-export const isBadNews = ({ status, authorId, handledBy }: Outcome): boolean =>
+export const isTurnedDown = ({
+  status,
+  authorId,
+  handledBy,
+}: Outcome): boolean =>
   status === 'rejected' || (status === 'removed' && handledBy !== authorId);

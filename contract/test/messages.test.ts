@@ -1,7 +1,7 @@
 import {
   contentChanges,
   editProblem,
-  isBadNews,
+  isTurnedDown,
   isWithdrawn,
   sendProblem,
   writtenEarlier,
@@ -18,7 +18,7 @@ test.each([
   "Rita's message, %s by %s and published at %s: withdrawn %s, bad news %s",
   (status, handledBy, publishedAt, withdrawn, badNews) => {
     const message = { authorId: 'rita', status, handledBy, publishedAt };
-    expect([isWithdrawn(message), isBadNews(message)]).toEqual([
+    expect([isWithdrawn(message), isTurnedDown(message)]).toEqual([
       withdrawn,
       badNews,
     ]);

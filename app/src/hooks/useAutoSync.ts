@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { tolerate } from '../utils/log';
-import { useSession } from './useSignedIn';
+import { useSession } from '../stores/signed-in';
 
 /** Wakes the outbox when the app opens and whenever it returns to the foreground. */
 export function useAutoSync(): void {

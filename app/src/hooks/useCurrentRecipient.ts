@@ -1,7 +1,7 @@
 import { recipientOf, type Recipient } from '@care/contract';
 import { useMemo } from 'react';
 import { useRecentResidents } from '../queries/residents';
-import { namesakesOf, residentsById } from '../services/roster';
+import { namesakesOf, residentsById } from '../services/residents/roster';
 
 export interface CurrentRecipient {
   /** Null for all families. */

@@ -5,7 +5,7 @@ import {
   showIconBadge,
 } from '../services/device/icon-badge';
 import { useAccountStore } from '../stores/account';
-import { useSignedIn } from './useSignedIn';
+import { useSignedIn } from '../stores/signed-in';
 
 /** Shows on the app's icon how many messages await this user's review. An administrator is asked once. */
 export function useIconBadge(): void {

@@ -4,7 +4,7 @@ import { anyVersionMayHaveArrived } from '../services/outbox/item';
 import { sessions } from '../services/sessions';
 import { useOutboxStore } from '../stores/outbox';
 import { confirm } from '../stores/overlays';
-import { useOnline } from './useOnline';
+import { useOnline } from '../stores/useOnline';
 
 /** The two ways to hand the phone on, each after the warning that it needs. */
 export function useLeaving() {

@@ -6,7 +6,7 @@ import {
   useActiveSettingStore,
 } from '../stores/active-setting';
 import { showToast } from '../stores/overlays';
-import { useSignedIn } from './useSignedIn';
+import { useSignedIn } from '../stores/signed-in';
 
 /** Says so when the user's role in the active setting changes, or their membership of it ends. */
 export function useMembershipChanges(active: Membership | undefined): void {

@@ -12,10 +12,9 @@ import { describeConflict } from '../i18n/outcomes';
 import { useShowCurrent } from '../queries/messages';
 import { vibrate } from '../services/device/haptics';
 import { failureCode, isRefusal } from '../services/failure';
-import type { ModerationResult } from '../services/moderation';
+import type { ModerationResult } from '../services/messages/moderation';
 import { ask, hideToast, showToast } from '../stores/overlays';
-import { useSession } from './useSignedIn';
-import { useUserId } from './useUserId';
+import { useSession, useUserId } from '../stores/signed-in';
 
 interface Decision {
   message: StaffMessage;

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useRoster } from '../queries/residents';
 import type { RosterResident } from '../services/cache/roster';
-import { withoutRecentNews } from '../services/roster';
+import { withoutRecentNews } from '../services/residents/roster';
 import { useNow } from './useNow';
 import { useQueuedFamilyIds } from './useQueuedFamilyIds';
 

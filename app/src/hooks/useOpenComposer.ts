@@ -6,10 +6,10 @@ import { describeFailure } from '../i18n';
 import { useShowCurrent } from '../queries/messages';
 import { failureCode } from '../services/failure';
 import type { Draft } from '../services/outbox/draft';
-import { targetFor } from '../services/recipients';
+import { targetFor } from '../services/residents/recipients';
 import { hideToast, showToast } from '../stores/overlays';
 import type { ComposerRoutes, Copying } from '../types/composer-routes';
-import { useChosenMembership, useSession } from './useSignedIn';
+import { useChosenMembership, useSession } from '../stores/signed-in';
 
 /** The second tap of a double tap gets the draft that the first has opened. */
 const shownDrafts = new WeakSet<Draft>();

@@ -5,7 +5,7 @@ import { hideToast, useOverlayStore } from '../stores/overlays';
 import type { ToastNote } from '../types/overlays';
 
 const SHOWN_FOR = 4500;
-const BAD_NEWS_SHOWN_FOR = 8000;
+const PROBLEM_SHOWN_FOR = 8000;
 
 /** Announces each toast and hides it when its time is up, whichever slot shows it. */
 export function useToastTimers(): void {
@@ -22,7 +22,7 @@ function useToastTimer(toast: ToastNote | undefined): void {
     AccessibilityInfo.announceForAccessibility(text);
     const timer = setTimeout(
       () => hideToast(text),
-      tone === 'bad' ? BAD_NEWS_SHOWN_FOR : SHOWN_FOR,
+      tone === 'bad' ? PROBLEM_SHOWN_FOR : SHOWN_FOR,
     );
     return () => clearTimeout(timer);
   }, [toast]);

@@ -2,7 +2,7 @@ import { useEffect, useMemo } from 'react';
 import { unsentBySetting, type SettingCounts } from '../services/outbox/counts';
 import { activateSetting } from '../stores/active-setting';
 import { useOutboxStore } from '../stores/outbox';
-import { useChosenMembership, useSignedIn } from './useSignedIn';
+import { useChosenMembership, useSignedIn } from '../stores/signed-in';
 
 export type OpenPendingTab = (tab: 'Outbox' | 'Mine') => void;
 

@@ -5,7 +5,7 @@ import { FullNotice } from '../components/layout/FullNotice';
 import { ChoosePassword } from '../screens/ChoosePassword';
 import { takeNewReleasesWhen } from '../services/device/releases';
 import { useAccountStore } from '../stores/account';
-import { startUp } from '../stores/wiring';
+import { startUp } from '../startup/wiring';
 import { SignedOutNavigator } from './SignedOutNavigator';
 import { SignedInNavigator } from './SignedInNavigator';
 

@@ -1,6 +1,6 @@
 import { QueryClientProvider, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState, type PropsWithChildren } from 'react';
-import { useSession } from '../hooks/useSignedIn';
+import { useSession } from '../stores/signed-in';
 import { useOutboxStore } from '../stores/outbox';
 import { accountKeys, useAccountPoll } from './account';
 import { newQueryClient } from './client';

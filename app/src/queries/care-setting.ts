@@ -1,6 +1,6 @@
 import type { CareSetting } from '@care/contract';
 import { useQuery } from '@tanstack/react-query';
-import { useSession } from '../hooks/useSignedIn';
+import { useSession } from '../stores/signed-in';
 import { fetchWithCache, serverData, type ServerData } from './server-data';
 
 const CACHE_NAME = 'profile';

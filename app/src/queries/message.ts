@@ -1,6 +1,6 @@
 import type { StaffMessage } from '@care/contract';
 import { useQuery } from '@tanstack/react-query';
-import { useSession } from '../hooks/useSignedIn';
+import { useSession } from '../stores/signed-in';
 import { messageKeys } from './messages';
 
 const keyOf = ({ settingId, id }: StaffMessage, part: 'state' | 'history') =>

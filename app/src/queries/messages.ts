@@ -7,7 +7,7 @@ import {
   type InfiniteData,
 } from '@tanstack/react-query';
 import { useCallback, useMemo } from 'react';
-import { useSession } from '../hooks/useSignedIn';
+import { useSession } from '../stores/signed-in';
 import { accountKeys } from './account';
 import { POLL_INTERVAL } from './client';
 import { residentKeys } from './residents';

@@ -1,10 +1,10 @@
 import type { Membership } from '@care/contract';
 import { useQuery } from '@tanstack/react-query';
-import { useOnline } from '../hooks/useOnline';
-import { useSession } from '../hooks/useSignedIn';
+import { useOnline } from '../stores/useOnline';
+import { useSession } from '../stores/signed-in';
 import { keepResident, type RosterResident } from '../services/cache/roster';
 import { failureCode, isRefusal } from '../services/failure';
-import { residentsById } from '../services/roster';
+import { residentsById } from '../services/residents/roster';
 import { accountKeys } from './account';
 import { POLL_INTERVAL } from './client';
 import { residentKeys, updateResident, useRosterOptions } from './residents';

@@ -7,7 +7,7 @@ import {
 } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
-import { useSession, useSignedIn } from '../hooks/useSignedIn';
+import { useSession, useSignedIn } from '../stores/signed-in';
 import type { Session } from '../services/account/session';
 import {
   dropCodes,

@@ -7,7 +7,7 @@ import {
   keepRoster,
   readRoster,
 } from '../../src/services/cache/roster';
-import { withoutRecentNews } from '../../src/services/roster';
+import { withoutRecentNews } from '../../src/services/residents/roster';
 import { MEGABYTE } from '../support/fake-disk';
 import { FakePhone } from '../support/fake-phone';
 

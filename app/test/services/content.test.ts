@@ -1,4 +1,7 @@
-import { editableContent, rebased } from '../../src/services/edit-content';
+import {
+  editableContent,
+  rebased,
+} from '../../src/services/messages/edit-content';
 import {
   collagePlan,
   EMPTY_CONTENT,

@@ -4,6 +4,7 @@ import { careHome } from '../support/care-home';
 import { familyOf, targetFor } from '../support/cast';
 import { DAY } from '../support/fake-clock';
 import { StaffPhone } from '../support/staff-phone';
+import { typing } from '../support/typing';
 
 const home = careHome();
 let phone: StaffPhone;
@@ -34,8 +35,8 @@ describe('editing a queued message', () => {
   test('keeps it from sending; left as it was, it is queued again', async () => {
     const draft = await phone.outbox.drafts.edit(id);
     await phone.join('wifi');
-    await draft.setText('Teas');
-    await draft.setText('Tea');
+    await draft.change(typing('Teas'));
+    await draft.change(typing('Tea'));
     await phone.wait(DAY);
     expect(await home.messages()).toEqual([]);
 
@@ -47,7 +48,7 @@ describe('editing a queued message', () => {
   test.each([
     [
       'left changed',
-      draft => draft.setText('Coffee').then(() => draft.leave()),
+      draft => draft.change(typing('Coffee')).then(() => draft.leave()),
     ],
     ['cut off by a crash', () => phone.restart()],
   ])('%s leaves a draft that counts as unsent', async (_name, end) => {
@@ -202,7 +203,7 @@ describe('correcting a message that the server has', () => {
   test('a second time opens the correction that is already queued', async () => {
     const message = await rejected();
     const draft = await correct(message);
-    await draft.setText('Sharper');
+    await draft.change(typing('Sharper'));
     await phone.join('none');
     await phone.outbox.publish(draft);
     await phone.restart();
@@ -216,7 +217,7 @@ describe('correcting a message that the server has', () => {
     const draft = await correct(message);
     const { outbox } = await StaffPhone.of(home, 'bo');
     await outbox.publish(await outbox.drafts.correctSent(message, 'Maple'));
-    await draft.setText('Mine');
+    await draft.change(typing('Mine'));
 
     expect(await phone.outbox.publish(draft)).toMatchObject({
       reason: 'already_replaced',

@@ -5,6 +5,7 @@ import { familyOf, targetFor } from '../support/cast';
 import { SECOND } from '../support/fake-clock';
 import { attach, picture } from '../support/pictures';
 import { StaffPhone } from '../support/staff-phone';
+import { typing } from '../support/typing';
 
 const home = careHome();
 let phone: StaffPhone;
@@ -107,7 +108,7 @@ describe('a copy for another family', () => {
     expect(phone.disk.pathsUnder('kept/')).toEqual([]);
 
     const adapted = await copy();
-    await adapted.setText('Bert sang along');
+    await adapted.change(typing('Bert sang along'));
     await adapted.leave();
     expect(countItems(phone.items)).toMatchObject({ drafts: 1, unsent: 0 });
   });
@@ -128,7 +129,7 @@ describe('a copy for another family', () => {
 test('quick typing shares saves, and the last text is the one stored', async () => {
   const draft = phone.draftFor('maple');
   const writes = jest.spyOn(phone.disk.values, 'set');
-  await Promise.all(['T', 'Te', 'Tea'].map(text => draft.setText(text)));
+  await Promise.all(['T', 'Te', 'Tea'].map(text => draft.change(typing(text))));
   expect(writes).toHaveBeenCalledTimes(1);
   await phone.restart();
   expect(phone.draftFor('maple').item.content.text).toBe('Tea');
@@ -147,7 +148,7 @@ test('a published draft takes no more changes, and the next one starts empty', a
   await phone.join('none');
   const draft = await phone.write({ text: 'Final' });
   await phone.outbox.publish(draft);
-  await draft.setText('Too late');
+  await draft.change(typing('Too late'));
   await expect(attach(draft, await picture(10))).rejects.toThrow('cancelled');
   await draft.discard();
 
@@ -165,7 +166,7 @@ test('reopening the composer while Publish is being stored never unpublishes the
   void phone.outbox.publish(first);
   await phone.steps.quiet();
   void phone.draftFor('maple').discard();
-  void phone.draftFor('maple').setText('Second');
+  void phone.draftFor('maple').change(typing('Second'));
   await phone.steps.letGo();
 
   expect(phone.items).toMatchObject([
@@ -191,7 +192,7 @@ test.each([
   [
     'left with blank text',
     async draft => {
-      await draft.setText(' \n\u200b');
+      await draft.change(typing(' \n\u200b'));
       await removePhoto(draft);
       await draft.leave();
     },
@@ -219,6 +220,6 @@ test('a photo removed while the disk is full goes once the draft is stored again
   expect(phone.disk.pathsUnder('kept/')).toHaveLength(1);
 
   phone.disk.condition = 'sound';
-  await draft.setText('Room again');
+  await draft.change(typing('Room again'));
   expect(phone.disk.pathsUnder('kept/')).toEqual([]);
 });

@@ -1,6 +1,7 @@
 import { careHome } from '../support/care-home';
 import { DAY, MINUTE, SECOND } from '../support/fake-clock';
 import { StaffPhone } from '../support/staff-phone';
+import { typing } from '../support/typing';
 
 const home = careHome();
 let phone: StaffPhone;
@@ -93,7 +94,7 @@ describe('messages to one recipient', () => {
     await phone.post({ text: 'Bring a chair' });
     const draft = await phone.outbox.drafts.edit(id);
     await phone.join('wifi');
-    await draft.setText('Concert at 4');
+    await draft.change(typing('Concert at 4'));
     await phone.wait(10 * MINUTE);
     expect(arrived()).toEqual([]);
 
@@ -107,7 +108,7 @@ describe('messages to one recipient', () => {
     await phone.post({ text: 'Bring a chair' });
     const draft = await phone.outbox.drafts.edit(id);
     await phone.join('wifi');
-    await draft.setText('Concert at');
+    await draft.change(typing('Concert at'));
     await draft.leave();
     await phone.steps.quiet();
     expect(arrived()).toEqual(['Bring a chair']);

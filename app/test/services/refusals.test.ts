@@ -3,6 +3,7 @@ import { careHome } from '../support/care-home';
 import { familyOf, targetFor } from '../support/cast';
 import { DAY } from '../support/fake-clock';
 import { StaffPhone } from '../support/staff-phone';
+import { typing } from '../support/typing';
 
 const home = careHome();
 
@@ -97,7 +98,7 @@ describe('editing a refused message', () => {
   test('and leaving it changed makes it an unsent draft that keeps the reason', async () => {
     const phone = await withRefusedMessage();
     const draft = await resendOf(phone);
-    await draft.setText('Second thoughts');
+    await draft.change(typing('Second thoughts'));
     await draft.leave();
     await phone.restart();
 
@@ -113,7 +114,7 @@ describe('editing a refused message', () => {
     phone.disk.condition = 'full';
     await phone.steps.letGo();
     phone.disk.condition = 'sound';
-    await (await resendOf(phone)).setText('Second thoughts');
+    await (await resendOf(phone)).change(typing('Second thoughts'));
 
     await home.server.setResidentStatus('anna', 'active');
     await phone.restart();

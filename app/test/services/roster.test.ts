@@ -1,4 +1,7 @@
-import { unitsOf, withoutRecentNews } from '../../src/services/roster';
+import {
+  unitsOf,
+  withoutRecentNews,
+} from '../../src/services/residents/roster';
 import { avatarColors } from '../../src/theme/colors';
 
 const NOW = Date.UTC(2027, 0, 20, 12);

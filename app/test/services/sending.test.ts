@@ -4,6 +4,7 @@ import { familyOf } from '../support/cast';
 import { DAY, MINUTE, SECOND } from '../support/fake-clock';
 import { MISHAPS, PORTALS } from '../support/fake-network';
 import { StaffPhone } from '../support/staff-phone';
+import { typing } from '../support/typing';
 
 const home = careHome();
 const { texts } = home;
@@ -325,7 +326,7 @@ describe('photos that the server no longer has', () => {
     await phone.steps.letGo();
 
     const draft = await phone.outbox.drafts.edit(id);
-    await draft.setText('Coffee');
+    await draft.change(typing('Coffee'));
     expect(draft.item.messageId).not.toBe(id);
   });
 

@@ -2,6 +2,7 @@ import { ROSTER_LIST } from '../../src/services/cache/lists';
 import { careHome } from '../support/care-home';
 import { StaffPhone } from '../support/staff-phone';
 import { attach, picture } from '../support/pictures';
+import { typing } from '../support/typing';
 
 const home = careHome();
 
@@ -98,7 +99,7 @@ describe('when storage is full', () => {
     const phone = await StaffPhone.of(home, 'bo');
     const draft = await phone.write({ photos: [10] });
     phone.disk.condition = 'full';
-    await draft.setText('Typed on a full phone');
+    await draft.change(typing('Typed on a full phone'));
     expect(draft.state().unsaved).toBe(true);
     await expect(phone.outbox.publish(draft)).rejects.toThrow('device_storage');
     expect(await home.messages()).toEqual([]);

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { storedFormat } from '../../src/services/stored-format';
+import { storedFormat } from '../../src/services/storage/stored-format';
 
 const notes = storedFormat(v.object({ lines: v.array(v.string()) }), [
   ({ words }) => ({ text: words }),

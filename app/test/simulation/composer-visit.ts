@@ -3,6 +3,7 @@ import { withoutPhoto } from '../../src/services/outbox/content';
 import { targetFor } from '../support/cast';
 import { attach } from '../support/pictures';
 import { contentOf } from './ledger';
+import { typing } from '../support/typing';
 
 const MOST_PHOTOS = 3;
 
@@ -33,7 +34,7 @@ export class ComposerVisit {
     const { types, photos, removesPhoto, movesTo } = this.manner;
     if (types) {
       meant.text = world.newText();
-      await this.changed(draft.setText(meant.text));
+      await this.changed(draft.change(typing(meant.text)));
     }
     if (removesPhoto && meant.widths.length > 0) {
       meant.widths = meant.widths.slice(1);

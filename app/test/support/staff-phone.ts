@@ -1,6 +1,7 @@
 import { emailOf, PASSWORD, targetFor } from './cast';
 import { FakePhone } from './fake-phone';
 import { attach, picture } from './pictures';
+import { typing } from './typing';
 
 /** A fake phone with the things that people do on it. Each resolves once the app has come to rest. */
 export class StaffPhone extends FakePhone {
@@ -29,7 +30,7 @@ export class StaffPhone extends FakePhone {
   /** `photos` lists the width of each. */
   async write({ to = 'maple', text = 'Tea in the garden', photos = [] } = {}) {
     const draft = this.draftFor(to);
-    await draft.setText(text);
+    await draft.change(typing(text));
     for (const width of photos) await attach(draft, await picture(width));
     return draft;
   }
@@ -45,7 +46,7 @@ export class StaffPhone extends FakePhone {
   /** Opens a queued or refused item, changes its text and publishes it. */
   async correct(id: string, text: string) {
     const draft = await this.outbox.drafts.edit(id);
-    await draft.setText(text);
+    await draft.change(typing(text));
     const result = await this.outbox.publish(draft);
     await this.steps.quiet();
     return result;

@@ -7,7 +7,7 @@ import {
   type View,
   type ViewStyle,
 } from 'react-native';
-import { useTapGuard } from '../../hooks/useTapGuard';
+import { useTapGuard } from '../../hooks/tap-guard/useTapGuard';
 
 export interface GuardProps {
   /**

@@ -8,18 +8,18 @@ interface ModerationBarProps extends PropsWithChildren {
   online: boolean;
   /** The action that is under way on this card. */
   running: Transition | null;
-  refusal: 'reject' | 'remove';
+  verdict: 'reject' | 'remove';
   onEdit(): void;
-  onRefuse(): unknown;
+  onVerdict(): unknown;
 }
 
 /** An administrator's buttons on a card. Children follow Edit and Reject or Remove. */
 export function ModerationBar({
   online,
   running,
-  refusal,
+  verdict,
   onEdit,
-  onRefuse,
+  onVerdict,
   children,
 }: ModerationBarProps) {
   const { t } = useTranslation();
@@ -36,9 +36,9 @@ export function ModerationBar({
         {...state}
         guarded
         look="softDanger"
-        label={t(`review.${refusal}`)}
-        busy={running === refusal}
-        onPress={onRefuse}
+        label={t(`review.${verdict}`)}
+        busy={running === verdict}
+        onPress={onVerdict}
       />
       {children}
     </ButtonRow>

@@ -3,7 +3,7 @@ import { useState, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useResidents } from '../../queries/residents';
-import { namesakesOf, residentsById } from '../../services/roster';
+import { namesakesOf, residentsById } from '../../services/residents/roster';
 import { colors, sizes, tones } from '../../theme';
 import { AppText } from '../basics/AppText';
 import { Pill } from '../basics/Pill';

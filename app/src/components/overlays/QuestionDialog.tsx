@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useCoversControls } from '../../hooks/useTapGuard';
+import { useCoversControls } from '../../hooks/tap-guard/useTapGuard';
 import { colors, sizes } from '../../theme';
 import type { Answer, Question } from '../../types/overlays';
 import { ActionButton } from '../basics/ActionButton';

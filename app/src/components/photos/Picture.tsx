@@ -10,7 +10,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import { usePhoto } from '../../hooks/usePhotoUri';
+import { usePhoto } from '../../queries/photos';
 import type { Extent } from '../../services/photos/geometry';
 import { colors } from '../../theme';
 import type { PhotoSource } from '../../types/photos';

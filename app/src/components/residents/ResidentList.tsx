@@ -4,7 +4,7 @@ import { useNow } from '../../hooks/useNow';
 import { useQueuedFamilyIds } from '../../hooks/useQueuedFamilyIds';
 import type { ServerData } from '../../queries/server-data';
 import type { RosterResident } from '../../services/cache/roster';
-import { namesakesOf } from '../../services/roster';
+import { namesakesOf } from '../../services/residents/roster';
 import {
   ServerCardList,
   type ServerCardListProps,

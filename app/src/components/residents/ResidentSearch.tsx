@@ -9,7 +9,7 @@ import { StyleSheet, View, type FlatList } from 'react-native';
 import { useRoster } from '../../queries/residents';
 import type { ServerData } from '../../queries/server-data';
 import type { RosterResident } from '../../services/cache/roster';
-import { unitsOf } from '../../services/roster';
+import { unitsOf } from '../../services/residents/roster';
 import { sizes } from '../../theme';
 import { ActionButton } from '../basics/ActionButton';
 import { AppText } from '../basics/AppText';

@@ -6,7 +6,7 @@ import {
 } from '@care/contract';
 import { useEffect, useMemo } from 'react';
 import type { RosterResident } from '../../services/cache/roster';
-import { longestWithoutNews } from '../../services/roster';
+import { longestWithoutNews } from '../../services/residents/roster';
 
 /** Few enough for a slow phone to prepare between two frames. */
 const PREPARED_AT_ONCE = 50;

@@ -1,6 +1,7 @@
 // Each file has the English and German text of one part of the app.
 import * as account from './account';
 import * as composer from './composer';
+import * as errors from './errors';
 import * as general from './general';
 import * as home from './home';
 import * as outbox from './outbox';
@@ -11,6 +12,7 @@ import type { Translation } from './translation';
 export const en = {
   ...account.en,
   ...composer.en,
+  ...errors.en,
   ...general.en,
   ...home.en,
   ...outbox.en,
@@ -23,6 +25,7 @@ export type Strings = Translation<typeof en>;
 export const de: Strings = {
   ...account.de,
   ...composer.de,
+  ...errors.de,
   ...general.de,
   ...home.de,
   ...outbox.de,

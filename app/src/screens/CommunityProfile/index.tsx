@@ -7,7 +7,7 @@ import { RowGroup } from '../../components/layout/RowGroup';
 import { ScreenFrame } from '../../components/layout/ScreenFrame';
 import { Scroller } from '../../components/layout/Scroller';
 import { Picture } from '../../components/photos/Picture';
-import { useActiveMembership } from '../../hooks/useSignedIn';
+import { useActiveMembership } from '../../stores/signed-in';
 import { useCommunityProfile } from '../../queries/care-setting';
 import { radii } from '../../theme';
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../components/basics/ActionButton';
 import { useSubmission } from '../../hooks/useSubmission';
 import type { Draft } from '../../services/outbox/draft';
-import { familyOf } from '../../services/recipients';
+import { familyOf } from '../../services/residents/recipients';
 import { confirm, dismissDialog } from '../../stores/overlays';
 import { takePhotosAlong } from '../RecipientPicker/photo-question';
 import { RecipientList } from '../RecipientPicker/RecipientList';

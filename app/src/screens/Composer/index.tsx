@@ -9,22 +9,19 @@ import {
   useMembershipOf,
   useSession,
   useSignedIn,
-} from '../../hooks/useSignedIn';
+} from '../../stores/signed-in';
 import { useSubmission } from '../../hooks/useSubmission';
 import { describeFailure } from '../../i18n';
 import type { StaffScreenProps } from '../../navigation/routes';
 import { isEmpty } from '../../services/outbox/content';
 import type { Draft } from '../../services/outbox/draft';
 import { isCorrection, isEditOfQueued } from '../../services/outbox/item';
-import {
-  announceWaiting,
-  deletionWarning,
-} from '../../stores/outbox-questions';
+import { announceWaiting, deletionWarning } from '../../hooks/outbox-questions';
 import { confirm } from '../../stores/overlays';
 import { ChangeRecipient } from './ChangeRecipient';
-import { ComposerForm } from './ComposerForm';
+import { ComposerForm } from './Form/ComposerForm';
 import { useDraft } from './useDraft';
-import { usePhotoRemoval } from './usePhotoRemoval';
+import { usePhotoRemoval } from './Photos/usePhotoRemoval';
 
 type ComposerProps = StaffScreenProps<'Composer'>;
 

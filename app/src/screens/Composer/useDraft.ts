@@ -1,10 +1,10 @@
 import { useCallback, useSyncExternalStore } from 'react';
-import { useSession } from '../../hooks/useSignedIn';
+import { useSession } from '../../stores/signed-in';
 import { releaseImage } from '../../services/device/jpeg';
 import type { ContentPhoto } from '../../services/outbox/content';
 import type { Draft } from '../../services/outbox/draft';
 import { targetOf } from '../../services/outbox/item';
-import type { Composition } from './types';
+import type { Composition } from './Form/types';
 
 const sourceOf = ({ file }: ContentPhoto) => ({ file });
 

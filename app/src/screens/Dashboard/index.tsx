@@ -7,7 +7,7 @@ import { Scroller } from '../../components/layout/Scroller';
 import { UnsentLine } from '../../components/messages/UnsentLine';
 import { useDraftFamilyIds, useReviewCount } from '../../hooks/useCounts';
 import { useOpenComposer } from '../../hooks/useOpenComposer';
-import { useActiveMembership, useSignedIn } from '../../hooks/useSignedIn';
+import { useActiveMembership, useSignedIn } from '../../stores/signed-in';
 import type { StaffScreenProps } from '../../navigation/routes';
 import { useCountsOnFocus } from '../../queries/account';
 import { ConnectionBanner } from './ConnectionBanner';

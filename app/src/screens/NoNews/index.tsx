@@ -6,8 +6,8 @@ import { ResidentList } from '../../components/residents/ResidentList';
 import { useDraftFamilyIds } from '../../hooks/useCounts';
 import { useNoNews } from '../../hooks/useNoNews';
 import { useOpenComposer } from '../../hooks/useOpenComposer';
-import { useActiveMembership } from '../../hooks/useSignedIn';
-import { NO_NEWS_DAYS } from '../../services/roster';
+import { useActiveMembership } from '../../stores/signed-in';
+import { NO_NEWS_DAYS } from '../../services/residents/roster';
 import { colors } from '../../theme';
 
 /** The families that the dashboard's card counts. A tap starts a message. */

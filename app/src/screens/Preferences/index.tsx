@@ -6,7 +6,7 @@ import { ScreenFrame } from '../../components/layout/ScreenFrame';
 import { Scroller } from '../../components/layout/Scroller';
 import { APP_VERSION } from '../../config/version';
 import { useLeaving } from '../../hooks/useLeaving';
-import { useSignedIn } from '../../hooks/useSignedIn';
+import { useSignedIn } from '../../stores/signed-in';
 import { LANGUAGE_NAMES, showLanguage, type Language } from '../../i18n';
 
 const LANGUAGE_CHOICES = [

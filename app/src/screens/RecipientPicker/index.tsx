@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useOpenComposer } from '../../hooks/useOpenComposer';
-import { useActiveMembership } from '../../hooks/useSignedIn';
+import { useActiveMembership } from '../../stores/signed-in';
 import type { StaffScreenProps } from '../../navigation/routes';
 import { CopyPicker } from './CopyPicker';
 import { RecipientList } from './RecipientList';

@@ -13,7 +13,7 @@ import { lastMessageText } from '../../components/residents/resident-texts';
 import { ResidentAvatar } from '../../components/residents/ResidentAvatar';
 import { useNow } from '../../hooks/useNow';
 import { useOpenComposer } from '../../hooks/useOpenComposer';
-import { useActiveMembership } from '../../hooks/useSignedIn';
+import { useActiveMembership } from '../../stores/signed-in';
 import { formatDay } from '../../i18n/dates';
 import type {
   StaffNavigation,
@@ -25,7 +25,7 @@ import {
 } from '../../queries/resident-profile';
 import { useResidents } from '../../queries/residents';
 import type { RosterResident } from '../../services/cache/roster';
-import { namesakesOf } from '../../services/roster';
+import { namesakesOf } from '../../services/residents/roster';
 import { FamilyCode } from './FamilyCode';
 
 export function ResidentProfile({

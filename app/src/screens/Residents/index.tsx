@@ -3,7 +3,7 @@ import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScreenFrame } from '../../components/layout/ScreenFrame';
 import { ResidentSearch } from '../../components/residents/ResidentSearch';
-import { useActiveMembership } from '../../hooks/useSignedIn';
+import { useActiveMembership } from '../../stores/signed-in';
 import type { StaffScreenProps } from '../../navigation/routes';
 
 export function Residents({ navigation }: StaffScreenProps<'Residents'>) {

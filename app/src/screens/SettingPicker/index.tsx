@@ -6,7 +6,7 @@ import { ScreenFrame } from '../../components/layout/ScreenFrame';
 import { Scroller } from '../../components/layout/Scroller';
 import { UnsentLine } from '../../components/messages/UnsentLine';
 import { useUnsentCounts } from '../../hooks/useCounts';
-import { useChosenMembership, useSignedIn } from '../../hooks/useSignedIn';
+import { useChosenMembership, useSignedIn } from '../../stores/signed-in';
 import type { StaffScreenProps } from '../../navigation/routes';
 import { useCountsOnFocus, useRefreshCounts } from '../../queries/account';
 import { activateSetting } from '../../stores/active-setting';

@@ -2,7 +2,7 @@ import type { StaffMessage } from '@care/contract';
 import { useNavigation } from '@react-navigation/native';
 import { ModerationBar } from '../../components/messages/ModerationBar';
 import { useModeration } from '../../hooks/useModeration';
-import { useOnline } from '../../hooks/useOnline';
+import { useOnline } from '../../stores/useOnline';
 import type { StaffNavigation } from '../../navigation/routes';
 
 interface PostActionsProps {
@@ -22,8 +22,8 @@ export function PostActions({ message, onEdit, onChange }: PostActionsProps) {
     <ModerationBar
       online={online}
       running={running}
-      refusal="remove"
-      onRefuse={() => decide(message, 'remove')}
+      verdict="remove"
+      onVerdict={() => decide(message, 'remove')}
       onEdit={() => {
         onEdit?.();
         navigation.navigate('EditMessage', { message });

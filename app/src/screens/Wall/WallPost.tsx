@@ -10,7 +10,7 @@ import { NameRow } from '../../components/layout/NameRow';
 import { LateNews } from '../../components/messages/LateNews';
 import { MessageBody } from '../../components/messages/MessageBody';
 import { ProfileAvatar } from '../../components/photos/ProfileAvatar';
-import { useOnline } from '../../hooks/useOnline';
+import { useOnline } from '../../stores/useOnline';
 import { formatMoment } from '../../i18n/dates';
 import { PostActions } from './PostActions';
 

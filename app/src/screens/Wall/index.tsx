@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScreenFrame } from '../../components/layout/ScreenFrame';
 import { ServerCardList } from '../../components/layout/ServerCardList';
 import { RecipientLine } from '../../components/messages/RecipientLine';
-import { useActiveMembership, useSession } from '../../hooks/useSignedIn';
+import { useActiveMembership, useSession } from '../../stores/signed-in';
 import type { StaffScreenProps } from '../../navigation/routes';
 import { useMessageList } from '../../queries/messages';
 import { WallPost } from './WallPost';

@@ -11,7 +11,7 @@ import {
   readLeftBehind,
   type LeftBehind,
 } from '../outbox/left-behind';
-import { ownerPrefix } from '../storage-layout';
+import { ownerPrefix } from '../storage/layout';
 import { SignOutReports } from './sign-out-reports';
 import { sendOnlyTokens } from './token-sources';
 import type { SendOnly, TokenStore } from './token-store';

@@ -1,4 +1,4 @@
-import type { StoredRecord } from '../stored-format';
+import type { StoredRecord } from '../storage/stored-format';
 
 /** A later release of the app has stored this. It is left as it is, and this release does not start. */
 export class NewerRecordError extends Error {

@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import { logProblem, tolerate } from '../../utils/log';
 import type { KeyValueStore } from '../device/ports';
 import { DraftTargetSchema } from '../outbox/item';
-import { storedFormat } from '../stored-format';
+import { storedFormat } from '../storage/stored-format';
 import { NewerRecordError } from './newer-record';
 
 const PreferencesSchema = v.object({

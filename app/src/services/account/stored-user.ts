@@ -1,8 +1,8 @@
 import { ROLES, type StaffUser } from '@care/contract';
 import * as v from 'valibot';
 import type { Device } from '../device/ports';
-import { serverPrefix } from '../storage-layout';
-import { storedFormat, type FormatStep } from '../stored-format';
+import { serverPrefix } from '../storage/layout';
+import { storedFormat, type FormatStep } from '../storage/stored-format';
 import { valueUnlessNewer } from './newer-record';
 
 const UserSchema = v.object({

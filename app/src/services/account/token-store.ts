@@ -6,8 +6,8 @@ import * as v from 'valibot';
 import { SerialQueue } from '../../utils/serial-queue';
 import type { Device } from '../device/ports';
 import { Failure } from '../failure';
-import { ownerPrefix, serverPrefix } from '../storage-layout';
-import { storedFormat, type FormatStep } from '../stored-format';
+import { ownerPrefix, serverPrefix } from '../storage/layout';
+import { storedFormat, type FormatStep } from '../storage/stored-format';
 import { valueUnlessNewer } from './newer-record';
 
 const SignedInSchema = v.object({

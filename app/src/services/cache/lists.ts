@@ -3,7 +3,7 @@ import { parseJson } from '../../utils/json';
 import { logProblem, tolerate } from '../../utils/log';
 import { SerialQueue } from '../../utils/serial-queue';
 import type { Device } from '../device/ports';
-import { CACHE_AREA, keysUnder, removeKeys, safeName } from '../storage-layout';
+import { CACHE_AREA, keysUnder, removeKeys, safeName } from '../storage/layout';
 
 export const ROSTER_LIST = 'roster';
 

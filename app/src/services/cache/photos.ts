@@ -4,7 +4,7 @@ import { SerialQueue } from '../../utils/serial-queue';
 import type { StaffApi } from '../api';
 import type { Device, PhotoFolder } from '../device/ports';
 import { Failure, failureCode } from '../failure';
-import { safeName } from '../storage-layout';
+import { safeName } from '../storage/layout';
 
 const BYTES_PER_SETTING = 60 * 1024 * 1024;
 /** Listing a folder is slow, so it is trimmed on the first write and then after each this many bytes. */
@@ -34,8 +34,8 @@ export class PhotoCache {
     size: PhotoSize,
     signal?: AbortSignal,
   ): Promise<string> {
-    const held = await this.folderOf(settingId).uri(fileName(photoUrl, size));
-    if (held) return held;
+    const cached = await this.folderOf(settingId).uri(fileName(photoUrl, size));
+    if (cached) return cached;
     if (size === 'thumb') return this.fetchThumbnail(settingId, photoUrl);
     const fetch = () => this.fetch(settingId, photoUrl, size, signal);
     // The user is waiting for a full photo, while a medium one only sharpens its thumbnail.
@@ -43,15 +43,15 @@ export class PhotoCache {
   }
 
   /** The largest copy that the device has, or null. */
-  async largestHeld(
+  async largestCached(
     settingId: string,
     photoUrl: string,
   ): Promise<string | null> {
     const folder = this.folderOf(settingId);
-    const held = await Promise.all(
+    const cached = await Promise.all(
       PHOTO_SIZES.map(size => folder.uri(fileName(photoUrl, size))),
     );
-    return held.filter(Boolean).at(-1) ?? null;
+    return cached.filter(Boolean).at(-1) ?? null;
   }
 
   /** Fetches thumbnails for use offline, behind whatever a screen is loading. It stops at any failure but a missing photo. */

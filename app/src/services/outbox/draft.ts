@@ -73,10 +73,6 @@ export class Draft {
     return this.edit({ content: change(this.item.content) });
   }
 
-  setText(text: string): Promise<void> {
-    return this.change(content => ({ ...content, text }));
-  }
-
   /** To another family of its setting or, with null, to all. */
   changeRecipient(recipient: Recipient | null): Promise<void> {
     return this.edit({ recipient });

@@ -1,6 +1,6 @@
 // How an outbox record gets from each stored format to the next.
 import * as v from 'valibot';
-import type { FormatStep } from '../stored-format';
+import type { FormatStep } from '../storage/stored-format';
 
 const Format1Addressee = v.nullable(
   v.object({

@@ -6,7 +6,7 @@ import {
 } from '@care/contract';
 import * as v from 'valibot';
 import { FAILURE_CODES } from '../failure';
-import { storedFormat } from '../stored-format';
+import { storedFormat } from '../storage/stored-format';
 import { ContentSchema, isEmpty } from './content';
 import { ITEM_STEPS } from './item-steps';
 

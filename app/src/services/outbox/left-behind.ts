@@ -1,5 +1,5 @@
 import type { Device } from '../device/ports';
-import { keysUnder, OUTBOX_AREA, serverPrefix } from '../storage-layout';
+import { keysUnder, OUTBOX_AREA, serverPrefix } from '../storage/layout';
 import { isCorrection, isDraft, itemFormat, type OutboxItem } from './item';
 
 /** How many unsent messages someone who is not signed in has on this device. Nothing of their content. */

@@ -3,7 +3,7 @@ import { logProblem, tolerate } from '../../utils/log';
 import { SerialQueue } from '../../utils/serial-queue';
 import type { Device, PhotoFolder } from '../device/ports';
 import { Failure } from '../failure';
-import { keysUnder, OUTBOX_AREA, removeKeys } from '../storage-layout';
+import { keysUnder, OUTBOX_AREA, removeKeys } from '../storage/layout';
 import { filesOf } from './content';
 import { isWorthKeeping, itemFormat, type OutboxItem } from './item';
 import { byPosition } from './order';

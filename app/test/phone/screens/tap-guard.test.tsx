@@ -2,7 +2,7 @@ import { NavigationContext } from '@react-navigation/native';
 import { act, render, screen } from '@testing-library/react-native';
 import { AppState, View } from 'react-native';
 import { ActionButton } from '../../../src/components/basics/ActionButton';
-import { useCoversControls } from '../../../src/hooks/useTapGuard';
+import { useCoversControls } from '../../../src/hooks/tap-guard/useTapGuard';
 import { Emitter } from '../../../src/utils/emitter';
 
 const onPress = jest.fn();

@@ -11,12 +11,12 @@ import { ScreenFrame } from '../../../components/layout/ScreenFrame';
 import { Scroller } from '../../../components/layout/Scroller';
 import { describeFailure } from '../../../i18n';
 import { COLLAGE_LAYOUTS } from '../../../services/photos/collage-layouts';
-import { ActionFooter } from '../ActionFooter';
-import { IntakeNotice } from '../IntakeNotice';
-import { UndoRow } from '../UndoRow';
-import type { PhotoIntake } from '../usePhotoIntake';
-import type { PhotoRemoval } from '../usePhotoRemoval';
-import { useScrollToNews } from '../useScrollToNews';
+import { ActionFooter } from '../Form/ActionFooter';
+import { IntakeNotice } from '../Photos/IntakeNotice';
+import { UndoRow } from '../Photos/UndoRow';
+import type { PhotoIntake } from '../Photos/usePhotoIntake';
+import type { PhotoRemoval } from '../Photos/usePhotoRemoval';
+import { useScrollToNotice } from '../Form/useScrollToNotice';
 import { DragBoard } from './DragBoard';
 import { LayoutChoice } from './LayoutChoice';
 import { LeftOutRows, OrderRows } from './PhotoRows';
@@ -38,7 +38,7 @@ export default function CollageEditor({
   const { t } = useTranslation();
   const { busy, error, isComplete } = collage;
   const isPreparing = intake.preparing > 0;
-  const scroller = useScrollToNews({ top: error ?? intake.problem });
+  const scroller = useScrollToNotice({ top: error ?? intake.problem });
 
   return (
     <ScreenFrame

@@ -1,7 +1,7 @@
 import { LIMITS } from '@care/contract';
 import { useState } from 'react';
-import { photoUri } from '../../../hooks/usePhotoUri';
-import { useSession } from '../../../hooks/useSignedIn';
+import { photoUri } from '../../../queries/photos';
+import { useSession } from '../../../stores/signed-in';
 import { useSubmission } from '../../../hooks/useSubmission';
 import { Failure } from '../../../services/failure';
 import {
@@ -21,9 +21,9 @@ import {
   type CollageLayout,
 } from '../../../services/photos/collage-layouts';
 import type { DrawScene } from '../../../services/photos/geometry';
-import type { Composition } from '../types';
-import type { PhotoIntake } from '../usePhotoIntake';
-import type { PhotoRemoval } from '../usePhotoRemoval';
+import type { Composition } from '../Form/types';
+import type { PhotoIntake } from '../Photos/usePhotoIntake';
+import type { PhotoRemoval } from '../Photos/usePhotoRemoval';
 
 export type CollageState = ReturnType<typeof useCollage>;
 

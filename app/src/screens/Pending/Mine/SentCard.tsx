@@ -1,4 +1,4 @@
-import { isBadNews, type StaffMessage } from '@care/contract';
+import { isTurnedDown, type StaffMessage } from '@care/contract';
 import { memo, useRef, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -56,7 +56,7 @@ export const SentCard = memo(function SentCard({
             {editedAt ? `${sent} · ${t('message.edited')}` : sent}
           </AppText>
         </ButtonRow>
-        {isBadNews(message) && (
+        {isTurnedDown(message) && (
           <Notice
             tone="bad"
             text={reason ? t('mine.reason', { reason }) : t('mine.noReason')}

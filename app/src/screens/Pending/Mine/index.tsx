@@ -2,10 +2,10 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { View } from 'react-native';
 import { useNow } from '../../../hooks/useNow';
-import { useActiveMembership, useSession } from '../../../hooks/useSignedIn';
-import { useSteadyList } from '../../../hooks/useSteadyList';
+import { useActiveMembership, useSession } from '../../../stores/signed-in';
+import { useSteadyList } from '../SteadyList/useSteadyList';
 import { useMessageList } from '../../../queries/messages';
-import { SteadyCardList } from '../SteadyCardList';
+import { SteadyCardList } from '../SteadyList/SteadyCardList';
 import { SentCard } from './SentCard';
 
 export function MyMessages() {

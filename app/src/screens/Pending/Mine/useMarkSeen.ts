@@ -1,11 +1,11 @@
-import { isBadNews, type StaffMessage } from '@care/contract';
+import { isTurnedDown, type StaffMessage } from '@care/contract';
 import { useIsFocused } from '@react-navigation/native';
 import { focusManager } from '@tanstack/react-query';
 import { useEffect, type RefObject } from 'react';
 import type { View } from 'react-native';
-import { useSession } from '../../../hooks/useSignedIn';
+import { useSession } from '../../../stores/signed-in';
 import { useRefreshCounts } from '../../../queries/account';
-import { edgesInView, hostViewOf } from '../../../services/host-view';
+import { edgesInView, hostViewOf } from '../../../utils/host-view';
 import { tolerate } from '../../../utils/log';
 
 const CHECK_INTERVAL = 250;
@@ -24,7 +24,7 @@ export function useMarkSeen(
   const { api } = useSession();
   const refreshCounts = useRefreshCounts();
   const { id, settingId, rejectionSeen } = message;
-  const isWatching = useIsFocused() && isBadNews(message) && !rejectionSeen;
+  const isWatching = useIsFocused() && isTurnedDown(message) && !rejectionSeen;
 
   useEffect(() => {
     if (!isWatching) return undefined;

@@ -3,11 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '../../../components/basics/ActionButton';
 import { AppText } from '../../../components/basics/AppText';
 import { describeOutcome } from '../../../i18n/outcomes';
-import { hasUnreadEdit, type HeldMessage } from '../../../services/held-list';
+import { hasUnreadEdit, type SteadyMessage } from '../SteadyList/steady-list';
 import { radii, sizes, textLength, tones } from '../../../theme';
 
 interface ColleagueActionProps {
-  held: HeldMessage;
+  held: SteadyMessage;
   online: boolean;
   removing: boolean;
   onShowChanges(): void;

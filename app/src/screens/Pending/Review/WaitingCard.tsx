@@ -12,18 +12,18 @@ import { ModerationBar } from '../../../components/messages/ModerationBar';
 import { RecipientLine } from '../../../components/messages/RecipientLine';
 import { PhotoConsentLine } from '../../../components/residents/PhotoConsentLine';
 import { useModeration } from '../../../hooks/useModeration';
-import { useOnline } from '../../../hooks/useOnline';
-import type { SteadyListActions } from '../../../hooks/useSteadyList';
+import { useOnline } from '../../../stores/useOnline';
+import type { SteadyListActions } from '../SteadyList/useSteadyList';
 import { formatAgo } from '../../../i18n/dates';
 import type { StaffNavigation } from '../../../navigation/routes';
 import { useCurrentMessage } from '../../../queries/message';
-import { hasUnreadEdit, type HeldMessage } from '../../../services/held-list';
-import { hostViewOf, type HostView } from '../../../services/host-view';
+import { hasUnreadEdit, type SteadyMessage } from '../SteadyList/steady-list';
+import { hostViewOf, type HostView } from '../../../utils/host-view';
 import { ColleagueAction } from './ColleagueAction';
 import { SteadyPanel } from './SteadyPanel';
 
 interface WaitingCardProps {
-  held: HeldMessage;
+  held: SteadyMessage;
   settingName: string;
   now: number;
   actions: SteadyListActions;
@@ -74,8 +74,8 @@ export const WaitingCard = memo(function WaitingCard({
     <ModerationBar
       online={online}
       running={running}
-      refusal="reject"
-      onRefuse={() => decide(message, 'reject')}
+      verdict="reject"
+      onVerdict={() => decide(message, 'reject')}
       onEdit={() => navigation.navigate('EditMessage', { message })}
     >
       <ActionButton

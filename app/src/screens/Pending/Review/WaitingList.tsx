@@ -1,10 +1,10 @@
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNow } from '../../../hooks/useNow';
-import { useActiveMembership, useSession } from '../../../hooks/useSignedIn';
-import { useSteadyList } from '../../../hooks/useSteadyList';
+import { useActiveMembership, useSession } from '../../../stores/signed-in';
+import { useSteadyList } from '../SteadyList/useSteadyList';
 import { useMessageList } from '../../../queries/messages';
-import { SteadyCardList } from '../SteadyCardList';
+import { SteadyCardList } from '../SteadyList/SteadyCardList';
 import { useBadgeAgreement } from './useBadgeAgreement';
 import { useNextAtTop } from './useNextAtTop';
 import { WaitingCard } from './WaitingCard';

@@ -1,23 +1,23 @@
 import { useCallback, useLayoutEffect, useRef, useState } from 'react';
 import type { FlatList, View } from 'react-native';
 import type { ServerList } from '../../../queries/messages';
-import type { HeldMessage } from '../../../services/held-list';
+import type { SteadyMessage } from '../SteadyList/steady-list';
 import {
   hostViewOf,
   scrollOffsets,
   type HostView,
-} from '../../../services/host-view';
-import { restartTapGuards } from '../../../services/tap-guard';
+} from '../../../utils/host-view';
+import { restartTapGuards } from '../../../hooks/tap-guard/tap-guard';
 
 /** Stays free above the card. */
 const MARGIN = 4;
 
 /** Takes a decided card out of the list and puts the next one at the top of the screen, so that it is read from its first line. */
 export function useNextAtTop(
-  list: ServerList<HeldMessage>,
+  list: ServerList<SteadyMessage>,
   drop: (id: string) => void,
 ) {
-  const ref = useRef<FlatList<HeldMessage>>(null);
+  const ref = useRef<FlatList<SteadyMessage>>(null);
   const frameRef = useRef<View>(null);
   const shown = useRef(list.items);
   useLayoutEffect(() => {

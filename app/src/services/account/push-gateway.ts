@@ -1,0 +1,38 @@
+import { can } from '@care/contract';
+import type { SessionManager, SessionState } from './session-manager';
+
+export interface ReviewNotice {
+  settingId: string;
+  /** How many messages await review there. */
+  reviewCount: number;
+}
+
+export interface PushGateway {
+  register(token: string, platform: 'ios' | 'android'): Promise<void>;
+  /** Returns the function that stops listening. */
+  onNotification(handler: (notice: ReviewNotice) => void): () => void;
+}
+
+/** There is no push vendor: this gateway passes on the counts that the app reads from our server. */
+export function localPushGateway(sessions: SessionManager): PushGateway {
+  return {
+    async register(token, platform) {
+      await sessions.session?.preferences.set({
+        deviceToken: { token, platform },
+      });
+    },
+    onNotification(handler) {
+      const announce = (sessionState: SessionState) => {
+        if (sessionState.phase !== 'signed_in') return;
+        for (const { role, settingId, pendingCount } of sessionState.user
+          .memberships)
+          handler({
+            settingId,
+            reviewCount: can(role, 'moderate') ? pendingCount : 0,
+          });
+      };
+      announce(sessions.sessionState);
+      return sessions.changed.listen(announce);
+    },
+  };
+}

@@ -1,0 +1,38 @@
+// A stored message as content that the composer's form can edit. A photo on the server has its path as its `file`.
+import type { MessageContent } from '@care/contract';
+import type { Content } from '../outbox/content';
+
+export const editableContent = ({ text, media }: MessageContent): Content => ({
+  text,
+  photos: media.map(photo => ({ ...photo, file: photo.path })),
+});
+
+/** Carries the changes made to `before` over to `after`, which a colleague has saved meanwhile. What both changed stays as it was typed. */
+export function rebased(
+  edited: Content,
+  before: MessageContent,
+  after: MessageContent,
+): Content {
+  const theirs = editableContent(after);
+  const isIn = ({ media }: MessageContent, path: string | null) =>
+    media.some(photo => photo.path === path);
+  const isGone = ({ path }: { path: string | null }) =>
+    isIn(before, path) && !isIn(after, path);
+  const kept = edited.photos.flatMap(photo => {
+    const parts = photo.madeFrom?.photos ?? [];
+    // A new collage would bring a removed photo back.
+    return (parts.some(isGone) ? parts : [photo]).filter(one => !isGone(one));
+  });
+  const added = theirs.photos.filter(
+    ({ path }) => !isIn(before, path) && !kept.some(one => one.path === path),
+  );
+  const paths = (photos: { path: string | null }[]) =>
+    JSON.stringify(photos.map(photo => photo.path));
+  return {
+    text: edited.text === before.text ? after.text : edited.text,
+    photos:
+      paths(edited.photos) === paths(before.media)
+        ? theirs.photos
+        : [...kept, ...added],
+  };
+}

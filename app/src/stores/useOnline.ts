@@ -1,0 +1,4 @@
+import { useOutboxStore } from './outbox';
+
+export const useOnline = (): boolean =>
+  useOutboxStore(state => state.connection !== 'none' && state.reachable);
