@@ -14,6 +14,7 @@ export const ERROR_STATUS = {
   id_taken: 409,
   already_replaced: 409,
   original_published: 409,
+  original_removed: 409,
   too_large: 413,
   slow_down: 429,
   internal: 500,

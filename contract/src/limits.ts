@@ -21,4 +21,6 @@ export const LIMITS = {
   /** bcrypt ignores what comes after, so longer passwords are refused. */
   passwordBytes: 72,
   familyCodeCharacters: 8,
+  lockAfterMinutesMin: 1,
+  lockAfterMinutesMax: 60,
 } as const;

@@ -67,12 +67,10 @@ describe('a photo that the sweep has already listed is kept', () => {
     const photo = await home.regular.upload(jpeg);
     await age(31);
     const { database } = home.standIn;
-    jest
-      .spyOn(database, 'writeStatement')
-      .mockImplementationOnce(async work => {
-        await use(photo, jpeg);
-        return database.writeStatement(work);
-      });
+    jest.spyOn(database, 'write').mockImplementationOnce(async work => {
+      await use(photo, jpeg);
+      return database.write(work);
+    });
     expect(await sweep()).toBe(0);
     expect(await isReadable(photo)).toBe(true);
   });

@@ -35,11 +35,14 @@ const pause = (db: Queries) =>
 async function startCommand(database: Database) {
   let process = 0;
   let mayEnd = false;
-  const command = database.writeLocked(OPERATOR_LOCK, async tx => {
-    await tx.updateTable('installation').set({ feedPaused: 1 }).execute();
-    [{ process }] = await divide(tx, { by: 1 }).execute();
-    await eventually(() => mayEnd);
-  });
+  const command = database.write(
+    async tx => {
+      await tx.updateTable('installation').set({ feedPaused: 1 }).execute();
+      [{ process }] = await divide(tx, { by: 1 }).execute();
+      await eventually(() => mayEnd);
+    },
+    { exclusive: [OPERATOR_LOCK] },
+  );
   await eventually(() => process);
   const waiters = `select 1 from pg_stat_activity where ${process} = any(pg_blocking_pids(pid))`;
   return {
@@ -95,15 +98,13 @@ describe('reads that arrive together', () => {
   });
 });
 
-describe('a read that is sent with the locks', () => {
+describe('a write that waits for locks', () => {
   test('sees what was committed while it waited for them', async () => {
     const database = await open();
     const command = await startCommand(database);
-    const write = database.writeAfterRead(
+    const write = database.write(
+      tx => database.runPrepared(pause, {}, tx),
       SHARING,
-      pause,
-      {},
-      async (_, rows) => rows,
     );
     await eventually(command.isWaitedFor);
     await command.end();
@@ -114,9 +115,9 @@ describe('a read that is sent with the locks', () => {
     const database = await open(200);
     const command = await startCommand(database);
     const work = jest.fn();
-    await expect(
-      database.writeAfterRead(SHARING, pause, {}, work),
-    ).rejects.toMatchObject({ code: 'unavailable' });
+    await expect(database.write(work, SHARING)).rejects.toMatchObject({
+      code: 'unavailable',
+    });
     await command.end();
     expect(work).not.toHaveBeenCalled();
   });

@@ -9,7 +9,6 @@ describe('inside a write', () => {
     ['a read', database => users(database.read).execute()],
     ['a prepared query', database => database.runPrepared(users, {})],
     ['a second write', database => database.write(async () => {})],
-    ['a single statement', database => database.writeStatement(async () => {})],
   ])('%s that forgets the transaction throws', async (_, mistake) => {
     const { database } = home.standIn;
     const write = database.write(async tx => {

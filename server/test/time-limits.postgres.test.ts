@@ -75,14 +75,19 @@ test('a process of ours that falls silent in a transaction loses its locks, and 
   let hasLock = false;
   let isOvertaken = false;
   const stuck = frozen
-    .writeLocked(OPERATOR_LOCK, async tx => {
-      await tx.updateTable('installation').set({ feedPaused: 1 }).execute();
-      hasLock = true;
-      await eventually(() => isOvertaken);
-    })
+    .write(
+      async tx => {
+        await tx.updateTable('installation').set({ feedPaused: 1 }).execute();
+        hasLock = true;
+        await eventually(() => isOvertaken);
+      },
+      { exclusive: [OPERATOR_LOCK] },
+    )
     .catch(error => error);
   await eventually(() => hasLock);
-  await healthy.writeLocked(OPERATOR_LOCK, async () => (isOvertaken = true));
+  await healthy.write(async () => (isOvertaken = true), {
+    exclusive: [OPERATOR_LOCK],
+  });
   expect(await stuck).toMatchObject(UNAVAILABLE);
   expect(
     await frozen.write(tx =>

@@ -11,7 +11,7 @@ export async function loadSigningKey(database: Database): Promise<KeyObject> {
     .select('value')
     .where('name', '=', 'access_token');
   if (!(await stored.executeTakeFirst()))
-    await database.writeStatement(tx =>
+    await database.write(tx =>
       tx
         .insertInto('secrets')
         .values({ name: 'access_token', value: newSecretToken() })

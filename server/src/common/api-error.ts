@@ -14,6 +14,8 @@ const WORDING: Record<ErrorCode, string> = {
   changed: 'Changed by someone else. Please read it again',
   id_taken: 'This message id belongs to another author',
   already_replaced: 'This message has been corrected already',
+  original_removed:
+    'An administrator has removed the message that this corrects',
   original_published: 'The message that this corrects is published already',
   too_large: 'The request is too large',
   slow_down: 'Too many attempts. Please try again later',

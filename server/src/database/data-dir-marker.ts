@@ -151,7 +151,6 @@ export function writingOnlyWith(dataDir: string, engine: Engine): Engine {
     queries: engine.queries,
     keyType: engine.keyType,
     transact: (work, locks) => engine.transact(checked(work), locks),
-    runStatement: work => engine.runStatement(checked(work)),
     keepPrepared: text => engine.keepPrepared(text),
     hasTable: name => engine.hasTable(name),
     close: () => engine.close(),

@@ -1,4 +1,4 @@
-import type { Engine, Locks, Queries, TransactionStart, Work } from './engine';
+import type { Engine, Locks, Queries, Work } from './engine';
 import { PreparedQuery, type QueryTemplate } from './prepared-query';
 import { refuseInsideWrite, watched } from './write-watch';
 
@@ -20,32 +20,12 @@ export class Database {
     return this.engine.name;
   }
 
-  /** One transaction, on disk when it resolves. Without locks it stops no race: use a conditional statement then. */
-  write<Result>(work: Work<Result>, start?: TransactionStart): Promise<Result> {
-    return this.engine.transact(watched(work), start);
-  }
-
-  /** A transaction that first waits for all others with the same lock name, in any process. */
-  writeLocked<Result>(lock: string, work: Work<Result>): Promise<Result> {
-    return this.write(work, { exclusive: [lock] });
-  }
-
-  /** Like `write`, for work that starts from a prepared read. It is read under the locks, in the round trip that takes them. */
-  writeAfterRead<Args extends object, Row, Result>(
-    { shared, exclusive }: Locks,
-    template: QueryTemplate<Args, Row>,
-    args: NoInfer<Args>,
-    work: (tx: Queries, rows: Row[]) => Promise<Result>,
-  ): Promise<Result> {
-    return this.write(
-      async tx => work(tx, await this.runPrepared(template, args, tx)),
-      { shared, exclusive, readsFirst: true },
-    );
-  }
-
-  /** Like `write` for work of exactly one statement, without PostgreSQL's round trips to begin and commit. */
-  writeStatement<Result>(work: Work<Result>): Promise<Result> {
-    return this.engine.runStatement(watched(work));
+  /**
+   * One transaction, on disk when it resolves. It first waits for its locks, which hold across processes.
+   * Without locks it stops no race: use a conditional statement then.
+   */
+  write<Result>(work: Work<Result>, locks?: Locks): Promise<Result> {
+    return this.engine.transact(watched(work), locks);
   }
 
   /** For busy queries. Each template, a module-level constant, is built, compiled and planned once. */

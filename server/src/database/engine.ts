@@ -12,23 +12,13 @@ export interface Locks {
   exclusive: string[];
 }
 
-export interface TransactionStart extends Locks {
-  /** The work does nothing until its first query, a read, is answered. So that query may be sent before the locks are granted. */
-  readsFirst?: boolean;
-}
-
 /** All that differs between SQLite and PostgreSQL. */
 export interface Engine {
   readonly name: 'sqlite' | 'postgres';
   readonly queries: Queries;
   /** The column type of text that is compared and sorted byte by byte. */
   readonly keyType: RawBuilder<unknown>;
-  transact<Result>(
-    work: Work<Result>,
-    start?: TransactionStart,
-  ): Promise<Result>;
-  /** For work of one statement, which is atomic by itself. */
-  runStatement<Result>(work: Work<Result>): Promise<Result>;
+  transact<Result>(work: Work<Result>, locks?: Locks): Promise<Result>;
   /** From now on this SQL is parsed and planned once per connection. */
   keepPrepared(sql: string): void;
   hasTable(name: string): Promise<boolean>;

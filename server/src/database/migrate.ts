@@ -3,9 +3,10 @@ import { SetupError } from '../config/setup-error';
 import type { Engine, Queries } from './engine';
 import { firstRelease } from './migrations/001-first-release';
 import { secondRelease } from './migrations/002-second-release';
+import { thirdRelease } from './migrations/003-third-release';
 
 /** A migration's version is its place in this list, from 1. Only ever append. */
-const MIGRATIONS = [firstRelease, secondRelease];
+const MIGRATIONS = [firstRelease, secondRelease, thirdRelease];
 
 async function checkedVersion(db: Queries): Promise<number> {
   const applied = await db.selectFrom('migrations').select('version').execute();

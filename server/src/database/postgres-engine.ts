@@ -1,7 +1,7 @@
 import { Kysely, PostgresDialect, sql, type PostgresPoolClient } from 'kysely';
 import { escapeLiteral, Pool, TypeOverrides, types, type ClientBase } from 'pg';
 import { MINUTE, SECOND } from '../common/time';
-import type { Engine, Locks, Queries, TransactionStart, Work } from './engine';
+import type { Engine, Locks, Queries, Work } from './engine';
 import { PostgresConnection, type Statement } from './postgres-connection';
 import { SharedReads } from './shared-reads';
 import type { Tables } from './tables';
@@ -94,7 +94,6 @@ export class PostgresEngine implements Engine {
   /** Apart, so that writes that wait for a lock leave connections for reads. */
   private readonly writePool: Pool;
   private readonly sharedReads: SharedReads;
-  private readonly singleWrites: Queries;
   private readonly statementNames = new Map<string, string>();
 
   constructor(url: string, limits: TimeLimits) {
@@ -102,26 +101,16 @@ export class PostgresEngine implements Engine {
     this.writePool = openPool(url, limits);
     this.sharedReads = new SharedReads(this.readPool);
     this.queries = this.queriesOn(() => this.leaseForReading());
-    this.singleWrites = this.queriesOn(() =>
-      PostgresConnection.borrow(this.writePool),
-    );
   }
 
   async transact<Result>(
     work: Work<Result>,
-    start: TransactionStart = { exclusive: [] },
+    locks: Locks = { exclusive: [] },
   ): Promise<Result> {
     const connection = await PostgresConnection.borrow(this.writePool);
-    const begun = connection.run(beginWith(start));
-    // Work may throw before it has run a statement.
-    begun.catch(() => {});
-    // No statement gives a result unless the transaction has begun and holds its locks.
-    const run = (statement: Statement) =>
-      Promise.all([begun, connection.run(statement)]).then(
-        ([, result]) => result,
-      );
+    const run = (statement: Statement) => connection.run(statement);
     try {
-      if (!start.readsFirst) await begun;
+      await run(beginWith(locks));
       const result = await work(this.queriesOn(() => ({ run, release() {} })));
       await run('commit');
       return result;
@@ -131,10 +120,6 @@ export class PostgresEngine implements Engine {
     } finally {
       connection.release();
     }
-  }
-
-  runStatement<Result>(work: Work<Result>): Promise<Result> {
-    return work(this.singleWrites);
   }
 
   keepPrepared(text: string): void {

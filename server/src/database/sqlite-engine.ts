@@ -65,10 +65,6 @@ export class SqliteEngine implements Engine {
     return this.writer.enqueue(work);
   }
 
-  runStatement<Result>(work: Work<Result>): Promise<Result> {
-    return this.writer.enqueue(work);
-  }
-
   keepPrepared(text: string): void {
     this.statements.set(text, this.handle.prepare(text));
   }

@@ -23,7 +23,7 @@ export class HousekeepingService implements OnApplicationBootstrap {
 
   async tidy(stopping?: AbortSignal): Promise<void> {
     for (const table of ['signIns', 'resetLinks', 'attempts'] as const)
-      await this.database.writeStatement(tx =>
+      await this.database.write(tx =>
         tx.deleteFrom(table).where('expiresAt', '<', timestamp()).execute(),
       );
     const removedPhotos = await this.photos.sweep(stopping);

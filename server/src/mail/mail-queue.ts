@@ -143,7 +143,7 @@ export class MailQueue implements OnApplicationBootstrap {
       fields,
       'An e-mail could not be sent, and will be tried again',
     );
-    await this.database.writeStatement(tx =>
+    await this.database.write(tx =>
       tx
         .updateTable('queuedMail')
         .set({ nextTryAt: timestamp(retryDelay(mail.tries + 1)) })

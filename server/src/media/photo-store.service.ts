@@ -57,7 +57,7 @@ export class PhotoStoreService {
     const { full, thumb, width, height } = rendered;
     const path = pathOf(settingId, full);
     const touchedAt = timestamp();
-    await this.database.writeStatement(tx =>
+    await this.database.write(tx =>
       tx
         .insertInto('photos')
         .values({ path, settingId, width, height, ready: 0, touchedAt })

@@ -72,7 +72,7 @@ export class PhotoSweepService {
    * Then the files go while the row is locked, so a new upload of the same photo writes its files afterwards.
    */
   private async removeIfAbandoned(path: string): Promise<boolean> {
-    await this.database.writeStatement(tx =>
+    await this.database.write(tx =>
       tx
         .updateTable('photos')
         .set({ ready: 0 })

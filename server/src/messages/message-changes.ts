@@ -1,7 +1,7 @@
 // Every change to a stored message: each raises its version and is recorded. The caller holds the message's lock.
 
 import {
-  isBadNews,
+  isTurnedDown,
   TRANSITIONS,
   type MessageContent,
   type Transition,
@@ -72,7 +72,7 @@ export function changeStatus(
   if (row.status !== from) throw new ApiError('already_handled');
   const at = timestamp();
   const handledBy = actor.userId;
-  const isNews = isBadNews({ status, handledBy, authorId: row.authorId });
+  const isNews = isTurnedDown({ status, handledBy, authorId: row.authorId });
   const byStatus = {
     // Colleagues read the walls, and why the original was refused is not for them.
     published: { publishedAt: at, earlierReason: null },

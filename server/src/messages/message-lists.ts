@@ -6,7 +6,7 @@ import type { SettingMember } from '../access/callers';
 import type { Queries } from '../database/engine';
 import type { QueryTemplate } from '../database/prepared-query';
 import type { MessageRow } from '../database/tables';
-import { IS_UNSEEN_BAD_NEWS, selectMessages } from './message-queries';
+import { IS_TURNED_DOWN_UNSEEN, selectMessages } from './message-queries';
 import {
   pageFrom,
   type Messages,
@@ -54,7 +54,7 @@ export const MESSAGE_LISTS = {
     messages.where('authorId', '=', userId).where('idOnly', '=', sql.lit(0)),
   ),
   unseen: list('take_part', 'handledAt', 'desc', (messages, { userId }) =>
-    messages.where('authorId', '=', userId).where(IS_UNSEEN_BAD_NEWS),
+    messages.where('authorId', '=', userId).where(IS_TURNED_DOWN_UNSEEN),
   ),
 };
 

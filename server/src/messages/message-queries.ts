@@ -10,4 +10,4 @@ export const findMessage = (db: Queries, { id }: { id: string }) =>
   selectMessages(db).where('id', '=', id);
 
 /** Spelled as in the index `unseenBadNews`, or SQLite would not use that index. */
-export const IS_UNSEEN_BAD_NEWS = sql<SqlBool>`status in ('rejected', 'removed') and "rejectionSeen" = 0`;
+export const IS_TURNED_DOWN_UNSEEN = sql<SqlBool>`status in ('rejected', 'removed') and "rejectionSeen" = 0`;

@@ -37,15 +37,18 @@ export class MessageTransactions {
     work: (tx: Queries, member: SettingMember) => Promise<Result>,
   ): Promise<Result> {
     const exclusive = ids.map(id => `message ${id}`);
-    return this.database.writeAfterRead(
-      { shared: OPERATOR_LOCK, exclusive },
-      findMember,
-      caller,
-      async (tx, [member]) => {
+    return this.database.write(
+      async tx => {
+        const [member] = await this.database.runPrepared(
+          findMember,
+          caller,
+          tx,
+        );
         if (!member) throw new ApiError('not_member');
         if (!can(member.role, ability)) throw new ApiError('forbidden');
         return work(tx, member);
       },
+      { shared: OPERATOR_LOCK, exclusive },
     );
   }
 

@@ -3,7 +3,7 @@ import { Injectable } from '@nestjs/common';
 import type { SettingMember } from '../access/callers';
 import { refuseUnlessAuthor } from './message-access';
 import { changeStatus } from './message-changes';
-import { IS_UNSEEN_BAD_NEWS } from './message-queries';
+import { IS_TURNED_DOWN_UNSEEN } from './message-queries';
 import { MessageTransactions } from './message-transactions.service';
 import { RecipientsService } from './recipients.service';
 
@@ -40,7 +40,7 @@ export class OwnMessagesService {
           .updateTable('messages')
           .set({ rejectionSeen: 1 })
           .where('id', '=', id)
-          .where(IS_UNSEEN_BAD_NEWS)
+          .where(IS_TURNED_DOWN_UNSEEN)
           .execute();
       },
     );

@@ -55,9 +55,9 @@ export class PasswordResetService implements OnModuleInit {
   async requestLink(typedEmail: string): Promise<void> {
     const email = canonicalEmail(typedEmail);
     await this.oneAtATime(() =>
-      this.database.writeLocked(rateLimitLock(ALL_ADDRESSES), tx =>
-        this.queueMail(tx, email),
-      ),
+      this.database.write(tx => this.queueMail(tx, email), {
+        exclusive: [rateLimitLock(ALL_ADDRESSES)],
+      }),
     );
     this.mail.sendDue();
   }
@@ -69,10 +69,13 @@ export class PasswordResetService implements OnModuleInit {
   async redeemLink(token: string, password: string): Promise<void> {
     const { email } = await ownerOfLink(this.database.read, token);
     const hash = await passwordHashOf(password);
-    await this.database.writeLocked(rateLimitLock(email), async tx => {
-      const { userId } = await ownerOfLink(tx, token);
-      await replacePassword(tx, userId, hash);
-    });
+    await this.database.write(
+      async tx => {
+        const { userId } = await ownerOfLink(tx, token);
+        await replacePassword(tx, userId, hash);
+      },
+      { exclusive: [rateLimitLock(email)] },
+    );
   }
 
   /** Only real e-mails count towards the overall limit, so that made-up addresses cannot use it up. */

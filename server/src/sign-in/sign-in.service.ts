@@ -50,7 +50,7 @@ export class SignInService {
 
   /** The refresh token stays the same, so a lost reply signs nobody out. */
   async refresh(refreshToken: string): Promise<{ accessToken: string }> {
-    const signIn = await this.database.writeStatement(tx =>
+    const signIn = await this.database.write(tx =>
       tx
         .updateTable('signIns')
         .set({ expiresAt: timestamp(SIGN_IN_LIFETIME) })
@@ -65,7 +65,7 @@ export class SignInService {
   }
 
   async signOut(refreshToken: string): Promise<void> {
-    await this.database.writeStatement(tx =>
+    await this.database.write(tx =>
       tx
         .deleteFrom('signIns')
         .where('sendTokenDigest', '=', storedDigestOf(refreshToken))
@@ -75,7 +75,7 @@ export class SignInService {
 
   /** For a phone that must tell of a sign-out later: the id can do nothing else. */
   async end(signInId: string): Promise<void> {
-    await this.database.writeStatement(tx =>
+    await this.database.write(tx =>
       tx.deleteFrom('signIns').where('id', '=', signInId).execute(),
     );
   }
@@ -121,8 +121,7 @@ export class SignInService {
     const id = randomUUID();
     const refreshToken = newSecretToken();
     // The check took a while: other guesses may have paused the address, or a reset changed the password.
-    const userId = await this.database.writeLocked(
-      rateLimitLock(email),
+    const userId = await this.database.write(
       async tx => {
         await refuseIfPaused(tx, 'failed_sign_in', email);
         const account = await findAccount(tx, email);
@@ -142,6 +141,7 @@ export class SignInService {
           .execute();
         return account.id;
       },
+      { exclusive: [rateLimitLock(email)] },
     );
     if (userId === null) throw new ApiError('bad_credentials');
     const user = await this.staff.describe(userId);

@@ -10,7 +10,7 @@ import { ApiError } from '../common/api-error';
 import { Database } from '../database/database';
 import type { Queries } from '../database/engine';
 import { isFeedPaused } from '../database/feed-pause';
-import { IS_UNSEEN_BAD_NEWS } from '../messages/message-queries';
+import { IS_TURNED_DOWN_UNSEEN } from '../messages/message-queries';
 
 interface OfUser {
   userId: string;
@@ -45,7 +45,7 @@ const listMemberships = (db: Queries, { userId }: OfUser) =>
       const own = count.filterWhere(sql.ref('authorId'), '=', userId);
       const unseen = here
         .where('authorId', '=', userId)
-        .where(IS_UNSEEN_BAD_NEWS);
+        .where(IS_TURNED_DOWN_UNSEEN);
       return [
         queue.select(count.as('n')).$asScalar().$notNull().as('allPending'),
         queue.select(own.as('n')).$asScalar().$notNull().as('ownPending'),

@@ -54,6 +54,8 @@ export const residentRow = (
   room: null,
   unit: null,
   photoConsent: 'all',
+  photoConsentRecorded: 1,
+  photoConsentSince: null,
   addedAt: null,
   erasedAt: null,
   birthDate: null,

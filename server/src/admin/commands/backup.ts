@@ -59,10 +59,13 @@ async function secureRestoredData({
   database,
   dataDir,
 }: Installation): Promise<void> {
-  await database.writeLocked(OPERATOR_LOCK, async tx => {
-    await endAllSignIns(tx);
-    await setFeedPaused(tx, true);
-  });
+  await database.write(
+    async tx => {
+      await endAllSignIns(tx);
+      await setFeedPaused(tx, true);
+    },
+    { exclusive: [OPERATOR_LOCK] },
+  );
   await takeOverDataDir(database, dataDir);
 }
 

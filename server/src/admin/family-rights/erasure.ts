@@ -51,6 +51,8 @@ export async function eraseResidentRows(
     birthDate: null,
     photoPath: null,
     photoConsent: 'none',
+    photoConsentRecorded: 1,
+    photoConsentSince: null,
     status: 'deactivated',
     deactivatedAt: now,
     // The column must be unique, and nobody may know its value.

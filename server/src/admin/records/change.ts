@@ -41,7 +41,9 @@ export const commitChange = <Result>(
   database: Database,
   change: Work<Result>,
 ): Promise<Result> =>
-  database.writeLocked(OPERATOR_LOCK, withWarnings(change)).then(afterWarning);
+  database
+    .write(withWarnings(change), { exclusive: [OPERATOR_LOCK] })
+    .then(afterWarning);
 
 class DryRunRollback<Result> extends Error {
   constructor(readonly result: Result) {
@@ -55,9 +57,12 @@ export function dryRun<Result>(
   change: Work<Result>,
 ): Promise<Result> {
   return database
-    .writeLocked(OPERATOR_LOCK, async tx => {
-      throw new DryRunRollback(await change(tx));
-    })
+    .write(
+      async tx => {
+        throw new DryRunRollback(await change(tx));
+      },
+      { exclusive: [OPERATOR_LOCK] },
+    )
     .catch((outcome: unknown) => {
       if (outcome instanceof DryRunRollback) return outcome.result as Result;
       throw outcome;

@@ -12,6 +12,8 @@ export interface CareSettingRow {
   contributorSeesCodes: Flag;
   /** How long a message may await review before administrators get an e-mail; 0 for never. */
   remindAfterHours: Generated<number>;
+  /** How long a phone may go untouched before the app locks. */
+  lockAfterMinutes: Generated<number>;
 }
 
 export interface UserRow {
@@ -51,6 +53,10 @@ export interface ResidentRow {
   birthDate: string | null;
   photoPath: string | null;
   photoConsent: PhotoConsent;
+  /** 0 when nobody has recorded a value. `photoConsent` is then `family_only`. */
+  photoConsentRecorded: Flag;
+  /** When the consent got its value. Null if that is not known. */
+  photoConsentSince: string | null;
   status: ResidentStatus;
   /** Set exactly while the status is `deactivated`. The family feed ends there. */
   deactivatedAt: string | null;

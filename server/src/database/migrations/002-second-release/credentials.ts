@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { digestOf } from '../../../common/secret-token';
 import type { Queries } from '../../engine';
-import type { MigrationPart } from './part';
+import type { MigrationPart } from '../part';
 
 export const credentials: MigrationPart = key => [
   sql`alter table "signIns" add column "sendOnly" integer not null default 0`,

@@ -1,7 +1,7 @@
 import type { Queries } from '../../engine';
 import { credentials, hashSendTokens } from './credentials';
 import { messages } from './messages';
-import type { KeyType } from './part';
+import type { KeyType } from '../part';
 import { people } from './people';
 import { storage } from './storage';
 

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import type { MigrationPart } from './part';
+import type { MigrationPart } from '../part';
 
 const lastEvent = (column: string, actions: 'edits' | 'verdicts') =>
   sql`(select ${sql.ref(column)} from "messageEvents"

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import type { MigrationPart } from './part';
+import type { MigrationPart } from '../part';
 
 export const people: MigrationPart = key => [
   sql`alter table "careSettings" add column "remindAfterHours" integer not null default 4`,

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { randomUUID } from 'node:crypto';
-import type { MigrationPart } from './part';
+import type { MigrationPart } from '../part';
 
 export const storage: MigrationPart = key => [
   sql`create table installation (

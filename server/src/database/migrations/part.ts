@@ -1,5 +1,5 @@
 import type { RawBuilder } from 'kysely';
-import type { Engine } from '../../engine';
+import type { Engine } from '../engine';
 
 export type KeyType = Engine['keyType'];
 

@@ -1,0 +1,3 @@
+import type { MigrationPart } from '../part';
+
+export const messages: MigrationPart = () => [];
