@@ -40,12 +40,14 @@ function installFinger(selector: string) {
       .filter(point => controlAt(point) === control);
   }
 
-  function tap(control: Element) {
+  function tap(control: Element, { x, y }) {
     for (const type of ['mousedown', 'mouseup', 'click'])
       control.dispatchEvent(
         new MouseEvent(type, {
           bubbles: true,
           detail: 1,
+          clientX: x,
+          clientY: y,
           buttons: Number(type === 'mousedown'),
         }),
       );
@@ -77,15 +79,17 @@ function installFinger(selector: string) {
     const first = await settled(name);
     const points = pointsOn(first);
     const tapped = new Set([first]);
-    tap(first);
+    tap(first, points[0]);
 
     const STEP = 50;
     const due = gaps.map(wait);
     const tapAll = (isWanted: (control: Element) => boolean) => {
-      for (const control of new Set(points.map(controlAt)))
+      for (const [control, point] of new Map(
+        points.map(point => [controlAt(point), point]),
+      ))
         if (control && isWanted(control)) {
           tapped.add(control);
-          tap(control);
+          tap(control, point);
         }
     };
     for (const gap of due) await gap.then(() => tapAll(() => true));

@@ -7,7 +7,9 @@ import {
   type View,
   type ViewStyle,
 } from 'react-native';
+import { acceptsAsFirstTap } from '../../hooks/tap-guard/second-tap';
 import { useTapGuard } from '../../hooks/tap-guard/useTapGuard';
+import { isTouchOrClick } from '../../services/device/press-source';
 
 export interface GuardProps {
   /**
@@ -42,10 +44,14 @@ function GuardedSurface({ actsOn, onPress, ...rest }: TappableProps) {
   return <Surface {...rest} {...guard} />;
 }
 
-function Surface({ style, ...rest }: SurfaceProps) {
+function Surface({ style, onPress, ...rest }: SurfaceProps) {
   return (
     <Pressable
       role="button"
+      onPress={event => {
+        if (!isTouchOrClick(event) || acceptsAsFirstTap(event))
+          onPress?.(event);
+      }}
       style={({ pressed }) => [style, pressed && styles.pressed]}
       {...rest}
     />

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useBackClosesOverlay } from '../../hooks/useOverlay';
 import { sizes } from '../../theme';
 import { RoundButton } from '../basics/RoundButton';
 import { AppText } from '../basics/AppText';
@@ -29,6 +30,7 @@ export function ScreenFrame({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { width } = useWindowDimensions();
+  useBackClosesOverlay();
   return (
     <ScreenBackground>
       <View style={styles.bar}>

@@ -3,7 +3,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useCoversControls } from '../../hooks/tap-guard/useTapGuard';
+import { noticeMovedControls } from '../../hooks/tap-guard/tap-guard';
+import { useOverlay } from '../../hooks/useOverlay';
 import { colors, sizes } from '../../theme';
 import type { Answer, Question } from '../../types/overlays';
 import { ActionButton } from '../basics/ActionButton';
@@ -24,21 +25,18 @@ export function QuestionDialog({ question, answer }: QuestionDialogProps) {
   const [typed, setTyped] = useState(field?.initial ?? '');
   const excess = field ? countCharacters(typed) - field.maxCharacters : 0;
   const { top, bottom } = useSafeAreaInsets();
-  useCoversControls();
+  const dismiss = () => answer('dismissed');
+  useOverlay(dismiss);
 
   return (
-    <Modal
-      transparent
-      aria-label={title}
-      onRequestClose={() => answer('dismissed')}
-    >
+    <Modal transparent aria-label={title} onRequestClose={dismiss}>
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <Scroller
           tabIndex={-1}
           style={{ marginTop: top, marginBottom: bottom }}
           contentContainerStyle={styles.centre}
         >
-          <Panel style={styles.dialog}>
+          <Panel style={styles.dialog} onLayout={noticeMovedControls}>
             <AppText face="heading" role="heading">
               {title}
             </AppText>

@@ -1,9 +1,10 @@
 import { StatusBar } from 'expo-status-bar';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePhoto } from '../../queries/photos';
-import { useCoversControls } from '../../hooks/tap-guard/useTapGuard';
+import { useOverlay } from '../../hooks/useOverlay';
 import { describeFailure } from '../../i18n';
 import { colors, sizes } from '../../theme';
 import type { ShownPhoto } from '../../types/photos';
@@ -16,12 +17,20 @@ interface PhotoViewerProps {
   index: number;
   /** Null closes the viewer. */
   onIndex(index: number | null): void;
+  /** Buttons for the photo on show. */
+  actions?(index: number): ReactNode;
 }
 
-export function PhotoViewer({ photos, index, onIndex }: PhotoViewerProps) {
+export function PhotoViewer({
+  photos,
+  index,
+  onIndex,
+  actions,
+}: PhotoViewerProps) {
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
-  useCoversControls();
+  const close = () => onIndex(null);
+  useOverlay(close);
   const photo = photos[index];
   if (!photo) return null;
 
@@ -29,18 +38,14 @@ export function PhotoViewer({ photos, index, onIndex }: PhotoViewerProps) {
   const label = t('message.photoOf', { number: index + 1, total });
   const step = (by: number) => onIndex((index + by + total) % total);
   return (
-    <Modal aria-label={label} onRequestClose={() => onIndex(null)}>
+    <Modal aria-label={label} onRequestClose={close}>
       <StatusBar style="light" />
       <View style={[styles.viewer, { paddingTop: top, paddingBottom: bottom }]}>
         <View style={styles.bar}>
           <AppText face="label" color={colors.onDark} style={styles.fill}>
             {label}
           </AppText>
-          <RoundButton
-            icon="close"
-            label={t('common.close')}
-            onPress={() => onIndex(null)}
-          />
+          <RoundButton icon="close" label={t('common.close')} onPress={close} />
         </View>
         <Picture
           source={photo.source}
@@ -51,6 +56,7 @@ export function PhotoViewer({ photos, index, onIndex }: PhotoViewerProps) {
           style={styles.picture}
         />
         <LoadProblem source={photo.source} />
+        {actions && <View style={styles.actions}>{actions(index)}</View>}
         {total > 1 && (
           <View style={styles.bar}>
             <RoundButton
@@ -99,6 +105,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     padding: sizes.edge,
   },
+  actions: { alignItems: 'center', padding: sizes.edge / 2 },
   fill: { flex: 1 },
   picture: { flex: 1, backgroundColor: colors.viewer },
   problem: { padding: sizes.edge },

@@ -1,53 +1,45 @@
 // Decides whether a control has been in its place for long enough that a tap on it was aimed at it.
-// Nothing reports that a view has moved because of others round it, so positions are compared at intervals.
 import { AppState } from 'react-native';
-import { scrolledAround, type HostView } from '../../utils/host-view';
+import type { HostView } from '../../utils/host-view';
 
-const CHECK_INTERVAL = 100;
 /**
- * 0.6 to 0.7 s: longer than the gap in a double tap, and shorter than reading a line. Checks are
- * counted rather than time, so a tap that had to wait for a busy app is still judged to be early.
+ * Longer than the gap in a double tap, and shorter than reading a line. A timer measures it rather than
+ * the clock, so that a tap which had to wait for a busy app is still judged to be early.
  */
-const CHECKS_TO_SETTLE = 7;
+const SETTLE_TIME = 600;
 /** Rounding moves a view by up to this many points. */
 const TOLERANCE = 2;
 
 interface Position {
   left: number;
   top: number;
-  /** The views round it that are scrolled, and how far each can scroll. */
-  scrolled: { view: HostView; offset: number; range: number }[];
+  /** Each view round it: how far it is scrolled, and how far it can be. */
+  around: { offset: number; range: number }[];
 }
 
 const guards = new Set<TapGuard>();
-let stopChecking = () => {};
 
 export class TapGuard {
   private view: HostView | null = null;
   private position: Position | null = null;
-  private steadyChecks = 0;
+  /** Runs while the control takes no tap. */
+  private wait: ReturnType<typeof setTimeout> | undefined;
   private touchWasEarly = false;
 
   /** Returns the function that stops watching. */
   watch(view: HostView | null): () => void {
     this.view = view;
     this.position = null;
-    this.restart();
-    if (guards.size === 0) stopChecking = startChecking();
     guards.add(this);
     return () => {
       guards.delete(this);
-      if (guards.size === 0) stopChecking();
+      clearTimeout(this.wait);
     };
   }
 
   restart(): void {
-    this.steadyChecks = 0;
-  }
-
-  check(): void {
-    this.noticeMove();
-    this.steadyChecks++;
+    clearTimeout(this.wait);
+    this.wait = setTimeout(() => (this.wait = undefined), SETTLE_TIME);
   }
 
   touchBegan(): void {
@@ -62,58 +54,64 @@ export class TapGuard {
     return accepted;
   }
 
-  private isSettled(): boolean {
-    this.noticeMove();
-    return this.steadyChecks >= CHECKS_TO_SETTLE;
+  /** Begins the wait again if the control has moved since this was last called. The user's own scrolling is no move. */
+  noticeMove(): void {
+    if (!this.view) return;
+    const before = this.position;
+    this.position = positionOf(this.view);
+    if (before && wasPushed(before, this.position)) this.restart();
   }
 
-  private noticeMove(): void {
-    const { view, position: before } = this;
-    if (!view) return;
-    const { left, top } = view.getBoundingClientRect();
-    if (before && isNear(before.left, left) && isNear(before.top, top)) return;
-    const scrolled = scrolledAround(view).map(outer => ({
-      view: outer,
-      offset: outer.scrollTop,
-      range: rangeOf(outer),
-    }));
-    this.position = { left, top, scrolled };
-    if (before && !isOnlyScrolled(before, this.position)) this.restart();
+  /** A move that no layout event has reported is taken to have happened just now. */
+  private isSettled(): boolean {
+    this.noticeMove();
+    return this.wait === undefined;
   }
 }
 
-/** For what positions do not show: a cover has gone, or the app itself has scrolled. */
+/** For what no layout event reports: a dialog has closed, or the app itself has scrolled. */
 export function restartTapGuards(): void {
   guards.forEach(guard => guard.restart());
 }
 
-function startChecking(): () => void {
-  const timer = setInterval(
-    () => guards.forEach(guard => guard.check()),
-    CHECK_INTERVAL,
-  );
-  // The camera, the gallery or another app was in front.
-  const returns = AppState.addEventListener('change', restartTapGuards);
-  return () => {
-    clearInterval(timer);
-    returns.remove();
-  };
+/** For the layout event of a view whose size can push controls elsewhere. */
+export function noticeMovedControls(): void {
+  guards.forEach(guard => guard.noticeMove());
 }
 
-const isNear = (a: number, b: number) => Math.abs(a - b) <= TOLERANCE;
-const rangeOf = (view: HostView) => view.scrollHeight - view.clientHeight;
+/** Props for every scroller and list. */
+export const STEADY_SCROLLER = {
+  onLayout: noticeMovedControls,
+  onContentSizeChange: noticeMovedControls,
+};
 
-function isOnlyScrolled(before: Position, now: Position): boolean {
-  const unscrolledTop = ({ top, scrolled }: Position) =>
-    scrolled.reduce((sum, { offset }) => sum + offset, top);
+// The camera, the gallery or another app was in front. This also renews timers that iOS has put off because the clock was set back.
+AppState.addEventListener('change', restartTapGuards);
+
+const isNear = (a: number, b: number) => Math.abs(a - b) <= TOLERANCE;
+
+function positionOf(view: HostView): Position {
+  const { left, top } = view.getBoundingClientRect();
+  const around = [];
+  for (let outer = view.parentElement; outer; outer = outer.parentElement)
+    around.push({
+      offset: outer.scrollTop,
+      range: outer.scrollHeight - outer.clientHeight,
+    });
+  return { left, top, around };
+}
+
+const unscrolledTop = ({ top, around }: Position) =>
+  around.reduce((sum, { offset }) => sum + offset, top);
+
+function wasPushed(before: Position, now: Position): boolean {
+  if (!isNear(before.left, now.left)) return true;
+  if (isNear(before.top, now.top)) return false;
   // A list that has become too short for its offset scrolls back by itself.
-  const wasPulledBack = before.scrolled.some(
-    ({ view, offset, range }) =>
-      rangeOf(view) < Math.min(offset, range) - TOLERANCE,
+  const wasPulledBack = now.around.some(
+    ({ offset, range }, index) =>
+      isNear(offset, range) &&
+      range < (before.around[index]?.range ?? 0) - TOLERANCE,
   );
-  return (
-    isNear(before.left, now.left) &&
-    isNear(unscrolledTop(before), unscrolledTop(now)) &&
-    !wasPulledBack
-  );
+  return wasPulledBack || !isNear(unscrolledTop(before), unscrolledTop(now));
 }

@@ -3,7 +3,7 @@ import { use, useEffect, useLayoutEffect, useRef, useState } from 'react';
 import type { GestureResponderEvent, View } from 'react-native';
 import { isTouchOrClick } from '../../services/device/press-source';
 import { hostViewOf } from '../../utils/host-view';
-import { restartTapGuards, TapGuard } from './tap-guard';
+import { TapGuard } from './tap-guard';
 
 interface GuardedControl {
   onPress(): unknown;
@@ -27,6 +27,7 @@ export function useTapGuard({ onPress, disabled, actsOn }: GuardedControl) {
 
   return {
     ref,
+    onLayout: () => guard.noticeMove(),
     // Unlike `onPressIn`, this comes without delay in a browser too.
     onStartShouldSetResponderCapture() {
       guard.touchBegan();
@@ -40,9 +41,4 @@ export function useTapGuard({ onPress, disabled, actsOn }: GuardedControl) {
       if (!disabled) onPress();
     },
   };
-}
-
-/** For whatever lies over a screen, such as a dialog: when it goes, the controls beneath it have just appeared. */
-export function useCoversControls(): void {
-  useLayoutEffect(() => restartTapGuards, []);
 }
