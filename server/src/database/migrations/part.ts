@@ -1,7 +1,11 @@
-import type { RawBuilder } from 'kysely';
-import type { Engine } from '../engine';
+import type { Engine, Queries } from '../engine';
 
 export type KeyType = Engine['keyType'];
 
-/** The statements that change one group of tables, in the order in which they run. */
-export type MigrationPart = (key: KeyType) => RawBuilder<unknown>[];
+/** An SQL statement, or code for what SQL cannot do. */
+interface Step {
+  execute(tx: Queries): Promise<unknown>;
+}
+
+/** The steps that change one group of tables, in the order in which they run. */
+export type MigrationPart = (key: KeyType) => Step[];
