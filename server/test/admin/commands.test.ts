@@ -287,11 +287,27 @@ test('of several commands that add one id at once, one succeeds', async () => {
   const operator = await newOperator();
   const outcomes = await Promise.all(
     ['A', 'B', 'C', 'D'].map(name =>
-      operator.attempt(`setting add --id elm --name ${name}`),
+      operator.attemptAsProcess(`setting add --id elm --name ${name}`),
     ),
   );
   expect(outcomes.map(({ stderr }) => stderr.slice(0, 18)).sort()).toEqual([
     '',
     ...Array(3).fill('--id: "elm" exists'),
   ]);
+});
+
+test('the built program reads its standard input, and answers with its output and exit status', async () => {
+  const operator = await operatorOfMaple();
+  const add = 'user add --email ben@example.org --name Ben --id ben';
+  expect(await operator.attemptAsProcess(add, PASSWORD)).toEqual({
+    status: 0,
+    stdout: expect.stringContaining('Added the user ben@example.org'),
+    stderr: '',
+  });
+  for (const failing of [add, 'user add'])
+    expect(await operator.attemptAsProcess(failing, PASSWORD)).toEqual({
+      status: 1,
+      stdout: '',
+      stderr: expect.stringMatching(/exists already|required option/),
+    });
 });

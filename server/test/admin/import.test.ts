@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import fs, { truncateSync } from 'node:fs';
 import { join } from 'node:path';
-import { MEGABYTE, readBytes } from '../../src/admin/input-file';
 import { PASSWORD } from '../support/fixtures';
 import { docBlocks, newOperator, signInWith } from './operator';
 import {
@@ -11,9 +10,6 @@ import {
   OLD_MESSAGE,
   operatorOfMaple,
 } from './records';
-
-// Jest cannot load this ES module, and `readBytes` does not use it.
-jest.mock('@exodus/bytes/encoding.js', () => ({}));
 
 test('the documented example loads', async () => {
   const operator = await newOperator();
@@ -291,6 +287,7 @@ test('a file that cannot be read gives one clear message, which quotes none of i
 });
 
 test('a file over the limit is refused by its size, without being read', async () => {
+  const { MEGABYTE, readBytes } = await import('../../src/admin/input-file');
   const operator = await newOperator();
   const path = join(operator.folder, operator.file('huge.json', ''));
   truncateSync(path, 2 * MEGABYTE);

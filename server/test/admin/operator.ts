@@ -1,4 +1,4 @@
-// Runs the built programs as an operator does: as processes, on storage of the test's own.
+// Runs commands and the server as an operator does, on storage of the test's own.
 import { spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
@@ -10,8 +10,9 @@ import { bodyOf, HttpCaller, StaffCaller } from '../support/caller';
 import { PASSWORD } from '../support/fixtures';
 import { killServerProcesses, ServerProcess } from '../support/server-process';
 import { freshStorage, type TestStorage } from '../support/test-storage';
+import { runInProcess } from './in-process';
 
-// Some tests run dozens of commands, each a process, and the first day may have to build the app.
+// The first day may have to build the app.
 jest.setTimeout(600_000);
 
 export const ROOT = join(__dirname, '..', '..', '..');
@@ -77,6 +78,9 @@ export const familyAt = (url: string, key: string, code: string) =>
     'X-Family-Code': code,
   });
 
+const argumentsOf = (command: string | string[]) =>
+  typeof command === 'string' ? command.split(' ') : command;
+
 const TABLES = [
   'careSettings',
   'users',
@@ -127,11 +131,18 @@ export class Operator {
     return child;
   }
 
-  /** A string is split at its spaces. */
+  /** Runs a command in this process, after any that is still running. A string is split at its spaces. */
   attempt(command: string | string[], input?: string) {
-    const args = typeof command === 'string' ? command.split(' ') : command;
+    const args = argumentsOf(command);
+    if (args.some(arg => /\.xlsx$/i.test(arg)))
+      return this.attemptAsProcess(args, input);
+    return runInProcess(args, { ...this.env, INIT_CWD: this.folder }, input);
+  }
+
+  /** Runs the built program, for a test of commands that overlap or of the process itself. */
+  attemptAsProcess(command: string | string[], input?: string) {
     return outcomeOf(
-      this.start(process.execPath, [built('admin'), ...args]),
+      this.start(process.execPath, [built('admin'), ...argumentsOf(command)]),
       input,
     );
   }

@@ -123,6 +123,7 @@ async function writeResidents(
       unit: resident.unit,
       birthDate: resident.birthDate,
       photoConsent: resident.photoConsent ?? 'all',
+      photoConsentRecorded: asFlag(true),
       status: resident.status,
       deactivatedAt:
         resident.status === 'active' ? null : (before?.deactivatedAt ?? now),
