@@ -7,6 +7,7 @@ export const ERROR_STATUS = {
   not_member: 403,
   resident_deactivated: 403,
   photos_not_allowed: 403,
+  family_unlinked: 403,
   forbidden: 403,
   not_found: 404,
   already_handled: 409,
@@ -30,6 +31,8 @@ export interface ErrorBody {
   message: string;
   /** With `invalid`: the field at fault. */
   field?: string;
+  /** With `original_removed`: the administrator's reason, if they gave one. */
+  reason?: string;
 }
 
 /** Tells our server's errors from those of a proxy or a Wi-Fi login page. */

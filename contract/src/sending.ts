@@ -1,4 +1,4 @@
-import type { Recipient, Resident } from './wire';
+import type { Recipient, Resident, StaffMessage } from './wire';
 import { fullName } from './residents';
 
 type RecipientSource = Pick<Resident, 'firstName' | 'lastName'> &
@@ -41,3 +41,11 @@ export function editProblem(
     ? 'photos_not_allowed'
     : null;
 }
+
+/** Whether the family feed leaves out this message's photos, because its family has withdrawn consent. */
+export const arePhotosWithheld = ({
+  status,
+  media,
+  recipient,
+}: Pick<StaffMessage, 'status' | 'media' | 'recipient'>): boolean =>
+  status === 'published' && editProblem(media.length, recipient) !== null;

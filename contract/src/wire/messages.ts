@@ -37,6 +37,12 @@ export interface StaffMessage extends MessageContent {
   replaces: string | null;
   /** The id of this message's latest correction. */
   replacedBy: string | null;
+  /** On a copy or a correction: the id of the first message with this note. So `copyOf ?? id` names a note. */
+  copyOf: string | null;
+  /** Its author has marked it or the message that it corrects as urgent. */
+  urgent: boolean;
+  /** It was waiting when the database was restored, so its author may since have taken it back. */
+  beforeRestore: boolean;
   /** From 1; each edit and each change of status raises it. */
   version: number;
   createdAt: string;
@@ -65,9 +71,24 @@ export interface NewMessage extends MessageContent<MediaChoice> {
   replaces?: string | null;
   /** Where that message was itself a correction that may not have arrived: the ids of those before it. */
   alsoReplaces?: string[] | null;
+  /** The id of the message that this one copies to another family, whether or not that one has arrived. */
+  copyOf?: string | null;
 }
 
-/** All that `POST /messages` answers when the author has since left the setting, or the server keeps only the id. */
+/** The families for whom a note is waiting or live: as the first message, a copy or a correction. */
+export interface NoteRecipients {
+  familyIds: string[];
+}
+
+/** The answer to marking a message as urgent. */
+export interface UrgentReply extends StaffMessage {
+  /** The administrators whom the e-mail goes to, by name. Null where no e-mail is set up. */
+  emailTo: string[] | null;
+  /** 0 for at once. More when another urgent e-mail has just gone out. */
+  emailInMinutes: number;
+}
+
+/** All that `POST /messages` answers to a repeat with the send token, when the author has since left the setting, or when the server keeps only the id. */
 export type MessageReceipt = Pick<StaffMessage, 'id' | 'status'>;
 
 export interface MessageEdit extends Partial<MessageContent<MediaChoice>> {
@@ -92,4 +113,7 @@ export interface HistoryEntry {
   at: string;
   /** Edits only. */
   textBefore: string | null;
+  /** How many photos an edit took out and put in. A changed photo counts in both. */
+  photosRemoved: number;
+  photosAdded: number;
 }

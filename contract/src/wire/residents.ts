@@ -19,6 +19,10 @@ export interface Resident {
   birthDate: string | null;
   photoUrl: string | null;
   photoConsent: PhotoConsent;
+  /** False while nobody has recorded a value. `photoConsent` is then `family_only`. */
+  photoConsentRecorded: boolean;
+  /** Since when the value holds. Null if that is not known. */
+  photoConsentSince: string | null;
   status: ResidentStatus;
   /** Absent for a caller who may not see codes. */
   familyCode?: string;
@@ -34,6 +38,10 @@ export interface ResidentNews {
   awaitsReview: boolean;
   /** Null for a resident who was added before this was recorded. */
   addedAt: string | null;
+  /** When the family feed was last read with the current code, to within an hour. */
+  codeLastUsedAt: string | null;
+  /** The current code has never been used. False, with no `codeLastUsedAt`, for a code from before uses were recorded. */
+  codeNotUsedYet: boolean;
 }
 
 export const MATCH_FIELDS = ['name', 'knownAs', 'unit', 'relative'] as const;

@@ -8,6 +8,7 @@ const WORDING: Record<ErrorCode, string> = {
   not_member: 'No longer a member',
   resident_deactivated: 'Resident deactivated',
   photos_not_allowed: 'This family has not agreed to photos',
+  family_unlinked: 'This family is no longer linked to the resident',
   forbidden: 'Your role does not allow this',
   not_found: 'Not found',
   already_handled: 'Already handled',
@@ -27,6 +28,7 @@ const WORDING: Record<ErrorCode, string> = {
 interface ApiErrorDetails {
   message?: string;
   field?: string;
+  reason?: string;
   retryAfterSeconds?: number;
   /** The failure behind it, for the log. */
   cause?: unknown;
@@ -35,6 +37,7 @@ interface ApiErrorDetails {
 /** An error that the API answers with. */
 export class ApiError extends Error {
   readonly field?: string;
+  readonly reason?: string;
   readonly retryAfterSeconds?: number;
 
   constructor(
@@ -43,11 +46,13 @@ export class ApiError extends Error {
   ) {
     super(details.message ?? WORDING[code], { cause: details.cause });
     this.field = details.field;
+    this.reason = details.reason;
     this.retryAfterSeconds = details.retryAfterSeconds;
   }
 
   get body(): ErrorBody {
-    return { code: this.code, message: this.message, field: this.field };
+    const { code, message, field, reason } = this;
+    return { code, message, field, reason };
   }
 }
 

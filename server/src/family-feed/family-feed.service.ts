@@ -2,19 +2,12 @@ import type { Page, PhotoSize } from '@care/contract';
 import { Injectable } from '@nestjs/common';
 import { ApiError } from '../common/api-error';
 import { Database } from '../database/database';
-import type { Queries } from '../database/engine';
 import { isFeedPaused } from '../database/feed-pause';
 import type { MessageRow } from '../database/tables';
 import { PhotoSizesService } from '../media/photo-sizes.service';
-import { selectMessages } from '../messages/message-queries';
 import { toStaffMessage } from '../messages/message-row';
 import { NEWEST, startAt, toPage } from '../messages/paging';
-import {
-  onCommunityWall,
-  onFamilyWall,
-  type CommunityWallArgs,
-  type FamilyWallArgs,
-} from '../walls/wall-queries';
+import { communityWall, familyWall } from '../walls/wall-queries';
 import { FEED_FIELDS, type FeedPostDto } from './dto/feed.dto';
 
 export interface FamilyPass {
@@ -24,12 +17,6 @@ export interface FamilyPass {
 
 const PAUSED =
   'The family feed is paused after a restore, and families see nothing. The operator ends the pause with "feed resume"';
-
-const listCommunityWall = (db: Queries, args: CommunityWallArgs) =>
-  onCommunityWall(selectMessages(db), args);
-
-const listFamilyWall = (db: Queries, args: FamilyWallArgs) =>
-  onFamilyWall(selectMessages(db), args);
 
 function toFeedPost(row: MessageRow): FeedPostDto {
   const message = toStaffMessage(row);
@@ -52,13 +39,13 @@ export class FamilyFeedService {
     const { settingId, familyId, until } = await this.scopeOf(pass);
     const wanted = startAt(before, NEWEST);
     const start = wanted.time < until ? wanted : { time: until, id: '' };
-    const rows = await this.database.runPrepared(listCommunityWall, {
+    const rows = await this.database.runPrepared(communityWall, {
       ...start,
       settingId,
     });
     if (familyId !== null)
       rows.push(
-        ...(await this.database.runPrepared(listFamilyWall, {
+        ...(await this.database.runPrepared(familyWall, {
           ...start,
           familyId,
         })),

@@ -10,6 +10,11 @@ const pathsOf = (photos: MediaChoice[]): string[] => [
   ...new Set(photos.map(photo => photo.path)),
 ];
 
+export const pathsOnlyIn = (
+  photos: MediaChoice[],
+  others: MediaChoice[],
+): string[] => pathsOf(photos).filter(path => !pathsOf(others).includes(path));
+
 async function showsAll(
   tx: Queries,
   messageId: string,
@@ -74,8 +79,7 @@ export async function linkPhotos(
       .where('path', 'in', pathsOf(before))
       .where('messageId', '=', messageId)
       .execute();
-  const kept = pathsOf(photos);
-  const dropped = pathsOf(before).filter(path => !kept.includes(path));
+  const dropped = pathsOnlyIn(before, photos);
   if (dropped.length > 0)
     await tx
       .insertInto('droppedPhotos')
@@ -85,6 +89,6 @@ export async function linkPhotos(
   if (photos.length > 0)
     await tx
       .insertInto('messagePhotos')
-      .values(kept.map(path => ({ path, messageId })))
+      .values(pathsOf(photos).map(path => ({ path, messageId })))
       .execute();
 }

@@ -10,9 +10,10 @@ import type { SignedInStaff } from '../access/callers';
 import { ApiError } from '../common/api-error';
 import { timestamp } from '../common/time';
 import type { Queries } from '../database/engine';
-import type { MessageEventRow, MessageRow } from '../database/tables';
-import { recordEvent } from './message-history';
-import { contentColumns } from './message-row';
+import type { MessageRow } from '../database/tables';
+import { pathsOnlyIn } from '../media/photo-attachment';
+import { recordEvent, type NewEvent } from './message-history';
+import { contentColumns, photosOf } from './message-row';
 
 type Columns = Partial<MessageRow>;
 
@@ -20,7 +21,7 @@ async function saveChange(
   tx: Queries,
   row: MessageRow,
   actor: SignedInStaff,
-  { action, at }: Pick<MessageEventRow, 'action' | 'at'>,
+  event: Omit<NewEvent, 'messageId' | 'actorId' | 'actorName'>,
   columns: Columns,
 ): Promise<MessageRow> {
   const changes = { ...columns, version: row.version + 1 };
@@ -30,12 +31,10 @@ async function saveChange(
     .where('id', '=', row.id)
     .execute();
   await recordEvent(tx, {
+    ...event,
     messageId: row.id,
-    action,
     actorId: actor.userId,
     actorName: actor.displayName,
-    at,
-    textBefore: action === 'edit' ? row.text : null,
   });
   return { ...row, ...changes };
 }
@@ -51,7 +50,13 @@ export function changeContent(
     tx,
     row,
     editor,
-    { action: 'edit', at },
+    {
+      action: 'edit',
+      at,
+      textBefore: row.text,
+      photosRemoved: pathsOnlyIn(photosOf(row), content.media).length,
+      photosAdded: pathsOnlyIn(content.media, photosOf(row)).length,
+    },
     {
       ...contentColumns(content),
       editedBy: editor.userId,

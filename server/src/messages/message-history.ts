@@ -1,14 +1,16 @@
 // The record of who did what to a message.
 
 import type { HistoryEntry } from '@care/contract';
+import type { Insertable } from 'kysely';
 import type { Queries } from '../database/engine';
 import type { MessageEventRow } from '../database/tables';
 
+export type NewEvent = Omit<Insertable<MessageEventRow>, 'step'>;
+
+const NO_EDIT = { textBefore: null, photosRemoved: 0, photosAdded: 0 };
+
 /** Call it in the transaction that makes the change, with the message locked. */
-export async function recordEvent(
-  tx: Queries,
-  event: Omit<MessageEventRow, 'step'>,
-): Promise<void> {
+export async function recordEvent(tx: Queries, event: NewEvent): Promise<void> {
   const step = tx
     .selectFrom('messageEvents')
     .select(eb => eb(eb.fn.countAll<number>(), '+', 1).as('step'))
@@ -38,9 +40,10 @@ export async function historyOf(
   if (!submission) return null;
   const events = await db
     .selectFrom('messageEvents')
-    .select(['action', 'actorId', 'actorName', 'at', 'textBefore'])
+    .select(['action', 'actorId', 'actorName', 'at'])
+    .select(['textBefore', 'photosRemoved', 'photosAdded'])
     .where('messageId', '=', id)
     .orderBy('step')
     .execute();
-  return [{ action: 'submit', ...submission, textBefore: null }, ...events];
+  return [{ action: 'submit', ...submission, ...NO_EDIT }, ...events];
 }

@@ -6,8 +6,6 @@ import type {
   Recipient,
   StaffMessage,
 } from '@care/contract';
-import { sql, type RawBuilder } from 'kysely';
-import type { JsonSql } from '../database/json-sql';
 import type { MessageRow } from '../database/tables';
 
 const NO_CONTENT: MessageContent = { text: '', media: [] };
@@ -46,6 +44,9 @@ export function newMessageRow(fields: NewMessageFields): MessageRow {
     earlierReason: fields.earlierReason ?? null,
     replaces: fields.replaces ?? null,
     replacedBy: fields.replacedBy ?? null,
+    copyOf: fields.copyOf ?? null,
+    urgentAt: fields.urgentAt ?? null,
+    beforeRestore: fields.beforeRestore ?? 0,
     version: fields.version ?? 1,
     createdAt,
     submittedAt,
@@ -106,6 +107,9 @@ export const toStaffMessage = (
   earlierReason: row.earlierReason,
   replaces: row.replaces,
   replacedBy: row.replacedBy,
+  copyOf: row.copyOf,
+  urgent: row.urgentAt !== null,
+  beforeRestore: row.beforeRestore === 1,
   version: row.version,
   createdAt: row.createdAt,
   submittedAt: row.submittedAt,
@@ -118,19 +122,3 @@ export const toStaffMessage = (
   handledAt: row.handledAt,
   rejectionSeen: row.rejectionSeen === 1,
 });
-
-/** `toStaffMessage` in SQL, for the same fields. The recipient is JSON text. */
-export function staffMessageJson(
-  json: JsonSql,
-  recipient?: string,
-): RawBuilder<string> {
-  const names = Object.keys(toStaffMessage(EMPTY_ROW)).filter(
-    name => name !== 'recipient',
-  );
-  return json.object({
-    ...Object.fromEntries(names.map(name => [name, sql.ref(name)])),
-    media: json.embedded(sql.ref('media')),
-    rejectionSeen: json.boolean(sql.ref('rejectionSeen')),
-    ...(recipient && { recipient: json.embedded(recipient) }),
-  });
-}

@@ -54,6 +54,8 @@ export class ResidentsService {
       birthDate: row.birthDate,
       photoUrl: row.photoPath && photoUrlOf(row.photoPath),
       photoConsent: row.photoConsent,
+      photoConsentRecorded: row.photoConsentRecorded === 1,
+      photoConsentSince: row.photoConsentSince,
       status: row.status,
       familyId: row.familyId,
       memberNames: JSON.parse(row.memberNames ?? '[]') as string[],
@@ -63,6 +65,8 @@ export class ResidentsService {
       lastMessageAt: row.lastMessageAt,
       awaitsReview: row.waitingFor !== null,
       addedAt: row.addedAt,
+      codeLastUsedAt: row.usedAt,
+      codeNotUsedYet: row.usedCode === null,
     }));
   }
 }
@@ -80,7 +84,13 @@ export function rosterQuery(db: Database['read'], settingId: string) {
     .innerJoin('careSettings', 'careSettings.id', 'settingId')
     .leftJoin('families', 'families.id', 'familyId')
     .leftJoin(waiting.as('waiting'), 'waitingFor', 'familyId')
+    .leftJoin('codeUses', join =>
+      join
+        .onRef('codeUses.residentId', '=', 'residents.id')
+        .onRef('codeUses.familyCode', '=', 'residents.familyCode'),
+    )
     .selectAll('residents')
+    .select(['usedAt', 'codeUses.familyCode as usedCode'])
     .select(['memberNames', 'contributorSeesCodes', 'waitingFor'])
     .select(eb =>
       eb

@@ -1,33 +1,31 @@
-// What is on a wall, for staff and for the family feed alike. Each narrows a selection from `messages`.
+// A page of a wall, for staff and for the family feed alike.
 // Status and kind are literals: only then can a prepared statement use the walls' partial indexes.
 
 import { sql } from 'kysely';
-import { pageFrom, type Messages, type Position } from '../messages/paging';
+import type { Queries } from '../database/engine';
+import { selectMessages } from '../messages/message-queries';
+import { pageFrom, type Position } from '../messages/paging';
 
-const published = <Row>(messages: Messages<Row>, start: Position) =>
-  pageFrom(messages, 'publishedAt', 'desc', start).where(
+const published = (db: Queries, start: Position) =>
+  pageFrom(selectMessages(db), 'publishedAt', 'desc', start).where(
     'status',
     '=',
     sql.lit('published'),
   );
 
-export type CommunityWallArgs = Position & { settingId: string };
-
-export const onCommunityWall = <Row>(
-  messages: Messages<Row>,
-  args: CommunityWallArgs,
+export const communityWall = (
+  db: Queries,
+  args: Position & { settingId: string },
 ) =>
-  published(messages, args)
+  published(db, args)
     .where('kind', '=', sql.lit('all'))
     .where('settingId', '=', args.settingId);
 
-export type FamilyWallArgs = Position & { familyId: string };
-
 /** The caller has checked that the family is in the reader's setting. */
-export const onFamilyWall = <Row>(
-  messages: Messages<Row>,
-  args: FamilyWallArgs,
+export const familyWall = (
+  db: Queries,
+  args: Position & { familyId: string },
 ) =>
-  published(messages, args)
+  published(db, args)
     .where('kind', '=', sql.lit('personal'))
     .where('familyId', '=', args.familyId);

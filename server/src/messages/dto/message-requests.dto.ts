@@ -45,6 +45,11 @@ export class SubmissionDto extends MessageContentDto implements NewMessage {
     description: 'The earlier members of a chain of corrections',
   })
   alsoReplaces?: string[] | null;
+  @MessageIdField({
+    optional: true,
+    description: 'The message that this one copies to another family',
+  })
+  copyOf?: string | null;
 }
 
 export class ApprovalDto {

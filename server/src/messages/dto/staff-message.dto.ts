@@ -9,9 +9,11 @@ import {
   type PhotoConsent,
   type MessageKind,
   type MessageStatus,
+  type NoteRecipients,
   type Recipient,
   type ResidentStatus,
   type StaffMessage,
+  type UrgentReply,
 } from '@care/contract';
 import { ApiProperty, OmitType } from '@nestjs/swagger';
 import { OneOf, PageOf, TextOrNull } from '../../http/reply-fields';
@@ -46,6 +48,9 @@ export class StaffMessageDto
   @TextOrNull() earlierReason!: string | null;
   @TextOrNull('uuid') replaces!: string | null;
   @TextOrNull('uuid') replacedBy!: string | null;
+  @TextOrNull('uuid') copyOf!: string | null;
+  @ApiProperty() urgent!: boolean;
+  @ApiProperty() beforeRestore!: boolean;
   @ApiProperty() version!: number;
   @ApiProperty({ format: 'date-time' }) createdAt!: string;
   @ApiProperty({ format: 'date-time' }) submittedAt!: string;
@@ -61,12 +66,23 @@ export class StaffMessageDto
 
 export class MessagePageDto extends PageOf(StaffMessageDto) {}
 
+export class UrgentReplyDto extends StaffMessageDto implements UrgentReply {
+  @ApiProperty({ type: [String], nullable: true }) emailTo!: string[] | null;
+  @ApiProperty() emailInMinutes!: number;
+}
+
+export class NoteRecipientsDto implements NoteRecipients {
+  @ApiProperty({ type: [String] }) familyIds!: string[];
+}
+
 class HistoryEntryDto implements HistoryEntry {
   @OneOf(HISTORY_ACTIONS) action!: HistoryAction;
   @ApiProperty() actorId!: string;
   @ApiProperty() actorName!: string;
   @ApiProperty({ format: 'date-time' }) at!: string;
   @TextOrNull() textBefore!: string | null;
+  @ApiProperty() photosRemoved!: number;
+  @ApiProperty() photosAdded!: number;
 }
 
 export class HistoryDto {

@@ -26,6 +26,8 @@ export class ResidentDto implements RosterEntry {
   @TextOrNull() room!: string | null;
   @TextOrNull() unit!: string | null;
   @OneOf(PHOTO_CONSENTS) photoConsent!: PhotoConsent;
+  @ApiProperty() photoConsentRecorded!: boolean;
+  @TextOrNull('date-time') photoConsentSince!: string | null;
   @TextOrNull('date') birthDate!: string | null;
   @TextOrNull() photoUrl!: string | null;
   @OneOf(RESIDENT_STATUSES) status!: ResidentStatus;
@@ -39,6 +41,8 @@ export class ResidentDto implements RosterEntry {
   @TextOrNull('date-time') lastMessageAt!: string | null;
   @ApiProperty() awaitsReview!: boolean;
   @TextOrNull('date-time') addedAt!: string | null;
+  @TextOrNull('date-time') codeLastUsedAt!: string | null;
+  @ApiProperty() codeNotUsedYet!: boolean;
   @ApiProperty({ required: false, description: 'In replies to `q`' })
   match?: SearchMatchDto;
 }
