@@ -68,4 +68,6 @@ export interface Recipient extends Pick<
 > {
   familyId: string;
   name: string;
+  /** Set when this family is no longer the resident's, so that the message cannot be approved. */
+  unlinked?: true;
 }

@@ -28,6 +28,7 @@ class RecipientDto implements Recipient {
   @TextOrNull() room!: string | null;
   @OneOf(PHOTO_CONSENTS) photoConsent!: PhotoConsent;
   @OneOf(RESIDENT_STATUSES) status!: ResidentStatus;
+  @ApiProperty({ type: Boolean, required: false }) unlinked?: true;
 }
 
 export class StaffMessageDto

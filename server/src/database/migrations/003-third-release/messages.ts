@@ -9,7 +9,7 @@ export const messages: MigrationPart = key => [
   sql`alter table "messageEvents" add column "photosAdded" integer not null default 0`,
   sql`create index copies on messages ("copyOf") where "copyOf" is not null`,
   sql`create table "codeUses" (
-    "residentId" ${key} not null primary key references residents (id),
+    "residentId" ${key} not null primary key references residents (id) on delete cascade,
     "familyCode" ${key} not null,
     "usedAt" ${key}
   )`,
@@ -18,7 +18,7 @@ export const messages: MigrationPart = key => [
   sql`create table "departureCount" (count integer not null)`,
   sql`insert into "departureCount" values (0)`,
   sql`create table departures (
-    "residentId" ${key} not null primary key references residents (id),
+    "residentId" ${key} not null primary key references residents (id) on delete cascade,
     number integer not null,
     "lastPostAt" ${key}
   )`,
