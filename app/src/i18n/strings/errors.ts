@@ -8,6 +8,8 @@ export const en = {
     signed_out: 'Your sign-in has expired. Please sign in again.',
     not_member: 'No longer a member',
     resident_deactivated: 'Resident deactivated',
+    family_unlinked:
+      'This family is no longer linked to the resident. Reject the message, so that its author can send it again.',
     photos_not_allowed: 'Photos of this resident may not be sent.',
     forbidden: 'Your role does not allow this.',
     not_found: 'The resident or message could not be found.',
@@ -52,6 +54,8 @@ export const de: Translation<typeof en> = {
       'Ihre Anmeldung ist abgelaufen. Bitte melden Sie sich erneut an.',
     not_member: 'Kein Mitglied mehr',
     resident_deactivated: 'Bewohner deaktiviert',
+    family_unlinked:
+      'Diese Familie ist nicht mehr mit der Person verknüpft. Lehnen Sie die Nachricht ab, damit sie neu gesendet werden kann.',
     photos_not_allowed: 'Fotos dieser Person dürfen nicht gesendet werden.',
     forbidden: 'Ihre Rolle erlaubt das nicht.',
     not_found: 'Die Person oder Nachricht wurde nicht gefunden.',

@@ -22,7 +22,7 @@ export interface AttemptRow {
 /** Only who is to get what kind of e-mail. Its address and text are made at sending. */
 export interface QueuedMailRow {
   id: string;
-  kind: 'reset_link' | 'review_reminder';
+  kind: 'reset_link' | 'review_reminder' | 'urgent_review';
   userId: string;
   settingId: string | null;
   tries: number;
