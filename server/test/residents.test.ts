@@ -1,6 +1,7 @@
 import { inRoomOrder, searchResidents } from '@care/contract';
 import fc from 'fast-check';
 import { sql } from 'kysely';
+import { batchesOf } from '../src/admin/records/batches';
 import { rosterQuery } from '../src/residents/residents.service';
 import { messageRow, RESIDENTS, residentRow } from './support/fixtures';
 import { homeForEachTest, idsOf } from './support/suite';
@@ -9,9 +10,10 @@ const home = homeForEachTest();
 const roster = async (query = '', caller = home.regular) =>
   (await caller.get(`/residents?${query}`)).body.items;
 const addResidents = rows =>
-  home.standIn.database.write(tx =>
-    tx.insertInto('residents').values(rows).execute(),
-  );
+  home.standIn.database.write(async tx => {
+    for (const batch of batchesOf(rows))
+      await tx.insertInto('residents').values(batch).execute();
+  });
 
 test("the roster is the setting's residents in room order, by status if asked", async () => {
   expect(idsOf(await roster('status=&q='))).toEqual([
@@ -48,6 +50,10 @@ test('a profile has the family, and null for what is not known', async () => {
     lastMessageAt: null,
     awaitsReview: false,
     addedAt: null,
+    codeLastUsedAt: null,
+    codeNotUsedYet: true,
+    photoConsentRecorded: true,
+    photoConsentSince: null,
   });
   expect(noel).toMatchObject({
     birthDate: null,
