@@ -20,6 +20,7 @@ const onPhone = platform => ({
   setupFilesAfterEnv: [
     '<rootDir>/test/support/set-up.ts',
     '<rootDir>/test/phone/support/native-modules.ts',
+    '<rootDir>/test/phone/support/text-size.ts',
   ],
 });
 

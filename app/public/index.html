@@ -24,6 +24,17 @@
       #root {
         display: flex;
       }
+      .long-word {
+        display: inline-block;
+        max-width: 100%;
+        vertical-align: top;
+      }
+      .hyphen::after {
+        content: '\ad' / '';
+      }
+      .no-hyphen::after {
+        content: '\200b' / '';
+      }
       /* Shows when the app has drawn nothing for a moment: its code failed, or has not arrived. */
       #not-started {
         position: fixed;

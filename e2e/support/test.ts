@@ -4,6 +4,7 @@ import {
   type BrowserContextOptions,
 } from '@playwright/test';
 import { PASSWORD, type TestUser } from '../../server/test/support/fixtures';
+import { FIXED_FONT } from './font';
 import { Home } from './home';
 import { Phone, PHONE_SCREEN } from './phone';
 
@@ -38,6 +39,7 @@ export const test = base.extend<Fixtures>({
 
     await provide(async (user, options) => {
       const context = await browser.newContext({ ...PHONE_SCREEN, ...options });
+      await context.addInitScript(FIXED_FONT);
       context.on('weberror', error => faults.push(String(error.error().stack)));
       context.on('console', message => {
         // A request that the page's own policy blocks is never made.

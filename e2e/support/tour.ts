@@ -3,7 +3,7 @@ import type { Strings } from '../../app/src/i18n/strings';
 import type { Home } from './home';
 import type { Phone } from './phone';
 import { plainPhotos } from './photos';
-import { expect, PASSWORD, RESIDENTS, STAFF } from './test';
+import { expect, PASSWORD, RESIDENTS, SETTINGS, STAFF } from './test';
 
 const NAME = 'Annemarie Hohenberg-Lindenau';
 const RELATIVES = [
@@ -40,7 +40,7 @@ async function fillHome(home: Home) {
     'bert',
     ...namesake,
     '--unit',
-    'First floor',
+    'Demenzwohngemeinschaft',
     '--photo-consent',
     'family-only',
   );
@@ -51,6 +51,15 @@ async function fillHome(home: Home) {
     STAFF.admin.email,
     '--name',
     'Adelheid Example-Winterberg',
+  );
+
+  await home.admin(
+    'setting',
+    'set',
+    '--id',
+    SETTINGS.maple.id,
+    '--name',
+    'Seniorenresidenz am See',
   );
 
   const author = await home.api(STAFF.regular);

@@ -1,4 +1,4 @@
-import { spawnSync } from 'node:child_process';
+import { spawn, spawnSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { dirname, join, resolve } from 'node:path';
@@ -46,7 +46,7 @@ const TOOL_PACKAGES = {
   tsc: 'typescript',
   tsx: 'tsx',
 };
-type Tool = keyof typeof TOOL_PACKAGES;
+export type Tool = keyof typeof TOOL_PACKAGES;
 
 /** The script behind a tool. The links in node_modules/.bin need a shell on Windows. */
 export function toolScript(tool: Tool): string {
@@ -63,6 +63,30 @@ export function runTool(
   options?: RunOptions,
 ): void {
   runNode([toolScript(tool), ...args], options);
+}
+
+/** Runs a JavaScript file beside other work, and keeps what it prints so that outputs do not mix. */
+export function runNodeQuietly(
+  args: string[],
+  options: Pick<RunOptions, 'cwd' | 'env'> = {},
+): Promise<{ passed: boolean; output: string }> {
+  const child = spawn(process.execPath, args, {
+    cwd: options.cwd,
+    env: { ...process.env, ...options.env },
+    stdio: ['ignore', 'pipe', 'pipe'],
+  });
+  const chunks: Buffer[] = [];
+  for (const stream of [child.stdout, child.stderr])
+    stream.on('data', chunk => chunks.push(chunk));
+  return new Promise((resolve, reject) => {
+    child.on('error', reject);
+    child.on('close', status =>
+      resolve({
+        passed: status === 0,
+        output: Buffer.concat(chunks).toString(),
+      }),
+    );
+  });
 }
 
 /** npm passes SIGTERM to its shell, and dash then ends without passing it on. */

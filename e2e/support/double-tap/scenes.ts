@@ -10,6 +10,8 @@ export interface Scene {
   user?: TestUser;
   /** A screen so short that this scene's controls lie where the next screen's main action will. */
   height?: number;
+  /** Controls whose single tap must be seen to publish or delete. */
+  effective?: string[];
   /** Leaves on the phone what the scene needs. */
   arrange?(phone: Phone): Promise<unknown>;
   /** From the dashboard to the screen. */
@@ -68,7 +70,11 @@ export const SCENES: Record<string, Scene> = {
     arrange: draftTo('Bert Sample'),
     open: via('Personal message'),
   },
-  composer: { arrange: draftWithPhotos, open: via('Message to all') },
+  composer: {
+    effective: ['Publish'],
+    arrange: draftWithPhotos,
+    open: via('Message to all'),
+  },
   'photo viewer': {
     arrange: draftWithPhotos,
     open: via('Message to all', 'Photo 2'),
@@ -82,7 +88,7 @@ export const SCENES: Record<string, Scene> = {
     open: via('Message to all', 'Change recipient'),
   },
   collage: { arrange: draftWithPhotos, open: via('Message to all', 'Collage') },
-  waiting: { open: via('Pending') },
+  waiting: { effective: ['Approve'], open: via('Pending') },
   'question before rejecting': { open: via('Pending', 'Reject') },
   'edit message': { open: editWaiting },
   'question before leaving an edit': {
@@ -90,8 +96,12 @@ export const SCENES: Record<string, Scene> = {
     open: phone => editWaiting(phone).then(() => phone.back()),
   },
   handled: { open: via('Pending', 'Handled') },
-  'question before removing': { open: via('Pending', 'Handled', 'Remove') },
+  'question before removing': {
+    effective: ['Remove'],
+    open: via('Pending', 'Handled', 'Remove'),
+  },
   'my messages': {
+    effective: ['Withdraw'],
     user: STAFF.regular,
     open: phone => phone.openPending('My messages'),
   },
@@ -104,6 +114,7 @@ export const SCENES: Record<string, Scene> = {
   },
   'awaiting connection': { arrange: queueTwo, open: via('Pending') },
   'question before deleting': {
+    effective: ['Delete'],
     arrange: queueTwo,
     open: via('Pending', 'Delete'),
   },

@@ -1,6 +1,7 @@
 import type { Browser } from '@playwright/test';
 import type { StaffCaller } from '../../../server/test/support/caller';
 import { addFixtures } from '../../../server/test/support/server-process';
+import { FIXED_FONT } from '../font';
 import type { Home } from '../home';
 import { Phone, PHONE_SCREEN } from '../phone';
 import { PASSWORD, STAFF } from '../test';
@@ -70,7 +71,7 @@ export class Trials {
       ...PHONE_SCREEN,
       serviceWorkers: 'block',
     });
-    await context.addInitScript(FINGER_SCRIPT);
+    await context.addInitScript(`${FINGER_SCRIPT};${FIXED_FONT}`);
     this.phone = await Phone.open(context, home.url);
     await this.phone.signIn((scene.user ?? STAFF.admin).email, PASSWORD);
     await this.phone.button('Settings').waitFor();

@@ -6,6 +6,7 @@ import {
   typefaces,
   WELCOME_TEXT_CAP,
 } from '../../theme';
+import { breakable } from './breakable';
 
 const TEXT_CAPS: Partial<Record<keyof typeof typefaces, number>> = {
   welcome: WELCOME_TEXT_CAP,
@@ -27,6 +28,7 @@ export function AppText({
   centered,
   inBar,
   style,
+  children,
   ...rest
 }: AppTextProps) {
   return (
@@ -39,6 +41,10 @@ export function AppText({
       ]}
       maxFontSizeMultiplier={inBar ? BAR_TEXT_CAP : TEXT_CAPS[face]}
       {...rest}
-    />
+    >
+      {typeof children === 'string' && !rest.numberOfLines
+        ? breakable(children, rest.selectable)
+        : children}
+    </Text>
   );
 }

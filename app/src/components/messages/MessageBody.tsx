@@ -1,5 +1,7 @@
 import type { MessageContent } from '@care/contract';
 import type { ComponentProps } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { passagesOf } from '../../utils/text-direction';
 import { AppText } from '../basics/AppText';
 import { PhotoGrid } from '../photos/PhotoGrid';
 import { serverPhotos } from '../photos/shown-photos';
@@ -14,9 +16,20 @@ interface MessageTextProps {
 export function MessageText({ content: { text }, preview }: MessageTextProps) {
   if (text === '') return null;
   return (
-    <AppText selectable numberOfLines={preview ? 4 : undefined}>
-      {text}
-    </AppText>
+    <View>
+      {passagesOf(text).map((passage, index) => (
+        <AppText
+          key={index}
+          selectable
+          numberOfLines={preview ? 4 : undefined}
+          style={
+            passage.isRightToLeft ? styles.rightToLeft : styles.leftToRight
+          }
+        >
+          {passage.text}
+        </AppText>
+      ))}
+    </View>
   );
 }
 
@@ -39,3 +52,8 @@ export function MessageBody({ message, ...grid }: MessageBodyProps) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  leftToRight: { writingDirection: 'ltr' },
+  rightToLeft: { writingDirection: 'rtl', textAlign: 'right' },
+});

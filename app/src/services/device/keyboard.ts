@@ -1,0 +1,2 @@
+/** On a phone, `KeyboardAvoidingView` keeps the screens above the keyboard. */
+export function followKeyboard(): void {}
