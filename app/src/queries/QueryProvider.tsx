@@ -1,7 +1,12 @@
 import { QueryClientProvider, useQueryClient } from '@tanstack/react-query';
-import { useEffect, useState, type PropsWithChildren } from 'react';
+import {
+  useCallback,
+  useEffect,
+  useState,
+  type PropsWithChildren,
+} from 'react';
+import { device } from '../services/device';
 import { useSession } from '../stores/signed-in';
-import { useOutboxStore } from '../stores/outbox';
 import { accountKeys, useAccountPoll } from './account';
 import { newQueryClient } from './client';
 import { messageKeys } from './messages';
@@ -22,10 +27,9 @@ export function QueryProvider({ children }: PropsWithChildren) {
 }
 
 function BackgroundQueries() {
-  useAccountPoll();
+  useRefetchOfFailed();
   useAllRosters();
   useRefetchAfterDeliveries();
-  useRefetchWhenServerAnswers();
   return null;
 }
 
@@ -50,18 +54,20 @@ function useRefetchAfterDeliveries(): void {
   }, [client, outbox]);
 }
 
-/** The server can come back with no change of the device's connection, so `onlineManager` does not see it. */
-function useRefetchWhenServerAnswers(): void {
+/** A query that has failed runs again when an outage ends, and otherwise with the account's poll. */
+function useRefetchOfFailed(): void {
   const client = useQueryClient();
-  useEffect(
+  const refetchFailed = useCallback(
     () =>
-      useOutboxStore.subscribe(({ reachable }, before) => {
-        if (reachable && !before.reachable)
-          void client.invalidateQueries(
-            { predicate: query => query.state.status === 'error' },
-            { cancelRefetch: false },
-          );
-      }),
+      void client.invalidateQueries(
+        { predicate: query => query.state.status === 'error' },
+        { cancelRefetch: false },
+      ),
     [client],
+  );
+  useAccountPoll(refetchFailed);
+  useEffect(
+    () => device.reachability.regained.listen(refetchFailed),
+    [refetchFailed],
   );
 }

@@ -2,21 +2,21 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import { sessions } from '../services/sessions';
-import { useOutboxStore } from '../stores/outbox';
-import { POLL_INTERVAL, RETRY_INTERVAL } from './client';
+import { POLL_INTERVAL } from './client';
 import { useRefetchOnFocus } from './screen-focus';
 
 export const accountKeys = { all: ['account'] as const };
 
-/** Polls on every screen, and faster while the server does not answer, so that one lost reply does not leave the app offline. */
-export function useAccountPoll(): void {
-  const isCutOff = useOutboxStore(
-    ({ connection, reachable }) => connection !== 'none' && !reachable,
-  );
+/** Polls on every screen, and calls `onAnswer` after each poll that succeeds. */
+export function useAccountPoll(onAnswer: () => void): void {
   useQuery({
     queryKey: accountKeys.all,
-    queryFn: () => sessions.refreshUser().then(() => null),
-    refetchInterval: isCutOff ? RETRY_INTERVAL : POLL_INTERVAL,
+    async queryFn() {
+      await sessions.refreshUser();
+      onAnswer();
+      return null;
+    },
+    refetchInterval: POLL_INTERVAL,
     notifyOnChangeProps: [],
   });
 }

@@ -4,7 +4,7 @@ import {
   QueryClient,
 } from '@tanstack/react-query';
 import { AppState } from 'react-native';
-import { useOutboxStore } from '../stores/outbox';
+import { useReachability } from '../stores/useOnline';
 
 export const POLL_INTERVAL = 30_000;
 /** How soon a request is repeated while the server does not answer. */
@@ -19,7 +19,7 @@ function connectManagers(): void {
     return () => watch.remove();
   });
   onlineManager.setEventListener(setOnline =>
-    useOutboxStore.subscribe(({ connection }) =>
+    useReachability.subscribe(({ connection }) =>
       setOnline(connection !== 'none'),
     ),
   );

@@ -1,21 +1,20 @@
 import type { PhotoSize } from '@care/contract';
-import { useQuery, type Query } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import type { Session } from '../services/account/session';
-import { Failure, failureCode, isRefusal } from '../services/failure';
+import { device } from '../services/device';
+import { Failure, failureCode, suggestsOutage } from '../services/failure';
 import type { PhotoSource } from '../types/photos';
-import { useOnline } from '../stores/useOnline';
 import { useSession } from '../stores/signed-in';
 
-const RETRY_INTERVAL = 3000;
-/** The operator may yet bring back a file that the server has lost. */
-const RETRY_INTERVAL_AFTER_REFUSAL = 30_000;
-
-/** A photo never changes, and the device may have it while there is no network. */
 const PHOTO_QUERY = {
-  networkMode: 'always',
+  // A photo never changes.
   staleTime: Infinity,
-  gcTime: 0,
-  retry: false,
+  // One lost reply should not leave a gap until the next poll.
+  retry: (earlierFailures: number, error: unknown) =>
+    earlierFailures === 0 &&
+    suggestsOutage(failureCode(error)) &&
+    device.reachability.connection !== 'none' &&
+    !device.reachability.outage,
 } as const;
 
 /** A local address for a photo, or null when its file is gone. */
@@ -53,32 +52,22 @@ interface LoadedPhoto {
   error: unknown;
 }
 
-/** Loads a preview and then the wanted size. While online, what failed is fetched again. */
+/** Loads a preview and then the wanted size. */
 export function usePhoto(source: PhotoSource, size: PhotoSize): LoadedPhoto {
   const session = useSession();
-  const online = useOnline();
   const isOnServer = 'url' in source;
   const beforeFull = isOnServer && size === 'full';
-  const refetchInterval = ({ state }: Pick<Query, 'state'>) =>
-    isOnServer &&
-    online &&
-    state.status === 'error' &&
-    (isRefusal(failureCode(state.error))
-      ? RETRY_INTERVAL_AFTER_REFUSAL
-      : RETRY_INTERVAL);
 
   const preview = useQuery({
     ...PHOTO_QUERY,
     queryKey: ['photo', source, 'preview', beforeFull],
     queryFn: () => previewUri(session, source, beforeFull),
-    refetchInterval,
   });
   const sharp = useQuery({
     ...PHOTO_QUERY,
     queryKey: ['photo', source, size],
     queryFn: ({ signal }) => photoUri(session, source, size, signal),
     enabled: isOnServer && size !== 'thumb' && !preview.isPending,
-    refetchInterval,
   });
 
   return {

@@ -61,6 +61,12 @@ export const isRefusal = (code: FailureCode): boolean =>
 export const isConnectionFailure = (code: FailureCode | null): boolean =>
   code === 'unreachable' || code === 'login_page';
 
+/** Whether this failure may mean that every request fails just now. */
+export const suggestsOutage = (code: FailureCode): boolean =>
+  isConnectionFailure(code) ||
+  code === 'slow_down' ||
+  (isErrorCode(code) && ERROR_STATUS[code] >= 500);
+
 /** Whether this failure is something that our server answered. */
 export const isServerAnswer = (code: FailureCode): boolean =>
   code === 'refused' || isErrorCode(code);

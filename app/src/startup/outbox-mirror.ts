@@ -1,25 +1,18 @@
 import i18next from 'i18next';
 import { describeFailure } from '../i18n';
 import type { Session } from '../services/account/session';
-import { Failure, isConnectionFailure } from '../services/failure';
+import { Failure } from '../services/failure';
 import type { TryResult } from '../services/outbox/sender';
 import { useOutboxStore } from '../stores/outbox';
 import { showToast } from '../stores/overlays';
 
 /** Copies a session's outbox into the store, and announces what it sends. Returns the function that stops this. */
-export function mirrorOutbox({ outbox, http }: Session): () => void {
+export function mirrorOutbox({ outbox }: Session): () => void {
   const copy = () => useOutboxStore.setState(outbox.view());
   copy();
   const stops = [
     outbox.onChange(copy),
     outbox.onTried(({ result }) => announce(result)),
-    http.outcomes.listen(code => {
-      if (code === 'cancelled') return;
-      useOutboxStore.setState({
-        reachable: !isConnectionFailure(code),
-        loginPage: code === 'login_page',
-      });
-    }),
   ];
   return () => stops.forEach(stop => stop());
 }

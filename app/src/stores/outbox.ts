@@ -2,10 +2,6 @@ import { create } from 'zustand';
 import type { OutboxView } from '../services/outbox';
 
 interface OutboxState extends OutboxView {
-  /** Whether the last request was answered by our server. */
-  reachable: boolean;
-  /** A Wi-Fi login page answered it instead. */
-  loginPage: boolean;
   /** The setting whose My messages opens once it is active. A change of setting builds every screen anew. */
   opensMineIn: string | null;
 }
@@ -18,7 +14,5 @@ export const useOutboxStore = create<OutboxState>(() => ({
   backoffIds: new Set(),
   heldBackIds: new Set(),
   connection: null,
-  reachable: true,
-  loginPage: false,
   opensMineIn: null,
 }));

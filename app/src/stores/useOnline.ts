@@ -1,4 +1,16 @@
-import { useOutboxStore } from './outbox';
+import { create } from 'zustand';
+import { device } from '../services/device';
+
+const { reachability } = device;
+
+function currentState() {
+  const { connection, outage } = reachability;
+  return { connection, outage };
+}
+
+/** The phone's connection and whether the server answers, also while nobody is signed in. */
+export const useReachability = create(currentState);
+reachability.changed.listen(() => useReachability.setState(currentState()));
 
 export const useOnline = (): boolean =>
-  useOutboxStore(state => state.connection !== 'none' && state.reachable);
+  useReachability(({ connection, outage }) => connection !== 'none' && !outage);

@@ -1,4 +1,4 @@
-import { request } from '../../src/services/api/request';
+import { exchange } from '../../src/services/api/request';
 import { isRefusal } from '../../src/services/failure';
 import { FakeClock, SECOND } from '../support/fake-clock';
 
@@ -15,7 +15,7 @@ async function begin(call = {}) {
       Object.assign(link, { config, answer: resolve });
       config.signal.addEventListener('abort', reject);
     });
-  request(
+  exchange(
     { serverUrl: 'https://care.example', transport, clock },
     { method: 'POST', path: '/', isOurs: () => true, ...call },
   ).then(

@@ -1,4 +1,5 @@
 import { SessionManager } from '../../src/services/account/session-manager';
+import { Reachability } from '../../src/services/api/reachability';
 import { FakeClock } from './fake-clock';
 import { FakeDisk } from './fake-disk';
 import { FakeNetwork } from './fake-network';
@@ -16,6 +17,7 @@ export class FakePhone {
   serverUrl = 'https://care.example';
   steps = new Steps();
   sessions: SessionManager;
+  reachability: Reachability;
 
   private readonly number = ++phones;
   private uuids = 0;
@@ -69,9 +71,16 @@ export class FakePhone {
         if (keychain.locked) throw new Error('The phone is locked');
         return effect();
       });
-    return {
+    const link = {
       serverUrl: this.serverUrl,
       transport: network.transport(perform),
+      network: network.watch(perform),
+      clock: this.clock,
+    };
+    this.reachability = new Reachability(link);
+    return {
+      ...link,
+      reachability: this.reachability,
       store: disk.store(perform),
       secrets: {
         read: () => unlocked('read', () => keychain.secret),
@@ -80,8 +89,6 @@ export class FakePhone {
       },
       keptPhotos: path => disk.folder(`kept/${path}`, perform),
       cachedPhotos: path => disk.folder(`cached/${path}`, perform),
-      network: network.watch(perform),
-      clock: this.clock,
       newUuid: () =>
         `${digits(this.number, 8)}-0000-4000-8000-${digits(++this.uuids, 12)}`,
     };

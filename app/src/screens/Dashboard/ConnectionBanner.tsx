@@ -1,15 +1,17 @@
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/basics/Notice';
-import { useOutboxStore } from '../../stores/outbox';
+import { useReachability } from '../../stores/useOnline';
 
 export function ConnectionBanner() {
   const { t } = useTranslation();
-  const problem = useOutboxStore(({ connection, reachable, loginPage }) => {
+  const problem = useReachability(({ connection, outage }) => {
     if (connection === 'none') return 'common.offline';
-    if (loginPage) return 'errors.login_page';
-    return reachable ? null : 'common.unreachable';
+    if (outage === 'login_page') return 'errors.login_page';
+    return outage && 'common.unreachable';
   });
-  const isOnMobileData = useOutboxStore(state => state.connection === 'mobile');
+  const isOnMobileData = useReachability(
+    state => state.connection === 'mobile',
+  );
 
   if (problem)
     return <Notice tone="waiting" icon="wifi-off" text={t(problem)} />;

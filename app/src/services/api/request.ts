@@ -43,9 +43,20 @@ export const carries =
 export const isEmptyReply: ApiRequest['isOurs'] = ({ status }) =>
   status === 204;
 
-/** One request and its reply. It gives up only when no bytes move, and throws nothing but a `Failure`. */
-export async function request<Reply>(
-  device: Pick<Device, 'serverUrl' | 'transport' | 'clock'>,
+/** What it takes to exchange a request and a reply with our server. */
+export type Link = Pick<Device, 'serverUrl' | 'transport' | 'clock'>;
+
+/** One request and its reply, from which the phone also learns whether the server answers. */
+export const request = <Reply>(
+  device: Link & Pick<Device, 'reachability'>,
+  call: ApiRequest,
+  accessToken?: string,
+): Promise<Reply> =>
+  device.reachability.watch(() => exchange<Reply>(device, call, accessToken));
+
+/** It gives up only when no bytes move, and throws nothing but a `Failure`. */
+export async function exchange<Reply>(
+  device: Link,
   call: ApiRequest,
   accessToken?: string,
 ): Promise<Reply> {

@@ -1,5 +1,6 @@
 // What the services need of a device. Tests hand them their own.
 import type { AxiosAdapter } from 'axios';
+import type { Reachability } from '../api/reachability';
 
 export interface KeyValueStore {
   getAllKeys(): Promise<readonly string[]>;
@@ -43,14 +44,14 @@ export type Connection = 'wifi' | 'mobile' | 'none';
 export interface NetworkWatch {
   /** The latest that the system has reported, also while the app was suspended. */
   current(): Promise<Connection>;
-  /** May repeat a value, and misses changes while the app is suspended. */
+  /** Repeats the value at each call of `current`, and misses changes while the app is suspended. */
   listen(listener: (connection: Connection) => void): () => void;
 }
 
 export interface Clock {
   /** The wall clock, which the user can change. */
   now(): number;
-  /** Counts elapsed time whatever the wall clock does. Returns the function that cancels. */
+  /** A change of the wall clock can make it early, or late until the app next changes state. Returns the function that cancels. */
   after(milliseconds: number, action: () => void): () => void;
 }
 
@@ -65,6 +66,7 @@ export interface Device {
   /** The system may empty it. */
   cachedPhotos(folder: string): PhotoFolder;
   network: NetworkWatch;
+  reachability: Reachability;
   clock: Clock;
   newUuid(): string;
 }

@@ -161,6 +161,11 @@ export class OutboxStorage {
     });
   }
 
+  /** Awaits the changes begun so far. */
+  settled(): Promise<void> {
+    return this.queue.idle();
+  }
+
   /** Awaits the changes begun so far and refuses later ones. */
   close(): Promise<void> {
     return this.queue.run(async () => void (this.closed = true));

@@ -2,6 +2,7 @@ import { openAppAs, runAppForEachTest } from './support/running-app';
 import { timeoutManager } from '@tanstack/react-query';
 import { screen, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
+import { device } from '../../../src/services/device';
 import { nativeHttp } from '../support/native-http';
 import { phoneSystem } from '../support/phone-system';
 import { realServer } from './support/real-server';
@@ -105,12 +106,11 @@ test('a list that could not be read loads when the server answers again, with no
   isServerDown = true;
   await tap('Community wall');
   await see('This could not be loaded');
+  await waitFor(() => expect(device.reachability.outage).toBe('unreachable'));
 
   isServerDown = false;
-  await waitFor(() => {
-    pass(4000);
-    expect(screen.getByText('No messages yet')).toBeVisible();
-  });
+  await device.reachability.checkServer();
+  await see('No messages yet');
 });
 
 test('joining a network reads the open list again', async () => {
