@@ -10,6 +10,7 @@ export class FakeClock {
   private elapsed = 0;
 
   now = () => this.setting + this.elapsed;
+  uptime = () => this.elapsed;
 
   after = (milliseconds: number, action: () => void) => {
     const timer = { due: this.elapsed + milliseconds, action };

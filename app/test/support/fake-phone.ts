@@ -1,7 +1,9 @@
+import { randomBytes } from 'node:crypto';
 import { SessionManager } from '../../src/services/account/session-manager';
 import { Reachability } from '../../src/services/api/reachability';
 import { FakeClock } from './fake-clock';
 import { FakeDisk } from './fake-disk';
+import { FakeKeychain } from './fake-keychain';
 import { FakeNetwork } from './fake-network';
 import { Steps } from './steps';
 
@@ -12,7 +14,7 @@ const digits = (n: number, length: number) => String(n).padStart(length, '0');
 export class FakePhone {
   readonly disk = new FakeDisk();
   readonly clock = new FakeClock();
-  readonly keychain = { secret: null, locked: false };
+  readonly keychain = new FakeKeychain();
   readonly network: FakeNetwork;
   serverUrl = 'https://care.example';
   steps = new Steps();
@@ -66,11 +68,6 @@ export class FakePhone {
   device() {
     const perform = this.steps.perform.bind(this.steps);
     const { disk, network, keychain } = this;
-    const unlocked = (label, effect) =>
-      perform(label, () => {
-        if (keychain.locked) throw new Error('The phone is locked');
-        return effect();
-      });
     const link = {
       serverUrl: this.serverUrl,
       transport: network.transport(perform),
@@ -82,13 +79,10 @@ export class FakePhone {
       ...link,
       reachability: this.reachability,
       store: disk.store(perform),
-      secrets: {
-        read: () => unlocked('read', () => keychain.secret),
-        write: text => unlocked('set secret', () => (keychain.secret = text)),
-        clear: () => unlocked('remove secret', () => (keychain.secret = null)),
-      },
+      secrets: keychain.store(perform),
       keptPhotos: path => disk.folder(`kept/${path}`, perform),
       cachedPhotos: path => disk.folder(`cached/${path}`, perform),
+      randomBytes,
       newUuid: () =>
         `${digits(this.number, 8)}-0000-4000-8000-${digits(++this.uuids, 12)}`,
     };

@@ -6,7 +6,7 @@ import { request, type ApiRequest, type Send } from './request';
 
 /** Gives access tokens. Either call fails with `signed_out` once the sign-in is over. */
 export interface TokenSource {
-  /** Null if there is none yet. */
+  /** Asked before every request. Null if there is none yet. */
   stored(): Promise<string | null>;
   renew(signal: AbortSignal): Promise<string>;
 }
@@ -19,7 +19,6 @@ export class HttpClient {
   readonly outcomes = new Emitter<FailureCode | null>();
 
   private readonly ending = new AbortController();
-  private accessToken: string | null = null;
   private renewal: Promise<string> | null = null;
   private readonly underWay = new Set<Promise<unknown>>();
 
@@ -55,28 +54,23 @@ export class HttpClient {
   }
 
   private async sendWithToken<Reply>(call: ApiRequest): Promise<Reply> {
-    const used = await this.currentToken();
+    const used = await this.tokenOtherThan(null);
     try {
       return await request<Reply>(this.device, call, used);
     } catch (error) {
       if (failureCode(error) !== 'signed_out') throw error;
-      return request<Reply>(this.device, call, await this.tokenAfter(used));
+      return request<Reply>(this.device, call, await this.tokenOtherThan(used));
     }
   }
 
-  private async currentToken(): Promise<string> {
-    if (this.ending.signal.aborted) throw new Failure('cancelled');
-    this.accessToken ??= await this.fromSource(this.tokens.stored());
-    return this.tokenAfter(null);
-  }
-
   /** Calls that were refused together share one renewal. */
-  private async tokenAfter(refused: string | null): Promise<string> {
-    if (this.accessToken && this.accessToken !== refused)
-      return this.accessToken;
-    this.renewal ??= this.fromSource(this.tokens.renew(this.ending.signal))
-      .then(renewed => (this.accessToken = renewed))
-      .finally(() => (this.renewal = null));
+  private async tokenOtherThan(refused: string | null): Promise<string> {
+    if (this.ending.signal.aborted) throw new Failure('cancelled');
+    const stored = await this.fromSource(this.tokens.stored());
+    if (stored && stored !== refused) return stored;
+    this.renewal ??= this.fromSource(
+      this.tokens.renew(this.ending.signal),
+    ).finally(() => (this.renewal = null));
     return this.renewal;
   }
 

@@ -88,7 +88,7 @@ export class Reachability {
     if (connection === this.connection) return;
     this.connection = connection;
     this.stopProbing();
-    if (this.outage) {
+    if (this.outage && connection !== 'none') {
       this.scheduleProbe();
       void this.checkServer();
     }

@@ -9,16 +9,16 @@ AppState.addEventListener('change', () => running.forEach(start => start()));
 
 export const clock: Clock = {
   now: () => Date.now(),
+  uptime: () => performance.now(),
 
   after(milliseconds, action) {
-    const began = { wall: Date.now(), awake: performance.now() };
+    const began = { now: clock.now(), uptime: clock.uptime() };
     let timer: ReturnType<typeof setTimeout>;
 
     function startAnew() {
-      // `performance.now()` stands still while the device sleeps.
       const elapsed = Math.max(
-        Date.now() - began.wall,
-        performance.now() - began.awake,
+        clock.now() - began.now,
+        clock.uptime() - began.uptime,
       );
       clearTimeout(timer);
       timer = setTimeout(finish, Math.max(0, milliseconds - elapsed));

@@ -12,6 +12,8 @@ import { serverUrl } from './server-url';
 // Expo's fetch cannot send a file by reference, so axios uses XMLHttpRequest.
 const link = { serverUrl, transport: 'xhr', network, clock } as const;
 
+const randomBytes = (length: number) => getRandomValues(new Uint8Array(length));
+
 export const device: Device = {
   ...link,
   reachability: new Reachability(link),
@@ -19,6 +21,7 @@ export const device: Device = {
   secrets,
   keptPhotos,
   cachedPhotos,
+  randomBytes,
   // Browsers offer `randomUUID` on https only.
-  newUuid: () => v4({ random: getRandomValues(new Uint8Array(16)) }),
+  newUuid: () => v4({ random: randomBytes(16) }),
 };

@@ -1,6 +1,7 @@
 // What the services need of a device. Tests hand them their own.
 import type { AxiosAdapter } from 'axios';
 import type { Reachability } from '../api/reachability';
+import type { SecretStore } from './secret-store';
 
 export interface KeyValueStore {
   getAllKeys(): Promise<readonly string[]>;
@@ -32,12 +33,7 @@ export interface PhotoFolder {
   clear(): Promise<void>;
 }
 
-/** Each call may throw, as on a locked phone. */
-export interface SecretStore {
-  read(): Promise<string | null>;
-  write(secret: string): Promise<void>;
-  clear(): Promise<void>;
-}
+export type { SecretStore };
 
 export type Connection = 'wifi' | 'mobile' | 'none';
 
@@ -51,6 +47,8 @@ export interface NetworkWatch {
 export interface Clock {
   /** The wall clock, which the user can change. */
   now(): number;
+  /** Never goes back, but stands still while the device sleeps. */
+  uptime(): number;
   /** A change of the wall clock can make it early, or late until the app next changes state. Returns the function that cancels. */
   after(milliseconds: number, action: () => void): () => void;
 }
@@ -68,6 +66,7 @@ export interface Device {
   network: NetworkWatch;
   reachability: Reachability;
   clock: Clock;
+  randomBytes(length: number): Uint8Array;
   newUuid(): string;
 }
 

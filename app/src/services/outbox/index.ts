@@ -32,6 +32,8 @@ export interface OutboxParts {
   author: Pick<StaffUser, 'id' | 'displayName'>;
   api: StaffApi;
   cacheEvictors: CacheEvictors;
+  /** Nothing is tried while this is false. Call `wake` once it is true again. */
+  maySend?(): boolean;
 }
 
 /** Every message goes through these steps: draft, disk, photo uploads, `POST /messages`. */
@@ -45,7 +47,7 @@ export class Outbox {
     private readonly parts: OutboxParts,
   ) {
     const { device, api, author } = parts;
-    const sender = (this.sender = new OutboxSender(device, storage, api));
+    const sender = (this.sender = new OutboxSender(storage, parts));
     const { media } = api;
     this.drafts = new Drafts({ device, storage, sender, media, author });
   }

@@ -45,6 +45,12 @@ export interface SenderView {
   heldBackIds: ReadonlySet<string>;
 }
 
+export interface SenderParts {
+  device: Device;
+  api: DeliveryParts['api'];
+  maySend?(): boolean;
+}
+
 /** Sends queued items whenever the connection allows: in order to each recipient, side by side to different ones. */
 export class OutboxSender {
   readonly tried = new Emitter<{
@@ -66,10 +72,10 @@ export class OutboxSender {
   private readonly unwatch: () => void;
 
   constructor(
-    private readonly device: Pick<Device, 'network' | 'clock'>,
     private readonly storage: OutboxStorage,
-    private readonly api: DeliveryParts['api'],
+    private readonly parts: SenderParts,
   ) {
+    const { device } = parts;
     this.backoff = new Backoff(device.clock, () => void this.run());
     this.unwatch = device.network.listen(next => this.observe(next));
   }
@@ -145,7 +151,7 @@ export class OutboxSender {
 
   /** Asks the system, since its events can be missed. */
   async checkConnection(): Promise<Connection> {
-    const connection = await this.device.network.current();
+    const connection = await this.parts.device.network.current();
     this.observe(connection);
     return connection;
   }
@@ -183,7 +189,7 @@ export class OutboxSender {
   }
 
   private startDue(): void {
-    const queue = this.queue();
+    const queue = this.parts.maySend?.() === false ? [] : this.queue();
     const ahead = firstAheadOf(queue);
     const paused = this.pausedItems();
     const isDue = (id: string) =>
@@ -213,7 +219,7 @@ export class OutboxSender {
 
   private start(item: OutboxItem, stage: Stage): void {
     const { id } = item;
-    const started = new Try(stage, this.device.clock, () =>
+    const started = new Try(stage, this.parts.device.clock, () =>
       this.changed.emit(),
     );
     this.underWay.set(id, started);
@@ -232,7 +238,7 @@ export class OutboxSender {
     const { signal } = started;
     const parts: DeliveryParts = {
       storage: this.storage,
-      api: this.api,
+      api: this.parts.api,
       control: {
         signal,
         // A connection that may not carry the item aborts the signal.

@@ -90,3 +90,10 @@ NativeModules.Networking.sendRequest.mockImplementation(
       }),
   }),
 );
+
+// An answer ends any outage that a test has caused, so that no probe outlives the test.
+afterEach(() =>
+  jest
+    .requireActual('../../../src/services/device')
+    .device.reachability.watch(async () => {}),
+);
