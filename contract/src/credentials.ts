@@ -13,5 +13,8 @@ export function passwordProblem(password: string): PasswordProblem | null {
   return bytes > LIMITS.passwordBytes ? 'too_long' : null;
 }
 
+/** How many sign-ins a phone may ask about in one request. */
+export const SIGN_INS_PER_CHECK = 400;
+
 /** Where a reset link points, below the server's public address. The fragment keeps the token out of logs. */
 export const RESET_LINK_PREFIX = '/app/#reset=';

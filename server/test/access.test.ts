@@ -139,6 +139,16 @@ const ROUTES: typeof TARGETED = [
     post('/auth/end-sign-in', { signInId: crypto.randomUUID() }),
   ],
   [
+    'POST /auth/check-sign-ins',
+    ANYONE,
+    post('/auth/check-sign-ins', { signInIds: [crypto.randomUUID()] }),
+  ],
+  [
+    'POST /auth/send-access',
+    ANYONE.map(() => OUT),
+    post('/auth/send-access', { sendToken: 'unknown' }),
+  ],
+  [
     'POST /auth/switch-user',
     ANYONE.map(() => OUT),
     post('/auth/switch-user', { sendToken: 'unknown' }),

@@ -233,3 +233,10 @@ describe('tokens', () => {
     expect(await rowsOf('attempts')).toHaveLength(1);
   });
 });
+
+test('a pause that began while the clock was a year ahead does not last', async () => {
+  await atOnce(10, () => signIn(email, 'a wrong password'));
+  expect(await signIn(email, PASSWORD)).toMatchObject(refused('slow_down'));
+  await expireIn('attempts', 365 * DAY);
+  expect((await signIn(email, PASSWORD)).status).toBe(200);
+});

@@ -3,19 +3,21 @@ import { JwtService } from '@nestjs/jwt';
 
 export const TOKEN_ALGORITHM = 'HS256';
 
-/** An access token only names a sign-in. What that sign-in may do is in the database. */
+/** An access token names a sign-in. Its user's memberships and roles are read from the database. */
 export interface AccessTokenClaims {
   sid: string;
+  /** This token can only upload and submit, whatever its sign-in may do. */
+  sendOnly?: true;
 }
 
 @Injectable()
 export class AccessTokenService {
   constructor(private readonly jwt: JwtService) {}
 
-  issue(signInId: string): string {
-    return this.jwt.sign<AccessTokenClaims>(
-      { sid: signInId },
-      { algorithm: TOKEN_ALGORITHM, expiresIn: '15m' },
-    );
+  issue(claims: AccessTokenClaims): string {
+    return this.jwt.sign(claims, {
+      algorithm: TOKEN_ALGORITHM,
+      expiresIn: '15m',
+    });
   }
 }

@@ -61,15 +61,15 @@ export class AccessGuard extends AuthGuard('jwt') {
     request: Request,
     context: ExecutionContext,
   ): Promise<SettingVisitor> {
-    const { sid } = request.user as AccessTokenClaims;
+    const claims = request.user as AccessTokenClaims;
     const settingId = request.header(SETTING_HEADER) ?? '';
-    const found = await this.callers.visitorOf(sid, settingId);
+    const visitor = await this.callers.visitorOf(claims, settingId);
     const isAdmitted =
-      found &&
-      (!found.sendOnly ||
+      visitor &&
+      (!visitor.sendOnly ||
         this.reflector.get(ADMITS_SEND_ONLY, context.getHandler()));
     if (!isAdmitted) throw new ApiError('signed_out');
-    return found.visitor;
+    return visitor;
   }
 
   private async feedReader(request: Request): Promise<FeedReader> {

@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import { timestamp } from '../common/time';
 import { Database } from '../database/database';
 import type { Queries } from '../database/engine';
+import type { AccessTokenClaims } from './access-token.service';
 import type { SettingVisitor } from './callers';
 
 const findVisitor = (
@@ -28,14 +29,14 @@ export class CallerService {
 
   /** Whose sign-in it is, and their role in the setting; null once it has ended. */
   async visitorOf(
-    signInId: string,
+    claims: AccessTokenClaims,
     settingId: string,
-  ): Promise<{ visitor: SettingVisitor; sendOnly: boolean } | null> {
-    const args = { signInId, settingId, now: timestamp() };
+  ): Promise<SettingVisitor | null> {
+    const args = { signInId: claims.sid, settingId, now: timestamp() };
     const [found] = await this.database.runPrepared(findVisitor, args);
     if (!found) return null;
-    const { userId, displayName, role, sendOnly } = found;
-    const visitor = { userId, displayName, settingId, role };
-    return { visitor, sendOnly: sendOnly === 1 };
+    const { userId, displayName, role } = found;
+    const sendOnly = found.sendOnly === 1 || claims.sendOnly === true;
+    return { userId, displayName, settingId, role, sendOnly };
   }
 }

@@ -9,6 +9,8 @@ export interface SignedInStaff {
 export interface SettingVisitor extends SignedInStaff {
   settingId: string;
   role: Role | null;
+  /** The request comes from a locked phone, which may send but must learn nothing. */
+  sendOnly?: boolean;
 }
 
 export interface SettingMember extends SettingVisitor {

@@ -40,7 +40,7 @@ export const OpenTo = (audience: Audience): MethodDecorator =>
 
 export const ADMITS_SEND_ONLY = Symbol('admits send-only');
 
-/** Beside `@OpenTo`: the route also takes the token that stays on a phone after Switch user. */
+/** Beside `@OpenTo`: the route also takes the send-only token of a locked phone. */
 export const AlsoAfterSwitchUser = (): MethodDecorator =>
   SetMetadata(ADMITS_SEND_ONLY, true);
 

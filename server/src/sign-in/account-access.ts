@@ -4,7 +4,7 @@ import { forgetFailedSignIns } from './rate-limit';
 /** In this order, so that an e-mail which is being sent just now leaves no working link. */
 const CREDENTIAL_TABLES = ['queuedMail', 'resetLinks', 'signIns'] as const;
 
-/** Signs the user out on every device, also where they chose Switch user, and ends their reset links and queued e-mails. */
+/** Signs the user out on every device, locked ones too, and ends their reset links and queued e-mails. */
 export async function endSignIns(tx: Queries, userId: string): Promise<void> {
   for (const table of CREDENTIAL_TABLES)
     await tx.deleteFrom(table).where('userId', '=', userId).execute();

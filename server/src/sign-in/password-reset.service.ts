@@ -15,11 +15,14 @@ import { replacePassword } from './account-access';
 import { passwordHashOf } from './password-hash';
 import {
   ALL_ADDRESSES,
+  latestExpiry,
   rateLimitLock,
   recordAttempt,
   refuseIfPaused,
 } from './rate-limit';
 import { resetMail } from './reset-mail';
+
+const LINK_LIFETIME = HOUR;
 
 async function ownerOfLink(db: Queries, token: string) {
   const owner = await db
@@ -28,6 +31,7 @@ async function ownerOfLink(db: Queries, token: string) {
     .select(['userId', 'email'])
     .where('digest', '=', digestOf(token))
     .where('expiresAt', '>', timestamp())
+    .where('expiresAt', '<=', latestExpiry(LINK_LIFETIME))
     .executeTakeFirst();
   if (owner) return owner;
   throw invalidField('token', 'has expired or was used. Ask for a new link');
@@ -101,7 +105,11 @@ export class PasswordResetService implements OnModuleInit {
     const token = newSecretToken();
     await tx
       .insertInto('resetLinks')
-      .values({ digest: digestOf(token), userId, expiresAt: timestamp(HOUR) })
+      .values({
+        digest: digestOf(token),
+        userId,
+        expiresAt: timestamp(LINK_LIFETIME),
+      })
       .execute();
     const address =
       this.config.publicUrl ??

@@ -14,6 +14,13 @@ const ALLOWANCE: Record<AttemptKind, { count: number; within: number }> = {
   reset_mail: { count: 200, within: HOUR },
 };
 
+/**
+ * The latest expiry that something which lasts this long can have. A later one was stored while the
+ * clock was wrong, and does not count. The minute allows for servers whose clocks differ a little.
+ */
+export const latestExpiry = (lifetime: number): string =>
+  timestamp(lifetime + MINUTE);
+
 /** Stands in place of an address for an allowance that all of them share. */
 export const ALL_ADDRESSES = '*';
 
@@ -33,6 +40,7 @@ export async function refuseIfPaused(
     .where('emailDigest', '=', digestOf(email))
     .where('kind', '=', kind)
     .where('expiresAt', '>', timestamp())
+    .where('expiresAt', '<=', latestExpiry(ALLOWANCE[kind].within))
     .orderBy('expiresAt', 'desc')
     .execute();
   const oldestCounted = newestFirst[ALLOWANCE[kind].count - 1];

@@ -1,7 +1,11 @@
 import { Body, Controller, Post } from '@nestjs/common';
 import { OpenTo } from '../access/open-to';
 import { Replies } from '../http/replies';
-import { AccessTokenDto, SignInReplyDto } from './dto/sign-in-replies.dto';
+import {
+  AccessTokenDto,
+  LiveSignInsDto,
+  SignInReplyDto,
+} from './dto/sign-in-replies.dto';
 import {
   EmailAndPasswordDto,
   EmailDto,
@@ -10,6 +14,7 @@ import {
   ResetTokenDto,
   SendTokenDto,
   SignInIdDto,
+  SignInIdsDto,
 } from './dto/sign-in-requests.dto';
 import { PasswordResetService } from './password-reset.service';
 import { SignInService } from './sign-in.service';
@@ -47,6 +52,23 @@ export class SignInController {
   @Replies('End a sign-in whose tokens the device no longer has')
   endSignIn(@Body() { signInId }: SignInIdDto) {
     return this.signIns.end(signInId);
+  }
+
+  @Post('check-sign-ins')
+  @OpenTo('anyone')
+  @Replies('Find out which sign-ins and memberships still hold', LiveSignInsDto)
+  async checkSignIns(@Body() { signInIds }: SignInIdsDto) {
+    return { signIns: await this.signIns.liveAmong(signInIds) };
+  }
+
+  @Post('send-access')
+  @OpenTo('anyone')
+  @Replies(
+    'Get an access token that can only upload and submit',
+    AccessTokenDto,
+  )
+  sendAccess(@Body() { sendToken }: SendTokenDto) {
+    return this.signIns.sendAccess(sendToken);
   }
 
   @Post('switch-user')

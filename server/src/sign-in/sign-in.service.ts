@@ -1,4 +1,9 @@
-import { canonicalEmail, type SignInReply } from '@care/contract';
+import {
+  canonicalEmail,
+  seesFamilyCodes,
+  type LiveSignIn,
+  type SignInReply,
+} from '@care/contract';
 import { Injectable } from '@nestjs/common';
 import { randomUUID } from 'node:crypto';
 import { AccessTokenService } from '../access/access-token.service';
@@ -19,7 +24,7 @@ import {
 
 /** Counted from a refresh token's last use. */
 const SIGN_IN_LIFETIME = 30 * DAY;
-/** After Switch user, counted from the same moment: a phone that is offline cannot prove when it was handed on. */
+/** For a sign-in that is limited to sending. It counts from the same moment, since an offline phone cannot prove when it was handed on. */
 const SEND_ONLY_LIFETIME = 7 * DAY;
 
 const storedDigestOf = (refreshToken: string): string =>
@@ -31,6 +36,27 @@ const findAccount = (db: Queries, email: string) =>
     .select(['id', 'passwordHash'])
     .where('email', '=', email)
     .executeTakeFirst();
+
+/** One row for each active membership, and one with nulls for a sign-in without any. */
+const listTerms = (db: Queries, signInIds: string[]) =>
+  db
+    .selectFrom('signIns')
+    .leftJoin('memberships', join =>
+      join
+        .onRef('memberships.userId', '=', 'signIns.userId')
+        .on('memberships.active', '=', 1),
+    )
+    .leftJoin('careSettings', 'careSettings.id', 'memberships.settingId')
+    .select([
+      'signIns.id as signInId',
+      'settingId',
+      'role',
+      'contributorSeesCodes',
+      'lockAfterMinutes',
+    ])
+    .where('signIns.id', 'in', signInIds)
+    .where('expiresAt', '>', timestamp())
+    .execute();
 
 @Injectable()
 export class SignInService {
@@ -60,8 +86,8 @@ export class SignInService {
         .returning('id')
         .executeTakeFirst(),
     );
-    if (!signIn) throw new ApiError('signed_out');
-    return { accessToken: this.accessTokens.issue(signIn.id) };
+    if (!signIn) return this.refuseToken();
+    return { accessToken: this.accessTokens.issue({ sid: signIn.id }) };
   }
 
   async signOut(refreshToken: string): Promise<void> {
@@ -73,17 +99,51 @@ export class SignInService {
     );
   }
 
-  /** For a phone that must tell of a sign-out later: the id can do nothing else. */
+  /** For a phone that has deleted the tokens, and reports the sign-out later. */
   async end(signInId: string): Promise<void> {
     await this.database.write(tx =>
       tx.deleteFrom('signIns').where('id', '=', signInId).execute(),
     );
   }
 
+  /** Those of these sign-ins that still hold. The answer names no person, since the ids lie open on a locked phone. */
+  async liveAmong(signInIds: string[]): Promise<LiveSignIn[]> {
+    const rows = await listTerms(this.database.read, signInIds);
+    if (rows.length === 0) await this.requireAnAccount();
+    const live = new Map<string, LiveSignIn>();
+    for (const { signInId, settingId, role, ...setting } of rows) {
+      const signIn = live.get(signInId) ?? { signInId, memberships: [] };
+      live.set(signInId, signIn);
+      const { lockAfterMinutes, contributorSeesCodes } = setting;
+      if (settingId && role && lockAfterMinutes)
+        signIn.memberships.push({
+          settingId,
+          role,
+          seesFamilyCodes: seesFamilyCodes(role, contributorSeesCodes === 1),
+          lockAfterMinutes,
+        });
+    }
+    return [...live.values()];
+  }
+
   /**
-   * Limits a sign-in to uploading and submitting, for good, and gives an access token for that.
+   * Gives an access token for uploading and submitting, and changes nothing about the sign-in.
    * The send token is the digest of the refresh token, so a phone can make it without the network.
    */
+  async sendAccess(sendToken: string): Promise<{ accessToken: string }> {
+    const signIn = await this.database.read
+      .selectFrom('signIns')
+      .select('id')
+      .where('sendTokenDigest', '=', digestOf(sendToken))
+      .where('expiresAt', '>', timestamp())
+      .executeTakeFirst();
+    if (!signIn) return this.refuseToken();
+    return {
+      accessToken: this.accessTokens.issue({ sid: signIn.id, sendOnly: true }),
+    };
+  }
+
+  /** Like `sendAccess`, but limits the whole sign-in to sending, for good. */
   async switchUser(sendToken: string): Promise<{ accessToken: string }> {
     const signIn = await this.database.write(async tx => {
       const found = await tx
@@ -103,9 +163,21 @@ export class SignInService {
         .execute();
       return { ...found, expiresAt };
     });
-    if (!signIn || signIn.expiresAt <= timestamp())
-      throw new ApiError('signed_out');
-    return { accessToken: this.accessTokens.issue(signIn.id) };
+    if (!signIn || signIn.expiresAt <= timestamp()) return this.refuseToken();
+    return { accessToken: this.accessTokens.issue({ sid: signIn.id }) };
+  }
+
+  private async refuseToken(): Promise<never> {
+    await this.requireAnAccount();
+    throw new ApiError('signed_out');
+  }
+
+  /** A server without any account probably runs on the wrong data, and must not make phones give up their sign-ins. */
+  private async requireAnAccount(): Promise<void> {
+    if (!(await this.staff.hasAnyAccount()))
+      throw new ApiError('unavailable', {
+        message: 'This server is not set up',
+      });
   }
 
   private async checkAndSignIn(
@@ -145,6 +217,10 @@ export class SignInService {
     );
     if (userId === null) throw new ApiError('bad_credentials');
     const user = await this.staff.describe(userId);
-    return { accessToken: this.accessTokens.issue(id), refreshToken, user };
+    return {
+      accessToken: this.accessTokens.issue({ sid: id }),
+      refreshToken,
+      user,
+    };
   }
 }

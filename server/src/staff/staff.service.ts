@@ -32,6 +32,7 @@ const listMemberships = (db: Queries, { userId }: OfUser) =>
       'name as settingName',
       'role',
       'contributorSeesCodes',
+      'lockAfterMinutes',
     ])
     .select(({ selectFrom, fn }) => {
       const count = fn.countAll<number>();
@@ -41,8 +42,13 @@ const listMemberships = (db: Queries, { userId }: OfUser) =>
         'memberships.settingId',
       );
       const queue = here.where('status', '=', sql.lit('pending_review'));
-      // As a filter, not a condition, which could make the planner read all that the user ever wrote.
+      // These two are filters on a count. As conditions they could make the database read all that the user ever wrote.
       const own = count.filterWhere(sql.ref('authorId'), '=', userId);
+      const removed = count.filterWhere(
+        sql.ref('status'),
+        '=',
+        sql.lit('removed'),
+      );
       const unseen = here
         .where('authorId', '=', userId)
         .where(IS_TURNED_DOWN_UNSEEN);
@@ -54,6 +60,11 @@ const listMemberships = (db: Queries, { userId }: OfUser) =>
           .$asScalar()
           .$notNull()
           .as('unseenRejections'),
+        unseen
+          .select(removed.as('n'))
+          .$asScalar()
+          .$notNull()
+          .as('unseenRemovals'),
       ];
     })
     .where('userId', '=', userId)

@@ -18,12 +18,14 @@ const UserSchema = v.object({
       active: v.boolean(),
       pendingCount: v.number(),
       unseenRejections: v.number(),
+      unseenRemovals: v.optional(v.number(), 0),
+      lockAfterMinutes: v.optional(v.number(), 5),
       approverNames: v.array(v.string()),
       seesFamilyCodes: v.boolean(),
       feedPaused: v.boolean(),
     }),
   ),
-}) satisfies v.GenericSchema<StaffUser>;
+}) satisfies v.GenericSchema<unknown, StaffUser>;
 
 const Format1User = v.looseObject({
   memberships: v.array(v.looseObject({})),

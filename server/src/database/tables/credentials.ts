@@ -7,7 +7,7 @@ export interface SignInRow {
   /** The send token is itself the refresh token's digest, so either token finds the row and neither is stored. */
   sendTokenDigest: string;
   expiresAt: string;
-  /** Set by Switch user: from then on the sign-in can only upload and submit. */
+  /** Set by `POST /auth/switch-user`: from then on the sign-in can only upload and submit. */
   sendOnly: Generated<Flag>;
 }
 

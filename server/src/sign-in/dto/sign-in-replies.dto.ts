@@ -1,6 +1,9 @@
-import type { SignInReply } from '@care/contract';
+import type { LiveSignIn, SignInReply } from '@care/contract';
 import { ApiProperty } from '@nestjs/swagger';
-import { StaffUserDto } from '../../staff/dto/staff-user.dto';
+import {
+  MembershipTermsDto,
+  StaffUserDto,
+} from '../../staff/dto/staff-user.dto';
 
 export class AccessTokenDto {
   @ApiProperty({ description: 'Lasts 15 minutes' }) accessToken!: string;
@@ -10,4 +13,18 @@ export class SignInReplyDto extends AccessTokenDto implements SignInReply {
   @ApiProperty({ description: 'Lasts 30 days from its last use' })
   refreshToken!: string;
   @ApiProperty() user!: StaffUserDto;
+}
+
+class LiveSignInDto implements LiveSignIn {
+  @ApiProperty() signInId!: string;
+  @ApiProperty({ type: [MembershipTermsDto] })
+  memberships!: MembershipTermsDto[];
+}
+
+export class LiveSignInsDto {
+  @ApiProperty({
+    type: [LiveSignInDto],
+    description: 'A sign-in that has ended is left out',
+  })
+  signIns!: LiveSignInDto[];
 }

@@ -1,5 +1,6 @@
-import { LIMITS, passwordProblem } from '@care/contract';
-import { KeyField, Rule, TextField } from '../../http/fields';
+import { LIMITS, passwordProblem, SIGN_INS_PER_CHECK } from '@care/contract';
+import { UUID_PATTERN } from '../../common/uuid';
+import { Field, KeyField, Rule, TextField } from '../../http/fields';
 
 /** Far past what a password may have, so that the answer to a longer guess is the usual one. */
 const TYPED_PASSWORD = 1000;
@@ -25,6 +26,22 @@ export class SendTokenDto {
 
 export class SignInIdDto {
   @KeyField({ description: "An access token's `sid` claim" }) signInId!: string;
+}
+
+export class SignInIdsDto {
+  @Field(
+    {},
+    { type: [String], maxItems: SIGN_INS_PER_CHECK },
+    Rule(
+      `must be a list of 1 to ${SIGN_INS_PER_CHECK} UUIDs`,
+      value =>
+        Array.isArray(value) &&
+        value.length > 0 &&
+        value.length <= SIGN_INS_PER_CHECK &&
+        value.every(id => typeof id === 'string' && UUID_PATTERN.test(id)),
+    ),
+  )
+  signInIds!: string[];
 }
 
 export class ResetTokenDto {

@@ -1,22 +1,28 @@
 import {
   ROLES,
   type Membership,
+  type MembershipTerms,
   type Role,
   type StaffUser,
 } from '@care/contract';
 import { ApiProperty } from '@nestjs/swagger';
 import { OneOf } from '../../http/reply-fields';
 
-class MembershipDto implements Membership {
-  @ApiProperty() userId!: string;
+export class MembershipTermsDto implements MembershipTerms {
   @ApiProperty() settingId!: string;
-  @ApiProperty() settingName!: string;
   @OneOf(ROLES) role!: Role;
+  @ApiProperty() seesFamilyCodes!: boolean;
+  @ApiProperty() lockAfterMinutes!: number;
+}
+
+class MembershipDto extends MembershipTermsDto implements Membership {
+  @ApiProperty() userId!: string;
+  @ApiProperty() settingName!: string;
   @ApiProperty() active!: boolean;
   @ApiProperty() pendingCount!: number;
   @ApiProperty() unseenRejections!: number;
+  @ApiProperty() unseenRemovals!: number;
   @ApiProperty({ type: [String] }) approverNames!: string[];
-  @ApiProperty() seesFamilyCodes!: boolean;
   @ApiProperty() feedPaused!: boolean;
 }
 
