@@ -37,7 +37,7 @@ describe('starting', () => {
   test('on an empty database, without the browser app, it serves and gives the three commands', async () => {
     const server = await start({ APP_DIR: join(storage.dataDir, 'absent') });
     expect((await new HttpCaller(server.url).get('/health')).body).toEqual({
-      status: 'ok',
+      status: 'not_set_up',
     });
     await server.end('SIGTERM');
     expect(server.stderr.match(/npm run -s admin -- \w+ \w+/g)).toEqual(

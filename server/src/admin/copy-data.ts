@@ -2,7 +2,7 @@
 import { rename, writeFile } from 'node:fs/promises';
 import { dataPaths, OWNER_ONLY, syncFolder } from '../config/data-dir';
 import { SetupError } from '../config/setup-error';
-import { Sqlite } from '../database/sqlite-driver';
+import { Sqlite, type SqliteHandle } from '../database/sqlite-driver';
 import { PhotoFiles } from '../media/photo-files';
 import { fillEmptyFolder } from './empty-folder';
 import { withSqlite } from './sqlite-file';
@@ -18,6 +18,12 @@ export interface CopyReport {
 /** Gets the copied database under its temporary name. */
 type LastStep = (report: CopyReport, sqliteFile: string) => Promise<void>;
 
+/** Changes the engine's `copyId`, so that the file is known as a restored one however it comes back into use. */
+function markAsCopy(copy: SqliteHandle): void {
+  const earlier = copy.pragma('user_version', { simple: true }) as number;
+  copy.pragma(`user_version = ${earlier + 1}`);
+}
+
 /**
  * The database is copied first: a photo's file is whole before any row relies on it, and never changes.
  * The smaller sizes are left out, because the server makes them again.
@@ -32,6 +38,7 @@ async function fill(
   withSqlite(dataPaths(from).sqliteFile, source =>
     source.prepare('vacuum into ?').run(unfinishedCopy),
   );
+  withSqlite(unfinishedCopy, markAsCopy);
   const { messages, stored } = withSqlite(unfinishedCopy, copy => ({
     messages: copy
       .prepare('select count(*) from messages')

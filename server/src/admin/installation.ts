@@ -4,7 +4,7 @@ import { readServerConfig, type ServerConfig } from '../config/server-config';
 import { SetupError } from '../config/setup-error';
 import { requireUsableDataDir } from '../config/usable-data-dir';
 import type { Database } from '../database/database';
-import { databaseOn, openDatabase } from '../database/open-database';
+import { databaseOn, openForCommand } from '../database/open-database';
 import { IN_MEMORY, SqliteEngine } from '../database/sqlite-engine';
 
 export interface Installation {
@@ -25,13 +25,13 @@ export const openWithoutCreating = (
   config: Pick<ServerConfig, 'dataDir' | 'databaseUrl'>,
 ): Promise<Database> =>
   config.databaseUrl || existsSync(dataPaths(config.dataDir).sqliteFile)
-    ? openDatabase(config)
+    ? openForCommand(config)
     : databaseOn(new SqliteEngine(IN_MEMORY));
 
 /** Opens the data that the environment names, for the time of one command. */
 export async function withInstallation<Result>(
   work: (installation: Installation) => Promise<Result>,
-  { mayBeNew = false, open = openDatabase } = {},
+  { mayBeNew = false, open = openForCommand } = {},
 ): Promise<Result> {
   const config = readServerConfig();
   requireUsableDataDir(config.dataDir);

@@ -2,7 +2,6 @@
 import { randomUUID } from 'node:crypto';
 import { existsSync, readdirSync } from 'node:fs';
 import { rm, writeFile } from 'node:fs/promises';
-import { ApiError } from '../common/api-error';
 import {
   dataPaths,
   makeFolder,
@@ -14,7 +13,7 @@ import {
 import { SetupError } from '../config/setup-error';
 import { notWritable } from '../config/usable-data-dir';
 import type { Database } from './database';
-import type { Engine, Queries, Work } from './engine';
+import type { Engine, Queries } from './engine';
 
 /** How many of a database's photos are looked for in a folder that has no marker yet. */
 const PHOTOS_SOUGHT = 1000;
@@ -22,7 +21,7 @@ const PHOTOS_SOUGHT = 1000;
 const installationOf = (db: Queries) =>
   db.selectFrom('installation').selectAll().executeTakeFirstOrThrow();
 
-const hasMarker = (dataDir: string, id: string): boolean =>
+export const hasMarker = (dataDir: string, id: string): boolean =>
   existsSync(dataPaths(dataDir).marker(id));
 
 const holdsPhotos = (dataDir: string): boolean =>
@@ -120,39 +119,4 @@ export async function takeOverDataDir(
   const earlier = markersIn(dataDir);
   await database.write(tx => writeMarker(tx, dataDir, randomUUID()));
   for (const marker of earlier) await rm(marker, { force: true });
-}
-
-/** For a program that is already running. Returns the id that the marker has. */
-export async function requireDataDir(
-  db: Queries,
-  dataDir: string,
-): Promise<string> {
-  const { id, hasDataDir } = await installationOf(db);
-  if (!hasDataDir || hasMarker(dataDir, id)) return id;
-  throw new ApiError('unavailable', {
-    cause: new SetupError(
-      `DATA_DIR, ${dataDir}, was moved, unmounted or restored while this program ran, so nothing is written. Mount it again, or restart the program.`,
-    ),
-  });
-}
-
-/** The same engine, but it writes nothing while the marker is away. */
-export function writingOnlyWith(dataDir: string, engine: Engine): Engine {
-  let marker = '';
-  const checked =
-    <Result>(work: Work<Result>): Work<Result> =>
-    async tx => {
-      if (!existsSync(marker))
-        marker = dataPaths(dataDir).marker(await requireDataDir(tx, dataDir));
-      return work(tx);
-    };
-  return {
-    name: engine.name,
-    queries: engine.queries,
-    keyType: engine.keyType,
-    transact: (work, locks) => engine.transact(checked(work), locks),
-    keepPrepared: text => engine.keepPrepared(text),
-    hasTable: name => engine.hasTable(name),
-    close: () => engine.close(),
-  };
 }

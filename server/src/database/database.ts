@@ -1,6 +1,5 @@
 import type { Engine, Locks, Queries, Work } from './engine';
 import { PreparedQuery, type QueryTemplate } from './prepared-query';
-import { refuseInsideWrite, watched } from './write-watch';
 
 /** The operator's commands hold it alone. Writes to messages share it, so that neither runs during the other. */
 export const OPERATOR_LOCK = 'operator';
@@ -8,11 +7,13 @@ export const OPERATOR_LOCK = 'operator';
 export class Database {
   private readonly prepared = new WeakMap<object, unknown>();
 
-  constructor(private readonly engine: Engine) {}
+  constructor(
+    private readonly engine: Engine,
+    private readonly checkUsable?: Work<void>,
+  ) {}
 
-  /** For reading outside a write. Inside one it throws, as a second write does. */
+  /** For reading outside a write. Inside one, use its `tx`: the tests throw if you forget. */
   get read(): Queries {
-    refuseInsideWrite();
     return this.engine.queries;
   }
 
@@ -25,7 +26,12 @@ export class Database {
    * Without locks it stops no race: use a conditional statement then.
    */
   write<Result>(work: Work<Result>, locks?: Locks): Promise<Result> {
-    return this.engine.transact(watched(work), locks);
+    return this.engine.transact(work, locks, this.checkUsable);
+  }
+
+  /** Throws if the database or its folder is no longer the one that was opened. Every write checks this by itself. */
+  async requireUsable(): Promise<void> {
+    await this.checkUsable?.(this.read);
   }
 
   /** For busy queries. Each template, a module-level constant, is built, compiled and planned once. */

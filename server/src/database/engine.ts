@@ -18,7 +18,14 @@ export interface Engine {
   readonly queries: Queries;
   /** The column type of text that is compared and sorted byte by byte. */
   readonly keyType: RawBuilder<unknown>;
-  transact<Result>(work: Work<Result>, locks?: Locks): Promise<Result>;
+  /** An expression whose value is another in a restored copy of this database. */
+  readonly copyId: RawBuilder<string | null>;
+  /** `check` runs once the locks are held, and throws to prevent the work. */
+  transact<Result>(
+    work: Work<Result>,
+    locks?: Locks,
+    check?: Work<void>,
+  ): Promise<Result>;
   /** From now on this SQL is parsed and planned once per connection. */
   keepPrepared(sql: string): void;
   hasTable(name: string): Promise<boolean>;

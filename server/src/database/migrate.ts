@@ -1,5 +1,6 @@
 import { timestamp } from '../common/time';
 import { SetupError } from '../config/setup-error';
+import { OPERATOR_LOCK } from './database';
 import type { Engine, Queries } from './engine';
 import { firstRelease } from './migrations/001-first-release';
 import { secondRelease } from './migrations/002-second-release';
@@ -8,14 +9,31 @@ import { thirdRelease } from './migrations/003-third-release';
 /** A migration's version is its place in this list, from 1. Only ever append. */
 const MIGRATIONS = [firstRelease, secondRelease, thirdRelease];
 
+export const SCHEMA_VERSION = MIGRATIONS.length;
+
 async function checkedVersion(db: Queries): Promise<number> {
   const applied = await db.selectFrom('migrations').select('version').execute();
   const version = Math.max(0, ...applied.map(row => row.version));
-  if (version <= MIGRATIONS.length) return version;
+  if (version <= SCHEMA_VERSION) return version;
   throw new SetupError(
-    `The database is from a newer release (schema ${version}; this release knows ${MIGRATIONS.length}). ` +
+    `The database is from a newer release (schema ${version}; this release knows ${SCHEMA_VERSION}). ` +
       'Nothing was changed. Run the newer release, or restore a backup.',
   );
+}
+
+/** 0 for a new database. */
+const storedVersion = async (engine: Engine): Promise<number> =>
+  (await engine.hasTable('migrations')) ? checkedVersion(engine.queries) : 0;
+
+/** For commands, which must not change the schema under a server of an earlier release. */
+export async function migrateIfNew(engine: Engine): Promise<void> {
+  const version = await storedVersion(engine);
+  if (version === 0) return migrate(engine);
+  if (version < SCHEMA_VERSION)
+    throw new SetupError(
+      `The database is from an earlier release (schema ${version}; this release needs ${SCHEMA_VERSION}). ` +
+        'Nothing was changed. Stop the old server and start the new one, which upgrades it. Then repeat this command.',
+    );
 }
 
 /**
@@ -23,10 +41,7 @@ async function checkedVersion(db: Queries): Promise<number> {
  * Kysely's own migrator does neither on SQLite.
  */
 export async function migrate(engine: Engine): Promise<void> {
-  const isCurrent =
-    (await engine.hasTable('migrations')) &&
-    (await checkedVersion(engine.queries)) === MIGRATIONS.length;
-  if (isCurrent) return;
+  if ((await storedVersion(engine)) === SCHEMA_VERSION) return;
 
   await engine.transact(
     async tx => {
@@ -45,6 +60,6 @@ export async function migrate(engine: Engine): Promise<void> {
           .execute();
       }
     },
-    { exclusive: ['migrations'] },
+    { exclusive: ['migrations', OPERATOR_LOCK] },
   );
 }

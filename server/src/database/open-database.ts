@@ -3,20 +3,18 @@ import { dataPaths, makeFolder } from '../config/data-dir';
 import type { ServerConfig } from '../config/server-config';
 import { SetupError } from '../config/setup-error';
 import { notWritable, requireUsableDataDir } from '../config/usable-data-dir';
-import {
-  claimDataDir,
-  refusePhotosWithoutSqliteFile,
-  writingOnlyWith,
-} from './data-dir-marker';
+import { claimDataDir, refusePhotosWithoutSqliteFile } from './data-dir-marker';
 import { Database } from './database';
 import type { Engine } from './engine';
-import { migrate } from './migrate';
+import { migrate, migrateIfNew } from './migrate';
 import {
   COMMAND_LIMITS,
   PostgresEngine,
   type TimeLimits,
 } from './postgres-engine';
+import { secureIfRestored } from './restored-copy';
 import { SqliteEngine } from './sqlite-engine';
+import { usableCheck } from './usable-check';
 
 type Location = Pick<ServerConfig, 'dataDir' | 'databaseUrl'>;
 
@@ -29,9 +27,10 @@ async function closingOnFailure(engine: Engine, step: Promise<void>) {
   }
 }
 
-/** Brings the schema up to date, and closes the engine if that fails. */
+/** `openDatabase` for a database that has no folder yet. It closes the engine if that fails. */
 export async function databaseOn(engine: Engine): Promise<Database> {
   await closingOnFailure(engine, migrate(engine));
+  await closingOnFailure(engine, secureIfRestored(engine));
   return new Database(engine);
 }
 
@@ -55,33 +54,45 @@ function explain(error: unknown, { dataDir, databaseUrl }: Location): never {
   );
 }
 
-/**
- * Opens PostgreSQL, or SQLite in `dataDir`, provided that the folder belongs to it. Whatever goes wrong is a `SetupError`.
- * PostgreSQL's `limits` apply once the migrations are done.
- */
-export async function openDatabase(
+async function open(
   location: Location,
+  prepareSchema: typeof migrate,
   limits?: TimeLimits,
 ): Promise<Database> {
   const { dataDir, databaseUrl } = location;
   try {
     let engine = await openEngine(location);
-    await closingOnFailure(engine, migrate(engine));
+    await closingOnFailure(engine, prepareSchema(engine));
     await closingOnFailure(engine, claimDataDir(engine, dataDir));
+    await closingOnFailure(engine, secureIfRestored(engine));
     if (databaseUrl && limits) {
       await engine.close();
       engine = new PostgresEngine(databaseUrl, limits);
     }
-    return new Database(writingOnlyWith(dataDir, engine));
+    return new Database(engine, usableCheck(engine, dataDir));
   } catch (error) {
     return explain(error, location);
   }
 }
 
+/**
+ * Opens PostgreSQL, or SQLite in `dataDir`, provided that the folder belongs to it. Whatever goes wrong is a `SetupError`.
+ * It upgrades the schema, so it is for a server or a restore. PostgreSQL's `limits` apply once that is done.
+ */
+export const openDatabase = (location: Location, limits?: TimeLimits) =>
+  open(location, migrate, limits);
+
+/** Refuses a database that needs an upgrade. */
+export const openForCommand = (location: Location) =>
+  open(location, migrateIfNew);
+
 /** For the command that makes a folder the database's. */
-export const openDatabaseWithAnyDataDir = (
-  location: Location,
-): Promise<Database> =>
-  openEngine(location)
-    .then(databaseOn)
-    .catch((error: unknown) => explain(error, location));
+export async function openWithAnyDataDir(location: Location): Promise<Database> {
+  try {
+    const engine = await openEngine(location);
+    await closingOnFailure(engine, migrateIfNew(engine));
+    return new Database(engine);
+  } catch (error) {
+    return explain(error, location);
+  }
+}

@@ -89,6 +89,11 @@ type Lease = Pick<PostgresConnection, 'run' | 'release'>;
 export class PostgresEngine implements Engine {
   readonly name = 'postgres';
   readonly keyType = sql`text collate "C"`;
+  /** The cluster, the database and one table: pg_restore makes at least the table anew. */
+  readonly copyId = sql<string>`concat_ws(' ',
+    (select system_identifier from pg_control_system()),
+    (select oid from pg_database where datname = current_database()),
+    'installation'::regclass::oid)`;
   readonly queries: Queries;
   private readonly readPool: Pool;
   /** Apart, so that writes that wait for a lock leave connections for reads. */
@@ -106,12 +111,15 @@ export class PostgresEngine implements Engine {
   async transact<Result>(
     work: Work<Result>,
     locks: Locks = { exclusive: [] },
+    check?: Work<void>,
   ): Promise<Result> {
     const connection = await PostgresConnection.borrow(this.writePool);
     const run = (statement: Statement) => connection.run(statement);
+    const tx = this.queriesOn(() => ({ run, release() {} }));
     try {
-      await run(beginWith(locks));
-      const result = await work(this.queriesOn(() => ({ run, release() {} })));
+      // One round trip for both. PostgreSQL runs them in this order.
+      await Promise.all([run(beginWith(locks)), check?.(tx)]);
+      const result = await work(tx);
       await run('commit');
       return result;
     } catch (error) {

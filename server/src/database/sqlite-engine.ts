@@ -1,7 +1,7 @@
 import { Kysely, SqliteDialect, sql } from 'kysely';
 import { closeSync, existsSync, openSync } from 'node:fs';
 import { OWNER_ONLY } from '../config/data-dir';
-import type { Engine, Queries, Work } from './engine';
+import type { Engine, Locks, Queries, Work } from './engine';
 import { sameFileCheck } from './same-file-check';
 import {
   Sqlite,
@@ -28,6 +28,9 @@ function enterWalMode(handle: SqliteHandle, triesLeft = 5): void {
 export class SqliteEngine implements Engine {
   readonly name = 'sqlite';
   readonly keyType = sql`text`;
+  /** `backup` raises this number in the header of its copy. */
+  readonly copyId = sql<string | null>`(
+    select cast(nullif(user_version, 0) as text) from pragma_user_version)`;
   readonly queries: Queries;
   private readonly handle: SqliteHandle;
   private readonly writer: SqliteWriter;
@@ -61,8 +64,15 @@ export class SqliteEngine implements Engine {
   }
 
   /** SQLite has one write lock, which stands for every named one. */
-  transact<Result>(work: Work<Result>): Promise<Result> {
-    return this.writer.enqueue(work);
+  transact<Result>(
+    work: Work<Result>,
+    _locks?: Locks,
+    check?: Work<void>,
+  ): Promise<Result> {
+    return this.writer.enqueue(async tx => {
+      await check?.(tx);
+      return work(tx);
+    });
   }
 
   keepPrepared(text: string): void {

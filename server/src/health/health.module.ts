@@ -1,10 +1,11 @@
 import { Module } from '@nestjs/common';
 import { MediaModule } from '../media/media.module';
+import { StaffModule } from '../staff/staff.module';
 import { HealthController } from './health.controller';
 import { HealthService } from './health.service';
 
 @Module({
-  imports: [MediaModule],
+  imports: [MediaModule, StaffModule],
   controllers: [HealthController],
   providers: [HealthService],
 })

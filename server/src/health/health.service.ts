@@ -3,10 +3,10 @@ import { ApiError } from '../common/api-error';
 import { dataPaths } from '../config/data-dir';
 import { freeBytesAt, RESERVED_BYTES } from '../config/free-space';
 import { ServerConfig } from '../config/server-config';
-import { requireDataDir } from '../database/data-dir-marker';
 import { Database } from '../database/database';
 import { sameFileCheck } from '../database/same-file-check';
 import { PhotoFiles } from '../media/photo-files';
+import { StaffService } from '../staff/staff.service';
 import type { LivenessDto } from './dto/liveness.dto';
 
 /** With less, SQLite's next writes may fail. */
@@ -19,6 +19,7 @@ export class HealthService {
   constructor(
     private readonly database: Database,
     private readonly files: PhotoFiles,
+    private readonly staff: StaffService,
     private readonly config: ServerConfig,
   ) {
     this.requireSameSqliteFile = sameFileCheck(
@@ -29,11 +30,12 @@ export class HealthService {
   /** Low space is no error: a load balancer would take away servers that still do everything but uploads. */
   async check(): Promise<LivenessDto> {
     try {
-      await requireDataDir(this.database.read, this.config.dataDir);
+      await this.database.requireUsable();
       const forDatabase =
         this.database.engineName === 'sqlite'
           ? await this.freeBytesForSqlite()
           : Infinity;
+      if (!(await this.staff.hasAnyAccount())) return { status: 'not_set_up' };
       const hasRoom =
         forDatabase >= RESERVED_BYTES && (await this.files.hasRoom());
       return { status: hasRoom ? 'ok' : 'low_on_space' };

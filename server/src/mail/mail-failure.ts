@@ -8,10 +8,19 @@ interface SmtpError extends NodeJS.ErrnoException {
 const isAboutThisMail = ({ code }: SmtpError): boolean =>
   code === 'EENVELOPE' || code === 'EMESSAGE';
 
-/** The mail server has refused this e-mail for good. A wrong password or certificate, by contrast, can be mended. */
+/** The mail server wants a login or STARTTLS first. */
+const LOGIN_MISSING = 530;
+
+/** The mail server will never take this e-mail. A wrong login, certificate or sender, by contrast, can be mended. */
 export function isPermanentFailure(error: unknown): boolean {
   const failure = error as SmtpError;
-  return isAboutThisMail(failure) && (failure.responseCode ?? 0) >= 500;
+  const { command, responseCode = 0 } = failure;
+  return (
+    isAboutThisMail(failure) &&
+    command !== 'MAIL FROM' &&
+    responseCode >= 500 &&
+    responseCode !== LOGIN_MISSING
+  );
 }
 
 /** For the log. It leaves out a mail server's own words, which often repeat the address. */

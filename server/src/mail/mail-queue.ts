@@ -1,7 +1,7 @@
 import { Injectable, type OnApplicationBootstrap } from '@nestjs/common';
 import { randomUUID } from 'node:crypto';
 import { BackgroundWork } from '../common/background-work';
-import { MINUTE, SECOND, timestamp } from '../common/time';
+import { DAY, MINUTE, SECOND, timestamp } from '../common/time';
 import { Database } from '../database/database';
 import type { Queries } from '../database/engine';
 import type { QueuedMailRow } from '../database/tables';
@@ -19,8 +19,15 @@ export type MailWriter = (
 ) => Promise<MailContent | null>;
 
 const POLL_INTERVAL = 30 * SECOND;
-/** Other servers leave an e-mail alone for this long after one has taken it. Far longer than a try lasts. */
-const CLAIM_DURATION = 10 * MINUTE;
+const LONGEST_TRY = 15 * MINUTE;
+/** How long a try may go on once the server is stopping. */
+const STOP_TIMEOUT = 8 * SECOND;
+/** Other servers leave an e-mail alone for this long after one has taken it. */
+const CLAIM_DURATION = LONGEST_TRY + MINUTE;
+/** A try that lies further ahead was planned by a clock that was wrong. The minute allows for servers' clocks to differ. */
+const LONGEST_WAIT = CLAIM_DURATION + MINUTE;
+/** No e-mail is tried for longer, whatever the clock said when it was added. */
+const LONGEST_LIFE = DAY;
 
 const retryDelay = (tries: number): number =>
   Math.min(2 ** (tries - 1), 10) * MINUTE;
@@ -79,7 +86,7 @@ export class MailQueue implements OnApplicationBootstrap {
       try {
         while (this.lookAgain && !stopping.aborted) {
           this.lookAgain = false;
-          if (await this.tryNext()) this.lookAgain = true;
+          if (await this.tryNext(stopping)) this.lookAgain = true;
         }
       } finally {
         this.isSending = false;
@@ -88,13 +95,13 @@ export class MailQueue implements OnApplicationBootstrap {
   }
 
   /** False if nothing is due. */
-  private async tryNext(): Promise<boolean> {
+  private async tryNext(stopping: AbortSignal): Promise<boolean> {
     const due = await this.database.read
       .selectFrom('queuedMail')
       .innerJoin('users', 'users.id', 'userId')
       .selectAll('queuedMail')
       .select('email')
-      .where('nextTryAt', '<=', timestamp())
+      .where(eb => eb('nextTryAt', '<=', timestamp()).or('nextTryAt', '>', timestamp(LONGEST_WAIT)))
       .orderBy('nextTryAt')
       .limit(1)
       .executeTakeFirst();
@@ -103,7 +110,7 @@ export class MailQueue implements OnApplicationBootstrap {
     const content = await this.database.write(tx => this.claim(tx, due));
     if (!content) return true;
     try {
-      await this.mailer.send(due.email, content);
+      await withinTimeLimit(stopping, signal => this.mailer.send({ id: due.id, to: due.email }, content, signal));
     } catch (error) {
       await this.recordFailure(due, error);
       return true;
@@ -117,9 +124,10 @@ export class MailQueue implements OnApplicationBootstrap {
     tx: Queries,
     mail: QueuedMailRow,
   ): Promise<MailContent | null> {
+    const latest = timestamp(LONGEST_LIFE);
     const { numUpdatedRows } = await tx
       .updateTable('queuedMail')
-      .set({ tries: mail.tries + 1, nextTryAt: timestamp(CLAIM_DURATION) })
+      .set({ tries: mail.tries + 1, nextTryAt: timestamp(CLAIM_DURATION), expiresAt: mail.expiresAt < latest ? mail.expiresAt : latest })
       .where('id', '=', mail.id)
       .where('tries', '=', mail.tries)
       .executeTakeFirstOrThrow();
@@ -150,6 +158,25 @@ export class MailQueue implements OnApplicationBootstrap {
         .where('id', '=', mail.id)
         .execute(),
     );
+  }
+}
+
+/** Ends a try before its claim runs out, and soon after the server begins to stop. */
+async function withinTimeLimit(
+  stopping: AbortSignal,
+  send: (signal: AbortSignal) => Promise<void>,
+): Promise<void> {
+  const limit = new AbortController();
+  const abortAfter = (delay: number) => setTimeout(() => limit.abort(), delay).unref();
+  const timer = abortAfter(LONGEST_TRY);
+  const abortSoon = () => abortAfter(STOP_TIMEOUT);
+  if (stopping.aborted) abortSoon();
+  stopping.addEventListener('abort', abortSoon);
+  try {
+    await send(limit.signal);
+  } finally {
+    clearTimeout(timer);
+    stopping.removeEventListener('abort', abortSoon);
   }
 }
 

@@ -4,7 +4,7 @@ import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { createTransport } from 'nodemailer';
 import MimeNode from 'nodemailer/lib/mime-node';
-import { SECOND } from '../common/time';
+import { MINUTE, SECOND } from '../common/time';
 import { dataPaths, makeFolder, OWNER_ONLY } from '../config/data-dir';
 import { ServerConfig } from '../config/server-config';
 import { ServerLog } from '../logging/server-log';
@@ -14,14 +14,23 @@ export interface MailContent {
   lines: string[];
 }
 
+/** RFC 5321, 4.5.3.2, allows a mail server 5 minutes to greet and 10 to acknowledge an e-mail. */
 const SMTP_TIMEOUTS = {
   dnsTimeout: 10 * SECOND,
   connectionTimeout: 10 * SECOND,
-  greetingTimeout: 10 * SECOND,
-  socketTimeout: 20 * SECOND,
+  greetingTimeout: 5 * MINUTE,
+  socketTimeout: 10 * MINUTE,
 };
 
 const LOOPBACK = /^(localhost|127(\.\d+){3}|\[::1\])$/i;
+
+/** Nobody can listen in on loopback, where a mail server's certificate is usually self-signed. */
+const tlsFor = (url: string) =>
+  LOOPBACK.test(new URL(url).hostname)
+    ? { opportunisticTLS: true, tls: { rejectUnauthorized: false } }
+    : { requireTLS: true };
+
+const domainOf = (from: string) => /@([\w.-]+)>?$/.exec(from)?.[1] ?? 'localhost';
 
 /** As an object it is one address, whatever it contains. */
 const oneAddress = (address: string) => ({ name: '', address });
@@ -34,17 +43,24 @@ export class Mailer {
     private readonly log: ServerLog,
   ) {}
 
-  async send(to: string, content: MailContent): Promise<void> {
+  /** Each try at one e-mail has the same `id`, by which a mailbox can drop a second copy. */
+  async send(
+    { id, to }: { id: string; to: string },
+    content: MailContent,
+    signal?: AbortSignal,
+  ): Promise<void> {
     const { smtp } = this.config;
     if (!smtp) return this.saveAsFile(to, content);
 
     const transport = createTransport({
       url: smtp.url,
-      requireTLS: !LOOPBACK.test(new URL(smtp.url).hostname),
+      ...tlsFor(smtp.url),
       ...SMTP_TIMEOUTS,
     });
     try {
       await transport.sendMail({
+        messageId: `<${id}@${domainOf(smtp.from)}>`,
+        signal,
         from: smtp.from,
         to: oneAddress(to),
         subject: content.subject,

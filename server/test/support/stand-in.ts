@@ -27,6 +27,7 @@ import { HttpCaller, signInAt, type StaffCaller } from './caller';
 import { FaultLayer } from './fault-layer';
 import { resetToFixtures, type TestUser } from './fixtures';
 import { emptyDataDir, freshStorage, type TestStorage } from './test-storage';
+import './write-watch';
 
 export type { Fault, FaultPlan } from './fault-layer';
 export { PASSWORD, RESIDENTS, SETTINGS, STAFF } from './fixtures';

@@ -6,9 +6,9 @@ import { requireUsableDataDir } from '../../config/usable-data-dir';
 import { takeOverDataDir } from '../../database/data-dir-marker';
 import { OPERATOR_LOCK } from '../../database/database';
 import { setFeedPaused } from '../../database/feed-pause';
-import { databaseOn } from '../../database/open-database';
+import { databaseOn, openDatabase } from '../../database/open-database';
+import { secureRestoredData } from '../../database/restored-copy';
 import { SqliteEngine } from '../../database/sqlite-engine';
-import { endAllSignIns } from '../../sign-in/account-access';
 import { copyData, type CopyReport } from '../copy-data';
 import {
   requireSqliteFile,
@@ -22,7 +22,7 @@ interface Flags {
   allowMissingPhotos?: true;
 }
 
-const WHAT_TO_REPEAT = `Everyone is signed out, and families see nothing for now.
+export const WHAT_TO_REPEAT = `Everyone is signed out, and families see nothing for now.
 Repeat what was done after the backup was made:
   - in the app: removals, edits and rejections of messages
   - erasures ("messages erase", "resident erase")
@@ -54,18 +54,8 @@ function requireAllPhotos(
   throw new SetupError(`${problem} ${advice}, or add --allow-missing-photos.`);
 }
 
-/** A restore brings back whatever was withdrawn since the backup. Nobody may use that before the operator has seen to it. */
-async function secureRestoredData({
-  database,
-  dataDir,
-}: Installation): Promise<void> {
-  await database.write(
-    async tx => {
-      await endAllSignIns(tx);
-      await setFeedPaused(tx, true);
-    },
-    { exclusive: [OPERATOR_LOCK] },
-  );
+async function finishRestore({ database, dataDir }: Installation) {
+  await database.write(secureRestoredData, { exclusive: [OPERATOR_LOCK] });
   await takeOverDataDir(database, dataDir);
 }
 
@@ -105,7 +95,7 @@ export async function restore(folder: string, flags: Flags): Promise<void> {
     async ({ missing }, sqliteFile) => {
       requireAllPhotos(folder, missing, flags, 'Use a whole backup');
       const database = await databaseOn(new SqliteEngine(sqliteFile));
-      await secureRestoredData({ database, dataDir }).finally(() =>
+      await finishRestore({ database, dataDir }).finally(() =>
         database.close(),
       );
     },
@@ -125,7 +115,7 @@ export async function afterRestore(flags: Flags): Promise<void> {
       throw new SetupError(
         'The database is empty: nothing was restored into it.',
       );
-    await secureRestoredData(installation);
+    await finishRestore(installation);
     const missing = await missingPhotos(database.read, dataDir);
     requireAllPhotos(
       dataDir,
@@ -133,7 +123,7 @@ export async function afterRestore(flags: Flags): Promise<void> {
       flags,
       'Copy the photos again and repeat this command',
     );
-  });
+  }, { open: openDatabase });
   print(WHAT_TO_REPEAT);
 }
 

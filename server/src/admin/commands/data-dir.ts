@@ -1,13 +1,15 @@
 import { markersIn } from '../../config/data-dir';
 import { takeOverDataDir } from '../../database/data-dir-marker';
-import { openDatabaseWithAnyDataDir } from '../../database/open-database';
+import { isFeedPaused } from '../../database/feed-pause';
+import { openWithAnyDataDir } from '../../database/open-database';
 import { withInstallation } from '../installation';
 import { describeMissing, missingPhotos } from '../stored-photos';
 import { print } from '../terminal';
+import { WHAT_TO_REPEAT } from './backup';
 
 /** For a folder that is refused although it is the right one, as after the loss of a photo volume. */
-export function adoptDataDir({ yes }: { yes?: true }): Promise<void> {
-  return withInstallation(
+export async function adoptDataDir({ yes }: { yes?: true }): Promise<void> {
+  await withInstallation(
     async ({ database, dataDir }) => {
       const missing = await missingPhotos(database.read, dataDir);
       print(
@@ -25,6 +27,9 @@ export function adoptDataDir({ yes }: { yes?: true }): Promise<void> {
         'Nothing was changed. Add --yes to make it the folder of this database.',
       );
     },
-    { open: openDatabaseWithAnyDataDir },
+    { open: openWithAnyDataDir },
   );
+  // Opening it in the usual way finds out whether the folder was a backup.
+  if (yes && (await withInstallation(({ database }) => isFeedPaused(database.read))))
+    print(WHAT_TO_REPEAT);
 }

@@ -29,7 +29,7 @@ function defineBackup(program: Command): void {
   program
     .command('after-restore')
     .description(
-      'after pg_restore: sign everyone out, pause the family feed and check the photos',
+      'after a restore by other tools: sign everyone out, pause the family feed and check the photos',
     )
     .option(...ALLOW_MISSING)
     .action(async flags => (await actions()).afterRestore(flags));

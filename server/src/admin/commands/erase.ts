@@ -53,17 +53,23 @@ function listOf(
 }
 
 function report(erasure: Erasure, isDone: boolean): void {
-  const { resident, messages, photos, otherUses } = erasure;
-  if (!resident && messages.length + photos.length === 0)
-    return print('It has been erased already.');
+  const { resident, messages, photos, otherUses, corrections } = erasure;
+  const isEmpty = !resident && messages.length + photos.length === 0;
   // What is erased is not printed again, because the output may be kept.
   print(
-    `${isDone ? 'Erased' : 'This would erase for good'}:\n${listOf(erasure, !isDone)}`,
+    isEmpty
+      ? 'It has been erased already.'
+      : `${isDone ? 'Erased' : 'This would erase for good'}:\n${listOf(erasure, !isDone)}`,
   );
   for (const { path, what, id } of otherUses)
     print(
       `The photo ${path} stays, because ${SHOWN_BY[what]} ${id} shows it too.`,
     );
+  for (const id of corrections)
+    print(
+      `The later correction ${id} stays, and may repeat the text. To erase it too, run "messages erase ${id}".`,
+    );
+  if (isEmpty) return;
   print(
     isDone
       ? 'Earlier backups still hold all of it.'

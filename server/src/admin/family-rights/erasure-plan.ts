@@ -15,6 +15,8 @@ export interface ErasurePlan {
   /** The photos that go. */
   photos: string[];
   otherUses: OtherUse[];
+  /** The ids of later corrections, which stay and may repeat what is erased. */
+  corrections: string[];
 }
 
 const summariesBy = (
@@ -45,6 +47,28 @@ async function withEarlierVersions(
   return [...found.values()];
 }
 
+/** Follows each chain of corrections to its end, also through messages that are erased already. */
+async function laterCorrections(db: Queries, ids: string[]): Promise<string[]> {
+  const seen = new Set(ids);
+  const remaining: string[] = [];
+  for (let latest = ids; latest.length > 0; ) {
+    const later = await selectByKeys(latest, batch =>
+      db
+        .selectFrom('messages as earlier')
+        .innerJoin('messages', 'messages.id', 'earlier.replacedBy')
+        .select(['messages.id', 'messages.idOnly'])
+        .where('earlier.id', 'in', batch),
+    );
+    latest = [];
+    for (const { id, idOnly } of later.filter(({ id }) => !seen.has(id))) {
+      seen.add(id);
+      latest.push(id);
+      if (!idOnly) remaining.push(id);
+    }
+  }
+  return [...new Set(remaining)];
+}
+
 /** Those that they show, and those that an edit took out. */
 async function photosOf(db: Queries, messageIds: string[]): Promise<string[]> {
   const rows = await selectByKeys(messageIds, ids =>
@@ -59,7 +83,49 @@ async function photosOf(db: Queries, messageIds: string[]): Promise<string[]> {
           .where('messageId', 'in', ids),
       ),
   );
-  return rows.map(({ path }) => path);
+  return [...rows.map(({ path }) => path), ...(await droppedByFirstRelease(db, messageIds))];
+}
+
+/** A setting's photos that no message and no profile shows. */
+const unshownPhotos = (db: Queries, settingId: string) =>
+  db
+    .selectFrom('photos')
+    .select('path')
+    .where('settingId', '=', settingId)
+    .where('ready', '=', 1)
+    .where(eb =>
+      eb.not(eb.or([eb.exists(messagesShowingIt(eb)), isProfilePhoto(eb)])),
+    );
+
+/**
+ * Release 1.0.0 did not record which photos an edit took out. So if it may have edited one of these messages,
+ * every photo from its time that nothing shows may be theirs. A phone that still needs one uploads it again.
+ */
+async function droppedByFirstRelease(
+  db: Queries,
+  messageIds: string[],
+): Promise<string[]> {
+  const upgradedAt = db
+    .selectFrom('migrations')
+    .select('appliedAt')
+    .where('version', '=', 2);
+  const settings = await selectByKeys(messageIds, ids =>
+    db
+      .selectFrom('messages')
+      .select('settingId')
+      .distinct()
+      .where('id', 'in', ids)
+      .where('editedAt', 'is not', null)
+      .where('submittedAt', '<', upgradedAt),
+  );
+  const paths: string[] = [];
+  for (const { settingId } of settings) {
+    const rows = await unshownPhotos(db, settingId)
+      .where('touchedAt', '<', upgradedAt)
+      .execute();
+    paths.push(...rows.map(({ path }) => path));
+  }
+  return paths;
 }
 
 async function usesOf(db: Queries, paths: string[]): Promise<OtherUse[]> {
@@ -106,36 +172,33 @@ async function plan(
     messages,
     photos: paths.filter(path => !staying.has(path)),
     otherUses,
+    corrections: await laterCorrections(db, [...ids]),
   };
 }
 
+/** Also for a message that is erased already, whose corrections may still be there. */
 export const planForMessage = async (
   db: Queries,
   id: string,
-): Promise<ErasurePlan> => plan(db, await summariesBy(db, 'id', [id]));
+): Promise<ErasurePlan> => ({
+  ...(await plan(db, await summariesBy(db, 'id', [id]))),
+  corrections: await laterCorrections(db, [id]),
+});
 
 /** Nothing records whose they were, and nothing can show them again, so any of them may be this resident's. */
 async function replacedProfilePhotos(
   db: Queries,
   settingId: string,
 ): Promise<string[]> {
-  const rows = await db
-    .selectFrom('photos')
-    .select('path')
-    .where('settingId', '=', settingId)
-    .where('ready', '=', 1)
+  const rows = await unshownPhotos(db, settingId)
     .where(eb =>
       eb.not(
-        eb.or([
-          eb.exists(
-            eb
-              .selectFrom('photoUploaders')
-              .select('userId')
-              .whereRef('photoUploaders.path', '=', 'photos.path'),
-          ),
-          eb.exists(messagesShowingIt(eb)),
-          isProfilePhoto(eb),
-        ]),
+        eb.exists(
+          eb
+            .selectFrom('photoUploaders')
+            .select('userId')
+            .whereRef('photoUploaders.path', '=', 'photos.path'),
+        ),
       ),
     )
     .execute();

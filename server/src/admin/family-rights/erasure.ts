@@ -66,6 +66,8 @@ export async function eraseResidentRows(
     .set({ memberNames: '[]' })
     .where('residentId', '=', id)
     .execute();
+  for (const table of ['codeUses', 'departures'] as const)
+    await tx.deleteFrom(table).where('residentId', '=', id).execute();
 }
 
 export async function eraseFromDisk({

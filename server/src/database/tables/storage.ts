@@ -18,6 +18,8 @@ export interface InstallationRow {
   /** 0 until that file has been written. */
   hasDataDir: Flag;
   feedPaused: Flag;
+  /** The engine's `copyId` when the database was last opened. */
+  copyId: string | null;
 }
 
 export interface StorageTables {

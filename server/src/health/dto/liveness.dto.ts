@@ -1,6 +1,6 @@
 import { OneOf } from '../../http/reply-fields';
 
-const STATUSES = ['ok', 'low_on_space'] as const;
+const STATUSES = ['ok', 'low_on_space', 'not_set_up'] as const;
 
 export class LivenessDto {
   @OneOf(STATUSES) status!: (typeof STATUSES)[number];

@@ -1,3 +1,6 @@
+import { sql } from 'kysely';
 import type { MigrationPart } from '../part';
 
-export const storage: MigrationPart = () => [];
+export const storage: MigrationPart = () => [
+  sql`alter table installation add column "copyId" text`,
+];
