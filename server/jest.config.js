@@ -7,7 +7,10 @@ module.exports = {
   testMatch: ['<rootDir>/test/**/*.test.ts'],
   testPathIgnorePatterns: [`\\.${otherDatabase}\\.test\\.ts$`],
   globalSetup: '<rootDir>/test/support/build-programs.js',
-  setupFilesAfterEnv: ['<rootDir>/test/support/time-limit.ts'],
+  setupFilesAfterEnv: [
+    '<rootDir>/test/support/time-limit.ts',
+    '<rootDir>/test/support/write-watch.ts',
+  ],
   transform: {
     '\\.ts$': [
       '@swc/jest',

@@ -77,6 +77,7 @@ export class FamilyFeedService {
 
   /** Whose posts the code opens, and the time from which it opens none. */
   private async scopeOf({ settingId, familyCode }: FamilyPass) {
+    await this.database.requireUsable();
     if (await isFeedPaused(this.database.read))
       throw new ApiError('unavailable', { message: PAUSED });
     const resident = await this.database.read

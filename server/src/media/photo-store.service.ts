@@ -2,7 +2,6 @@ import type { UploadedPhoto } from '@care/contract';
 import { Injectable } from '@nestjs/common';
 import type { IncomingMessage } from 'node:http';
 import { timestamp } from '../common/time';
-import { requireDataDir } from '../database/data-dir-marker';
 import { Database } from '../database/database';
 import { pathOf, PhotoFiles } from './photo-files';
 import {
@@ -31,7 +30,7 @@ export class PhotoStoreService {
     request: IncomingMessage,
     owner: PhotoOwner,
   ): Promise<UploadedPhoto> {
-    await requireDataDir(this.database.read, this.files.dataDir);
+    await this.database.requireUsable();
     await this.files.requireRoom();
     const rendered = await this.files.withTemporaryFile(async file => {
       await receiveUpload(request, file, () => this.files.requireRoom());
