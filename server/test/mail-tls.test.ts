@@ -14,7 +14,7 @@ function send(server: typeof plain, host: string, query = '') {
   const config = readServerConfig({ SMTP_URL, MAIL_FROM });
   const content = { subject: 'Test', lines: ['Hello'] };
   return new Mailer(config, openServerLog('silent')).send(
-    'rita@example.org',
+    { id: 'test', to: 'rita@example.org' },
     content,
   );
 }
@@ -22,6 +22,11 @@ function send(server: typeof plain, host: string, query = '') {
 test('loopback needs no TLS', async () => {
   await send(plain, '127.0.0.1');
   expect(plain.inbox).toMatchObject([{ secure: false }]);
+});
+
+test('on loopback, a self-signed certificate stops nothing', async () => {
+  await send(withTls, '127.0.0.1');
+  expect(withTls.inbox).toHaveLength(1);
 });
 
 test.each([

@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { Client } from 'pg';
 import { OPERATOR_LOCK, type Database } from '../src/database/database';
 import type { Queries } from '../src/database/engine';
+import { setFeedPaused } from '../src/database/feed-pause';
 import { openDatabase } from '../src/database/open-database';
 import { COMMAND_LIMITS } from '../src/database/postgres-engine';
 import { storageForEachTest } from './support/suite';
@@ -31,13 +32,16 @@ const divide = (db: Queries, { by }: { by: number }) =>
 const pause = (db: Queries) =>
   db.selectFrom('installation').select('feedPaused');
 
-/** Pauses the feed under the operator's lock, and commits when `end` is called. */
-async function startCommand(database: Database) {
+/** Makes a change under the operator's lock, and commits when `end` is called. */
+async function startCommand(
+  database: Database,
+  change = (tx: Queries): Promise<unknown> => setFeedPaused(tx, true),
+) {
   let process = 0;
   let mayEnd = false;
   const command = database.write(
     async tx => {
-      await tx.updateTable('installation').set({ feedPaused: 1 }).execute();
+      await change(tx);
       [{ process }] = await divide(tx, { by: 1 }).execute();
       await eventually(() => mayEnd);
     },
@@ -99,16 +103,32 @@ describe('reads that arrive together', () => {
 });
 
 describe('a write that waits for locks', () => {
-  test('sees what was committed while it waited for them', async () => {
+  test('starts only when it has them, and sees what was committed meanwhile', async () => {
     const database = await open();
     const command = await startCommand(database);
-    const write = database.write(
-      tx => database.runPrepared(pause, {}, tx),
-      SHARING,
-    );
+    const work = jest.fn(tx => database.runPrepared(pause, {}, tx));
+    const write = database.write(work, SHARING);
     await eventually(command.isWaitedFor);
+    expect(work).not.toHaveBeenCalled();
     await command.end();
     expect(await write).toEqual([{ feedPaused: 1 }]);
+    expect(work).toHaveBeenCalledTimes(1);
+  });
+
+  test('starts no work if the schema was upgraded meanwhile', async () => {
+    const database = await open();
+    const upgrade = await startCommand(database, tx =>
+      tx
+        .insertInto('migrations')
+        .values({ version: 999, appliedAt: '' })
+        .execute(),
+    );
+    const work = jest.fn();
+    const write = database.write(work, SHARING).catch(error => error);
+    await eventually(upgrade.isWaitedFor);
+    await upgrade.end();
+    expect(await write).toMatchObject({ code: 'unavailable' });
+    expect(work).not.toHaveBeenCalled();
   });
 
   test('starts no work if they are not granted', async () => {
@@ -121,16 +141,4 @@ describe('a write that waits for locks', () => {
     await command.end();
     expect(work).not.toHaveBeenCalled();
   });
-});
-
-test('other work starts only when it has its locks', async () => {
-  const database = await open();
-  const command = await startCommand(database);
-  const work = jest.fn();
-  const write = database.write(work, SHARING);
-  await eventually(command.isWaitedFor);
-  expect(work).not.toHaveBeenCalled();
-  await command.end();
-  await write;
-  expect(work).toHaveBeenCalledTimes(1);
 });

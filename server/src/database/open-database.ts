@@ -87,7 +87,9 @@ export const openForCommand = (location: Location) =>
   open(location, migrateIfNew);
 
 /** For the command that makes a folder the database's. */
-export async function openWithAnyDataDir(location: Location): Promise<Database> {
+export async function openWithAnyDataDir(
+  location: Location,
+): Promise<Database> {
   try {
     const engine = await openEngine(location);
     await closingOnFailure(engine, migrateIfNew(engine));

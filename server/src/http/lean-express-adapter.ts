@@ -1,13 +1,12 @@
-import { StreamableFile } from '@nestjs/common';
 import { ExpressAdapter } from '@nestjs/platform-express';
-import type { Express, Response } from 'express';
+import type { Express } from 'express';
 import { createServer, IncomingMessage, ServerResponse } from 'node:http';
 import { SECOND } from '../common/time';
 
 /** A connection on which no byte has moved for this long is closed. docs/proxy.md gives the proxy the same. */
 const STALL_TIMEOUT = 120 * SECOND;
 
-/** Express as Nest sets it up, without the two things that cost most on every request. */
+/** Express as Nest sets it up, with our time limits, and without what costs most on every request. */
 export class LeanExpressAdapter extends ExpressAdapter {
   /**
    * Express swaps the prototype of each request and response, which throws all code that touches them off V8's fast path.
@@ -38,14 +37,5 @@ export class LeanExpressAdapter extends ExpressAdapter {
       },
       express,
     ).setTimeout(STALL_TIMEOUT);
-  }
-
-  /** No reply of the API is cached, so JSON needs none of Express's work on validators and charsets. */
-  override reply(response: Response, body: unknown, status?: number): unknown {
-    if (body === undefined || body instanceof StreamableFile)
-      return super.reply(response, body, status);
-    if (status) response.statusCode = status;
-    response.setHeader('Content-Type', 'application/json; charset=utf-8');
-    return response.end(JSON.stringify(body));
   }
 }

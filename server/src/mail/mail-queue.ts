@@ -101,7 +101,13 @@ export class MailQueue implements OnApplicationBootstrap {
       .innerJoin('users', 'users.id', 'userId')
       .selectAll('queuedMail')
       .select('email')
-      .where(eb => eb('nextTryAt', '<=', timestamp()).or('nextTryAt', '>', timestamp(LONGEST_WAIT)))
+      .where(eb =>
+        eb('nextTryAt', '<=', timestamp()).or(
+          'nextTryAt',
+          '>',
+          timestamp(LONGEST_WAIT),
+        ),
+      )
       .orderBy('nextTryAt')
       .limit(1)
       .executeTakeFirst();
@@ -110,7 +116,9 @@ export class MailQueue implements OnApplicationBootstrap {
     const content = await this.database.write(tx => this.claim(tx, due));
     if (!content) return true;
     try {
-      await withinTimeLimit(stopping, signal => this.mailer.send({ id: due.id, to: due.email }, content, signal));
+      await withinTimeLimit(stopping, signal =>
+        this.mailer.send({ id: due.id, to: due.email }, content, signal),
+      );
     } catch (error) {
       await this.recordFailure(due, error);
       return true;
@@ -127,7 +135,11 @@ export class MailQueue implements OnApplicationBootstrap {
     const latest = timestamp(LONGEST_LIFE);
     const { numUpdatedRows } = await tx
       .updateTable('queuedMail')
-      .set({ tries: mail.tries + 1, nextTryAt: timestamp(CLAIM_DURATION), expiresAt: mail.expiresAt < latest ? mail.expiresAt : latest })
+      .set({
+        tries: mail.tries + 1,
+        nextTryAt: timestamp(CLAIM_DURATION),
+        expiresAt: mail.expiresAt < latest ? mail.expiresAt : latest,
+      })
       .where('id', '=', mail.id)
       .where('tries', '=', mail.tries)
       .executeTakeFirstOrThrow();
@@ -167,7 +179,8 @@ async function withinTimeLimit(
   send: (signal: AbortSignal) => Promise<void>,
 ): Promise<void> {
   const limit = new AbortController();
-  const abortAfter = (delay: number) => setTimeout(() => limit.abort(), delay).unref();
+  const abortAfter = (delay: number) =>
+    setTimeout(() => limit.abort(), delay).unref();
   const timer = abortAfter(LONGEST_TRY);
   const abortSoon = () => abortAfter(STOP_TIMEOUT);
   if (stopping.aborted) abortSoon();

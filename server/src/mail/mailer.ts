@@ -17,7 +17,8 @@ export interface MailContent {
 /** RFC 5321, 4.5.3.2, allows a mail server 5 minutes to greet and 10 to acknowledge an e-mail. */
 const SMTP_TIMEOUTS = {
   dnsTimeout: 10 * SECOND,
-  connectionTimeout: 10 * SECOND,
+  // In Nodemailer this includes the wait for the greeting.
+  connectionTimeout: 5 * MINUTE,
   greetingTimeout: 5 * MINUTE,
   socketTimeout: 10 * MINUTE,
 };
@@ -30,7 +31,8 @@ const tlsFor = (url: string) =>
     ? { opportunisticTLS: true, tls: { rejectUnauthorized: false } }
     : { requireTLS: true };
 
-const domainOf = (from: string) => /@([\w.-]+)>?$/.exec(from)?.[1] ?? 'localhost';
+const domainOf = (from: string) =>
+  /@([\w.-]+)>?$/.exec(from)?.[1] ?? 'localhost';
 
 /** As an object it is one address, whatever it contains. */
 const oneAddress = (address: string) => ({ name: '', address });

@@ -237,6 +237,21 @@ describe('messages erase', () => {
     ).toContain('There is no message');
   });
 
+  test('names the later corrections that stay, also behind an erased one and in a repeat', async () => {
+    const { operator, rita } = await maple();
+    const first = await rita.send();
+    const second = await rita.send({ replaces: first.id });
+    const third = await rita.send({ replaces: second.id });
+    const named = async (id: string, flag = '') =>
+      (await operator.run(`messages erase ${id}${flag}`)).match(
+        /(?<=later correction )\S+/g,
+      );
+    expect(await named(first.id)).toEqual([second.id, third.id]);
+    expect(await named(second.id, ' --yes')).toEqual([third.id]);
+    expect(await named(first.id)).toEqual([third.id]);
+    expect(await named(third.id, ' --yes')).toBeNull();
+  });
+
   test('an earlier version that arrives after its correction was erased is not stored', async () => {
     const { operator, rita } = await maple();
     const late = rita.draft({ text: 'late-wording' });

@@ -7,7 +7,7 @@ import { PhotoFiles } from '../../src/media/photo-files';
 import { bodyOf, HttpCaller } from '../support/caller';
 import { PASSWORD } from '../support/fixtures';
 import { postgresPrograms } from '../support/postgres-cluster';
-import { ServerProcess } from '../support/server-process';
+import { killServerProcesses, ServerProcess } from '../support/server-process';
 import { filesIn, refused } from '../support/suite';
 import { runOnPostgres } from '../support/test-storage';
 import { eventually } from '../support/waiting';
@@ -22,11 +22,20 @@ import {
 } from './operator';
 import { ADMIN, ANNA, ANNAS_FAMILY } from './records';
 
+const RITA = {
+  id: 'rita',
+  email: 'rita@example.org',
+  displayName: 'Rita Example',
+  memberships: [{ settingId: 'maple', role: 'regular', active: true }],
+};
+
 const POSTGRES = process.env.TEST_DATABASE_URL;
 const databases: string[] = [];
 afterAll(async () => {
-  for (const name of databases)
+  for (const name of databases) {
     await runOnPostgres(POSTGRES, `drop database ${name} with (force)`);
+    await runOnPostgres(POSTGRES, `drop role if exists ${name}`);
+  }
 });
 
 /** pg_dump takes a whole database, so a schema of its own is not enough here. */
@@ -82,16 +91,21 @@ async function resetTokenFor({ storage }: Operator, url: string) {
   )[1];
 }
 
-test('a restore ends sign-ins and reset links, and keeps the feed shut until the operator has repeated what was lost', async () => {
+async function runningMaple() {
   const before = await operatorWithOwnDatabase();
   await before.import({
     settings: [{ id: 'maple', name: 'Maple Example House' }],
-    users: [{ ...ADMIN, password: PASSWORD }],
+    users: [ADMIN, RITA].map(user => ({ ...user, password: PASSWORD })),
     residents: [ANNA],
     families: [ANNAS_FAMILY],
   });
   const key = await before.run('feed-key create --setting maple');
   const earlier = await signInWith(await before.serve(), ADMIN.email, 'maple');
+  return { before, key, earlier };
+}
+
+test('a restore ends sign-ins and reset links, and keeps the feed shut until the operator has repeated what was lost', async () => {
+  const { before, key, earlier } = await runningMaple();
   const { path } = await earlier.upload();
   const kept = await earlier.send({ media: [{ path }] });
   const removedSince = await earlier.send({ text: 'For another family' });
@@ -144,6 +158,119 @@ test('a restore ends sign-ins and reset links, and keeps the feed shut until the
     refused('unavailable'),
   );
 });
+
+/** Each gets the operator whose folder holds the backup, and returns the one with the restored data. */
+type WayBack = (before: Operator) => Promise<Operator>;
+
+const WITHOUT_COMMAND = RESTORE.replace(/.*after-restore/, '');
+const OVER_ITSELF =
+  'pg_restore --clean --single-transaction --dbname="$DATABASE_URL" backup/database.dump';
+
+async function elsewhere(before: Operator, steps: string) {
+  const after = await operatorWithOwnDatabase();
+  await follow(after, steps, before.folder);
+  return after;
+}
+
+async function inPlace(before: Operator, steps: string) {
+  await follow(before, steps, before.folder);
+  return before;
+}
+
+const WAYS_BACK: Record<string, WayBack> = POSTGRES
+  ? {
+      'pg_restore without "after-restore"': before =>
+        elsewhere(before, WITHOUT_COMMAND),
+      'pg_restore over the same database': before =>
+        inPlace(before, OVER_ITSELF),
+    }
+  : {
+      'copying its SQLite file into place': before =>
+        inPlace(before, 'cp backup/care-home.sqlite "$DATA_DIR"'),
+      async '"data-dir adopt"'(before) {
+        const after = await elsewhere(before, 'cp -R backup/. "$DATA_DIR"');
+        expect(await after.run('data-dir adopt --yes')).toContain(
+          '"feed resume"',
+        );
+        return after;
+      },
+    };
+
+test.each(Object.entries(WAYS_BACK))(
+  'a backup that comes back by %s is secured by itself, once',
+  async (_, wayBack) => {
+    const { before, key, earlier } = await runningMaple();
+    const rita = await signInWith(earlier.url, RITA.email, 'maple');
+    const waiting = await rita.send();
+    await follow(before, BACK_UP, before.folder);
+    // Backing up leaves the original as it is.
+    await before.run('residents list --setting maple');
+    bodyOf(
+      await familyAt(earlier.url, key, ANNA.familyCode).get('/family/wall'),
+    );
+    await killServerProcesses('SIGTERM');
+
+    const after = await wayBack(before);
+    const url = await after.serve();
+    const family = familyAt(url, key, ANNA.familyCode);
+    expect(await family.get('/family/wall')).toMatchObject(
+      refused('unavailable'),
+    );
+    expect(await earlier.at(url).get('/me')).toMatchObject(
+      refused('signed_out'),
+    );
+    const ada = await signInWith(url, ADMIN.email, 'maple');
+    const since = await (await signInWith(url, RITA.email, 'maple')).send();
+    expect(await ada.readAll('/messages?view=review')).toMatchObject([
+      { id: waiting.id, beforeRestore: true },
+      { id: since.id, beforeRestore: false },
+    ]);
+
+    await after.run('feed resume');
+    await after.run('residents list --setting maple');
+    bodyOf(await family.get('/family/wall'));
+    bodyOf(await ada.get('/me'));
+  },
+);
+
+if (POSTGRES) {
+  test('a server that was left running under pg_restore writes nothing and shows families nothing', async () => {
+    const { before, key, earlier } = await runningMaple();
+    const family = familyAt(earlier.url, key, ANNA.familyCode);
+    const { id } = await earlier.send();
+    await follow(before, BACK_UP, before.folder);
+    bodyOf(await earlier.remove(id));
+    expect(await family.readAll('/family/wall')).toEqual([]);
+    await inPlace(before, OVER_ITSELF);
+    for (const reply of [
+      await family.get('/family/wall'),
+      await earlier.post('/messages', earlier.draft()),
+      await earlier.get('/health'),
+    ])
+      expect(reply).toMatchObject(refused('unavailable'));
+  });
+
+  test('telling a restore needs no superuser, and VACUUM FULL is none', async () => {
+    const operator = await operatorWithOwnDatabase();
+    const url = new URL(operator.storage.databaseUrl);
+    const name = url.pathname.slice(1);
+    await runOnPostgres(
+      POSTGRES,
+      `create role ${name} login password '${name}'`,
+    );
+    await runOnPostgres(POSTGRES, `alter database ${name} owner to ${name}`);
+    operator.storage.databaseUrl = Object.assign(url, {
+      username: name,
+      password: name,
+    }).href;
+    await operator.run('setting add --id maple --name Maple');
+    await runOnPostgres(url.href, 'vacuum full installation');
+    await operator.run('residents list --setting maple');
+    expect(
+      await runOnPostgres(url.href, 'select "feedPaused" from installation'),
+    ).toEqual([{ feedPaused: 0 }]);
+  });
+}
 
 test('"after-restore" does not call an empty database restored', async () => {
   expect(await (await newOperator()).attempt('after-restore')).toMatchObject({

@@ -2,11 +2,12 @@
 import { cpSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 import sharp from 'sharp';
+import { withSqlite } from '../../src/admin/sqlite-file';
+import { MINUTE, timestamp } from '../../src/common/time';
 import { dataPaths } from '../../src/config/data-dir';
 import { openDatabase } from '../../src/database/open-database';
-import { Sqlite } from '../../src/database/sqlite-driver';
 import { PASSWORD } from '../support/fixtures';
-import { runOnPostgres } from '../support/test-storage';
+import { photoFilesIn, runOnPostgres } from '../support/test-storage';
 import { familyAt, newOperator, signInWith, type Operator } from './operator';
 
 const FOLDER = join(__dirname, 'samples');
@@ -27,6 +28,15 @@ async function operatorOf(sample: string) {
       readFileSync(join(dataDir, 'database.sql'), 'utf8'),
     );
   return operator;
+}
+
+/** Runs SQL without opening the database as this release does. */
+async function query({ storage }: Operator, text: string) {
+  if (storage.databaseUrl) return runOnPostgres(storage.databaseUrl, text);
+  return withSqlite(dataPaths(storage.dataDir).sqliteFile, handle => {
+    const statement = handle.prepare(text);
+    return statement.reader ? statement.all() : [statement.run()];
+  });
 }
 
 async function expectWhole(operator: Operator, sample: string) {
@@ -119,6 +129,56 @@ test.each(SAMPLES)('the data of %s can be restored', async sample => {
   await expectWhole(operator, sample);
 });
 
+test('no command but a restore upgrades a database', async () => {
+  const operator = await operatorOf(FIRST_SAMPLE);
+  for (const command of [
+    'residents list --setting maple',
+    'setting add --id new --name New',
+    `import ${operator.file('none.json', {})} --dry-run`,
+    'data-dir adopt --yes',
+  ])
+    expect(await operator.attempt(command)).toMatchObject({
+      status: 1,
+      stderr: expect.stringMatching(/earlier release.*start the new one/),
+    });
+  if (!ON_POSTGRES) await operator.run('backup backup');
+  expect(await query(operator, 'select version from migrations')).toEqual([
+    { version: 1 },
+  ]);
+});
+
+test.each(['resident erase --id anna', 'messages erase ID'])(
+  '"%s" takes a photo that release 1.0.0 edited out, and no upload since',
+  async command => {
+    const operator = await operatorOf(FIRST_SAMPLE);
+    const [{ messageId }] = await query(
+      operator,
+      'select * from "messagePhotos"',
+    );
+    // That release kept no record of the photo's message, and the upgrade follows all that it did.
+    for (const edit of [
+      'delete from "messagePhotos"',
+      `update messages set media = '[]'`,
+      `update messages set "submittedAt" = '2020-01-01T00:00:00.000Z'`,
+      `update photos set "touchedAt" = '${timestamp(-MINUTE)}'`,
+    ])
+      await query(operator, edit);
+    const url = await operator.serve();
+    await operator.run(
+      'user set --email ada@example.org --new-password',
+      PASSWORD,
+    );
+    const { path } = await (
+      await signInWith(url, 'ada@example.org', 'maple')
+    ).upload();
+
+    await operator.run(`${command.replace('ID', messageId)} --yes`);
+    expect(photoFilesIn(operator.storage.dataDir).sort()).toEqual(
+      [path, `thumb-${path}`].sort(),
+    );
+  },
+);
+
 describe('release 1.0.0 left no marker in its photo folder', () => {
   test('so a folder without its photos is refused, and the right one is adopted', async () => {
     const { storage } = await operatorOf(FIRST_SAMPLE);
@@ -144,9 +204,6 @@ describe('release 1.0.0 left no marker in its photo folder', () => {
 
 test('a photo that a restore by release 1.0.0 gave up on is served again', async () => {
   const operator = await operatorOf(FIRST_SAMPLE);
-  const { dataDir, databaseUrl } = operator.storage;
-  const giveUp = 'update photos set ready = 0';
-  if (databaseUrl) await runOnPostgres(databaseUrl, giveUp);
-  else new Sqlite(dataPaths(dataDir).sqliteFile).exec(giveUp).close();
+  await query(operator, 'update photos set ready = 0');
   await expectWhole(operator, FIRST_SAMPLE);
 });

@@ -17,13 +17,23 @@ function fromQuotedPrintable(raw: string): string {
   return Buffer.from(bytes, 'latin1').toString();
 }
 
+const refusalOf = (address: string, responseCode: number | null) =>
+  responseCode &&
+  Object.assign(new Error(`<${address}>: not now`), { responseCode });
+
 /** A real SMTP server on loopback for the file, emptied before each test. */
 export function mailServerForEachTest({ offersTls = false } = {}) {
   const mail = {
     inbox: [] as { to: string[]; text: string; secure: boolean }[],
+    /** All that has arrived, acknowledged or not. */
+    received: [] as string[],
     passwords: [] as string[],
     /** The status with which each recipient is refused. */
     refusal: null as number | null,
+    /** The same for the sender. */
+    senderRefusal: null as number | null,
+    /** Runs before each greeting. */
+    beforeGreeting: undefined as (() => void) | undefined,
     /** E-mails are accepted once this resolves. */
     accepting: undefined as Promise<void> | undefined,
     port: (): number => server.server.address().port,
@@ -38,15 +48,20 @@ export function mailServerForEachTest({ offersTls = false } = {}) {
       mail.passwords.push(password);
       done(null, { user: username });
     },
+    onConnect(_session, done) {
+      mail.beforeGreeting?.();
+      done();
+    },
+    onMailFrom({ address }, _session, done) {
+      done(refusalOf(address, mail.senderRefusal));
+    },
     onRcptTo({ address }, _session, done) {
-      const refusal = new Error(`<${address}>: not now`);
-      done(
-        mail.refusal && Object.assign(refusal, { responseCode: mail.refusal }),
-      );
+      done(refusalOf(address, mail.refusal));
     },
     async onData(stream, { envelope, secure }, accept) {
       const to = envelope.rcptTo.map(({ address }) => address);
       const raw = await text(stream);
+      mail.received.push(raw);
       await mail.accepting;
       mail.inbox.push({ to, text: fromQuotedPrintable(raw), secure });
       accept();
@@ -58,8 +73,11 @@ export function mailServerForEachTest({ offersTls = false } = {}) {
   beforeEach(() => {
     Object.assign(mail, {
       inbox: [],
+      received: [],
       passwords: [],
       refusal: null,
+      senderRefusal: null,
+      beforeGreeting: undefined,
       accepting: undefined,
     });
   });

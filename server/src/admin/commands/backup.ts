@@ -105,25 +105,28 @@ export async function restore(folder: string, flags: Flags): Promise<void> {
 
 /** For data that other tools have restored. */
 export async function afterRestore(flags: Flags): Promise<void> {
-  await withInstallation(async installation => {
-    const { database, dataDir } = installation;
-    const hasSetting = await database.read
-      .selectFrom('careSettings')
-      .select('id')
-      .executeTakeFirst();
-    if (!hasSetting)
-      throw new SetupError(
-        'The database is empty: nothing was restored into it.',
+  await withInstallation(
+    async installation => {
+      const { database, dataDir } = installation;
+      const hasSetting = await database.read
+        .selectFrom('careSettings')
+        .select('id')
+        .executeTakeFirst();
+      if (!hasSetting)
+        throw new SetupError(
+          'The database is empty: nothing was restored into it.',
+        );
+      await finishRestore(installation);
+      const missing = await missingPhotos(database.read, dataDir);
+      requireAllPhotos(
+        dataDir,
+        missing,
+        flags,
+        'Copy the photos again and repeat this command',
       );
-    await finishRestore(installation);
-    const missing = await missingPhotos(database.read, dataDir);
-    requireAllPhotos(
-      dataDir,
-      missing,
-      flags,
-      'Copy the photos again and repeat this command',
-    );
-  }, { open: openDatabase });
+    },
+    { open: openDatabase },
+  );
   print(WHAT_TO_REPEAT);
 }
 

@@ -30,6 +30,9 @@ export async function adoptDataDir({ yes }: { yes?: true }): Promise<void> {
     { open: openWithAnyDataDir },
   );
   // Opening it in the usual way finds out whether the folder was a backup.
-  if (yes && (await withInstallation(({ database }) => isFeedPaused(database.read))))
+  if (
+    yes &&
+    (await withInstallation(({ database }) => isFeedPaused(database.read)))
+  )
     print(WHAT_TO_REPEAT);
 }

@@ -51,7 +51,7 @@ async function withEarlierVersions(
 async function laterCorrections(db: Queries, ids: string[]): Promise<string[]> {
   const seen = new Set(ids);
   const remaining: string[] = [];
-  for (let latest = ids; latest.length > 0; ) {
+  for (let latest = ids; latest.length > 0;) {
     const later = await selectByKeys(latest, batch =>
       db
         .selectFrom('messages as earlier')
@@ -83,7 +83,10 @@ async function photosOf(db: Queries, messageIds: string[]): Promise<string[]> {
           .where('messageId', 'in', ids),
       ),
   );
-  return [...rows.map(({ path }) => path), ...(await droppedByFirstRelease(db, messageIds))];
+  return [
+    ...rows.map(({ path }) => path),
+    ...(await droppedByFirstRelease(db, messageIds)),
+  ];
 }
 
 /** A setting's photos that no message and no profile shows. */
