@@ -24,7 +24,7 @@ export const layoutFaults = (page: Page, tooLong: string[] = []) =>
         scrollsSideways(element.parentElement));
 
     for (const element of shown(
-      'button, input, textarea, [role=tab], [dir=auto]',
+      'button, input, textarea, [role=tab], [dir=auto], .long-word',
     )) {
       const { left, right } = element.getBoundingClientRect();
       if (
@@ -34,7 +34,7 @@ export const layoutFaults = (page: Page, tooLong: string[] = []) =>
         faults.add(`past the side: ${element.textContent}`);
     }
 
-    for (const element of shown('[dir]:not(input, textarea)')) {
+    for (const element of shown('[dir]:not(input, textarea), .long-word > *')) {
       const texts = [...element.childNodes].filter(
         node => node instanceof Text,
       );

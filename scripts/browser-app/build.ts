@@ -12,6 +12,7 @@ import { generateSW } from 'workbox-build';
 import { runTool } from '../support/run';
 import { writeHomeScreenFiles } from './home-screen';
 import { writeIconSubset } from './icon-subset';
+import { writeNotices } from './notices';
 
 const OUTPUT = resolve('app/dist');
 /** Metro must be able to see it, and its path becomes the font's address, where a dot folder would be hidden. */
@@ -22,7 +23,7 @@ function precompress(folder: string): void {
     recursive: true,
     encoding: 'utf8',
   })) {
-    if (!/\.(js|html|css|ttf)$/.test(name)) continue;
+    if (!/\.(js|html|css|ttf|txt)$/.test(name)) continue;
     const file = join(folder, name);
     const content = readFileSync(file);
     writeFileSync(`${file}.br`, brotliCompressSync(content));
@@ -33,16 +34,21 @@ function precompress(folder: string): void {
 async function build(): Promise<void> {
   const staging = resolve(`app/.cache/browser-${process.pid}`);
   await writeIconSubset(ICONS);
-  runTool('expo', ['export', '-p', 'web', '--output-dir', staging], {
-    cwd: 'app',
-    env: {
-      EXPO_OFFLINE: '1',
-      EXPO_NO_TELEMETRY: '1',
-      BROWSER_APP_PATH: '/app',
-      ICON_SUBSET_DIR: ICONS,
+  runTool(
+    'expo',
+    ['export', '-p', 'web', '--source-maps', '--output-dir', staging],
+    {
+      cwd: 'app',
+      env: {
+        EXPO_OFFLINE: '1',
+        EXPO_NO_TELEMETRY: '1',
+        BROWSER_APP_PATH: '/app',
+        ICON_SUBSET_DIR: ICONS,
+      },
     },
-  });
+  );
 
+  writeNotices(staging);
   await writeHomeScreenFiles(staging);
 
   // The worker keeps the app's own files and nothing else.
