@@ -13,7 +13,6 @@ const NODE = process.platform === 'win32' ? 'node' : 'exec node';
 const COPIED = [
   'server/dist/main.js',
   'server/dist/admin.js',
-  'server/dist/xlsx-worker.js',
   'app/dist',
   'docs',
   // npm keeps the locked versions and drops the packages that the release does not use.
