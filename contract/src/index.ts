@@ -4,6 +4,7 @@ export * from './credentials';
 export * from './errors';
 export * from './late-news';
 export * from './limits';
+export * from './name-check';
 export * from './permissions';
 export * from './resident-search';
 export * from './residents';

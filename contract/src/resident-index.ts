@@ -1,5 +1,5 @@
 // From each word of a roster to the residents that it describes, so that a search reads each word once.
-import { fullName } from './residents';
+import { fullName, perRoster } from './residents';
 import { spellings } from './spelling';
 import type { Resident, SearchMatch } from './wire';
 
@@ -61,6 +61,9 @@ interface Texts {
   words: string[];
 }
 
+/** The ue of Mueller, but not that of Bauer, Jacqueline or Samuel. */
+const SPELLED_OUT_UMLAUT = /(?<![aeiouq])([aou])e(?=..)/g;
+
 function textsOf(text: string): Texts {
   const texts: Texts = { wholes: [], words: [] };
   for (const words of spellings(text)) {
@@ -69,6 +72,10 @@ function textsOf(text: string): Texts {
     texts.wholes.push(whole);
     texts.words.push(whole);
     if (words.length > 1) texts.words.push(...words);
+    for (const word of words) {
+      const short = word.replace(SPELLED_OUT_UMLAUT, '$1');
+      if (short !== word) texts.words.push(short);
+    }
   }
   return texts;
 }
@@ -138,13 +145,10 @@ export class RosterIndex<Item extends Searchable> {
   }
 }
 
-const indexes = new WeakMap<object, unknown>();
+const indexes = perRoster(
+  (residents: readonly Searchable[]) => new RosterIndex(residents),
+);
 
-/** One index for each array of residents, which therefore must not be changed. It is empty until it is extended. */
-export function indexOf<Item extends Searchable>(
-  residents: readonly Item[],
-): RosterIndex<Item> {
-  if (!indexes.has(residents))
-    indexes.set(residents, new RosterIndex(residents));
-  return indexes.get(residents) as RosterIndex<Item>;
-}
+/** One index for each roster. It is empty until it is extended. */
+export const indexOf = <Item extends Searchable>(residents: readonly Item[]) =>
+  indexes(residents) as RosterIndex<Item>;

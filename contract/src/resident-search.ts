@@ -9,7 +9,7 @@ import {
   type Vocabulary,
 } from './resident-index';
 import { HAS_DIGIT, slipCounter } from './resident-slips';
-import { spellings } from './spelling';
+import { spellings, wordSet } from './spelling';
 import type { SearchMatch } from './wire';
 
 export interface Found<Item> {
@@ -18,7 +18,6 @@ export interface Found<Item> {
   match?: SearchMatch;
 }
 
-const wordSet = (words: string) => new Set(words.split(' '));
 const TITLES = wordSet(
   'mr mrs ms miss mx dr doctor prof professor sir dame lady lord rev reverend father sister ' +
     'herr herrn hr frau fr doktor pfarrer pater schwester',
@@ -64,6 +63,8 @@ const NOT_LATIN = /[^a-z\d]/;
 
 const isOwnName = ({ field }: Pick<SearchMatch, 'field'>) =>
   field === 'name' || field === 'knownAs';
+
+const byOwnName = ({ match }: Found<unknown>) => !!match && isOwnName(match);
 
 const ranksOf = (index: Index, rank: number): Ranks =>
   new Float64Array(index.descriptions.length).fill(rank);
@@ -183,7 +184,7 @@ const isInRoom = (resident: Searchable, room?: string) =>
  * Searches names, known-as names, rooms, units and relatives, with words in any order. Better matches come first,
  * and equal ones keep the roster's order.
  *
- * Slips are forgiven only when nobody truly matches. So pass the whole roster and narrow the result:
+ * Near matches follow those by unit or relative, and are left out when someone's own name or room truly matches. So pass the whole roster and narrow the result:
  * a search for a deactivated Mary Smyth must not offer the active Mary Smith.
  */
 export function searchResidents<Item extends Searchable>(
@@ -201,7 +202,13 @@ export function searchResidents<Item extends Searchable>(
     .filter(({ words }) => words.length > 0);
   if (queries.length > 0) {
     const found = rankAll(index, queries, false);
-    return found.length > 0 ? found : rankAll(index, queries, true);
+    if (found.some(byOwnName)) return found;
+    const near = rankAll(index, queries, true);
+    if (found.length === 0) return near;
+    const listed = new Set(found.map(({ resident }) => resident));
+    return found.concat(
+      near.filter(one => byOwnName(one) && !listed.has(one.resident)),
+    );
   }
 
   // A title at the end may be the start of a name, as "Frau" is of Frauke. Otherwise the name is still to come.

@@ -8,6 +8,10 @@ const UNFINISHED = 0.5;
 /** A letter is dropped, doubled or swapped more readily than it becomes one certain other letter. */
 const OTHER_LETTER = 0.1;
 const UNFINISHED_MIN_LETTERS = 4;
+/** Finds the Dot in Dottie, and the Len in Lenny. */
+const PET_NAME = /^(.{2,}?([^aeiou]))\2?(?:ie|ey|y|i|chen)$/;
+/** A pet name is nearer to its name than any slip is. */
+const AS_PET_NAME = 0.5;
 
 /** With more than this, a short name would be near every other. */
 const slipsAllowed = (letters: number): number =>
@@ -30,6 +34,7 @@ export function slipCounter(
 ): (term: Term) => number {
   const word = typed.text;
   if (HAS_DIGIT.test(word)) return () => Infinity;
+  const shortName = PET_NAME.exec(word)?.[1];
   const swaps = swapsOf(word);
   const startLengths =
     mayBeUnfinished && word.length >= UNFINISHED_MIN_LETTERS
@@ -57,6 +62,7 @@ export function slipCounter(
 
   return term => {
     const { text } = term;
+    if (text === shortName) return AS_PET_NAME;
     const allowed = slipsAllowed(Math.max(word.length, text.length));
     const missing = lettersMissing(typed, term);
     if (missing > allowed) return Infinity;

@@ -3,6 +3,18 @@ import type { Resident } from './wire';
 
 type Named = Pick<Resident, 'firstName' | 'lastName'>;
 
+/** Works something out once for each array of residents, which therefore must not be changed. */
+export function perRoster<Roster extends object, Result>(
+  derive: (residents: Roster) => Result,
+): (residents: Roster) => Result {
+  const results = new WeakMap<Roster, Result>();
+  return residents => {
+    const result = results.get(residents) ?? derive(residents);
+    results.set(residents, result);
+    return result;
+  };
+}
+
 export const fullName = ({ firstName, lastName }: Named): string =>
   `${firstName} ${lastName}`.trim();
 
@@ -59,15 +71,22 @@ export function namesakeIds(residents: readonly Namesake[]): Set<string> {
   return ids;
 }
 
-/** Who must not be in the photos of a message to this resident's family or, without one, to all. Active residents come first. */
+/**
+ * Who must not be in the photos of a message to this resident's family or, without one, to all. Active residents come first.
+ * Of those who have left, it lists only the ones with a recorded restriction, or a home's whole history would swell the count.
+ */
 export function keptOutOfPhotos<
-  Item extends Pick<Resident, 'id' | 'status' | 'photoConsent'>,
+  Item extends Pick<
+    Resident,
+    'id' | 'status' | 'photoConsent' | 'photoConsentRecorded'
+  >,
 >(residents: readonly Item[], recipientId?: string): Item[] {
   return residents
     .filter(
-      ({ id, photoConsent }) =>
-        photoConsent === 'none' ||
-        (photoConsent === 'family_only' && id !== recipientId),
+      ({ id, status, photoConsent, photoConsentRecorded }) =>
+        (status === 'active' || photoConsentRecorded) &&
+        (photoConsent === 'none' ||
+          (photoConsent === 'family_only' && id !== recipientId)),
     )
     .sort((a, b) => +(a.status !== 'active') - +(b.status !== 'active'));
 }

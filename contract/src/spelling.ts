@@ -39,6 +39,9 @@ const WORD = /[\p{L}\p{N}]+/gu;
 const SIMPLE_TEXT = /^[a-zA-Z\d -]*$/;
 const SIMPLE_WORD = /[a-z\d]+/g;
 
+export const wordSet = (words: string): Set<string> =>
+  new Set(words.trim().split(/\s+/));
+
 const swap = (text: string, table: Record<string, string>): string =>
   text.replace(NOT_ASCII, letter => table[letter] ?? letter);
 

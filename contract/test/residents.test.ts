@@ -147,6 +147,34 @@ describe('finding a resident as staff know them', () => {
     expect(found([MARGARET, margret], 'Margret')).toEqual([margret]);
   });
 
+  test('a match by relative or unit does not hide a near match by name', () => {
+    const steven = 'Steven|Clarke|1';
+    const others = [
+      'Al|Adin|2|||Stephen Adin',
+      'Bo|Peep|3||Stephen House',
+      'Cy|Clops|4|||Steven Clops',
+    ];
+    expect(search([steven, ...others], 'Stephen')).toMatchObject([
+      { resident: { id: others[0] }, match: { near: false } },
+      { resident: { id: others[1] }, match: { near: false } },
+      { resident: { id: steven }, match: { near: true } },
+    ]);
+  });
+
+  test('Muller finds Mueller too, after Müller', () => {
+    const [otto, eva] = ['Otto|Mueller|1', 'Eva|Müller|2'];
+    expect(found([otto, eva, 'Al|Miller|3'], 'Muller')).toEqual([eva, otto]);
+  });
+
+  test.each([
+    ['Dottie', 'Dorothy|Tale|3|Dot'],
+    ['Lenny', 'Len|Fable|4'],
+    ['lenny fable', 'Len|Fable|4'],
+  ])('the pet name “%s” finds %s first', (query, id) => {
+    const roster = ['Lottie|Tale|1', 'Jenny|Fable|2', id];
+    expect(found(roster, query, { near: true })[0]).toBe(id);
+  });
+
   test('fewer slips come first, and a swap is one', () => {
     const [two, swap] = ['Al|Barkin|1', 'Al|Martin|2'];
     expect(found([two, swap], 'Amrtin', { near: true })).toEqual([swap]);
@@ -264,7 +292,18 @@ test.each([
   ['none', ['none', 'family_only', 'left']],
 ])('photos for the family of %s must not show %j', (recipientId, ids) => {
   const residents = [
-    { id: 'left', photoConsent: 'none', status: 'deactivated' },
+    {
+      id: 'left',
+      photoConsent: 'none',
+      photoConsentRecorded: true,
+      status: 'deactivated',
+    },
+    {
+      id: 'left, never asked',
+      photoConsent: 'family_only',
+      photoConsentRecorded: false,
+      status: 'deactivated',
+    },
     ...['all', 'none', 'family_only'].map(id => ({
       id,
       photoConsent: id,
