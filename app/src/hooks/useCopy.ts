@@ -1,15 +1,15 @@
-import { useTranslation } from 'react-i18next';
+import i18next from 'i18next';
 import { copyText } from '../services/device/share';
 import { showToast } from '../stores/overlays';
 
-/** Returns the function that copies the text and says whether that worked. */
-export function useCopy(
+/** Copies a text, and says whether that worked. */
+export async function copyAndSay(
   text: string,
   confirmation: string,
-): () => Promise<void> {
-  const { t } = useTranslation();
-  return async () => {
-    if (await copyText(text)) showToast(confirmation);
-    else showToast(t('errors.unexpected'), 'bad');
-  };
+): Promise<void> {
+  if (await copyText(text)) showToast(confirmation);
+  else showToast(i18next.t('errors.unexpected'), 'bad');
 }
+
+export const useCopy = (text: string, confirmation: string) => () =>
+  copyAndSay(text, confirmation);

@@ -1,22 +1,25 @@
+import type { RosterEntry } from '@care/contract';
 import { useMemo } from 'react';
-import { useRoster } from '../queries/residents';
-import type { RosterResident } from '../services/cache/roster';
-import { withoutRecentNews } from '../services/residents/roster';
-import { useNow } from './useNow';
+import { usePolledRoster } from '../queries/residents';
+import {
+  countWithoutNews,
+  inWaitingOrder,
+} from '../services/residents/no-news';
+import { NOBODY } from '../services/residents/roster';
 import { useQueuedFamilyIds } from './useQueuedFamilyIds';
 
-/** The residents whose families have had no recent news. Those with a message on its way come last. */
+/** The residents whose families had no recent news when the roster was last read. Those with a message on its way come last. */
 export function useNoNews(settingId: string) {
-  const roster = useRoster(settingId);
+  const roster = usePolledRoster(settingId);
   const queuedFamilyIds = useQueuedFamilyIds(settingId);
-  const now = useNow();
-  const { data } = roster;
+  const { data = NOBODY, updatedAt = 0 } = roster;
+  const count = countWithoutNews(data, updatedAt);
   const residents = useMemo(() => {
-    const isOnItsWay = ({ awaitsReview, familyId }: RosterResident) =>
-      !!awaitsReview || queuedFamilyIds.has(familyId ?? '');
-    return withoutRecentNews(data ?? [], now).sort(
-      (a, b) => +isOnItsWay(a) - +isOnItsWay(b),
-    );
-  }, [data, now, queuedFamilyIds]);
+    const isOnItsWay = ({ awaitsReview, familyId }: RosterEntry) =>
+      awaitsReview || queuedFamilyIds.has(familyId ?? '');
+    return inWaitingOrder(data)
+      .slice(0, count)
+      .sort((a, b) => +isOnItsWay(a) - +isOnItsWay(b));
+  }, [data, count, queuedFamilyIds]);
   return { roster, residents };
 }

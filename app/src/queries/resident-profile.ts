@@ -1,15 +1,15 @@
-import type { Membership } from '@care/contract';
+import type { Membership, RosterEntry } from '@care/contract';
 import { useQuery } from '@tanstack/react-query';
 import { useOnline } from '../stores/useOnline';
 import { useSession } from '../stores/signed-in';
-import { keepResident, type RosterResident } from '../services/cache/roster';
+import { changeCachedCodes } from '../services/cache/roster';
 import { failureCode, isRefusal } from '../services/failure';
 import { residentsById } from '../services/residents/roster';
 import { accountKeys } from './account';
 import { POLL_INTERVAL } from './client';
 import { residentKeys, updateResident, useRosterOptions } from './residents';
 
-/** Longer than a poll takes, and shorter than a phone lies in a pocket. */
+/** How long a code is shown after the server gave it: from one poll to the next, with time for the reply. */
 const CODE_CHECKED_FOR = 1.5 * POLL_INTERVAL;
 
 export interface CodeState {
@@ -17,11 +17,13 @@ export interface CodeState {
   code?: string;
   /** Set when the server cannot be asked: when the code was last read. */
   uncheckedSince?: number;
+  /** Asks the server again, if it can be asked. Undefined if the code is now withheld. */
+  confirm(): Promise<string | undefined>;
 }
 
 interface ResidentProfile {
   /** Undefined for one who is not, or no longer, on the roster. */
-  resident: RosterResident | undefined;
+  resident: RosterEntry | undefined;
   /** Null when there is no code to show. */
   familyCode: CodeState | null;
 }
@@ -43,9 +45,12 @@ export function useResidentProfile(
       const { familyCode } = resident;
       if ((familyCode !== undefined) !== seesFamilyCodes)
         void client.invalidateQueries({ queryKey: accountKeys.all });
-      if (familyCode !== listed?.familyCode) {
+      // A replaced code must not be shown again offline.
+      else if (familyCode && familyCode !== listed?.familyCode) {
         updateResident(client, resident, { familyCode });
-        void keepResident(lists, resident);
+        void changeCachedCodes(lists, settingId, one =>
+          one.id === id ? familyCode : one.familyCode,
+        );
       }
       return resident;
     },
@@ -70,8 +75,15 @@ export function useResidentProfile(
       : [listed, roster.dataUpdatedAt];
   const code = resident?.familyCode;
 
+  async function confirm() {
+    if (!online) return code;
+    const { data, error } = await profile.refetch();
+    if (!error) return data?.familyCode;
+    return isRefusal(failureCode(error)) ? undefined : code;
+  }
+
   if (!seesFamilyCodes || !code) return { resident, familyCode: null };
-  if (isChecked) return { resident, familyCode: { code } };
-  if (online && !profile.isError) return { resident, familyCode: {} };
-  return { resident, familyCode: { code, uncheckedSince: readAt } };
+  if (isChecked) return { resident, familyCode: { code, confirm } };
+  if (online && !profile.isError) return { resident, familyCode: { confirm } };
+  return { resident, familyCode: { code, uncheckedSince: readAt, confirm } };
 }

@@ -1,4 +1,10 @@
-import type { Membership, MessageStatus, Recipient } from '@care/contract';
+import type {
+  Membership,
+  MessageStatus,
+  Recipient,
+  RosterEntry,
+} from '@care/contract';
+import { useIsFocused } from '@react-navigation/native';
 import {
   queryOptions,
   useQueries,
@@ -9,12 +15,8 @@ import { useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { useSession, useSignedIn } from '../stores/signed-in';
 import type { Session } from '../services/account/session';
-import {
-  dropCodes,
-  keepRoster,
-  readRoster,
-  type RosterResident,
-} from '../services/cache/roster';
+import { ROSTER_LIST } from '../services/cache/lists';
+import { changeCachedCodes, readRoster } from '../services/cache/roster';
 import { Failure } from '../services/failure';
 import { useAccountStore } from '../stores/account';
 import { POLL_INTERVAL } from './client';
@@ -23,6 +25,9 @@ import { fetchWithCache, serverData, type ServerData } from './server-data';
 
 /** How old the roster of a setting that is not on screen may be, when the app returns to the foreground. */
 const BACKGROUND_STALE_TIME = 5 * 60_000;
+
+/** One poll may read this many residents. A larger roster is read at every second poll, and so on. */
+const RESIDENTS_PER_POLL = 250;
 
 /** What the user may see of a setting's roster. Undefined without a membership. */
 type Access = Pick<Membership, 'role' | 'seesFamilyCodes'> | undefined;
@@ -43,6 +48,10 @@ export const residentKeys = {
     [...residentKeys.profiles(settingId), id] as const,
 };
 
+/** Reading a large roster from the device would delay the app's first screen, which does not need it. */
+const afterNextPaint = () =>
+  new Promise(resolve => requestAnimationFrame(() => setTimeout(resolve)));
+
 function rosterOptions(
   { api, lists }: Session,
   settingId: string,
@@ -52,14 +61,17 @@ function rosterOptions(
     queryKey: residentKeys.roster(settingId, access),
     queryFn(context) {
       if (!access) throw new Failure('not_member');
-      return fetchWithCache<RosterResident[], RosterResident>(context, {
+      return fetchWithCache<RosterEntry[], RosterEntry>(context, {
         fetch: () => api.directory.residents(settingId),
         async readCache() {
-          if (!access.seesFamilyCodes) await dropCodes(lists, settingId);
+          await afterNextPaint();
+          // A change of access always leads here, so this alone removes withheld codes from the device.
+          if (!access.seesFamilyCodes)
+            await changeCachedCodes(lists, settingId, () => undefined);
           return readRoster(lists, settingId);
         },
         fromCache: residents => residents,
-        writeCache: residents => keepRoster(lists, settingId, residents),
+        writeCache: residents => lists.write(settingId, ROSTER_LIST, residents),
       });
     },
   });
@@ -91,7 +103,7 @@ export function useAllRosters(): void {
 }
 
 /** A setting's residents in room order, read again whenever the screen is shown. */
-export function useRoster(settingId: string): ServerData<RosterResident[]> {
+export function useRoster(settingId: string): ServerData<RosterEntry[]> {
   const query = useQuery(useRosterOptions(settingId));
   useRefetchOnFocus(
     useMemo(() => residentKeys.rosters(settingId), [settingId]),
@@ -99,8 +111,20 @@ export function useRoster(settingId: string): ServerData<RosterResident[]> {
   return serverData(query, query.refetch);
 }
 
+/** The same, and polled while the screen is shown, for a screen that stays open while colleagues write. */
+export function usePolledRoster(settingId: string): ServerData<RosterEntry[]> {
+  const roster = useRoster(settingId);
+  const polls = Math.ceil((roster.data?.length || 1) / RESIDENTS_PER_POLL);
+  useQuery({
+    ...useRosterOptions(settingId),
+    refetchInterval: useIsFocused() && polls * POLL_INTERVAL,
+    notifyOnChangeProps: [],
+  });
+  return roster;
+}
+
 /** The roster as it was last read. It asks the server for nothing, so every card of a list can use it. */
-export const useResidents = (settingId: string): RosterResident[] | undefined =>
+export const useResidents = (settingId: string): RosterEntry[] | undefined =>
   useQuery({ ...useRosterOptions(settingId), enabled: false }).data;
 
 /** The roster, read again if it is older than one poll. */
@@ -115,12 +139,12 @@ export function useRecentResidents(settingId: string) {
 /** Changes one resident of the roster in memory, which keeps its age. */
 export function updateResident(
   client: QueryClient,
-  { settingId, id }: Pick<RosterResident, 'settingId' | 'id'>,
-  change: Partial<RosterResident>,
+  { settingId, id }: Pick<RosterEntry, 'settingId' | 'id'>,
+  change: Partial<RosterEntry>,
 ): void {
   const queryKey = residentKeys.rosters(settingId);
   for (const query of client.getQueryCache().findAll({ queryKey }))
-    client.setQueryData<RosterResident[]>(
+    client.setQueryData<RosterEntry[]>(
       query.queryKey,
       residents =>
         residents?.map(one => (one.id === id ? { ...one, ...change } : one)),
@@ -128,7 +152,7 @@ export function updateResident(
     );
 }
 
-/** Notes a delivered message in the roster. Reading that again after each one would take a weak link from the outbox. */
+/** Notes a delivered message in the roster. Reading the whole roster after each delivery would slow the outbox on a weak link. */
 export async function showDelivery(
   client: QueryClient,
   { settingId, recipient }: { settingId: string; recipient: Recipient | null },

@@ -2,6 +2,7 @@ import { shownName, type Recipient } from '@care/contract';
 import { useState, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { NAMES_IN_FULL, shortList } from '../../i18n/short-list';
 import { useResidents } from '../../queries/residents';
 import { namesakesOf, residentsById } from '../../services/residents/roster';
 import { colors, sizes, tones } from '../../theme';
@@ -10,7 +11,6 @@ import { Pill } from '../basics/Pill';
 import { Tappable } from '../basics/Tappable';
 import { ProfileAvatar } from '../photos/ProfileAvatar';
 import { AvatarLine } from '../layout/AvatarLine';
-import { RELATIVES_IN_FULL, shortList } from '../residents/resident-texts';
 import { ResidentAvatar } from '../residents/ResidentAvatar';
 
 const AVATAR_SIZE = 42;
@@ -83,7 +83,7 @@ function Relatives({ memberNames }: { memberNames: string[] }) {
   const names = isOpen ? memberNames.join(', ') : shortList(t, memberNames);
   const text = names ? t('residents.family', { names }) : t('message.personal');
 
-  return memberNames.length <= RELATIVES_IN_FULL ? (
+  return memberNames.length <= NAMES_IN_FULL ? (
     <AppText face="detail">{text}</AppText>
   ) : (
     <Tappable

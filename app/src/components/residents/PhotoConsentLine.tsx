@@ -4,10 +4,11 @@ import {
   type Recipient,
   type Resident,
 } from '@care/contract';
-import { useMemo, useState } from 'react';
+import { memo, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useRecentResidents } from '../../queries/residents';
+import { isConsentUnrecorded } from '../../services/residents/roster';
 import { radii, sizes, tones } from '../../theme';
 import { ActionButton } from '../basics/ActionButton';
 import { AppIcon } from '../basics/AppIcon';
@@ -15,10 +16,9 @@ import { AppText } from '../basics/AppText';
 import { Notice } from '../basics/Notice';
 import { Tappable } from '../basics/Tappable';
 import { AvatarLine } from '../layout/AvatarLine';
-import { shortList } from './resident-texts';
+import { consentText } from './resident-texts';
 import { ResidentAvatar } from './ResidentAvatar';
 
-const NAMES_IN_FULL = 2;
 const PORTRAITS_AT_ONCE = 12;
 const { background, text: foreground } = tones.waiting;
 
@@ -28,8 +28,8 @@ interface PhotoConsentLineProps {
   recipient: Pick<Recipient, 'id'> | null | undefined;
 }
 
-/** Who must not be in a message's photos: one line that opens to their portraits. It is absent when anyone may be. */
-export function PhotoConsentLine({
+/** Says how many residents must not be in a message's photos, and opens to their portraits. It is absent when anyone may be. */
+export const PhotoConsentLine = memo(function PhotoConsentLine({
   settingId,
   recipient,
 }: PhotoConsentLineProps) {
@@ -51,9 +51,10 @@ export function PhotoConsentLine({
         text={t('consent.unknown')}
       />
     );
+  if (isConsentUnrecorded(residents))
+    return <AppText face="detail">{t('consent.noneRecorded')}</AppText>;
   if (keptOut.length === 0) return null;
 
-  const names = shortList(t, keptOut.map(shownName), NAMES_IN_FULL);
   return (
     <View style={styles.box}>
       <Tappable
@@ -62,7 +63,7 @@ export function PhotoConsentLine({
         style={styles.line}
       >
         <AppText face="small" color={foreground} style={styles.text}>
-          {t('consent.keepOut', { names })}
+          {t('consent.keepOut', { count: keptOut.length })}
         </AppText>
         <AppIcon
           name={isOpen ? 'chevron-up' : 'chevron-down'}
@@ -81,15 +82,15 @@ export function PhotoConsentLine({
       )}
     </View>
   );
-}
+});
 
 function KeptOutResident({ resident }: { resident: Resident }) {
   const { t } = useTranslation();
-  const { room, status, photoConsent } = resident;
+  const { room, status } = resident;
   const facts = [
     room && t('residents.room', { room }),
     status !== 'active' && t(`residents.${status}`),
-    t(`consent.${photoConsent}`),
+    consentText(t, resident),
   ];
   return (
     <AvatarLine

@@ -1,9 +1,8 @@
-import type { Found } from '@care/contract';
+import type { Found, RosterEntry } from '@care/contract';
 import { useMemo } from 'react';
 import { useNow } from '../../hooks/useNow';
 import { useQueuedFamilyIds } from '../../hooks/useQueuedFamilyIds';
 import type { ServerData } from '../../queries/server-data';
-import type { RosterResident } from '../../services/cache/roster';
 import { namesakesOf } from '../../services/residents/roster';
 import {
   ServerCardList,
@@ -11,19 +10,21 @@ import {
 } from '../layout/ServerCardList';
 import { ResidentRow } from './ResidentRow';
 
-export type ListedResident = Found<RosterResident> & { id: string };
+export type ListedResident = Found<RosterEntry> & { id: string };
 
 interface ResidentListProps extends Pick<
   ServerCardListProps<ListedResident>,
   'ref' | 'header' | 'footer' | 'empty' | 'windowSize'
 > {
   settingId: string;
-  roster: ServerData<RosterResident[]>;
-  shown: Found<RosterResident>[];
+  roster: ServerData<RosterEntry[]>;
+  shown: Found<RosterEntry>[];
   /** Given when a recipient is being chosen: the families for which there is a draft. */
   draftFamilyIds?: readonly (string | null)[];
+  /** The families that already have the message that is being copied. */
+  sentFamilyIds?: readonly string[];
   guarded?: boolean;
-  onPress(resident: RosterResident): unknown;
+  onPress(resident: RosterEntry): unknown;
 }
 
 export function ResidentList({
@@ -31,6 +32,7 @@ export function ResidentList({
   roster,
   shown,
   draftFamilyIds,
+  sentFamilyIds,
   guarded,
   onPress,
   ...rest
@@ -62,6 +64,7 @@ export function ResidentList({
             hasNamesake={namesakes.has(id)}
             hasDraft={!!familyId && !!draftFamilyIds?.includes(familyId)}
             hasQueued={!!familyId && queuedFamilyIds.has(familyId)}
+            hasMessage={!!familyId && !!sentFamilyIds?.includes(familyId)}
             now={now}
             guarded={guarded}
             onPress={onPress}

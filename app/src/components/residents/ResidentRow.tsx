@@ -1,27 +1,34 @@
-import { recipientProblem, shownName, type SearchMatch } from '@care/contract';
+import {
+  recipientProblem,
+  shownName,
+  type SearchMatch,
+  type RosterEntry,
+} from '@care/contract';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import type { RosterResident } from '../../services/cache/roster';
+import { shortList } from '../../i18n/short-list';
 import { colors, tones } from '../../theme';
 import { AppText } from '../basics/AppText';
 import { panelStyles } from '../basics/Panel';
 import { Tappable } from '../basics/Tappable';
 import { AvatarLine } from '../layout/AvatarLine';
-import { lastMessageText, shortList } from './resident-texts';
+import { lastMessageText } from './resident-texts';
 import { ResidentAvatar } from './ResidentAvatar';
 
 /** A search's match is spread into the props, so that a row is drawn again only when it reads differently. */
 interface ResidentRowProps extends Partial<SearchMatch> {
-  resident: RosterResident;
+  resident: RosterEntry;
   /** The row chooses a recipient, rather than opening a profile. */
   picking: boolean;
   hasNamesake: boolean;
   hasDraft: boolean;
   hasQueued: boolean;
+  /** The family already has the message that is being copied. */
+  hasMessage: boolean;
   now: number;
   guarded?: boolean;
-  onPress(resident: RosterResident): unknown;
+  onPress(resident: RosterEntry): unknown;
 }
 
 export const ResidentRow = memo(function ResidentRow({
@@ -30,6 +37,7 @@ export const ResidentRow = memo(function ResidentRow({
   hasNamesake,
   hasDraft,
   hasQueued,
+  hasMessage,
   field,
   text = '',
   near,
@@ -51,15 +59,19 @@ export const ResidentRow = memo(function ResidentRow({
   ];
   const news = [lastMessageText(t, resident, now)];
   const notes = [
-    field && field !== 'name' && t(`match.${field}`, { text }),
+    (field === 'unit' || field === 'relative') && t(`match.${field}`, { text }),
     hasQueued && t('news.queued'),
     resident.awaitsReview && t('news.awaitsReview'),
   ];
+  // These stand directly under the name, so that large text cannot push them out of view.
   const warnings = [
     near && t('match.near'),
+    hasMessage && t('residents.hasMessage'),
     blocked && t('residents.no_family'),
     hasNamesake && t('residents.namesake'),
-    picking && photoConsent !== 'all' && t(`consent.${photoConsent}`),
+    resident.photoConsentRecorded &&
+      photoConsent !== 'all' &&
+      t(`consent.${photoConsent}`),
     hasDraft && t('dashboard.draft'),
   ];
 
@@ -78,10 +90,10 @@ export const ResidentRow = memo(function ResidentRow({
         <AppText face="label" color={blocked ? colors.secondary : colors.text}>
           {name}
         </AppText>
+        {line(warnings, tones.waiting.text)}
         {line(facts)}
         {line(news)}
         {line(notes, colors.brand)}
-        {line(warnings, tones.waiting.text)}
       </AvatarLine>
     </Tappable>
   );

@@ -2,19 +2,18 @@ import {
   RESIDENT_STATUSES,
   type Resident,
   type ResidentStatus,
+  type RosterEntry,
 } from '@care/contract';
 import { useEffect, useRef, useState, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type FlatList } from 'react-native';
 import { useRoster } from '../../queries/residents';
 import type { ServerData } from '../../queries/server-data';
-import type { RosterResident } from '../../services/cache/roster';
 import { unitsOf } from '../../services/residents/roster';
 import { sizes } from '../../theme';
 import { ActionButton } from '../basics/ActionButton';
 import { AppText } from '../basics/AppText';
 import { Chips } from '../basics/Chips';
-import { Notice } from '../basics/Notice';
 import { RoundButton } from '../basics/RoundButton';
 import { ArrangeOptions } from './ArrangeOptions';
 import { ResidentList, type ListedResident } from './ResidentList';
@@ -28,6 +27,10 @@ interface ResidentSearchProps extends PropsWithChildren {
   onStatusChange?(status: ResidentStatus): void;
   /** Given when a recipient is being chosen: the families for which there is a draft. */
   draftFamilyIds?: readonly (string | null)[];
+  /** The families that already have the message that is being copied. Their rows say so. */
+  sentFamilyIds?: readonly string[];
+  /** When it changes, the typed text is cleared. The unit and the order stay. */
+  searchKey?: unknown;
   /** Makes each row a guarded control. */
   guarded?: boolean;
   onPress(resident: Resident): unknown;
@@ -45,12 +48,15 @@ function Matches({
   status,
   onStatusChange,
   draftFamilyIds,
+  sentFamilyIds,
+  searchKey,
   guarded,
   onPress,
   children,
-}: ResidentSearchProps & { roster: ServerData<RosterResident[]> }) {
+}: ResidentSearchProps & { roster: ServerData<RosterEntry[]> }) {
   const { t } = useTranslation();
-  const [query, setQuery] = useState('');
+  const [typed, setTyped] = useState({ text: '', searchKey });
+  const query = typed.searchKey === searchKey ? typed.text : '';
   const [isArranging, setIsArranging] = useState(false);
   const [arrangement, setArrangement] = useState<Arrangement>({
     order: 'byRoom',
@@ -94,9 +100,6 @@ function Matches({
         arrangement={arrangement}
         onChange={arrange}
       />
-      {shown[0]?.match?.near && (
-        <Notice tone="waiting" icon="magnify" text={t('match.nearHint')} />
-      )}
     </>
   );
   const footer = (
@@ -132,7 +135,10 @@ function Matches({
   return (
     <>
       <View style={styles.controls}>
-        <SearchBox value={query} onChange={setQuery} />
+        <SearchBox
+          value={query}
+          onChange={text => setTyped({ text, searchKey })}
+        />
         <RoundButton
           icon="sort"
           label={t('residents.arrange')}
@@ -146,6 +152,7 @@ function Matches({
         roster={roster}
         shown={shown}
         draftFamilyIds={draftFamilyIds}
+        sentFamilyIds={sentFamilyIds}
         guarded={guarded}
         onPress={onPress}
         header={header}

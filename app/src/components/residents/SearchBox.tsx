@@ -8,17 +8,19 @@ import { RoundButton } from '../basics/RoundButton';
 const MOST_CHARACTERS = 200;
 
 interface SearchBoxProps {
+  /** For a search of something other than residents. */
+  label?: string;
   value: string;
   onChange(value: string): void;
 }
 
-export function SearchBox({ value, onChange }: SearchBoxProps) {
+export function SearchBox({ label, value, onChange }: SearchBoxProps) {
   const { t } = useTranslation();
   return (
     <View style={styles.box}>
       <TextInput
-        aria-label={t('residents.search')}
-        placeholder={t('residents.search')}
+        aria-label={label ?? t('residents.search')}
+        placeholder={label ?? t('residents.search')}
         placeholderTextColor={colors.secondary}
         value={value}
         onChangeText={onChange}

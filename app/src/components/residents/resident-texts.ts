@@ -1,32 +1,26 @@
 // How rows, profiles and cards word what they say about a resident.
+import type { Resident, RosterEntry } from '@care/contract';
 import type { TFunction } from 'i18next';
 import { formatAgo } from '../../i18n/dates';
-import type { RosterResident } from '../../services/cache/roster';
+import { LAST_MESSAGE_UNKNOWN } from '../../services/residents/no-news';
 
-export const RELATIVES_IN_FULL = 3;
-
-/** Up to `most` names. Of more, the last place goes to "and 4 more". */
-export function shortList(
+export const consentText = (
   t: TFunction,
-  names: string[],
-  most = RELATIVES_IN_FULL,
-): string {
-  if (names.length <= most) return names.join(', ');
-  const shown = names.slice(0, most - 1);
-  return t('residents.andMore', {
-    names: shown.join(', '),
-    count: names.length - shown.length,
-  });
-}
+  { photoConsent, photoConsentRecorded }: Resident,
+): string =>
+  t(`consent.${photoConsentRecorded ? photoConsent : 'notRecorded'}`);
 
 /** Undefined without a family, and while it is not known. */
 export function lastMessageText(
   t: TFunction,
-  { familyId, lastMessageAt }: RosterResident,
+  { familyId, lastMessageAt, addedAt, status }: RosterEntry,
   now: number,
 ): string | undefined {
-  if (familyId === null || lastMessageAt === undefined) return undefined;
-  return lastMessageAt === null
-    ? t('news.never')
-    : t('news.last', { ago: formatAgo(lastMessageAt, now) });
+  if (familyId === null || lastMessageAt === LAST_MESSAGE_UNKNOWN)
+    return undefined;
+  if (lastMessageAt)
+    return t('news.last', { ago: formatAgo(lastMessageAt, now) });
+  return addedAt && status === 'active'
+    ? t('news.arrived', { ago: formatAgo(addedAt, now) })
+    : t('news.never');
 }

@@ -3,10 +3,10 @@ import {
   searchResidents,
   type Found,
   type ResidentStatus,
+  type RosterEntry,
 } from '@care/contract';
 import { useEffect, useMemo } from 'react';
-import type { RosterResident } from '../../services/cache/roster';
-import { longestWithoutNews } from '../../services/residents/roster';
+import { byLongestWait } from '../../services/residents/no-news';
 
 /** Few enough for a slow phone to prepare between two frames. */
 const PREPARED_AT_ONCE = 50;
@@ -26,7 +26,7 @@ interface Search extends Arrangement {
 
 /** Who is listed, and how many more match the query under the other status or in other units. */
 export function useResidentSearch(
-  residents: RosterResident[] | undefined,
+  residents: RosterEntry[] | undefined,
   { query, status, order, unit, draftFamilyIds }: Search,
 ) {
   // The list is drawn first, and the search is ready by the first key.
@@ -41,7 +41,7 @@ export function useResidentSearch(
   }, [residents]);
 
   return useMemo(() => {
-    const shown: Found<RosterResident>[] = [];
+    const shown: Found<RosterEntry>[] = [];
     const hidden = { otherStatus: 0, otherUnits: 0 };
     for (const found of searchResidents(residents ?? [], query)) {
       const { resident, match } = found;
@@ -53,9 +53,13 @@ export function useResidentSearch(
         hidden.otherUnits += match ? 1 : 0;
       else shown.push(found);
     }
-    // Of near matches, the closest stays first.
-    if (order === 'byNews' && !shown[0]?.match?.near)
-      shown.sort((a, b) => longestWithoutNews(a.resident, b.resident));
+    // Near matches stay last, with the closest first.
+    if (order === 'byNews')
+      shown.sort((a, b) =>
+        a.match?.near || b.match?.near
+          ? +!!a.match?.near - +!!b.match?.near
+          : byLongestWait(a.resident, b.resident),
+      );
     return { shown, ...hidden };
   }, [residents, query, status, order, unit, draftFamilyIds]);
 }

@@ -6,7 +6,7 @@ import { panelStyles } from '../../components/basics/Panel';
 import { Tappable } from '../../components/basics/Tappable';
 import { ResidentAvatar } from '../../components/residents/ResidentAvatar';
 import { useNoNews } from '../../hooks/useNoNews';
-import { NO_NEWS_DAYS } from '../../services/residents/roster';
+import { NO_NEWS_DAYS } from '../../services/residents/no-news';
 import { colors } from '../../theme';
 
 const FACES = 5;

@@ -7,7 +7,7 @@ import { useDraftFamilyIds } from '../../hooks/useCounts';
 import { useNoNews } from '../../hooks/useNoNews';
 import { useOpenComposer } from '../../hooks/useOpenComposer';
 import { useActiveMembership } from '../../stores/signed-in';
-import { NO_NEWS_DAYS } from '../../services/residents/roster';
+import { NO_NEWS_DAYS } from '../../services/residents/no-news';
 import { colors } from '../../theme';
 
 /** The families that the dashboard's card counts. A tap starts a message. */

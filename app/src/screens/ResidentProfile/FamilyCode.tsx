@@ -1,3 +1,5 @@
+import type { RosterEntry } from '@care/contract';
+import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import { ActionButton } from '../../components/basics/ActionButton';
@@ -5,14 +7,18 @@ import { ButtonRow } from '../../components/basics/ButtonRow';
 import { AppText } from '../../components/basics/AppText';
 import { Notice } from '../../components/basics/Notice';
 import { Spinner } from '../../components/basics/Spinner';
-import { useCopy } from '../../hooks/useCopy';
-import { formatMoment } from '../../i18n/dates';
+import { copyAndSay } from '../../hooks/useCopy';
+import { formatDayOf, formatMoment } from '../../i18n/dates';
 import type { CodeState } from '../../queries/resident-profile';
 import { shareText } from '../../services/device/share';
+import { showToast } from '../../stores/overlays';
 import { colors } from '../../theme';
+
+type Way = 'copy' | 'share';
 
 interface FamilyCodeProps {
   state: CodeState;
+  use: Pick<RosterEntry, 'codeLastUsedAt' | 'codeNotUsedYet'>;
   residentName: string;
   members: string;
   settingName: string;
@@ -20,21 +26,34 @@ interface FamilyCodeProps {
 
 /** The code opens a family's wall, so whose it is stands directly above the buttons. */
 export function FamilyCode({
-  state: { code = '', uncheckedSince },
+  state: { code = '', uncheckedSince, confirm },
+  use: { codeLastUsedAt, codeNotUsedYet },
   residentName,
   members,
   settingName,
 }: FamilyCodeProps) {
   const { t } = useTranslation();
-  const copy = useCopy(code, t('profile.copied'));
+  // The code on screen may have been withheld or replaced since the last poll.
+  const check = useMutation({
+    mutationFn: (_way: Way) => confirm(),
+    onSuccess(current) {
+      if (!current) showToast(t('profile.codeWithheld'), 'bad');
+    },
+  });
+  const checking = check.isPending ? check.variables : null;
+  // A callback given to `mutate` does not run once the screen has gone, as after a lock.
+  const checkAndHandOut = (way: Way) =>
+    check.mutate(way, { onSuccess: current => void handOut(way, current) });
 
-  async function share() {
+  async function handOut(way: Way, current: string | undefined) {
+    if (!current) return;
     const text = t('profile.shareText', {
       name: residentName,
       setting: settingName,
-      code,
+      code: current,
     });
-    if (!(await shareText(text))) await copy();
+    if (way === 'copy' || !(await shareText(text)))
+      await copyAndSay(current, t('profile.copied'));
   }
 
   return (
@@ -79,16 +98,27 @@ export function FamilyCode({
           icon="content-copy"
           label={t('common.copy')}
           disabled={!code}
-          onPress={copy}
+          busy={checking === 'copy'}
+          paused={checking !== null}
+          onPress={() => checkAndHandOut('copy')}
         />
         <ActionButton
           grow
           icon="share-variant-outline"
           label={t('profile.share')}
           disabled={!code}
-          onPress={share}
+          busy={checking === 'share'}
+          paused={checking !== null}
+          onPress={() => checkAndHandOut('share')}
         />
       </ButtonRow>
+      {(codeLastUsedAt !== null || codeNotUsedYet) && (
+        <AppText face="detail" centered>
+          {codeLastUsedAt
+            ? t('profile.codeLastUsed', { day: formatDayOf(codeLastUsedAt) })
+            : t('profile.codeNotUsed')}
+        </AppText>
+      )}
     </View>
   );
 }

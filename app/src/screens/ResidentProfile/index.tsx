@@ -1,4 +1,9 @@
-import { recipientOf, recipientProblem, shownName } from '@care/contract';
+import {
+  recipientOf,
+  recipientProblem,
+  shownName,
+  type RosterEntry,
+} from '@care/contract';
 import { useTranslation } from 'react-i18next';
 import { ButtonRow } from '../../components/basics/ButtonRow';
 import { Pill } from '../../components/basics/Pill';
@@ -9,12 +14,15 @@ import { RowGroup } from '../../components/layout/RowGroup';
 import { ScreenFrame } from '../../components/layout/ScreenFrame';
 import { Scroller } from '../../components/layout/Scroller';
 import { AvatarLine } from '../../components/layout/AvatarLine';
-import { lastMessageText } from '../../components/residents/resident-texts';
+import {
+  consentText,
+  lastMessageText,
+} from '../../components/residents/resident-texts';
 import { ResidentAvatar } from '../../components/residents/ResidentAvatar';
 import { useNow } from '../../hooks/useNow';
 import { useOpenComposer } from '../../hooks/useOpenComposer';
 import { useActiveMembership } from '../../stores/signed-in';
-import { formatDay } from '../../i18n/dates';
+import { formatDay, formatDayOf } from '../../i18n/dates';
 import type {
   StaffNavigation,
   StaffScreenProps,
@@ -24,7 +32,6 @@ import {
   type CodeState,
 } from '../../queries/resident-profile';
 import { useResidents } from '../../queries/residents';
-import type { RosterResident } from '../../services/cache/roster';
 import { namesakesOf } from '../../services/residents/roster';
 import { FamilyCode } from './FamilyCode';
 
@@ -56,7 +63,7 @@ export function ResidentProfile({
 }
 
 interface ProfileBodyProps {
-  resident: RosterResident;
+  resident: RosterEntry;
   familyCode: CodeState | null;
   navigation: StaffNavigation;
 }
@@ -69,6 +76,8 @@ function ProfileBody({ resident, familyCode, navigation }: ProfileBodyProps) {
   const hasNamesake = namesakesOf(useResidents(settingId)).has(resident.id);
   const { room, unit, birthDate, status, familyId, photoConsent } = resident;
   const name = shownName(resident);
+  const consent = consentText(t, resident);
+  const since = resident.photoConsentSince;
   const members = resident.memberNames.join(', ');
 
   return (
@@ -118,9 +127,17 @@ function ProfileBody({ resident, familyCode, navigation }: ProfileBodyProps) {
           icon={
             photoConsent === 'all' ? 'camera-outline' : 'camera-off-outline'
           }
-          tone={photoConsent === 'all' ? 'quiet' : 'bad'}
+          tone={
+            photoConsent === 'all' || !resident.photoConsentRecorded
+              ? 'quiet'
+              : 'bad'
+          }
           label={t('consent.title')}
-          detail={t(`consent.${photoConsent}`)}
+          detail={
+            since && resident.photoConsentRecorded
+              ? t('consent.since', { consent, day: formatDayOf(since) })
+              : consent
+          }
         />
       </RowGroup>
 
@@ -128,6 +145,7 @@ function ProfileBody({ resident, familyCode, navigation }: ProfileBodyProps) {
         {!!familyCode && (
           <FamilyCode
             state={familyCode}
+            use={resident}
             residentName={name}
             members={members}
             settingName={settingName}

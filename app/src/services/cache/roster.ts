@@ -1,59 +1,57 @@
-import type { Resident, ResidentNews } from '@care/contract';
+import type { RosterEntry } from '@care/contract';
 import { tolerate } from '../../utils/log';
+import { LAST_MESSAGE_UNKNOWN } from '../residents/no-news';
 import { ROSTER_LIST, type ListCache, type SavedList } from './lists';
 
-/** A resident as the app holds them. The news is unknown in a roster that release 1.0.0 cached. */
-export type RosterResident = Resident & Partial<ResidentNews>;
-
-const ABSENT_IN_FIRST_RELEASE = {
-  knownAs: null,
-  unit: null,
-  photoConsent: 'all',
-} as const;
-
-const hasCode = (resident: Resident) => resident.familyCode !== undefined;
+/**
+ * Completes a resident whom release 1.0.0 or 1.1.0 cached, for a phone that was upgraded offline.
+ * Those releases had no consent, or `all` for anyone who was never asked, so only a restriction counts as recorded.
+ */
+function completed(cached: Partial<RosterEntry>): RosterEntry {
+  const { photoConsent = 'all' } = cached;
+  const isRestricted = photoConsent !== 'all';
+  return {
+    knownAs: null,
+    unit: null,
+    lastMessageAt: LAST_MESSAGE_UNKNOWN,
+    awaitsReview: false,
+    addedAt: null,
+    ...cached,
+    photoConsent: isRestricted ? photoConsent : 'family_only',
+    photoConsentRecorded: isRestricted,
+    photoConsentSince: null,
+    codeLastUsedAt: null,
+    codeNotUsedYet: false,
+  } as RosterEntry;
+}
 
 export async function readRoster(
   lists: ListCache,
   settingId: string,
-): Promise<SavedList<RosterResident> | null> {
-  const saved = await lists.read<RosterResident>(settingId, ROSTER_LIST);
-  if (!saved || saved.items.every(item => item.photoConsent)) return saved;
-  const items = saved.items.map(item => ({
-    ...ABSENT_IN_FIRST_RELEASE,
-    ...item,
-  }));
-  return { ...saved, items };
+): Promise<SavedList<RosterEntry> | null> {
+  const saved = await lists.read<RosterEntry>(settingId, ROSTER_LIST);
+  const isCurrent = (item: object) => 'photoConsentRecorded' in item;
+  return (
+    saved && {
+      ...saved,
+      items: saved.items.map(item =>
+        isCurrent(item) ? item : completed(item),
+      ),
+    }
+  );
 }
 
-/** Caches a roster. An older one outlives a failed write, but not with codes that are now withheld. */
-export async function keepRoster(
+/** Gives each cached resident the code that `codeOf` returns, and adds no code to a roster that has none. */
+export const changeCachedCodes = (
   lists: ListCache,
   settingId: string,
-  residents: Resident[],
-): Promise<void> {
-  if (await lists.write(settingId, ROSTER_LIST, residents)) return;
-  if (!residents.every(hasCode)) await dropCodes(lists, settingId);
-}
-
-export const dropCodes = (lists: ListCache, settingId: string): Promise<void> =>
-  tolerate(
-    'Dropping family codes',
-    lists.correct<Resident>(settingId, ROSTER_LIST, items =>
-      items.some(hasCode)
-        ? items.map(item => ({ ...item, familyCode: undefined }))
-        : null,
-    ),
-  );
-
-/** Puts a newer profile in the cached roster, so that a replaced code is not shown again offline. */
-export const keepResident = (
-  lists: ListCache,
-  resident: Resident,
+  codeOf: (resident: RosterEntry) => string | undefined,
 ): Promise<void> =>
   tolerate(
-    'Caching a resident',
-    lists.correct<Resident>(resident.settingId, ROSTER_LIST, items =>
-      items.map(item => (item.id === resident.id ? resident : item)),
+    'Changing cached family codes',
+    lists.correct<RosterEntry>(settingId, ROSTER_LIST, items =>
+      items.some(item => item.familyCode !== undefined)
+        ? items.map(item => ({ ...item, familyCode: codeOf(item) }))
+        : null,
     ),
   );
