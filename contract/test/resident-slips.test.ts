@@ -1,21 +1,22 @@
 // How often a name typed with one slip finds its resident among the first three, in a fictional roster of 200.
+// The search was tuned on other names. Whoever tunes it on these should measure on new ones.
 import fc from 'fast-check';
 import { searchResidents } from '../src';
 
 const words = (text: string) => text.trim().split(/\s+/);
 const FIRST_NAMES = words(`
-  Margaret Mary Marie Maria Joan Jean Joyce Doris Dorothy Edith Elsie Ethel Irene Ida Ada Ann Anna Hanna Helga Hilda
-  Gisela Ursula Renate Ingrid Erika Käthe Fatima Mei Priya Zofia John Jan Ian James George Harold Harry Henry Arthur Albert
-  Alfred Frank Fred Ronald Donald Hans Heinz Horst Günter Jürgen Karl Kurt Otto Werner Walter Ali Yusuf Wei Piotr Luigi`);
+  Beryl Sheila Maureen Brenda Pauline Audrey Eileen Sylvia Hazel Gladys Norma Olive Enid Iris Vera Nora Gwen Rita Lena Ilse
+  Gerda Waltraud Christa Elfriede Brigitte Inge Lore Bärbel Ayşe Amara Lakshmi Halina Dennis Derek Kenneth Keith Colin Roy Ray Alan
+  Stanley Leslie Norman Gordon Brian Bryan Eric Dieter Helmut Manfred Gerhard Rolf Ralf Uwe Jörg Mehmet Tariq Kwame Marek Enzo`);
 const LAST_NAMES = words(`
-  Smith Smyth Jones Taylor Brown Williams Wilson Johnson Johnston Davies Davis Robinson Robertson Roberts Wright White
-  Thompson Evans Walker Green Hall Hill Wood Ward Jackson Clarke Clark Harris Harrison Lewis Lee Martin Cooper King Baker
-  Barker Parker Moore Morris Morgan Turner Scott Watson Edwards Hughes Bell Ball Cook Cox Fox Shaw Price Bennett Gray
-  MacDonald McKenzie O’Brien O’Neill Murphy Kelly Campbell Stewart Reid Patel Khan Singh Ahmed Chen Wong Nguyen Okafor
-  Müller Schmidt Schmitt Schneider Fischer Weber Meyer Maier Wagner Becker Schulz Schulze Hoffmann Schäfer Koch Bauer
-  Richter Klein Wolf Schröder Neumann Schwarz Zimmermann Braun Krüger Hartmann Lange Krause Lehmann Köhler Herrmann
-  König Huber Kaiser Fuchs Peters Scholz Weiß Jung Hahn Vogel Keller Winkler Berger Roth Beck Lorenz Baumann Albrecht
-  Kowalski Nowak Novak Yilmaz Kaya Rossi Russo Ferrari Garcia Silva Jansen Dubois Lindqvist Papadopoulos Ivanova Horvat`);
+  Allen Young Phillips Mitchell James Carter Cartwright Richardson Richards Marshall Simpson Collins Ellis Chapman Mason
+  Hunt Hunter Palmer Holmes Mills Miles Barnes Knight Lloyd Butler Russell Fisher Stevens Stephens Jenkins Dixon Harvey
+  Pearson Graham Fletcher Booth Howard Webb West Wells Lane Lowe Rowe Dean Day May Burton Barton Hudson Hodgson Pritchard
+  McLean MacLeod McGregor O’Connor O’Donnell Byrne Doyle Fraser Sharma Begum Hussain Shah Li Tran Adeyemi Mensah
+  Schuster Franke Frank Ludwig Böhm Winter Kraus Schumacher Krämer Vogt Stein Jäger Sommer Groß Seidel Heinrich Brandt
+  Haas Schreiber Graf Schulte Dietrich Ziegler Kuhn Kühn Pohl Engel Horn Busch Bergmann Voigt Sauer Arnold Pfeiffer
+  Lindner Hübner Kern Ritter Thiel Böttcher Reuter Förster Ebert Eckert Sander Lenz Kruse Nagel Petersen Hansen
+  Wiśniewski Kamiński Demir Şahin Çelik Esposito Romano Fernández Santos Bakker Moreau Nilsson Georgiou Petrova Kovač`);
 const LETTERS = [...'abcdefghijklmnopqrstuvwxyz'];
 
 const draw = <Value>(
@@ -29,7 +30,7 @@ const firstName = fc.constantFrom(...FIRST_NAMES);
 const ROSTER = draw(
   fc.tuple(firstName, firstName, firstName, fc.constantFrom(...LAST_NAMES)),
   200,
-  1,
+  11,
 ).map(([own, child, otherChild, marriedName], n) => {
   const lastName = LAST_NAMES[n % LAST_NAMES.length];
   return {
@@ -60,7 +61,7 @@ test.each([
   const places = draw(
     fc.tuple(fc.nat(), fc.constantFrom(...LETTERS)),
     tries.length,
-    2,
+    12,
   );
 
   const missed = tries.flatMap(({ resident, slip }, n) => {
