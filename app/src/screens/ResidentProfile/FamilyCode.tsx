@@ -36,6 +36,7 @@ export function FamilyCode({
   // The code on screen may have been withheld or replaced since the last poll.
   const check = useMutation({
     mutationFn: (_way: Way) => confirm(),
+    gcTime: 0,
     onSuccess(current) {
       if (!current) showToast(t('profile.codeWithheld'), 'bad');
     },
