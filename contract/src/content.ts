@@ -26,7 +26,11 @@ type Content = MessageContent<MediaChoice>;
 /** The content alone, with of each photo only what a request says. */
 export const contentOf = ({ text, media }: Content): Content => ({
   text,
-  media: media.map(({ path, isCollage = false }) => ({ path, isCollage })),
+  media: media.map(({ path, isCollage = false, covers }) => ({
+    path,
+    isCollage,
+    covers,
+  })),
 });
 
 /** The fields in which `after` differs from `before`: what an edit sends. */

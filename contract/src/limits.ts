@@ -15,6 +15,7 @@ export const LIMITS = {
   photoQuality: 0.8,
   jsonBytes: 64 * 1024,
   pageSize: 20,
+  searchCharacters: 200,
   /** A message that says it was written longer than this before it arrived comes from a wrong clock. */
   lateNewsDays: 90,
   passwordCharactersMin: 10,

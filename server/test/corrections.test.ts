@@ -25,7 +25,7 @@ const waitingOrLive = async () =>
   );
 
 describe('withdrawing', () => {
-  test('takes a waiting message out of review, and is no bad news', async () => {
+  test("takes a waiting message out of review, and is not among its author's unseen ones", async () => {
     const { id } = await home.regular.send();
     const { body } = await home.regular.withdraw(id);
     expect(body).toMatchObject({ status: 'removed', version: 2 });
@@ -177,6 +177,91 @@ describe('a correction', () => {
       expect(await waitingOrLive()).toEqual([C.id]);
     },
   );
+});
+
+describe('a correction that would publish over a removal that its author has not seen', () => {
+  let id: string;
+  const correct = (fields = {}) =>
+    post({ replaces: id, ...fields }, home.admin);
+  beforeEach(async () => {
+    ({ id } = await home.admin.send());
+    await home.secondAdmin.remove(id, { reason: 'Wrong date' });
+  });
+
+  test('is refused with the reason, and goes when she sends it again', async () => {
+    expect(await correct()).toMatchObject({
+      status: 409,
+      body: {
+        code: 'original_removed',
+        reason: 'Wrong date',
+        message: expect.stringContaining('Wrong date'),
+      },
+    });
+    expect(await waitingOrLive()).toEqual([]);
+    expect(await read(id)).toMatchObject({
+      rejectionSeen: false,
+      replacedBy: null,
+    });
+    expect((await correct()).body.status).toBe('published');
+  });
+
+  test('stays refused while the refusals are lost', async () => {
+    const [first, second] = [randomUUID(), randomUUID()];
+    for (const fields of [
+      { id: first },
+      { id: first },
+      { id: second, replaces: first, alsoReplaces: [id] },
+    ])
+      expect(await correct(fields)).toMatchObject(refused('original_removed'));
+    expect((await correct({ id: first })).body.status).toBe('removed');
+    expect(await waitingOrLive()).toEqual([]);
+    const again = await correct({ replaces: first, alsoReplaces: [id] });
+    expect(again.status).toBe(201);
+  });
+
+  test('goes at once after she has seen the removal', async () => {
+    await home.admin.post(`/messages/${id}/seen`);
+    expect((await correct()).status).toBe(201);
+  });
+
+  test('is refused over a rejection too, after a promotion', async () => {
+    const rejected = await home.regular.send();
+    await home.admin.reject(rejected.id);
+    await home.standIn.setRole('rita', 'maple', 'admin');
+    expect(await post({ replaces: rejected.id })).toMatchObject(
+      refused('original_removed'),
+    );
+  });
+});
+
+test('a note has gone to the families of its waiting and live copies and corrections', async () => {
+  const { anna, bert } = RESIDENTS;
+  const familiesOf = async (id: string, caller = home.regular) =>
+    (await caller.get(`/messages/${id}/copies`)).body.familyIds.sort();
+  const note = home.regular.draft({ familyId: anna.familyId });
+  const copy = await home.regular.send({
+    familyId: bert.familyId,
+    copyOf: note.id,
+  });
+  expect(await familiesOf(note.id)).toEqual([bert.familyId]);
+
+  await home.regular.send(note);
+  const correction = await home.regular.send({
+    familyId: anna.familyId,
+    replaces: note.id,
+  });
+  await home.admin.approve(correction.id);
+  for (const { id } of [note, copy, correction])
+    expect(await familiesOf(id)).toEqual([anna.familyId, bert.familyId]);
+  expect(await familiesOf(note.id, home.willowAdmin)).toEqual([]);
+
+  await home.admin.reject(copy.id);
+  expect(await familiesOf(copy.id)).toEqual([anna.familyId]);
+  const copyOfCopy = await home.regular.send({
+    familyId: bert.familyId,
+    copyOf: copy.id,
+  });
+  expect(copyOfCopy.copyOf).toBe(note.id);
 });
 
 test('of a chain at most one message is ever waiting or live, whatever arrives, in any order or at once', async () => {

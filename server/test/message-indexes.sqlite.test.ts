@@ -1,23 +1,40 @@
 import { CompiledQuery } from 'kysely';
 import { MESSAGE_LISTS } from '../src/messages/message-lists';
 import { NEWEST } from '../src/messages/paging';
+import { listReviewQueue } from '../src/messages/review-queue';
 import { homeForEachTest } from './support/suite';
 
 const home = homeForEachTest();
 
+async function planOf(template) {
+  const { read } = home.standIn.database;
+  const args = {
+    ...NEWEST,
+    settingId: 'maple',
+    userId: 'ada',
+    part: '',
+    lastMark: '',
+  };
+  const { sql, parameters } = template(read, args).compile();
+  const { rows } = await read.executeQuery(
+    CompiledQuery.raw(`explain query plan ${sql}`, parameters),
+  );
+  return rows;
+}
+
 test.each([
-  ['review', 'reviewQueue'],
   ['handled', 'handledMessages'],
   ['mine', 'ownMessages'],
   ['unseen', 'unseenBadNews'],
 ])('a page of %s is read from %s, without sorting', async (view, index) => {
-  const { read } = home.standIn.database;
-  const args = { ...NEWEST, settingId: 'maple', userId: 'ada' };
-  const { sql, parameters } = MESSAGE_LISTS[view]
-    .template(read, args)
-    .compile();
-  const { rows } = await read.executeQuery(
-    CompiledQuery.raw(`explain query plan ${sql}`, parameters),
-  );
-  expect(rows).toMatchObject([{ detail: expect.stringContaining(index) }]);
+  expect(await planOf(MESSAGE_LISTS[view].template)).toMatchObject([
+    { detail: expect.stringContaining(index) },
+  ]);
+});
+
+test('the review queue reads only the messages that wait', async () => {
+  const [read] = await planOf(listReviewQueue);
+  expect(read).toMatchObject({
+    detail: expect.stringContaining('reviewQueue'),
+  });
 });

@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import type { Engine } from '../src/database/engine';
 import { firstRelease } from '../src/database/migrations/001-first-release';
 import { secondRelease } from '../src/database/migrations/002-second-release';
+import { thirdRelease } from '../src/database/migrations/003-third-release';
 import {
   COMMAND_LIMITS,
   PostgresEngine,
@@ -22,10 +23,13 @@ const oldEvent = (id: string, step: number, action: string, name: string) =>
   sql`insert into "messageEvents" ("messageId", step, action, "actorId", "actorName", at)
     values (${id}, ${step}, ${action}, ${name}, ${name}, ${day(step + 1)})`;
 
-test('messages of release 1.0.0 learn who handled them, and when', async () => {
-  const engine: Engine = storage.databaseUrl
+const newEngine = (): Engine =>
+  storage.databaseUrl
     ? new PostgresEngine(storage.databaseUrl, COMMAND_LIMITS)
     : new SqliteEngine(IN_MEMORY);
+
+test('messages of release 1.0.0 learn who handled them, and when', async () => {
+  const engine = newEngine();
   const rows = await engine
     .transact(async tx => {
       await firstRelease(tx, engine.keyType);
@@ -53,4 +57,41 @@ test('messages of release 1.0.0 learn who handled them, and when', async () => {
     { handledAt: day(3), handledByName: 'Ben', rejectionSeen: 1 },
     { handledAt: null, statusVersion: 1, idOnly: 0 },
   ]);
+});
+
+test("messages of release 1.1.0 can be searched, and a code's earlier use stays unknown", async () => {
+  const engine = newEngine();
+  const { messages, codeUses, departures } = await engine
+    .transact(async tx => {
+      await firstRelease(tx, engine.keyType);
+      for (const statement of [
+        sql`insert into "careSettings" values ('maple', 'Maple', null, '', '', '', 1)`,
+        sql`insert into residents (id, "settingId", "firstName", "lastName", status, "deactivatedAt", "familyCode")
+          values ('dora', 'maple', 'Dora', 'Sample', 'deactivated', ${day(3)}, 'DORA7777')`,
+        ...Array.from({ length: 1001 }, (_, n) =>
+          oldMessage(`m${n}`, 'published', 2),
+        ),
+      ])
+        await statement.execute(tx);
+      await secondRelease(tx, engine.keyType);
+      await thirdRelease(tx, engine.keyType);
+      return {
+        messages: await tx
+          .selectFrom('messages')
+          .select(['searchText', 'departuresBefore'])
+          .distinct()
+          .execute(),
+        codeUses: await tx.selectFrom('codeUses').selectAll().execute(),
+        departures: await tx.selectFrom('departures').selectAll().execute(),
+      };
+    })
+    .finally(() => engine.close());
+
+  expect(messages).toEqual([
+    { searchText: 'news rita', departuresBefore: null },
+  ]);
+  expect(codeUses).toEqual([
+    { residentId: 'dora', familyCode: 'DORA7777', usedAt: null },
+  ]);
+  expect(departures).toMatchObject([{ residentId: 'dora', number: 0 }]);
 });

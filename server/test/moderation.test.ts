@@ -1,3 +1,4 @@
+import { PhotoFiles } from '../src/media/photo-files';
 import { RESIDENTS } from './support/fixtures';
 import {
   atOnce,
@@ -305,4 +306,38 @@ test('the record has who did what, and nothing of refused attempts or repeats', 
   expect(await home.willowAdmin.get(`/messages/${id}/history`)).toMatchObject(
     refused('not_found'),
   );
+});
+
+describe('a message that cannot be approved says why', () => {
+  test('its family is no longer linked', async () => {
+    const { id } = await home.regular.send({
+      familyId: RESIDENTS.anna.familyId,
+    });
+    await home.standIn.changeResident('anna', { familyId: null });
+    expect(
+      await home.admin.readAll('/messages?view=review', 'after'),
+    ).toMatchObject([{ recipient: { unlinked: true } }]);
+    expect(await home.admin.approve(id)).toMatchObject(
+      refused('family_unlinked'),
+    );
+    expect((await home.admin.reject(id)).status).toBe(200);
+  });
+
+  test("a photo's file is missing, until that photo is edited out", async () => {
+    const photo = await home.regular.upload();
+    const { id } = await home.regular.send({ media: [photo] });
+    home.standIn.app.get(PhotoFiles).remove(photo.path);
+    expect(await home.admin.approve(id)).toMatchObject(
+      refused('media_missing'),
+    );
+    await home.admin.edit(id, { media: [] });
+    expect((await home.admin.approve(id)).status).toBe(200);
+    expect(
+      (await home.admin.get(`/messages/${id}/history`)).body.items,
+    ).toMatchObject([
+      { photosRemoved: 0 },
+      { photosRemoved: 1, photosAdded: 0 },
+      { photosRemoved: 0 },
+    ]);
+  });
 });

@@ -68,7 +68,6 @@ const REFUSING_CHANGES = [
   ['not_member', endMembership],
   ['resident_deactivated', deactivate],
   ['photos_not_allowed', withdrawConsent],
-  ['not_found', unlink],
 ] as const;
 
 test.each([
@@ -97,22 +96,28 @@ test('an import that writes the same membership anew refuses nothing', async () 
   ).toMatchObject({ status: 201, body: { status: 'published' } });
 });
 
-test.each(REFUSING_CHANGES)('a new message gets %s', async (code, change) => {
-  const media = [await home.admin.upload()];
-  const draft = home.admin.draft({ familyId, media });
-  expect(
-    await during(change, () => home.admin.post('/messages', draft)),
-  ).toMatchObject(refused(code));
-  expect(await home.standIn.storedMessages()).toEqual([]);
-});
+test.each([...REFUSING_CHANGES, ['not_found', unlink]] as const)(
+  'a new message gets %s',
+  async (code, change) => {
+    const media = [await home.admin.upload()];
+    const draft = home.admin.draft({ familyId, media });
+    expect(
+      await during(change, () => home.admin.post('/messages', draft)),
+    ).toMatchObject(refused(code));
+    expect(await home.standIn.storedMessages()).toEqual([]);
+  },
+);
 
-test.each(REFUSING_CHANGES)('an approval gets %s', async (code, change) => {
-  const media = [await home.regular.upload()];
-  const { id } = await home.regular.send({ familyId, media });
-  expect(await during(change, () => home.admin.approve(id))).toMatchObject(
-    refused(code),
-  );
-});
+test.each([...REFUSING_CHANGES, ['family_unlinked', unlink]] as const)(
+  'an approval gets %s',
+  async (code, change) => {
+    const media = [await home.regular.upload()];
+    const { id } = await home.regular.send({ familyId, media });
+    expect(await during(change, () => home.admin.approve(id))).toMatchObject(
+      refused(code),
+    );
+  },
+);
 
 test('an edit gets photos_not_allowed', async () => {
   const media = [await home.admin.upload()];

@@ -393,6 +393,26 @@ describe('who may read a photo', () => {
     },
   );
 
+  test('once an edit has taken it out, not even its uploader, unless she uploads it again', async () => {
+    const { regular, admin } = home;
+    const jpeg = await plainJpeg();
+    const photo = await regular.upload(jpeg);
+    const first = await regular.send({ media: [photo] });
+    const { id } = await regular.send({ media: [photo], replaces: first.id });
+    await admin.edit(id, { media: [await admin.upload()] });
+    for (const query of ['', '?size=thumb'])
+      expect((await regular.get(`/media/${photo.path}${query}`)).status).toBe(
+        404,
+      );
+    expect(
+      await regular.post('/messages', regular.draft({ media: [photo] })),
+    ).toMatchObject(refused('media_missing'));
+    expect((await admin.get(`/media/${photo.path}`)).status).toBe(200);
+
+    await regular.send({ media: [await regular.upload(jpeg)] });
+    expect((await regular.get(`/media/${photo.path}`)).status).toBe(200);
+  });
+
   test('nobody reads a file by a path of their own making', async () => {
     const { path } = await home.admin.upload();
     for (const made of [

@@ -83,6 +83,38 @@ test('the next comes a day later', async () => {
   );
 });
 
+test('once the queue has been cleared, the next overdue message gets its own', async () => {
+  const id = await waitingFor(DAY);
+  await remind();
+  await home.admin.approve(id);
+  await set('reminders', { remindedAt: timestamp(-6 * HOUR) });
+  await waitingFor(5 * HOUR);
+  await remind();
+  await remind();
+  expect(mail.inbox).toHaveLength(4);
+});
+
+describe('after the clock was a year ahead', () => {
+  test('the next comes within a day', async () => {
+    await waitingFor(3 * DAY);
+    await remind();
+    await set('reminders', { remindedAt: timestamp(365 * DAY) });
+    await remind();
+    expect(mail.inbox).toHaveLength(2);
+    const aDayLater = jest.spyOn(Date, 'now').mockReturnValue(Date.now() + DAY);
+    await remind().finally(() => aDayLater.mockRestore());
+    expect(mail.inbox).toHaveLength(4);
+  });
+
+  test('a message that arrived then gets one, which claims no wait', async () => {
+    await waitingFor(-365 * DAY);
+    await remind();
+    await remind();
+    expect(recipients()).toEqual(ADMINS);
+    expect(mail.inbox[0].text).not.toContain('Longest wait');
+  });
+});
+
 test.each([
   [0, []],
   [1, ADMINS],

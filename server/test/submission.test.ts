@@ -1,3 +1,5 @@
+import { digestOf } from '../src/common/secret-token';
+import { StaffCaller } from './support/caller';
 import { RESIDENTS, STAFF } from './support/fixtures';
 import {
   atOnce,
@@ -233,5 +235,19 @@ describe('a repeated message', () => {
     expect(await submit({ id }, home.former)).toMatchObject(
       refused('not_member'),
     );
+  });
+});
+
+test('a repeat with the send token answers with id and status only', async () => {
+  const { url, anonymous } = home.standIn;
+  const draft = home.regular.draft({ familyId: RESIDENTS.anna.familyId });
+  await home.regular.send(draft);
+  await home.admin.reject(draft.id, { reason: 'Names her illness' });
+  const sendToken = digestOf(home.regular.tokens.refreshToken);
+  const { body } = await anonymous.post('/auth/send-access', { sendToken });
+  const locked = new StaffCaller(url, 'rita', 'maple', body);
+  expect((await locked.post('/messages', draft)).body).toEqual({
+    id: draft.id,
+    status: 'rejected',
   });
 });

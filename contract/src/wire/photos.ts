@@ -14,6 +14,8 @@ export interface MediaRef extends UploadedPhoto {
 export interface MediaChoice {
   path: string;
   isCollage?: boolean;
+  /** In an edit: the path of the message's photo that this is, with a face covered. */
+  covers?: string | null;
 }
 
 /** The sizes in which the server has each photo, smallest first, with their long edge in pixels. */

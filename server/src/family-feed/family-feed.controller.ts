@@ -14,7 +14,8 @@ import { Replies } from '../http/replies';
 import { PhotoQueryDto } from '../media/dto/photo-requests.dto';
 import { jpegReply, RepliesWithJpeg } from '../media/jpeg-reply';
 import { FeedPageDto, FeedQueryDto } from './dto/feed.dto';
-import { FamilyFeedService, type FamilyPass } from './family-feed.service';
+import { FamilyFeedService } from './family-feed.service';
+import type { FamilyPass } from './feed-scope';
 
 const CODE_HEADER = 'X-Family-Code';
 

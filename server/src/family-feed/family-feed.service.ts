@@ -1,4 +1,4 @@
-import type { Page, PhotoSize } from '@care/contract';
+import { isBlank, type Page, type PhotoSize } from '@care/contract';
 import { Injectable } from '@nestjs/common';
 import { ApiError } from '../common/api-error';
 import { Database } from '../database/database';
@@ -6,14 +6,17 @@ import { isFeedPaused } from '../database/feed-pause';
 import type { MessageRow } from '../database/tables';
 import { PhotoSizesService } from '../media/photo-sizes.service';
 import { toStaffMessage } from '../messages/message-row';
-import { NEWEST, startAt, toPage } from '../messages/paging';
+import { NEWEST, startAt, toPage, type Position } from '../messages/paging';
 import { communityWall, familyWall } from '../walls/wall-queries';
+import { CodeUseService } from './code-use.service';
 import { FEED_FIELDS, type FeedPostDto } from './dto/feed.dto';
-
-export interface FamilyPass {
-  settingId: string;
-  familyCode: string;
-}
+import {
+  endOfCommunityWall,
+  findScope,
+  isFromTheirStay,
+  type FamilyPass,
+  type FeedScope,
+} from './feed-scope';
 
 const PAUSED =
   'The family feed is paused after a restore, and families see nothing. The operator ends the pause with "feed resume"';
@@ -32,24 +35,21 @@ export class FamilyFeedService {
   constructor(
     private readonly database: Database,
     private readonly photos: PhotoSizesService,
+    private readonly codeUse: CodeUseService,
   ) {}
 
   /** The community wall and the family's own, as one list. */
   async wall(pass: FamilyPass, before?: string): Promise<Page<FeedPostDto>> {
-    const { settingId, familyId, until } = await this.scopeOf(pass);
-    const wanted = startAt(before, NEWEST);
-    const start = wanted.time < until ? wanted : { time: until, id: '' };
-    const rows = await this.database.runPrepared(communityWall, {
-      ...start,
-      settingId,
-    });
-    if (familyId !== null)
-      rows.push(
-        ...(await this.database.runPrepared(familyWall, {
-          ...start,
-          familyId,
-        })),
-      );
+    const scope = await this.scopeOf(pass);
+    const start = startAt(before, NEWEST);
+    const end = endOfCommunityWall(scope);
+    const toAll = await communityWall(this.database.read, {
+      ...(start.time <= end.time ? start : end),
+      settingId: pass.settingId,
+    })
+      .where(isFromTheirStay(scope))
+      .execute();
+    const rows = [...toAll, ...(await this.personalPosts(scope, start))];
     const { items, next } = toPage(rows.sort(newestFirst), 'publishedAt');
     return { items: items.map(toFeedPost), next };
   }
@@ -59,15 +59,16 @@ export class FamilyFeedService {
     path: string,
     size?: PhotoSize,
   ): Promise<Buffer> {
-    const { settingId, familyId, until } = await this.scopeOf(pass);
+    const scope = await this.scopeOf(pass);
+    const familyId = scope.photoConsent === 'none' ? null : scope.familyId;
     const shown = await this.database.read
       .selectFrom('messagePhotos')
       .innerJoin('messages', 'messages.id', 'messageId')
       .select('path')
       .where('path', '=', path)
-      .where('settingId', '=', settingId)
+      .where('settingId', '=', pass.settingId)
       .where('status', '=', 'published')
-      .where('publishedAt', '<', until)
+      .where(isFromTheirStay(scope))
       .where(eb => eb('kind', '=', 'all').or('familyId', '=', familyId))
       .limit(1)
       .executeTakeFirst();
@@ -75,21 +76,31 @@ export class FamilyFeedService {
     return this.photos.read(shown.path, size);
   }
 
-  /** Whose posts the code opens, and the time from which it opens none. */
-  private async scopeOf({ settingId, familyCode }: FamilyPass) {
+  /** While consent is `none` they have no photos, and those without text are left out. */
+  private async personalPosts(
+    scope: FeedScope,
+    start: Position,
+  ): Promise<MessageRow[]> {
+    const { familyId, photoConsent } = scope;
+    if (familyId === null) return [];
+    const posts = familyWall(this.database.read, { ...start, familyId }).where(
+      isFromTheirStay(scope),
+    );
+    if (photoConsent !== 'none') return posts.execute();
+    // SQL cannot tell which text is blank, so a full page needs the family's whole wall.
+    return (await posts.clearLimit().execute())
+      .filter(row => !isBlank(row.text))
+      .map(row => ({ ...row, media: '[]' }));
+  }
+
+  private async scopeOf(pass: FamilyPass): Promise<FeedScope> {
     await this.database.requireUsable();
     if (await isFeedPaused(this.database.read))
       throw new ApiError('unavailable', { message: PAUSED });
-    const resident = await this.database.read
-      .selectFrom('residents')
-      .select(['familyId', 'deactivatedAt'])
-      .where('settingId', '=', settingId)
-      .where('familyCode', '=', familyCode)
-      .where('erasedAt', 'is', null)
-      .executeTakeFirst();
-    if (!resident)
+    const [scope] = await this.database.runPrepared(findScope, pass);
+    if (!scope)
       throw new ApiError('not_found', { message: 'Unknown family code' });
-    const until = resident.deactivatedAt ?? NEWEST.time;
-    return { settingId, familyId: resident.familyId, until };
+    this.codeUse.note(pass, scope);
+    return scope;
   }
 }

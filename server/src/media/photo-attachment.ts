@@ -66,29 +66,37 @@ export async function claimPhotos(
   });
 }
 
-/** Records which photos a stored message shows, in place of those it showed before. */
+/**
+ * Records which photos a stored message shows, in place of those it showed before.
+ * Having uploaded a photo gives no right to it once an edit has taken it out.
+ */
 export async function linkPhotos(
   tx: Queries,
   messageId: string,
   photos: MediaRef[],
   before: MediaRef[] = [],
 ): Promise<void> {
-  if (before.length > 0)
+  const dropped = pathsOnlyIn(before, photos);
+  if (dropped.length > 0) {
     await tx
       .deleteFrom('messagePhotos')
-      .where('path', 'in', pathsOf(before))
+      .where('path', 'in', dropped)
       .where('messageId', '=', messageId)
       .execute();
-  const dropped = pathsOnlyIn(before, photos);
-  if (dropped.length > 0)
+    await tx
+      .deleteFrom('photoUploaders')
+      .where('path', 'in', dropped)
+      .execute();
     await tx
       .insertInto('droppedPhotos')
       .values(dropped.map(path => ({ path, messageId })))
       .onConflict(known => known.doNothing())
       .execute();
-  if (photos.length > 0)
+  }
+  const added = pathsOnlyIn(photos, before);
+  if (added.length > 0)
     await tx
       .insertInto('messagePhotos')
-      .values(pathsOf(photos).map(path => ({ path, messageId })))
+      .values(added.map(path => ({ path, messageId })))
       .execute();
 }

@@ -6,7 +6,12 @@ import { ApiError } from '../common/api-error';
 import { Database } from '../database/database';
 import type { Queries } from '../database/engine';
 import { PhotoSizesService } from './photo-sizes.service';
-import { isProfilePhoto, messagesShowingIt, wasUploadedBy } from './photo-uses';
+import {
+  isProfilePhoto,
+  messagesShowingIt,
+  wasEditedOut,
+  wasUploadedBy,
+} from './photo-uses';
 
 interface Wanted {
   path: string;
@@ -25,10 +30,16 @@ const findInSetting = (db: Queries, { path, settingId }: Wanted) =>
 const findIfShown = (db: Queries, wanted: Wanted) =>
   findInSetting(db, wanted).where(eb =>
     eb.or([
+      eb.exists(messagesShowingIt(eb).where('status', '=', 'published')),
       eb.exists(
-        messagesShowingIt(eb).where(message =>
-          message.or({ status: 'published', authorId: wanted.userId }),
-        ),
+        messagesShowingIt(eb)
+          .where('authorId', '=', wanted.userId)
+          // An earlier version of a message must not give back what an edit took out.
+          .where(message =>
+            message('status', '=', 'pending_review').or(
+              eb.not(wasEditedOut(eb)),
+            ),
+          ),
       ),
       wasUploadedBy(eb, wanted.userId),
       isProfilePhoto(eb),

@@ -32,3 +32,11 @@ export const wasUploadedBy = (eb: OnPhotos, userId: string) =>
       .whereRef('photoUploaders.path', '=', 'photos.path')
       .where('userId', '=', userId),
   );
+
+export const wasEditedOut = (eb: OnPhotos) =>
+  eb.exists(
+    eb
+      .selectFrom('droppedPhotos')
+      .select('messageId')
+      .whereRef('droppedPhotos.path', '=', 'photos.path'),
+  );

@@ -1,14 +1,14 @@
 // A correction names the earlier members of its chain, and of a chain at most one message is ever waiting or live.
 // The caller holds the locks of all their ids.
 
-import type { NewMessage } from '@care/contract';
+import { statusOnSubmit, type NewMessage } from '@care/contract';
 import type { SettingMember } from '../access/callers';
 import { ApiError } from '../common/api-error';
 import { timestamp } from '../common/time';
 import type { Queries } from '../database/engine';
 import type { MessageRow } from '../database/tables';
 import { changeStatus } from './message-changes';
-import { selectMessages } from './message-queries';
+import { IS_TURNED_DOWN_UNSEEN, selectMessages } from './message-queries';
 import { ID_ONLY, newMessageRow } from './message-row';
 
 export const earlierIdsOf = (sent: NewMessage): string[] => [
@@ -48,7 +48,7 @@ async function rowsOf(
   });
 }
 
-/** A rejection or removal that has been corrected is no news any more. */
+/** A rejection or removal that has been corrected needs no more attention from its author. */
 async function markReplaced(
   tx: Queries,
   author: SettingMember,
@@ -66,24 +66,76 @@ async function markReplaced(
     .execute();
 }
 
-/** Makes way for a new correction, or refuses it. Returns the reason that was last given against the chain. */
+/** What a correction takes over from the messages before it. */
+export interface Inherited {
+  /** The reason that was last given against them. */
+  reason: string | null;
+  isUrgent: boolean;
+  copyOf: string | null;
+}
+
+/**
+ * A correction must not publish at once over a rejection or removal that its author has not seen. The refusal tells her,
+ * but may be lost. Her app then repeats the refused id or names it as an earlier version, so only a correction that
+ * does neither shows that she has read the refusal.
+ */
+async function refusalIfUnseen(
+  tx: Queries,
+  correctionId: string,
+  earlierIds: string[],
+): Promise<ApiError | null> {
+  const unseen = await tx
+    .updateTable('messages')
+    .set({ refusedCorrection: correctionId })
+    .where('id', 'in', earlierIds)
+    .where(IS_TURNED_DOWN_UNSEEN)
+    .where(eb =>
+      eb.or([
+        eb('refusedCorrection', 'is', null),
+        eb('refusedCorrection', 'in', [correctionId, ...earlierIds]),
+      ]),
+    )
+    .returning(['status', 'rejectReason', 'removeReason'])
+    .executeTakeFirst();
+  if (!unseen) return null;
+  const reason = unseen.rejectReason ?? unseen.removeReason ?? undefined;
+  const why = reason === undefined ? '' : ` Reason: ${reason}`;
+  return new ApiError('original_removed', {
+    message: `An administrator has ${unseen.status} the message that this corrects.${why}`,
+    reason,
+  });
+}
+
+/** Makes way for a new correction, or refuses it. A refusal that it returns in place of throwing needs its transaction committed. */
 export async function replaceEarlier(
   tx: Queries,
   author: SettingMember,
   correctionId: string,
   earlierIds: string[],
-): Promise<string | null> {
-  if (earlierIds.length === 0) return null;
+): Promise<Inherited | ApiError> {
   const rows = await rowsOf(tx, author, earlierIds);
   if (rows.some(row => row.status === 'published'))
     throw new ApiError('original_published');
   if (rows.some(row => row.replacedBy && !earlierIds.includes(row.replacedBy)))
     throw new ApiError('already_replaced');
+  const refusal =
+    statusOnSubmit(author.role) === 'published' &&
+    (await refusalIfUnseen(tx, correctionId, earlierIds));
+  if (refusal) return refusal;
+
   await markReplaced(tx, author, rows, correctionId);
-  const reasons = rows
-    .filter(row => row.settingId === author.settingId)
-    .map(row => row.rejectReason ?? row.removeReason ?? row.earlierReason);
-  return reasons.find(reason => reason !== null) ?? null;
+  const stored = rows.filter(
+    row => row.settingId === author.settingId && row.idOnly === 0,
+  );
+  const reasons = stored.map(
+    row => row.rejectReason ?? row.removeReason ?? row.earlierReason,
+  );
+  const [latest] = stored;
+  return {
+    reason: reasons.find(reason => reason !== null) ?? null,
+    isUrgent: stored.some(row => row.urgentAt !== null),
+    copyOf: latest ? (latest.copyOf ?? latest.id) : null,
+  };
 }
 
 /** For a member that arrives after its correction, and may name earlier ones that the correction did not. */

@@ -11,11 +11,13 @@ import { ApiError } from '../common/api-error';
 import { timestamp } from '../common/time';
 import type { Queries } from '../database/engine';
 import type { MessageRow } from '../database/tables';
-import { pathsOnlyIn } from '../media/photo-attachment';
+import { linkPhotos, pathsOnlyIn } from '../media/photo-attachment';
+import { DEPARTURES_SO_FAR } from '../residents/departures';
 import { recordEvent, type NewEvent } from './message-history';
-import { contentColumns, photosOf } from './message-row';
+import { photosOf } from './message-row';
+import { searchTextOf } from './search-text';
 
-type Columns = Partial<MessageRow>;
+type Columns = Partial<MessageRow> & { searchText?: string };
 
 async function saveChange(
   tx: Queries,
@@ -25,9 +27,14 @@ async function saveChange(
   columns: Columns,
 ): Promise<MessageRow> {
   const changes = { ...columns, version: row.version + 1 };
+  // A family that has left still gets the edits of its own posts.
+  const isNewToFamilies =
+    event.action === 'approve' ||
+    (event.action === 'edit' && row.kind === 'all');
   await tx
     .updateTable('messages')
     .set(changes)
+    .$if(isNewToFamilies, it => it.set({ departuresBefore: DEPARTURES_SO_FAR }))
     .where('id', '=', row.id)
     .execute();
   await recordEvent(tx, {
@@ -39,13 +46,15 @@ async function saveChange(
   return { ...row, ...changes };
 }
 
-export function changeContent(
+export async function changeContent(
   tx: Queries,
   row: MessageRow,
   editor: SignedInStaff,
-  content: MessageContent,
+  { text, media }: MessageContent,
 ): Promise<MessageRow> {
   const at = timestamp();
+  const before = photosOf(row);
+  await linkPhotos(tx, row.id, media, before);
   return saveChange(
     tx,
     row,
@@ -54,11 +63,13 @@ export function changeContent(
       action: 'edit',
       at,
       textBefore: row.text,
-      photosRemoved: pathsOnlyIn(photosOf(row), content.media).length,
-      photosAdded: pathsOnlyIn(content.media, photosOf(row)).length,
+      photosRemoved: pathsOnlyIn(before, media).length,
+      photosAdded: pathsOnlyIn(media, before).length,
     },
     {
-      ...contentColumns(content),
+      text,
+      searchText: searchTextOf({ text, authorName: row.authorName }),
+      media: JSON.stringify(media),
       editedBy: editor.userId,
       editedByName: editor.displayName,
       editedAt: at,
@@ -77,12 +88,16 @@ export function changeStatus(
   if (row.status !== from) throw new ApiError('already_handled');
   const at = timestamp();
   const handledBy = actor.userId;
-  const isNews = isTurnedDown({ status, handledBy, authorId: row.authorId });
+  const mustBeTold = isTurnedDown({
+    status,
+    handledBy,
+    authorId: row.authorId,
+  });
   const byStatus = {
-    // Colleagues read the walls, and why the original was refused is not for them.
+    // Colleagues read the walls, and why the original was turned down is not for them.
     published: { publishedAt: at, earlierReason: null },
     rejected: { rejectReason: reason, rejectionSeen: 0 },
-    removed: { removeReason: reason, rejectionSeen: isNews ? 0 : 1 },
+    removed: { removeReason: reason, rejectionSeen: mustBeTold ? 0 : 1 },
   } satisfies Record<typeof status, Columns>;
   return saveChange(
     tx,

@@ -7,16 +7,12 @@ import type {
   StaffMessage,
 } from '@care/contract';
 import type { MessageRow } from '../database/tables';
-
-const NO_CONTENT: MessageContent = { text: '', media: [] };
+import { searchTextOf } from './search-text';
 
 export const photosOf = ({ media }: Pick<MessageRow, 'media'>): MediaRef[] =>
   JSON.parse(media) as MediaRef[];
 
-export const contentColumns = ({ text, media }: MessageContent) => ({
-  text,
-  media: JSON.stringify(media),
-});
+export type NewMessageRow = MessageRow & { searchText: string };
 
 export type NewMessageFields = Pick<
   MessageRow,
@@ -25,18 +21,19 @@ export type NewMessageFields = Pick<
   Partial<Omit<MessageRow, 'kind' | 'media'> & MessageContent>;
 
 /** Every row starts here, whether it is sent, imported or made up. */
-export function newMessageRow(fields: NewMessageFields): MessageRow {
+export function newMessageRow(fields: NewMessageFields): NewMessageRow {
   const { status, createdAt, familyId = null, publishedAt = null } = fields;
-  const { submittedAt = createdAt } = fields;
+  const { submittedAt = createdAt, text = '', authorName } = fields;
   const waits = status === 'pending_review';
   return {
     id: fields.id,
     settingId: fields.settingId,
     authorId: fields.authorId,
-    authorName: fields.authorName,
+    authorName,
     kind: familyId === null ? 'all' : 'personal',
     familyId,
-    text: fields.text ?? '',
+    text,
+    searchText: searchTextOf({ text, authorName }),
     media: JSON.stringify(fields.media ?? []),
     status,
     rejectReason: fields.rejectReason ?? null,
@@ -65,7 +62,9 @@ export function newMessageRow(fields: NewMessageFields): MessageRow {
 
 /** What a row holds when it only keeps its id from being used. No list shows it. */
 export const ID_ONLY = {
-  ...contentColumns(NO_CONTENT),
+  text: '',
+  searchText: '',
+  media: '[]',
   idOnly: 1,
   status: 'removed',
   authorName: '',
@@ -79,13 +78,16 @@ export const ID_ONLY = {
   handledBy: null,
   handledByName: null,
   handledAt: null,
+  urgentAt: null,
   rejectionSeen: 1,
-} as const satisfies Partial<MessageRow>;
+} as const satisfies Partial<NewMessageRow>;
 
 /** Only for the names of its fields. */
 const EMPTY_ROW = newMessageRow({} as NewMessageFields);
 
-export const MESSAGE_COLUMNS = Object.keys(EMPTY_ROW) as (keyof MessageRow)[];
+export const MESSAGE_COLUMNS = Object.keys(
+  EMPTY_ROW,
+) as (keyof NewMessageRow)[];
 
 /** Field by field, which V8 runs several times faster than a spread that replaces some. */
 export const toStaffMessage = (

@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 import type { SettingMember, SettingVisitor } from '../access/callers';
 import { ApiError } from '../common/api-error';
 import { Database, OPERATOR_LOCK } from '../database/database';
-import type { Queries } from '../database/engine';
+import type { Locks, Queries } from '../database/engine';
 import type { MessageRow } from '../database/tables';
 import { readableBy } from './message-access';
 import { findMessage } from './message-queries';
@@ -19,6 +19,11 @@ const findMember = (db: Queries, { userId, settingId }: Caller) =>
     .where('userId', '=', userId)
     .where('settingId', '=', settingId)
     .where('active', '=', sql.lit(1));
+
+const locksOf = (ids: string[]): Locks => ({
+  shared: OPERATOR_LOCK,
+  exclusive: ids.map(id => `message ${id}`),
+});
 
 /**
  * The transaction of every write to messages. It waits for the operator's command and for other writes to the same ids,
@@ -36,23 +41,10 @@ export class MessageTransactions {
     ids: string[],
     work: (tx: Queries, member: SettingMember) => Promise<Result>,
   ): Promise<Result> {
-    const exclusive = ids.map(id => `message ${id}`);
-    return this.database.write(
-      async tx => {
-        const [member] = await this.database.runPrepared(
-          findMember,
-          caller,
-          tx,
-        );
-        if (!member) throw new ApiError('not_member');
-        if (!can(member.role, ability)) throw new ApiError('forbidden');
-        return work(tx, member);
-      },
-      { shared: OPERATOR_LOCK, exclusive },
-    );
+    return this.withLocks(caller, ability, locksOf(ids), work);
   }
 
-  /** For a stored message that the caller may read. */
+  /** For a stored message that the caller may read. With `alone`, no other write to any message runs meanwhile. */
   withMessage<Result>(
     caller: Caller,
     ability: Ability,
@@ -62,10 +54,26 @@ export class MessageTransactions {
       member: SettingMember,
       row: MessageRow,
     ) => Promise<Result>,
+    { alone = false } = {},
   ): Promise<Result> {
-    return this.withIds(caller, ability, [id], async (tx, member) => {
+    const locks = alone ? { exclusive: [OPERATOR_LOCK] } : locksOf([id]);
+    return this.withLocks(caller, ability, locks, async (tx, member) => {
       const [row] = await this.database.runPrepared(findMessage, { id }, tx);
       return work(tx, member, readableBy(member, row));
     });
+  }
+
+  private withLocks<Result>(
+    caller: Caller,
+    ability: Ability,
+    locks: Locks,
+    work: (tx: Queries, member: SettingMember) => Promise<Result>,
+  ): Promise<Result> {
+    return this.database.write(async tx => {
+      const [member] = await this.database.runPrepared(findMember, caller, tx);
+      if (!member) throw new ApiError('not_member');
+      if (!can(member.role, ability)) throw new ApiError('forbidden');
+      return work(tx, member);
+    }, locks);
   }
 }

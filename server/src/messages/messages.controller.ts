@@ -26,7 +26,9 @@ import {
 import {
   HistoryDto,
   MessagePageDto,
+  NoteRecipientsDto,
   StaffMessageDto,
+  UrgentReplyDto,
 } from './dto/staff-message.dto';
 import { MessageIdPipe } from './message-id.pipe';
 import { MessageReadingService } from './message-reading.service';
@@ -50,7 +52,7 @@ export class StaffMessagesController {
   @ApiOkResponse({
     type: StaffMessageDto,
     description:
-      'Already stored. Only `id` and `status` if the author has left, or the message was erased or corrected before it arrived.',
+      'Already stored. Only `id` and `status` with the send token, if the author has left, or if the message was erased or corrected before it arrived.',
   })
   async submit(
     @Caller() author: SettingVisitor,
@@ -87,6 +89,29 @@ export class StaffMessagesController {
     @Param('id', MessageIdPipe) id: string,
   ) {
     return { items: await this.reading.history(admin, id) };
+  }
+
+  @Get(':id/copies')
+  @OpenTo('take_part')
+  @Replies(
+    'The families for whom this note is waiting or live',
+    NoteRecipientsDto,
+  )
+  copies(
+    @Caller() member: SettingMember,
+    @Param('id', MessageIdPipe) id: string,
+  ) {
+    return this.reading.copies(member, id);
+  }
+
+  @Post(':id/urgent')
+  @OpenTo('take_part')
+  @Replies("Mark one's own pending message as urgent", UrgentReplyDto)
+  markUrgent(
+    @Caller() author: SettingMember,
+    @Param('id', MessageIdPipe) id: string,
+  ) {
+    return this.ownMessages.markUrgent(author, id);
   }
 
   @Post(':id/withdraw')

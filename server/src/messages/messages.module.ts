@@ -1,5 +1,6 @@
 import { Module } from '@nestjs/common';
 import { MediaModule } from '../media/media.module';
+import { RemindersModule } from '../reminders/reminders.module';
 import { MessageReadingService } from './message-reading.service';
 import { MessageTransactions } from './message-transactions.service';
 import { StaffMessagesController } from './messages.controller';
@@ -9,7 +10,7 @@ import { RecipientsService } from './recipients.service';
 import { SubmissionService } from './submission.service';
 
 @Module({
-  imports: [MediaModule],
+  imports: [MediaModule, RemindersModule],
   controllers: [StaffMessagesController],
   providers: [
     SubmissionService,

@@ -14,9 +14,10 @@ import type { SettingMember } from '../access/callers';
 import { invalidField, ApiError } from '../common/api-error';
 import type { Queries } from '../database/engine';
 import type { MessageRow } from '../database/tables';
-import { claimPhotos, linkPhotos } from '../media/photo-attachment';
+import { claimPhotos } from '../media/photo-attachment';
 import { PhotoFiles } from '../media/photo-files';
 import { refuseIf, refuseIfEmpty } from './content-rules';
+import { coverInOtherMessages } from './covered-photos';
 import type { EditDto, RejectionDto } from './dto/message-requests.dto';
 import { changeContent, changeStatus } from './message-changes';
 import { photosOf, toStaffMessage } from './message-row';
@@ -27,6 +28,8 @@ interface Attempt {
   action: 'edit' | Verdict;
   /** The version that the administrator read, if they say. */
   version?: number | null;
+  /** Such an edit may change other messages too. */
+  coversFace?: boolean;
 }
 
 const allowedStatuses = ({ action }: Attempt): readonly MessageStatus[] =>
@@ -68,10 +71,7 @@ export class ModerationService {
     const given = reason && !isBlank(reason) ? reason : null;
     const attempt = { action, version };
     return this.moderate(caller, id, attempt, async (tx, admin, row) => {
-      if (action === 'approve') {
-        const recipient = await this.recipients.linked(tx, row);
-        refuseIf(sendProblem(photosOf(row).length, recipient));
-      }
+      if (action === 'approve') await this.refuseUnlessDeliverable(tx, row);
       return changeStatus(tx, row, admin, action, given);
     });
   }
@@ -87,20 +87,34 @@ export class ModerationService {
     );
     if (changes.length === 0)
       throw invalidField('text', 'or media is required');
-    const attempt = { action: 'edit', version } as const;
+    const choices = fields.media ?? [];
+    const coversFace = choices.some(photo => photo.covers);
+    const attempt = { action: 'edit', version, coversFace } as const;
     return this.moderate(caller, id, attempt, async (tx, admin, row) => {
       const before = toStaffMessage(row);
       const wanted = { ...contentOf(before), ...Object.fromEntries(changes) };
       refuseIfEmpty(wanted);
       const recipient = await this.recipients.of(tx, row);
       refuseIf(editProblem(wanted.media.length, recipient));
-      let { media } = before;
-      if (fields.media) {
-        media = await claimPhotos(tx, admin, id, fields.media, this.files);
-        await linkPhotos(tx, id, media, before.media);
-      }
-      return changeContent(tx, row, admin, { ...wanted, media });
+      const media = fields.media
+        ? await claimPhotos(tx, admin, id, choices, this.files)
+        : before.media;
+      const after = await changeContent(tx, row, admin, { ...wanted, media });
+      await coverInOtherMessages(tx, admin, { before: row, after, choices });
+      return after;
     });
+  }
+
+  private async refuseUnlessDeliverable(tx: Queries, row: MessageRow) {
+    const recipient = await this.recipients.of(tx, row);
+    if (recipient?.unlinked) throw new ApiError('family_unlinked');
+    const photos = photosOf(row);
+    refuseIf(sendProblem(photos.length, recipient));
+    if (!photos.every(({ path }) => this.files.has(path)))
+      throw new ApiError('media_missing', {
+        message:
+          "A photo's file is missing on the server. Edit the photo out, or reject the message",
+      });
   }
 
   /** Reads, judges and changes under the message's lock, so each race has one winner. */
@@ -123,6 +137,7 @@ export class ModerationService {
         if (conflict) throw new ApiError(conflict);
         return change(tx, admin, row);
       },
+      { alone: attempt.coversFace },
     );
     return this.recipients.presentOne(after);
   }

@@ -11,50 +11,58 @@ export interface Position {
   id: string;
 }
 
+/** The review queue's cursors say more after the id. */
+type Cursor = Position & { more?: string };
+
 /** Positions beyond every message, from which a first page starts. */
 export const NEWEST: Position = { time: '~', id: '' };
 export const OLDEST: Position = { time: '', id: '' };
 
 export type TimeColumn = 'publishedAt' | 'submittedAt' | 'handledAt';
 
-const CURSOR_TEXT = /^(\d{4}-\d\d-\d\dT[\d:.]{12}Z) ([\da-f-]{36})$/;
+const CURSOR_TEXT =
+  /^(\d{4}-\d\d-\d\dT[\d:.]{12}Z) ([\da-f-]{36})(?: ([\w:. -]+))?$/;
 
 /** Null for anything that is not a cursor of ours. */
-export function positionOf(cursor: string): Position | null {
+export function positionOf(cursor: string): Cursor | null {
   const text = Buffer.from(cursor, 'base64url').toString();
-  const [, time, id] = CURSOR_TEXT.exec(text) ?? [];
-  return time && id ? { time, id } : null;
+  const [, time, id, more] = CURSOR_TEXT.exec(text) ?? [];
+  return time && id ? { time, id, more } : null;
 }
 
 /** Where a page starts, from a cursor that its DTO has checked. */
-export const startAt = (
-  cursor: string | undefined,
-  first: Position,
-): Position => (cursor && positionOf(cursor)) || first;
+export const startAt = (cursor: string | undefined, first: Position): Cursor =>
+  (cursor && positionOf(cursor)) || first;
 
-/** Selects a page and one row more, which tells whether another page follows. */
+/** One row more than a page, which tells whether another page follows. */
+export const PAGE_LIMIT = sql.lit(LIMITS.pageSize + 1);
+
+/** The page that follows a position, newest first. */
 export const pageFrom = <Row>(
   messages: Messages<Row>,
   column: TimeColumn,
-  direction: 'asc' | 'desc',
   { time, id }: Position,
 ) =>
   messages
-    .where(
-      sql<SqlBool>`(${sql.ref(column)}, id) ${direction === 'asc' ? sql`>` : sql`<`} (${time}, ${id})`,
-    )
-    .orderBy(column, direction)
-    .orderBy('id', direction)
-    .limit(sql.lit(LIMITS.pageSize + 1));
+    .where(sql<SqlBool>`(${sql.ref(column)}, id) < (${time}, ${id})`)
+    .orderBy(column, 'desc')
+    .orderBy('id', 'desc')
+    .limit(PAGE_LIMIT);
 
 export function toPage<
   Column extends TimeColumn,
   Row extends Pick<MessageRow, 'id' | Column>,
->(rows: Row[], column: Column): Page<Row> {
+>(
+  rows: Row[],
+  column: Column,
+  moreOf: (last: Row) => string[] = () => [],
+): Page<Row> {
   const items = rows.slice(0, LIMITS.pageSize);
   const last = rows.length > items.length && items.at(-1);
   const next = last
-    ? Buffer.from(`${last[column]} ${last.id}`).toString('base64url')
+    ? Buffer.from([last[column], last.id, ...moreOf(last)].join(' ')).toString(
+        'base64url',
+      )
     : null;
   return { items, next };
 }

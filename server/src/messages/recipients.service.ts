@@ -1,5 +1,6 @@
 import { recipientOf, type Recipient, type StaffMessage } from '@care/contract';
 import { Injectable } from '@nestjs/common';
+import type { InferResult } from 'kysely';
 import { ApiError } from '../common/api-error';
 import { Database } from '../database/database';
 import type { Queries } from '../database/engine';
@@ -8,13 +9,14 @@ import { toStaffMessage } from './message-row';
 
 type Address = Pick<MessageRow, 'settingId' | 'familyId'>;
 
-const residentsOfFamilies = (db: Queries) =>
+export const residentsOfFamilies = (db: Queries) =>
   db
     .selectFrom('families')
     .innerJoin('residents', 'residents.id', 'residentId')
     .select([
       'families.id as family',
       'residents.id',
+      'familyId',
       'firstName',
       'lastName',
       'knownAs',
@@ -29,9 +31,16 @@ const findResident = (
   args: { settingId: string; familyId: string },
 ) =>
   residentsOfFamilies(db)
-    .select('familyId')
     .where('families.id', '=', args.familyId)
     .where('settingId', '=', args.settingId);
+
+function toRecipient(
+  resident: InferResult<ReturnType<typeof residentsOfFamilies>>[number],
+): Recipient {
+  const recipient = recipientOf(resident, resident.family);
+  if (resident.familyId !== resident.family) recipient.unlinked = true;
+  return recipient;
+}
 
 /** Finds the resident behind a family id. A message to all has none. */
 @Injectable()
@@ -39,19 +48,15 @@ export class RecipientsService {
   constructor(private readonly database: Database) {}
 
   /** Refuses a family that is not in the setting. */
-  async of(db: Queries, address: Address): Promise<Recipient | undefined> {
-    const resident = await this.resident(db, address);
-    return resident && recipientOf(resident, resident.family);
-  }
-
-  /** Also refuses a family that the resident no longer has. */
-  async linked(db: Queries, address: Address): Promise<Recipient | undefined> {
-    const resident = await this.resident(db, address);
-    if (resident && resident.familyId !== resident.family)
-      throw new ApiError('not_found', {
-        message: 'This family is no longer linked to the resident',
-      });
-    return resident && recipientOf(resident, resident.family);
+  async of(
+    db: Queries,
+    { settingId, familyId }: Address,
+  ): Promise<Recipient | undefined> {
+    if (familyId === null) return undefined;
+    const args = { settingId, familyId };
+    const [resident] = await this.database.runPrepared(findResident, args, db);
+    if (resident) return toRecipient(resident);
+    throw new ApiError('not_found', { message: 'Family not found' });
   }
 
   async presentOne(row: MessageRow): Promise<StaffMessage> {
@@ -68,19 +73,8 @@ export class RecipientsService {
             .where('families.id', 'in', [...familyIds])
             .execute();
     const byFamily = new Map<string | null, Recipient>(
-      residents.map(resident => [
-        resident.family,
-        recipientOf(resident, resident.family),
-      ]),
+      residents.map(resident => [resident.family, toRecipient(resident)]),
     );
     return rows.map(row => toStaffMessage(row, byFamily.get(row.familyId)));
-  }
-
-  private async resident(db: Queries, { settingId, familyId }: Address) {
-    if (familyId === null) return undefined;
-    const args = { settingId, familyId };
-    const [resident] = await this.database.runPrepared(findResident, args, db);
-    if (resident) return resident;
-    throw new ApiError('not_found', { message: 'Family not found' });
   }
 }

@@ -1,5 +1,4 @@
 import {
-  contentOf,
   sendProblem,
   statusOnSubmit,
   type MessageReceipt,
@@ -19,10 +18,17 @@ import type { Queries } from '../database/engine';
 import type { MessageRow } from '../database/tables';
 import { claimPhotos, linkPhotos } from '../media/photo-attachment';
 import { PhotoFiles } from '../media/photo-files';
+import { DEPARTURES_SO_FAR } from '../residents/departures';
 import { refuseIf, refuseIfEmpty } from './content-rules';
+import { firstOfNote } from './copies';
 import { earlierIdsOf, extendChain, replaceEarlier } from './corrections';
 import { findMessage } from './message-queries';
-import { MESSAGE_COLUMNS, newMessageRow, toStaffMessage } from './message-row';
+import {
+  MESSAGE_COLUMNS,
+  newMessageRow,
+  toStaffMessage,
+  type NewMessageRow,
+} from './message-row';
 import { MessageTransactions } from './message-transactions.service';
 import { RecipientsService } from './recipients.service';
 
@@ -31,14 +37,15 @@ export interface SubmissionResult {
   message: StaffMessage | MessageReceipt;
 }
 
-const insertUnlessKnown = (db: Queries, row: MessageRow) =>
+const insertUnlessKnown = (db: Queries, row: NewMessageRow) =>
   db
     .insertInto('messages')
-    .values(
-      Object.fromEntries(
+    .values({
+      ...(Object.fromEntries(
         MESSAGE_COLUMNS.map(column => [column, row[column]]),
-      ) as unknown as MessageRow,
-    )
+      ) as unknown as NewMessageRow),
+      departuresBefore: DEPARTURES_SO_FAR,
+    })
     .onConflict(known => known.column('id').doNothing())
     .returning('id');
 
@@ -81,6 +88,7 @@ export class SubmissionService {
         [id, ...earlierIdsOf(sent)],
         (tx, author) => this.create(tx, author, sent),
       );
+      if (message instanceof ApiError) throw message;
       return { isNew: true, message };
     } catch (obstacle) {
       const [stored] = await this.database.runPrepared(findMessage, { id });
@@ -95,11 +103,18 @@ export class SubmissionService {
     tx: Queries,
     author: SettingMember,
     sent: NewMessage,
-  ): Promise<StaffMessage> {
+  ): Promise<StaffMessage | ApiError> {
     checkFields(author, sent);
     const { id, settingId, familyId = null } = sent;
-    const reason = await replaceEarlier(tx, author, id, earlierIdsOf(sent));
-    const recipient = await this.recipients.linked(tx, { settingId, familyId });
+    const earlier = sent.replaces
+      ? await replaceEarlier(tx, author, id, earlierIdsOf(sent))
+      : null;
+    if (earlier instanceof ApiError) return earlier;
+    const recipient = await this.recipients.of(tx, { settingId, familyId });
+    if (recipient?.unlinked)
+      throw new ApiError('not_found', {
+        message: 'This family is no longer linked to the resident',
+      });
     refuseIf(sendProblem(sent.media.length, recipient));
     const media = await claimPhotos(tx, author, id, sent.media, this.files);
 
@@ -113,12 +128,15 @@ export class SubmissionService {
       authorName: author.displayName,
       status,
       replaces: sent.replaces,
-      earlierReason: status === 'published' ? null : reason,
+      earlierReason: status === 'published' ? null : earlier?.reason,
+      urgentAt: earlier?.isUrgent ? now : null,
+      copyOf: sent.copyOf
+        ? await firstOfNote(tx, settingId, sent.copyOf)
+        : earlier?.copyOf,
       createdAt: sent.createdAt,
       submittedAt: now,
       publishedAt: status === 'published' ? now : null,
-      // After the named fields: V8 is slow to add fields to a literal that starts with a spread.
-      ...contentOf(sent),
+      text: sent.text,
       media,
     });
     const added = await this.database.runPrepared(insertUnlessKnown, row, tx);
@@ -135,10 +153,11 @@ export class SubmissionService {
     const { id, status, replacedBy } = stored;
     if (!isMember(visitor) || visitor.settingId !== stored.settingId)
       return { id, status };
-    if (stored.idOnly === 0) return this.recipients.presentOne(stored);
+    if (stored.idOnly === 0 && !visitor.sendOnly)
+      return this.recipients.presentOne(stored);
 
     const earlierIds = earlierIdsOf(sent);
-    if (replacedBy !== null && earlierIds.length > 0)
+    if (stored.idOnly === 1 && replacedBy !== null && earlierIds.length > 0)
       await this.transactions.withIds(
         visitor,
         'take_part',

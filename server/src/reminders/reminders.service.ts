@@ -1,6 +1,4 @@
-import { can, ROLES } from '@care/contract';
 import { Injectable, type OnApplicationBootstrap } from '@nestjs/common';
-import { sql } from 'kysely';
 import { BackgroundWork } from '../common/background-work';
 import { DAY, HOUR, MINUTE, timestamp } from '../common/time';
 import { ServerConfig } from '../config/server-config';
@@ -8,44 +6,29 @@ import { Database } from '../database/database';
 import type { Queries } from '../database/engine';
 import { MailQueue, type MailRequest } from '../mail/mail-queue';
 import type { MailContent } from '../mail/mailer';
+import { approversWithQueue, queueOf } from './approvers';
 import { reminderMail } from './reminder-mail';
 
 const CHECK_INTERVAL = 5 * MINUTE;
-const APPROVING_ROLES = ROLES.filter(role => can(role, 'moderate'));
+/** The clocks of several servers may differ by this much. */
+const CLOCK_TOLERANCE = 5 * MINUTE;
 
-/** Each active administrator of each setting that wants reminders, with that setting's review queue. */
-const approvers = (db: Queries) =>
-  db
-    .selectFrom('memberships')
-    .innerJoin('careSettings', 'careSettings.id', 'memberships.settingId')
-    .select(['userId', 'settingId', 'name as settingName', 'remindAfterHours'])
-    .select(({ selectFrom, fn }) => {
-      const queue = selectFrom('messages')
-        .whereRef('messages.settingId', '=', 'memberships.settingId')
-        .where('status', '=', sql.lit('pending_review'));
-      return [
-        queue
-          .select(fn.countAll<number>().as('n'))
-          .$asScalar()
-          .$notNull()
-          .as('count'),
-        queue.select(sql<string>`min("submittedAt")`.as('at')).as('oldest'),
-      ];
-    })
-    .where('role', 'in', APPROVING_ROLES)
-    .where('active', '=', 1)
-    .where('remindAfterHours', '>', 0);
-
-/** How long the oldest message has waited, or null unless that is too long. */
-function overdueAge(queue: {
+interface Queue {
   oldest: string | null;
   remindAfterHours: number;
-}) {
-  const age = queue.oldest === null ? 0 : Date.now() - Date.parse(queue.oldest);
-  return age >= queue.remindAfterHours * HOUR ? age : null;
 }
 
-/** E-mails administrators when messages have awaited review for too long, at most once a day for each setting. */
+/**
+ * How long the oldest message has waited, or null unless that is too long.
+ * One that a wrong clock has dated in the future may have waited for any time, and has a negative age.
+ */
+function overdueAge({ oldest, remindAfterHours }: Queue): number | null {
+  if (oldest === null || remindAfterHours === 0) return null;
+  const age = Date.now() - Date.parse(oldest);
+  return age >= remindAfterHours * HOUR || age < -CLOCK_TOLERANCE ? age : null;
+}
+
+/** E-mails administrators when messages have awaited review for too long, and again each day while one of those still waits. */
 @Injectable()
 export class RemindersService implements OnApplicationBootstrap {
   constructor(
@@ -64,14 +47,34 @@ export class RemindersService implements OnApplicationBootstrap {
   }
 
   async remind(): Promise<void> {
-    for (const approver of await approvers(this.database.read).execute())
-      if (overdueAge(approver) !== null)
-        await this.queueUnlessRecent(approver.userId, approver.settingId);
+    const now = timestamp();
+    // A time from a clock that was ahead would make the wait longer than a day.
+    await this.database.write(tx =>
+      tx
+        .updateTable('reminders')
+        .set({ remindedAt: now })
+        .where('remindedAt', '>', now)
+        .execute(),
+    );
+    for (const approver of await approversWithQueue(
+      this.database.read,
+    ).execute()) {
+      const age = overdueAge(approver);
+      // An earlier reminder does not count if all that waits now arrived after it.
+      if (age !== null)
+        await this.queueUnlessRemindedWithin(
+          age > 0 ? Math.min(age, DAY) : DAY,
+          approver,
+        );
+    }
     this.mail.sendDue();
   }
 
   /** Of several servers, the conditional statement lets one through. */
-  private queueUnlessRecent(userId: string, settingId: string): Promise<void> {
+  private queueUnlessRemindedWithin(
+    period: number,
+    { userId, settingId }: { userId: string; settingId: string },
+  ): Promise<void> {
     const remindedAt = timestamp();
     return this.database.write(async tx => {
       const isDue = await tx
@@ -81,7 +84,7 @@ export class RemindersService implements OnApplicationBootstrap {
           earlier
             .columns(['settingId', 'userId'])
             .doUpdateSet({ remindedAt })
-            .where('reminders.remindedAt', '<=', timestamp(-DAY)),
+            .where('reminders.remindedAt', '<=', timestamp(-period)),
         )
         .returning('userId')
         .executeTakeFirst();
@@ -96,20 +99,17 @@ export class RemindersService implements OnApplicationBootstrap {
 
   private async write(
     tx: Queries,
-    { userId, settingId }: MailRequest,
+    request: MailRequest,
   ): Promise<MailContent | null> {
-    const approver = await approvers(tx)
-      .where('userId', '=', userId)
-      .where('settingId', '=', settingId)
-      .executeTakeFirst();
+    const approver = await queueOf(tx, request);
     const age = approver && overdueAge(approver);
     if (!approver || !age) return null;
     // The day until the next reminder counts from this try, which may be a late one.
     await tx
       .updateTable('reminders')
       .set({ remindedAt: timestamp() })
-      .where('userId', '=', userId)
-      .where('settingId', '=', settingId)
+      .where('userId', '=', approver.userId)
+      .where('settingId', '=', approver.settingId)
       .execute();
     return reminderMail({ ...approver, age }, this.config.publicUrl);
   }

@@ -6,6 +6,9 @@ import type { Queries } from '../database/engine';
 
 const BATCH_SIZE = 5000;
 
+/** The value for a message's `departuresBefore`, in a write that shares the operator's lock. */
+export const DEPARTURES_SO_FAR = sql<number>`(select count from "departureCount")`;
+
 /** Call it with the operator's lock, once these residents are stored as deactivated. Reactivating needs no call. */
 export async function recordDepartures(
   tx: Queries,

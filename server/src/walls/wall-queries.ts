@@ -7,7 +7,7 @@ import { selectMessages } from '../messages/message-queries';
 import { pageFrom, type Position } from '../messages/paging';
 
 const published = (db: Queries, start: Position) =>
-  pageFrom(selectMessages(db), 'publishedAt', 'desc', start).where(
+  pageFrom(selectMessages(db), 'publishedAt', start).where(
     'status',
     '=',
     sql.lit('published'),

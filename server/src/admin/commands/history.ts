@@ -14,6 +14,19 @@ const PAST_TENSE: Record<HistoryEntry['action'], string> = {
   withdraw: 'withdrawn',
 };
 
+const describeEdit = ({
+  textBefore,
+  photosRemoved,
+  photosAdded,
+}: HistoryEntry) =>
+  [
+    photosRemoved > 0 && `photos taken out: ${photosRemoved}`,
+    photosAdded > 0 && `photos added: ${photosAdded}`,
+    textBefore !== null && `text before: ${JSON.stringify(textBefore)}`,
+  ]
+    .filter(Boolean)
+    .join(', ');
+
 export async function printHistory(messageId: string): Promise<void> {
   const entries = await withInstallation(({ database }) =>
     historyOf(database.read, messageId),
@@ -21,11 +34,11 @@ export async function printHistory(messageId: string): Promise<void> {
   if (!entries)
     throw new SetupError(`There is no message ${quoted(messageId)}.`);
   printColumns(
-    entries.map(({ at, action, actorName, actorId, textBefore }) => [
-      at,
-      PAST_TENSE[action],
-      `${actorName} (${actorId})`,
-      textBefore === null ? '' : `text before: ${JSON.stringify(textBefore)}`,
+    entries.map(entry => [
+      entry.at,
+      PAST_TENSE[entry.action],
+      `${entry.actorName} (${entry.actorId})`,
+      describeEdit(entry),
     ]),
   );
 }

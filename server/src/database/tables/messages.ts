@@ -22,6 +22,19 @@ export interface MessageRow extends Omit<
   idOnly: Flag;
 }
 
+/** Columns that only queries look at, and that `selectMessages` leaves out. */
+export interface MessageFilterColumns {
+  /** The words of the text and of the author's name, as `searchTextOf` gives them. */
+  searchText: Generated<string>;
+  /**
+   * The `departureCount` when it was published or, for a message to all, last edited.
+   * Null if that happened before departures were counted, or in an imported history.
+   */
+  departuresBefore: number | null;
+  /** The id of the last correction that was refused because its author had not seen that this was turned down. */
+  refusedCorrection: string | null;
+}
+
 /** What was done to a stored message. Who submitted it, and when, is in the message's own row. */
 export interface MessageEventRow extends Omit<
   HistoryEntry,
@@ -57,6 +70,8 @@ export interface MessageTables {
   departureCount: { count: number };
   departures: DepartureRow;
   codeUses: CodeUseRow;
-  messages: MessageRow;
+  /** When each setting's last urgent e-mail went out, and whether a message has been marked since. */
+  urgentMail: { settingId: string; sentAt: string; isDue: Flag };
+  messages: MessageRow & MessageFilterColumns;
   messageEvents: MessageEventRow;
 }

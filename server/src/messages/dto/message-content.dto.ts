@@ -7,6 +7,11 @@ class MediaChoiceDto implements MediaChoice {
   @KeyField({ description: 'From POST /media' }) path!: string;
   @Field({ optional: true }, { type: Boolean }, IsBoolean())
   isCollage?: boolean;
+  @KeyField({
+    optional: true,
+    description: 'In an edit: the photo that this is, with a face covered',
+  })
+  covers?: string | null;
 }
 
 /** A new message, an edit and the message in a reply all take their content's fields from here. */

@@ -11,7 +11,6 @@ import {
   PatternField,
   TextField,
 } from '../../http/fields';
-import { MESSAGE_LISTS, type ListView } from '../message-lists';
 import { MessageContentDto } from './message-content.dto';
 import {
   CursorField,
@@ -21,8 +20,15 @@ import {
   VersionField,
 } from './message-fields';
 
+const VIEWS = ['review', 'handled', 'mine', 'unseen'] as const;
+
 export class MessageListQueryDto {
-  @ChoiceField(Object.keys(MESSAGE_LISTS)) view!: ListView;
+  @ChoiceField(VIEWS) view!: (typeof VIEWS)[number];
+  @TextField(LIMITS.searchCharacters, {
+    optional: true,
+    description: 'With `handled`: words of the text, author or resident',
+  })
+  q?: string;
   @CursorField() after?: string;
   @CursorField() before?: string;
 }

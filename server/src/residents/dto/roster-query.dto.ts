@@ -1,4 +1,4 @@
-import { RESIDENT_STATUSES, type ResidentStatus } from '@care/contract';
+import { LIMITS, RESIDENT_STATUSES, type ResidentStatus } from '@care/contract';
 import { ChoiceField, TextField } from '../../http/fields';
 
 export class RosterQueryDto {
@@ -6,7 +6,7 @@ export class RosterQueryDto {
   @ChoiceField([...RESIDENT_STATUSES, ''], { optional: true })
   status?: ResidentStatus | '';
 
-  @TextField(200, {
+  @TextField(LIMITS.searchCharacters, {
     optional: true,
     description: 'Words of a name, room, unit or relative',
   })
