@@ -84,6 +84,7 @@ const TARGETED: [string, string[], Call][] = [
   ],
   ['POST /messages/:id/seen', AUTHOR, onPending('seen')],
   ['POST /messages/:id/withdraw', AUTHOR, onPending('withdraw')],
+  ['POST /messages/:id/urgent', AUTHOR, onPending('urgent')],
   [
     'GET /messages/:id/history',
     ADMINS,
@@ -162,6 +163,11 @@ const ROUTES: typeof TARGETED = [
   ['GET /residents', MEMBERS, get('/residents')],
   ['GET /walls/community', MEMBERS, get('/walls/community')],
   ['GET /messages (mine)', MEMBERS, get('/messages?view=mine')],
+  [
+    'GET /messages/:id/copies',
+    MEMBERS,
+    get('/messages/', async () => `${await publishedId()}/copies`),
+  ],
   ['GET /messages (unseen)', MEMBERS, get('/messages?view=unseen')],
   ['GET /messages (handled)', ADMINS, get('/messages?view=handled')],
   ['GET /messages (review)', ADMINS, get('/messages?view=review')],
