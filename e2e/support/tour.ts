@@ -147,7 +147,7 @@ export async function tour(
   await show('sort-and-filter', phone.text(words.residents.byNews));
   await phone.tap(words.residents.arrange);
   await phone.field(words.residents.search).fill('Annemrie');
-  await show('near-match', phone.text(words.match.nearHint));
+  await show('near-match', phone.text(words.match.near));
   await openFirst(NAME);
   await show('profile', phone.button(words.profile.share));
   await phone.go(words.wall.family);

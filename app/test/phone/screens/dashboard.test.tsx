@@ -78,6 +78,7 @@ describe('a family code', () => {
   test('goes to the system’s share sheet with whose it is', async () => {
     const share = jest.spyOn(Share, 'share').mockResolvedValue({});
     await tap('Share');
+    await waitFor(() => expect(share).toHaveBeenCalled());
     expect(share.mock.calls).toEqual([
       [{ message: expect.stringMatching(/Anna Sample.*: ANNA7777$/) }],
     ]);
