@@ -5,7 +5,7 @@ const LONG_TEXT = Array.from(
   (_, line) => `Line ${line + 1}.`,
 ).join('\n');
 
-test('bad news comes first however old it is, and is seen only once it has been on the screen', async ({
+test('a message that was turned down comes first however old it is, and is seen only once it has been on the screen', async ({
   home,
   phoneOf,
 }) => {

@@ -16,6 +16,7 @@ async function openWall(home, phoneOf, posts: number) {
   const phone = await phoneOf(STAFF.regular);
   // As on a busy device, which is never idle.
   await phone.context.addInitScript('window.requestIdleCallback = () => 1');
+  await phone.page.clock.install();
   await phone.page.reload();
   await phone.go('Community wall');
   await expect(phone.card(`Post ${posts}.`)).toBeInViewport();
@@ -62,6 +63,9 @@ test('a wall goes on by itself after a page has failed', async ({
       }),
     { times: 1 },
   );
+  await scrollTo(phone, 'Post 6.');
+  await expect(phone.text('The server had a problem.').last()).toBeVisible();
+  await phone.page.clock.fastForward(31_000);
   await scrollTo(phone, 'Post 1.');
 });
 

@@ -45,7 +45,7 @@ function askWhy(
 
 /**
  * Changes the status of one card's message, and says in a toast what came of it. Reject and Remove ask first.
- * `onResult` is called before the lists are told.
+ * `onResult` is called before the lists show the result.
  */
 export function useModeration(
   onResult?: (result: ModerationResult, transition: Transition) => void,
@@ -77,7 +77,7 @@ export function useModeration(
     showToast(i18next.t(`mine.${status}`));
   }
 
-  const { mutate, isPending, variables } = useMutation({
+  const { mutate, isPending, variables, error } = useMutation({
     // Nothing reads a verdict once its card has gone.
     gcTime: 0,
     mutationFn({ message, transition }: Decision) {
@@ -92,11 +92,11 @@ export function useModeration(
       await afterNextFrame();
       await showCurrent(result.message);
     },
-    async onError(error, { message }) {
-      lastFailure.current = describeFailure(error);
+    async onError(failure, { message }) {
+      lastFailure.current = describeFailure(failure);
       showToast(lastFailure.current, 'bad');
       // The card did not foresee the refusal, so it is out of date.
-      if (isRefusal(failureCode(error))) await showCurrent(message);
+      if (isRefusal(failureCode(failure))) await showCurrent(message);
     },
     onSettled() {
       isBusy.current = false;
@@ -114,5 +114,13 @@ export function useModeration(
     mutate({ message, transition });
   }
 
-  return { decide, running: isPending ? variables.transition : null };
+  return {
+    decide,
+    running: isPending ? variables.transition : null,
+    /** Why the last action on this version of the message failed, if it did. */
+    failureOn: ({ version }: StaffMessage) =>
+      error && variables.message.version === version
+        ? failureCode(error)
+        : null,
+  };
 }

@@ -43,12 +43,17 @@ export function PendingTabs() {
     },
   };
 
+  /** The tab that has something to deal with, or else the one that the user's work ends up in. */
+  function firstTab(): keyof PendingRoutes {
+    if (!membership || looks.Outbox.count > 0) return 'Outbox';
+    if (!moderates) return 'Mine';
+    return reviewCount === 0 && looks.Mine.count > 0 ? 'Mine' : 'Review';
+  }
+
   return (
     <ScreenFrame title={t('pending.title')}>
       <Navigator
-        initialRouteName={
-          moderates && unsent + refused === 0 ? 'Review' : 'Outbox'
-        }
+        initialRouteName={firstTab()}
         backBehavior="none"
         screenOptions={NO_HEADER}
         screenLayout={({ route, children }) => (

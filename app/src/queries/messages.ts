@@ -1,23 +1,32 @@
-import { photoUrlOf, type Page, type StaffMessage } from '@care/contract';
+import {
+  photoUrlOf,
+  type MessageStatus,
+  type Page,
+  type StaffMessage,
+} from '@care/contract';
 import { useIsFocused } from '@react-navigation/native';
 import {
   infiniteQueryOptions,
   useInfiniteQuery,
   useQueryClient,
-  type InfiniteData,
 } from '@tanstack/react-query';
 import { useCallback, useMemo } from 'react';
+import {
+  idsOf,
+  messagesOf,
+  withFirstPage,
+  withMessages,
+} from '../services/messages/known-messages';
 import { useSession } from '../stores/signed-in';
 import { accountKeys } from './account';
 import { POLL_INTERVAL } from './client';
+import { changeKnown, useKnownMessages } from './known-messages';
 import { residentKeys } from './residents';
-import { fetchWithCache, serverData, type ServerStatus } from './server-data';
+import { serverData, type ServerStatus } from './server-data';
 
 export const messageKeys = {
   all: ['messages'] as const,
   lists: (settingId: string) => ['messages', settingId, 'list'] as const,
-  list: (settingId: string, name: string) =>
-    [...messageKeys.lists(settingId), name] as const,
 };
 
 export interface ServerList<Item> extends ServerStatus {
@@ -28,43 +37,51 @@ export interface ServerList<Item> extends ServerStatus {
   loadMore(): Promise<unknown>;
 }
 
-type LoadedPages = InfiniteData<Page<StaffMessage>, string | undefined>;
+export interface MessageList extends ServerList<StaffMessage> {
+  name: string;
+  /** The server has not answered since the list was opened. */
+  isCached: boolean;
+}
+
+interface ListSource {
+  name: string;
+  fetchPage(cursor?: string): Promise<Page<StaffMessage>>;
+  /** A message leaves the list as soon as it is known to have another status. */
+  status?: MessageStatus;
+  /** It is read again every 30 s. */
+  poll?: boolean;
+  /** False for a list that is not worth reading offline. */
+  cache?: boolean;
+}
 
 const photoUrlsOf = (messages: StaffMessage[]): string[] =>
   messages.flatMap(({ media }) => media.map(({ path }) => photoUrlOf(path)));
 
-/**
- * A wall or a queue, read again whenever its screen is shown and, with `poll`, every 30 s meanwhile.
- * Its first page is cached on the device under `name`, with its thumbnails.
- */
+/** A wall or a queue, read again whenever its screen is shown. Until the server answers, it is the cached first page. */
 export function useMessageList(
   settingId: string,
-  name: string,
-  fetchPage: (cursor?: string) => Promise<Page<StaffMessage>>,
-  { poll = false } = {},
-): ServerList<StaffMessage> {
+  { name, fetchPage, status, poll = false, cache = true }: ListSource,
+): MessageList {
   const { lists, photos } = useSession();
   const client = useQueryClient();
   const options = infiniteQueryOptions({
-    queryKey: messageKeys.list(settingId, name),
+    queryKey: [...messageKeys.lists(settingId), name],
     initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page: Page<StaffMessage>) => page.next,
-    queryFn: context =>
-      context.pageParam === undefined
-        ? fetchWithCache(context, {
-            fetch: () => fetchPage(),
-            readCache: () => lists.read<StaffMessage>(settingId, name),
-            fromCache: (items): LoadedPages => ({
-              pages: [{ items, next: null }],
-              pageParams: [undefined],
-            }),
-            writeCache: ({ items }) =>
-              Promise.all([
-                lists.write(settingId, name, items),
-                photos.keepThumbnails(settingId, photoUrlsOf(items)),
-              ]),
-          })
-        : fetchPage(context.pageParam),
+    getNextPageParam: (page: Page<string>) => page.next,
+    async queryFn({ pageParam, signal }) {
+      const { items: messages, next } = await fetchPage(pageParam);
+      const isToCache = cache && pageParam === undefined;
+      if (!signal.aborted) {
+        await changeKnown(client, lists, settingId, known =>
+          isToCache
+            ? withFirstPage(known, { name, messages, readAt: Date.now() })
+            : withMessages(known, messages),
+        );
+        if (isToCache)
+          void photos.keepThumbnails(settingId, photoUrlsOf(messages));
+      }
+      return { items: idsOf(messages), next };
+    },
   });
   const query = useInfiniteQuery({
     ...options,
@@ -77,35 +94,51 @@ export function useMessageList(
     await client.cancelQueries({ queryKey: options.queryKey });
     await client.infiniteQuery({ ...options, pages: 1 }).catch(() => undefined);
   }
-  const { data, ...status } = serverData(query, reload);
-  const items = useMemo(() => data?.pages.flatMap(page => page.items), [data]);
+
+  const known = useKnownMessages(settingId);
+  const firstPage = known?.firstPages[name];
+  const pages = query.data?.pages;
+  const listed = useMemo(() => {
+    const ids = pages?.flatMap(page => page.items) ?? firstPage?.ids;
+    if (!known || !ids) return undefined;
+    return messagesOf(known, ids).filter(
+      message => !status || message.status === status,
+    );
+  }, [firstPage, known, pages, status]);
+  const { data: items, ...state } = serverData(
+    {
+      data: listed,
+      dataUpdatedAt: firstPage?.readAt ?? query.dataUpdatedAt,
+      error: query.error,
+      isFetching: query.isFetching,
+    },
+    reload,
+  );
 
   return {
-    ...status,
+    ...state,
+    name,
     items,
-    hasMore: !!data && query.hasNextPage,
+    isCached: !pages,
+    hasMore: !!items && query.hasNextPage,
     loadMore: () => query.fetchNextPage({ cancelRefetch: false }),
   };
 }
 
-/**
- * Returns the function that shows a message's new state in every open list, and then reads the lists and counts again.
- * A message whose status has changed leaves the lists until then.
- */
+/** Returns the function that shows a message's new state everywhere, and then reads the lists and counts again. */
 export function useShowCurrent() {
+  const { lists } = useSession();
   const client = useQueryClient();
   return useCallback(
     async (current: StaffMessage) => {
-      const { settingId } = current;
-      const lists = { queryKey: messageKeys.lists(settingId) };
-      // A reply that is on its way shows the old state.
-      await client.cancelQueries(lists);
-      for (const query of client.getQueryCache().findAll(lists))
-        client.setQueryData<LoadedPages>(
-          query.queryKey,
-          data => data && withCurrent(data, current),
-          { updatedAt: query.state.dataUpdatedAt },
-        );
+      const { settingId, id, version } = current;
+      // A reply that is on its way would bring the old state back.
+      await client.cancelQueries({ queryKey: messageKeys.all });
+      await changeKnown(client, lists, settingId, known =>
+        version < (known.byId[id]?.version ?? 0)
+          ? known
+          : withMessages(known, [current]),
+      );
       for (const queryKey of [
         messageKeys.all,
         accountKeys.all,
@@ -113,17 +146,6 @@ export function useShowCurrent() {
       ])
         void client.invalidateQueries({ queryKey });
     },
-    [client],
+    [client, lists],
   );
 }
-
-const withCurrent = (data: LoadedPages, current: StaffMessage) => ({
-  ...data,
-  pages: data.pages.map(page => ({
-    ...page,
-    items: page.items.flatMap(item => {
-      if (item.id !== current.id) return [item];
-      return item.status === current.status ? [current] : [];
-    }),
-  })),
-});

@@ -7,11 +7,17 @@ import {
   type FlatListProps,
   type LayoutChangeEvent,
 } from 'react-native';
+import {
+  noticeMovedControls,
+  STEADY_SCROLLER,
+} from '../../hooks/tap-guard/tap-guard';
 import { sizes } from '../../theme';
 
 export interface CardListProps<Item> extends FlatListProps<Item> {
   ref?: Ref<FlatList<Item>>;
 }
+
+export const CARD_GAP = 10;
 
 const Gap = () => <View style={styles.gap} />;
 const idOf = (item: { id: string }) => item.id;
@@ -33,6 +39,7 @@ export function CardList<Item extends { id: string }>({
       keyboardDismissMode="on-drag"
       tabIndex={0}
       contentContainerStyle={[styles.content, contentContainerStyle]}
+      {...STEADY_SCROLLER}
       {...rest}
     />
   );
@@ -47,13 +54,14 @@ function Cell<Item>({
   item: _item,
   cellKey: _cellKey,
   onFocusCapture,
+  onLayout,
   ...viewProps
 }: CellRendererProps<Item>) {
   const view = useRef<View>(null);
   const measuredIndex = useRef(index);
   const report = useEffectEvent(() =>
     view.current?.measure((x, y, width, height) =>
-      viewProps.onLayout?.({
+      onLayout?.({
         nativeEvent: { layout: { x, y, width, height } },
       } as LayoutChangeEvent),
     ),
@@ -62,11 +70,23 @@ function Cell<Item>({
     if (measuredIndex.current !== index) report();
     measuredIndex.current = index;
   }, [index]);
+  // A card that grows inside a list with room to spare does not change the size of the list's content.
+  function noteLayout(event: LayoutChangeEvent) {
+    onLayout?.(event);
+    noticeMovedControls();
+  }
   // `View` takes `onFocusCapture`, though its type does not say so.
-  return <View ref={view} {...viewProps} {...{ onFocusCapture }} />;
+  return (
+    <View
+      ref={view}
+      {...viewProps}
+      onLayout={noteLayout}
+      {...{ onFocusCapture }}
+    />
+  );
 }
 
 const styles = StyleSheet.create({
   content: { padding: sizes.edge, paddingTop: 4 },
-  gap: { height: 10 },
+  gap: { height: CARD_GAP },
 });

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useIsFresh } from '../../hooks/useIsFresh';
 import { describeFailure } from '../../i18n';
 import { formatMoment } from '../../i18n/dates';
 import type { ServerStatus } from '../../queries/server-data';
@@ -14,7 +15,7 @@ interface ListStatusProps {
   list: ServerStatus;
 }
 
-/** What a list says about itself: that it is loading, has failed, or how old it is. */
+/** What a list says about itself: that it is loading, has failed, or is old. */
 export function ListStatus({ list }: ListStatusProps) {
   const { t } = useTranslation();
   const { error, updatedAt, busy, reload } = list;
@@ -45,17 +46,39 @@ export function ListStatus({ list }: ListStatusProps) {
         <Notice tone="waiting" icon="wifi-off" text={describeFailure(error)} />
       )}
       <View style={styles.line}>
-        <AppText face="detail" style={styles.age}>
-          {t('common.lastUpdated', { time: formatMoment(updatedAt) })}
-        </AppText>
-        <RoundButton
-          bare
-          icon="refresh"
-          label={t('common.refresh')}
-          onPress={reload}
-        />
+        <View style={styles.age}>
+          <LastUpdated list={list} />
+        </View>
+        <RefreshButton list={list} />
       </View>
     </View>
+  );
+}
+
+/** Nothing while the list is fresh and online. */
+export function LastUpdated({
+  list,
+  inBar,
+}: ListStatusProps & { inBar?: boolean }) {
+  const { t } = useTranslation();
+  const { updatedAt } = list;
+  if (useIsFresh(list) || updatedAt === undefined) return null;
+  return (
+    <AppText face="detail" inBar={inBar}>
+      {t('common.lastUpdated', { time: formatMoment(updatedAt) })}
+    </AppText>
+  );
+}
+
+export function RefreshButton({ list }: ListStatusProps) {
+  const { t } = useTranslation();
+  return (
+    <RoundButton
+      bare
+      icon="refresh"
+      label={t('common.refresh')}
+      onPress={list.reload}
+    />
   );
 }
 

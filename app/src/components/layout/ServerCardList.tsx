@@ -2,7 +2,6 @@ import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { describeFailure } from '../../i18n';
-import { RETRY_INTERVAL } from '../../queries/client';
 import type { ServerList } from '../../queries/messages';
 import type { ServerStatus } from '../../queries/server-data';
 import { ActionButton } from '../basics/ActionButton';
@@ -18,8 +17,6 @@ export interface ServerCardListProps<Item> extends Omit<
   'data'
 > {
   list: ServerList<Item> | WholeList<Item>;
-  /** The part of the list to show, if not all of it. */
-  shown?: Item[];
   /** Null where the footer says why the list is empty. */
   empty: PlaceholderProps | null;
   /** It scrolls with the list, so that large text leaves the cards room. */
@@ -30,7 +27,6 @@ export interface ServerCardListProps<Item> extends Omit<
 /** A list from the server with its loading, empty, error and offline states, refresh and paging. */
 export function ServerCardList<Item extends { id: string }>({
   list,
-  shown = list.items,
   empty,
   header,
   footer,
@@ -39,11 +35,11 @@ export function ServerCardList<Item extends { id: string }>({
 }: ServerCardListProps<Item>) {
   const [pulled, setPulled] = useState(false);
   const unfinished = 'hasMore' in list && list.hasMore ? list : null;
-  const last = shown?.at(-1);
+  const last = list.items?.at(-1);
 
   return (
     <CardList
-      data={shown}
+      data={list.items}
       refreshing={pulled}
       onRefresh={() => {
         setPulled(true);
@@ -84,16 +80,14 @@ interface PagingProps {
 }
 
 /**
- * Mounted with the last card, as that nears the screen. For as long as it is, the next page is asked for whenever
- * the list is idle, so neither a request under way nor a failed one ends the paging. FlatList's `onEndReached` reports only once.
+ * Mounted with the last card, as that nears the screen. It asks for the next page whenever the list is idle and has not failed,
+ * so paging goes on after a refresh or an outage. FlatList's `onEndReached` reports only once.
  */
 function EndOfList({ list }: PagingProps) {
   const { busy, error, updatedAt } = list;
   const loadMore = useEffectEvent(list.loadMore);
   useEffect(() => {
-    if (busy) return undefined;
-    const timer = setTimeout(() => void loadMore(), error ? RETRY_INTERVAL : 0);
-    return () => clearTimeout(timer);
+    if (!busy && !error) void loadMore();
   }, [busy, error, updatedAt]);
   return null;
 }

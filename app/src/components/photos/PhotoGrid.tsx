@@ -7,6 +7,9 @@ import { Tappable } from '../basics/Tappable';
 import { PhotoViewer } from './PhotoViewer';
 import { Picture } from './Picture';
 
+/** `missing`: at least one cannot be shown, and waiting will not help. */
+export type PhotosState = 'loading' | 'shown' | 'missing';
+
 interface PhotoGridProps {
   photos: readonly ShownPhoto[];
   /** Three to a row however few there are. */
@@ -14,12 +17,16 @@ interface PhotoGridProps {
   /** No photo is cropped. */
   whole?: boolean;
   /** Says whether every photo is on the screen, at first and whenever that changes. */
-  onLoaded?(allLoaded: boolean): void;
+  onState?(state: PhotosState): void;
+  /** Buttons beneath the opened photo. */
+  viewerActions?(index: number, close: () => void): ReactNode;
   /** Drawn over a photo's corner. */
   corner?(index: number): ReactNode;
   /** Cells that follow the photos. */
   trailing?: ReactNode[];
 }
+
+const WORST_FIRST = ['missing', 'loading'] as const;
 
 /** A single photo keeps its shape between these, as width over height. */
 const NARROWEST = 2 / 3;
@@ -30,18 +37,20 @@ export function PhotoGrid({
   photos,
   small,
   whole,
-  onLoaded,
+  onState,
+  viewerActions,
   corner,
   trailing = [],
 }: PhotoGridProps) {
   const { t } = useTranslation();
   const [open, setOpen] = useState<number | null>(null);
-  const [shownKeys, setShownKeys] = useState<string[]>([]);
-  const allLoaded = photos.every(({ key }) => shownKeys.includes(key));
-  const report = useEffectEvent((loaded: boolean) => onLoaded?.(loaded));
-  useEffect(() => report(allLoaded), [allLoaded]);
-  const noteShown = (key: string) =>
-    setShownKeys(keys => (keys.includes(key) ? keys : [...keys, key]));
+  const [stateByKey, setStateByKey] = useState<Record<string, PhotosState>>({});
+  const states = photos.map(({ key }) => stateByKey[key] ?? 'loading');
+  const state = WORST_FIRST.find(one => states.includes(one)) ?? 'shown';
+  const report = useEffectEvent((all: PhotosState) => onState?.(all));
+  useEffect(() => report(state), [state]);
+  const note = (key: string, one: PhotosState) =>
+    setStateByKey(old => (old[key] === one ? old : { ...old, [key]: one }));
 
   const count = photos.length + trailing.length;
   if (count === 0) return null;
@@ -68,7 +77,7 @@ export function PhotoGrid({
                 source={photo.source}
                 extent={photo}
                 whole={whole}
-                onShown={onLoaded && (() => noteShown(photo.key))}
+                onOutcome={onState && (outcome => note(photo.key, outcome))}
                 label={label}
                 style={[
                   styles.picture,
@@ -86,7 +95,15 @@ export function PhotoGrid({
         </View>
       ))}
       {open !== null && (
-        <PhotoViewer photos={photos} index={open} onIndex={setOpen} />
+        <PhotoViewer
+          photos={photos}
+          index={open}
+          onIndex={setOpen}
+          actions={
+            viewerActions &&
+            (index => viewerActions(index, () => setOpen(null)))
+          }
+        />
       )}
     </View>
   );

@@ -1,5 +1,5 @@
 import type { PhotoSize } from '@care/contract';
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Image,
@@ -11,6 +11,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { usePhoto } from '../../queries/photos';
+import { failureCode, isRefusal } from '../../services/failure';
 import type { Extent } from '../../services/photos/geometry';
 import { colors } from '../../theme';
 import type { PhotoSource } from '../../types/photos';
@@ -29,8 +30,8 @@ interface PictureProps {
   label?: string;
   /** It lies over something that can stand in for it. */
   overlay?: boolean;
-  /** The photo is on the screen, at least as a thumbnail. */
-  onShown?(): void;
+  /** The photo is on the screen, at least as a thumbnail, or the server has said that it has none. */
+  onOutcome?(outcome: 'shown' | 'missing'): void;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -44,7 +45,7 @@ export function Picture({
   whole = false,
   label,
   overlay,
-  onShown,
+  onOutcome,
   style,
 }: PictureProps) {
   const { t } = useTranslation();
@@ -52,11 +53,16 @@ export function Picture({
   const { uris, error } = usePhoto(source, size ?? drawing.size);
   const [loadedUri, setLoadedUri] = useState<string>();
   const best = uris.at(-1);
+  const isMissing = !best && isRefusal(failureCode(error));
+  const reportMissing = useEffectEvent(() => onOutcome?.('missing'));
+  useEffect(() => {
+    if (isMissing) reportMissing();
+  }, [isMissing]);
   if (overlay && !best) return null;
 
   function noteLoaded(uri: string) {
     if (uris.length > 1 && uri === best) setLoadedUri(uri);
-    onShown?.();
+    onOutcome?.('shown');
   }
 
   function measure({ nativeEvent }: LayoutChangeEvent) {
@@ -94,7 +100,7 @@ export function Picture({
           accessibilityLabel={uri === best ? label : undefined}
           resizeMode={whole ? 'contain' : 'cover'}
           onLoad={
-            uris.length > 1 || onShown ? () => noteLoaded(uri) : undefined
+            uris.length > 1 || onOutcome ? () => noteLoaded(uri) : undefined
           }
           style={
             drawing.reduced

@@ -30,6 +30,43 @@ export const en = {
     showChanges: 'Show changes',
     written: 'Written {{day}}',
     earlierReason: 'Resent. Earlier reason: {{reason}}',
+    beforeRestore:
+      'From before a restore. {{name}} may have taken it back since, so please ask.',
+    photoMissing:
+      'A photo is missing on the server. Tap Edit and take it out, or reject the message.',
+    familyUnlinked:
+      'This family is no longer linked to the resident, so it cannot get this message. Please reject it.',
+    photosWithheld:
+      'Photos withheld: there is no consent. The family sees only the text.',
+    postWithheld:
+      'Photos withheld: there is no consent. The family does not see this post.',
+    search: 'Search messages',
+    notFound: 'No message found',
+    searchHint:
+      'Try a word of the text, or the name of its author or resident.',
+  },
+  urgent: {
+    mark: 'Mark urgent',
+    label: 'Urgent',
+    marked: 'Marked urgent. It still needs approval.',
+    email: 'An e-mail goes to {{names}}.',
+    emailLater_one: 'An e-mail goes to {{names}} within 1 minute.',
+    emailLater_other: 'An e-mail goes to {{names}} within {{count}} minutes.',
+    noEmail: 'This home has no e-mail set up, so none is sent.',
+    nobody: 'There is no administrator to e-mail.',
+    telephone: 'If it cannot wait, please telephone.',
+    failed: '{{reason}} If it cannot wait, please telephone.',
+    show_one: 'Show 1 urgent message',
+    show_other: 'Show {{count}} urgent messages',
+  },
+  edit: {
+    maybeSaved:
+      'Your changes may have been saved. The app finds out as soon as the server answers.',
+    notSaved: 'Your changes were not saved. Please save them again.',
+    leaveQuestion: 'Leave before it is certain?',
+    leaveBody:
+      'Your changes may have been saved. If not, they are lost. Check the message when you are online.',
+    leave: 'Leave',
   },
   outcome: {
     sent: 'Sent by {{name}}',
@@ -44,6 +81,12 @@ export const en = {
   history: {
     title: 'History',
     textBefore: 'Text before: {{text}}',
+    photosChanged_one: '1 photo changed',
+    photosChanged_other: '{{count}} photos changed',
+    photosRemoved_one: '1 photo taken out',
+    photosRemoved_other: '{{count}} photos taken out',
+    photosAdded_one: '1 photo added',
+    photosAdded_other: '{{count}} photos added',
     id: 'Message ID',
   },
   mine: {
@@ -61,6 +104,8 @@ export const en = {
     sent: 'Sent {{ago}}',
     reason: 'Reason: {{reason}}',
     noReason: 'No reason was given.',
+    showUnseen_one: 'Show 1 message that was turned down',
+    showUnseen_other: 'Show {{count}} messages that were turned down',
   },
 } as const;
 
@@ -98,6 +143,45 @@ export const de: Translation<typeof en> = {
     showChanges: 'Änderung zeigen',
     written: 'Verfasst am {{day}}',
     earlierReason: 'Erneut gesendet. Früherer Grund: {{reason}}',
+    beforeRestore:
+      'Aus der Zeit vor einer Wiederherstellung. {{name}} hat sie vielleicht zurückgezogen, bitte nachfragen.',
+    photoMissing:
+      'Ein Foto fehlt auf dem Server. Nehmen Sie es unter Bearbeiten heraus oder lehnen Sie die Nachricht ab.',
+    familyUnlinked:
+      'Diese Familie ist der Person nicht mehr zugeordnet und kann die Nachricht nicht erhalten. Bitte ablehnen.',
+    photosWithheld:
+      'Fotos gesperrt: keine Einwilligung. Die Familie sieht nur den Text.',
+    postWithheld:
+      'Fotos gesperrt: keine Einwilligung. Die Familie sieht diesen Beitrag nicht.',
+    search: 'Nachrichten suchen',
+    notFound: 'Keine Nachricht gefunden',
+    searchHint:
+      'Suchen Sie nach einem Wort aus dem Text oder nach dem Namen von Verfasser oder Bewohner.',
+  },
+  urgent: {
+    mark: 'Als dringend markieren',
+    label: 'Dringend',
+    marked: 'Als dringend markiert. Die Freigabe ist weiter nötig.',
+    email: 'Eine E-Mail geht an {{names}}.',
+    emailLater_one: 'Eine E-Mail geht binnen 1 Minute an {{names}}.',
+    emailLater_other: 'Eine E-Mail geht binnen {{count}} Minuten an {{names}}.',
+    noEmail:
+      'Diese Einrichtung hat keinen E-Mail-Versand, daher geht keine E-Mail hinaus.',
+    nobody: 'Es gibt keinen Admin, an den eine E-Mail gehen könnte.',
+    telephone: 'Wenn es nicht warten kann, rufen Sie bitte an.',
+    failed: '{{reason}} Wenn es nicht warten kann, rufen Sie bitte an.',
+    show_one: '1 dringende Nachricht zeigen',
+    show_other: '{{count}} dringende Nachrichten zeigen',
+  },
+  edit: {
+    maybeSaved:
+      'Ihre Änderungen wurden vielleicht gespeichert. Die App prüft das, sobald der Server antwortet.',
+    notSaved:
+      'Ihre Änderungen wurden nicht gespeichert. Bitte noch einmal speichern.',
+    leaveQuestion: 'Ohne Gewissheit verlassen?',
+    leaveBody:
+      'Ihre Änderungen wurden vielleicht gespeichert. Wenn nicht, gehen sie verloren. Prüfen Sie die Nachricht, sobald Sie online sind.',
+    leave: 'Verlassen',
   },
   outcome: {
     sent: 'Gesendet von {{name}}',
@@ -112,6 +196,12 @@ export const de: Translation<typeof en> = {
   history: {
     title: 'Verlauf',
     textBefore: 'Text davor: {{text}}',
+    photosChanged_one: '1 Foto geändert',
+    photosChanged_other: '{{count}} Fotos geändert',
+    photosRemoved_one: '1 Foto herausgenommen',
+    photosRemoved_other: '{{count}} Fotos herausgenommen',
+    photosAdded_one: '1 Foto hinzugefügt',
+    photosAdded_other: '{{count}} Fotos hinzugefügt',
     id: 'Nachrichten-ID',
   },
   mine: {
@@ -130,5 +220,7 @@ export const de: Translation<typeof en> = {
     sent: 'Gesendet {{ago}}',
     reason: 'Begründung: {{reason}}',
     noReason: 'Es wurde keine Begründung angegeben.',
+    showUnseen_one: '1 abgelehnte oder entfernte Nachricht zeigen',
+    showUnseen_other: '{{count}} abgelehnte oder entfernte Nachrichten zeigen',
   },
 };

@@ -10,7 +10,6 @@ import { useSubmission } from '../../hooks/useSubmission';
 import { describeFailure } from '../../i18n';
 import { describeConflict } from '../../i18n/outcomes';
 import type { StaffScreenProps } from '../../navigation/routes';
-import { showToast } from '../../stores/overlays';
 import { ComposerForm } from '../Composer/Form/ComposerForm';
 import { useEdit } from './useEdit';
 import { usePhotoRemoval } from '../Composer/Photos/usePhotoRemoval';
@@ -22,12 +21,18 @@ export function EditMessage({
   const { t } = useTranslation();
   const { user } = useSignedIn();
   const online = useOnline();
-  const { composition, base, lastSave, isChanged, save } = useEdit(
-    route.params,
-  );
+  const {
+    composition,
+    base,
+    recipient,
+    lastSave,
+    unanswered,
+    isChanged,
+    save,
+  } = useEdit(route.params);
   const { settingId, status } = base;
   const membership = useMembershipOf(settingId);
-  const to = useCurrentRecipient(settingId, base.recipient);
+  const to = { ...useCurrentRecipient(settingId, recipient), recipient };
   const removal = usePhotoRemoval(composition);
   const { busy, error, submit } = useSubmission();
 
@@ -58,10 +63,7 @@ export function EditMessage({
         failure: error ?? lastSave,
         disabled: !online || !isChanged,
         obstacle: obstacle(),
-        onPress: () =>
-          submit(async () => {
-            if ((await save()) === 'done') showToast(t('composer.saved'));
-          }),
+        onPress: () => submit(save),
       }}
       hasUnsavedChanges={isChanged}
       leave={lastSave?.outcome === 'done' ? navigation.goBack : null}
@@ -69,7 +71,10 @@ export function EditMessage({
       {!online && (
         <Notice tone="waiting" icon="wifi-off" text={t('review.connect')} />
       )}
-      {!!error && online && <Notice tone="bad" text={describeFailure(error)} />}
+      {unanswered && <Notice tone="bad" text={t(`edit.${unanswered}`)} />}
+      {!!error && online && !unanswered && isChanged && (
+        <Notice tone="bad" text={describeFailure(error)} />
+      )}
       {lastSave && lastSave.outcome !== 'done' && (
         <Notice
           tone="bad"

@@ -1,22 +1,29 @@
 import {
   photoUrlOf,
   type MediaChoice,
+  type MessageContent,
   type StaffMessage,
 } from '@care/contract';
+import i18next from 'i18next';
 import { useCallback, useEffect, useState } from 'react';
-import { useSession } from '../../stores/signed-in';
+import { useSession, useUserId } from '../../stores/signed-in';
 import type { StaffRoutes } from '../../navigation/routes';
+import { useCurrentMessage } from '../../queries/message';
 import { useShowCurrent } from '../../queries/messages';
 import { releaseImage, uploadPartOf } from '../../services/device/jpeg';
+import { failureCode, isRefusal } from '../../services/failure';
 import { editableContent, rebased } from '../../services/messages/edit-content';
-import type { ModerationResult } from '../../services/messages/moderation';
+import {
+  hasEditOf,
+  type ModerationResult,
+} from '../../services/messages/moderation';
 import {
   withUpload,
   type Content,
   type ContentChange,
   type ContentPhoto,
 } from '../../services/outbox/content';
-import { hideToast } from '../../stores/overlays';
+import { hideToast, showToast } from '../../stores/overlays';
 import type { Composition } from '../Composer/Form/types';
 
 interface Edit {
@@ -25,9 +32,27 @@ interface Edit {
   content: Content;
   /** How the last save ended, and the version that it had started from. */
   lastSave?: { outcome: ModerationResult['outcome']; from: StaffMessage };
+  /** The last save, if its reply did not come, and when it was given up. */
+  unanswered?: { sent: MessageContent<MediaChoice>; at: number };
   /** The addresses of the photos that were added. They are uploaded on saving. */
   temporaryImages: string[];
 }
+
+const hasChanges = ({ base, content }: Edit): boolean =>
+  content.text !== base.text ||
+  content.photos.length !== base.media.length ||
+  content.photos.some(({ path }, index) => path !== base.media[index]?.path);
+
+const afterSave = (
+  edit: Edit,
+  { outcome, message }: ModerationResult,
+): Edit => ({
+  ...edit,
+  base: message,
+  content: rebased(edit.content, edit.base, message),
+  lastSave: { outcome, from: edit.base },
+  unanswered: undefined,
+});
 
 /** By route, since a change of role mounts every screen anew. */
 const openEdits = new WeakMap<StaffRoutes['EditMessage'], Edit>();
@@ -35,6 +60,7 @@ const openEdits = new WeakMap<StaffRoutes['EditMessage'], Edit>();
 /** An administrator's changes to a message. They live here alone, apart from every draft. */
 export function useEdit(params: StaffRoutes['EditMessage']) {
   const { api, moderation } = useSession();
+  const userId = useUserId();
   const showCurrent = useShowCurrent();
   const [edit, setEdit] = useState<Edit>(
     () =>
@@ -49,8 +75,9 @@ export function useEdit(params: StaffRoutes['EditMessage']) {
     if (!openEdits.has(params)) hideToast();
   }, [params]);
   useEffect(() => void openEdits.set(params, edit), [edit, params]);
-  const { base, content, lastSave } = edit;
+  const { base, content, lastSave, unanswered } = edit;
   const { settingId } = base;
+  const current = useCurrentMessage(base);
 
   const change = useCallback(
     (apply: ContentChange) =>
@@ -88,27 +115,57 @@ export function useEdit(params: StaffRoutes['EditMessage']) {
     return path;
   }
 
-  async function save(): Promise<ModerationResult['outcome']> {
+  async function save(): Promise<void> {
+    setEdit(before => ({ ...before, unanswered: undefined }));
     const media: MediaChoice[] = [];
     for (const { file, path, isCollage } of content.photos)
       media.push({ path: path ?? (await upload(file)), isCollage });
-    const { outcome, message } = await moderation.edit(base, {
-      text: content.text,
-      media,
-    });
-    await showCurrent(message);
-    setEdit(before => ({
-      ...before,
-      base: message,
-      content: rebased(before.content, base, message),
-      lastSave: { outcome, from: base },
-    }));
-    return outcome;
+    const sent = { text: content.text, media };
+    try {
+      const result = await moderation.edit(base, sent);
+      await showCurrent(result.message);
+      setEdit(before => afterSave(before, result));
+    } catch (error) {
+      if (!isRefusal(failureCode(error)))
+        setEdit(before => ({
+          ...before,
+          unanswered: { sent, at: Date.now() },
+        }));
+      void current.refetch();
+      throw error;
+    }
   }
 
-  const isChanged =
-    content.text !== base.text ||
-    content.photos.length !== base.media.length ||
-    content.photos.some(({ path }, index) => path !== base.media[index]?.path);
-  return { composition, base, lastSave, isChanged, save };
+  // Each later reading of the message shows whether an unanswered save went through.
+  if (
+    unanswered &&
+    current.data &&
+    current.data.version > base.version &&
+    hasEditOf(current.data, userId, unanswered.sent)
+  ) {
+    const found = afterSave(edit, { outcome: 'done', message: current.data });
+    // What has been typed since then is still to be saved.
+    setEdit(hasChanges(found) ? { ...found, lastSave: undefined } : found);
+  }
+
+  const isSaved = lastSave?.outcome === 'done';
+  useEffect(() => {
+    if (isSaved) showToast(i18next.t('composer.saved'));
+  }, [isSaved]);
+
+  return {
+    composition,
+    base,
+    /** As the server last named them, which is newer than the roster. */
+    recipient: (current.data ?? base).recipient ?? null,
+    lastSave,
+    /** What is known of the last save, if its reply did not come. */
+    unanswered:
+      unanswered &&
+      (current.dataUpdatedAt > unanswered.at
+        ? ('notSaved' as const)
+        : ('maybeSaved' as const)),
+    isChanged: hasChanges(edit),
+    save,
+  };
 }

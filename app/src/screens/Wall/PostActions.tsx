@@ -8,16 +8,13 @@ import type { StaffNavigation } from '../../navigation/routes';
 interface PostActionsProps {
   message: StaffMessage;
   onEdit?(): void;
-  onChange?(message: StaffMessage): void;
 }
 
 /** An administrator's Edit and Remove on a published post. */
-export function PostActions({ message, onEdit, onChange }: PostActionsProps) {
+export function PostActions({ message, onEdit }: PostActionsProps) {
   const navigation = useNavigation<StaffNavigation>();
   const online = useOnline();
-  const { decide, running } = useModeration(result =>
-    onChange?.(result.message),
-  );
+  const { decide, running } = useModeration();
   return (
     <ModerationBar
       online={online}

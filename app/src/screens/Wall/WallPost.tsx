@@ -9,6 +9,7 @@ import { AvatarLine } from '../../components/layout/AvatarLine';
 import { NameRow } from '../../components/layout/NameRow';
 import { LateNews } from '../../components/messages/LateNews';
 import { MessageBody } from '../../components/messages/MessageBody';
+import { PhotosWithheld } from '../../components/messages/PhotosWithheld';
 import { ProfileAvatar } from '../../components/photos/ProfileAvatar';
 import { useOnline } from '../../stores/useOnline';
 import { formatMoment } from '../../i18n/dates';
@@ -59,6 +60,7 @@ export const WallPost = memo(function WallPost({
       )}
       <LateNews message={message} />
       <MessageBody message={message} />
+      <PhotosWithheld message={message} />
     </Panel>
   );
 });

@@ -14,11 +14,11 @@ export function Wall({ route }: StaffScreenProps<'Wall'>) {
   const membership = useActiveMembership();
   const { settingId, role } = membership;
   const family = route.params;
-  const posts = useMessageList(
-    settingId,
-    `wall-${family?.familyId ?? ''}`,
-    cursor => api.messages.wall(settingId, family?.familyId, cursor),
-  );
+  const posts = useMessageList(settingId, {
+    name: `wall-${family?.familyId ?? ''}`,
+    fetchPage: cursor => api.messages.wall(settingId, family?.familyId, cursor),
+    status: 'published',
+  });
 
   return (
     <ScreenFrame title={t(family ? 'wall.family' : 'wall.community')}>

@@ -3,8 +3,10 @@ import type {
   MessageEdit,
   MessageReceipt,
   NewMessage,
+  NoteRecipients,
   Page,
   StaffMessage,
+  UrgentReply,
   Verdict,
 } from '@care/contract';
 import {
@@ -24,13 +26,13 @@ const isAbout =
     carries('id', 'status')(reply) && reply.data.id === id;
 
 export function messageRoutes(send: Send) {
-  const one = (
+  const one = <Reply = StaffMessage>(
     method: ApiRequest['method'],
     { id, settingId }: Known,
     action = '',
     payload: Pick<ApiRequest, 'body' | 'query'> = {},
   ) =>
-    send<StaffMessage>({
+    send<Reply>({
       method,
       path: `/messages/${id}${action}`,
       settingId,
@@ -71,6 +73,16 @@ export function messageRoutes(send: Send) {
             body: { version: message.version, reason },
           }),
     withdraw: (message: Known) => one('POST', message, '/withdraw'),
+    markUrgent: (message: Known) =>
+      one<UrgentReply>('POST', message, '/urgent'),
+    /** The families that have this message or a copy of it. */
+    copies: ({ id, settingId }: Known) =>
+      send<NoteRecipients>({
+        method: 'GET',
+        path: `/messages/${id}/copies`,
+        settingId,
+        isOurs: carries('familyIds'),
+      }),
     /** Oldest first. */
     async history({ id, settingId }: Known) {
       const { items } = await send<{ items: HistoryEntry[] }>({
@@ -90,9 +102,10 @@ export function messageRoutes(send: Send) {
       }),
     awaitingReview: (settingId: string, after?: string) =>
       page(settingId, '/messages', { view: 'review', after }),
-    handled: (settingId: string, before?: string) =>
-      page(settingId, '/messages', { view: 'handled', before }),
-    /** The user's bad news that is not marked as seen, latest first. */
+    /** With `q`, only those whose text, author or resident has each of its words. */
+    handled: (settingId: string, before?: string, q?: string) =>
+      page(settingId, '/messages', { view: 'handled', before, q }),
+    /** The user's messages that were turned down and are not marked as seen, latest first. */
     unseen: (settingId: string, before?: string) =>
       page(settingId, '/messages', { view: 'unseen', before }),
     mine: (settingId: string, before?: string) =>

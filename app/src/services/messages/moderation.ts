@@ -20,6 +20,14 @@ export interface ModerationResult {
 
 const isEmpty = (changes: object): boolean => Object.keys(changes).length === 0;
 
+/** Whether the message is as this user's edit would have left it. */
+export const hasEditOf = (
+  current: StaffMessage,
+  userId: string,
+  content: MessageContent<MediaChoice>,
+): boolean =>
+  current.editedBy === userId && isEmpty(contentChanges(current, content));
+
 export function moderation({ messages }: StaffApi, userId: string) {
   async function settle(
     shown: StaffMessage,
@@ -54,9 +62,7 @@ export function moderation({ messages }: StaffApi, userId: string) {
     return settle(
       base,
       messages.edit(base, { ...changes, version: base.version }),
-      current =>
-        current.editedBy === userId &&
-        isEmpty(contentChanges(current, content)),
+      current => hasEditOf(current, userId, content),
     );
   }
 

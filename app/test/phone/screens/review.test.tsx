@@ -13,10 +13,16 @@ import { Modal, ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Emitter } from '../../../src/utils/emitter';
 import { nativeHttp } from '../support/native-http';
+import { phoneSystem } from '../support/phone-system';
 import { realServer } from './support/real-server';
 import { control, fill, see, tap } from './support/user';
 
 runAppForEachTest();
+
+function dropWifi() {
+  nativeHttp.serve = () => Promise.reject(new Error('No route'));
+  phoneSystem.connect('none');
+}
 
 const iconShows = (count: number) =>
   waitFor(() => expect(setBadgeCountAsync).toHaveBeenLastCalledWith(count));
@@ -80,11 +86,65 @@ describe('a message that awaits review', () => {
 
   test('gives no buzz when the approval fails', async () => {
     await control('Approve');
-    nativeHttp.serve = () => Promise.reject(new Error('No route'));
+    nativeHttp.serve = () => {
+      dropWifi();
+      return nativeHttp.serve();
+    };
     await tap('Approve');
+    await see('The server cannot be reached.');
     await see('Connect to moderate');
     expect(notificationAsync).not.toHaveBeenCalled();
   });
+});
+
+describe('a live post', () => {
+  beforeEach(async () => {
+    await realServer.send('ada', 'Concert at 3');
+    await openAppAs('ada');
+    await tap('Community wall');
+    await see('Concert at 3');
+  });
+
+  test('that is removed in Handled is gone from the cached wall', async () => {
+    expect(screen.queryByText(/Last updated/)).toBeNull();
+    await tap('Back');
+    await tap('Pending');
+    await tap('Handled');
+    await tap('Remove');
+    await tap('Remove', within(screen.UNSAFE_getByType(Modal)));
+    await see(/Removed by Ada Example/);
+
+    dropWifi();
+    await tap('Back');
+    await tap('Community wall');
+    await see(/Last updated/);
+    await see('No messages yet');
+  });
+
+  test.each([
+    ['arrived', 'Changes saved', 'Concert at 4'],
+    ['was lost', /were not saved/, 'Concert at 3'],
+  ])(
+    'whose edit %s as the Wi-Fi dropped may be saved, until the app finds out',
+    async (fate, told, text) => {
+      await tap('More actions');
+      await tap('Edit');
+      await fill('Message', 'Concert at 4');
+      nativeHttp.serve = async request => {
+        if (request.method !== 'PATCH') return realServer.serve(request);
+        if (fate === 'arrived') await realServer.serve(request);
+        dropWifi();
+        throw new Error('No route');
+      };
+      await tap('Save changes');
+      await see(/may have been saved/);
+
+      nativeHttp.serve = realServer.serve;
+      phoneSystem.connect('wifi');
+      await see(told);
+      expect(await realServer.messages()).toMatchObject([{ text }]);
+    },
+  );
 });
 
 describe('the review badge', () => {

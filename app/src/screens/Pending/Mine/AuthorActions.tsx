@@ -2,20 +2,19 @@ import type { StaffMessage } from '@care/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../../components/basics/ActionButton';
+import { AppText } from '../../../components/basics/AppText';
 import { ButtonRow } from '../../../components/basics/ButtonRow';
+import { Notice } from '../../../components/basics/Notice';
 import { useModeration } from '../../../hooks/useModeration';
 import { useOpenComposer } from '../../../hooks/useOpenComposer';
-
-interface AuthorActionsProps {
-  message: StaffMessage;
-  onChange(message: StaffMessage): void;
-}
+import { describeEmail, useMarkUrgent } from './useMarkUrgent';
 
 /** What an author can still do with a message that the server has. */
-export function AuthorActions({ message, onChange }: AuthorActionsProps) {
+export function AuthorActions({ message }: { message: StaffMessage }) {
   const { t } = useTranslation();
   const composer = useOpenComposer();
-  const { decide, running } = useModeration(result => onChange(result.message));
+  const { decide, running } = useModeration();
+  const marking = useMarkUrgent(message);
   const [isOpening, setOpening] = useState(false);
 
   const { status, kind, replacedBy } = message;
@@ -26,41 +25,63 @@ export function AuthorActions({ message, onChange }: AuthorActionsProps) {
 
   async function resend() {
     setOpening(true);
-    await composer.editAndResend(message, onChange);
+    await composer.editAndResend(message, () => {});
     setOpening(false);
   }
 
-  const shared = { grow: true, paused: isOpening || running !== null };
+  const paused = isOpening || running !== null || marking.isPending;
+  const shared = { grow: true, paused };
   return (
-    <ButtonRow>
-      {isWaiting && (
-        <ActionButton
-          {...shared}
-          guarded
-          look="softDanger"
-          label={t('mine.withdraw')}
-          busy={running !== null}
-          onPress={() => decide(message, 'withdraw')}
-        />
-      )}
-      {canResend && (
-        <ActionButton
-          {...shared}
-          guarded
-          look="soft"
-          label={t('outbox.resend')}
-          busy={isOpening}
-          onPress={resend}
-        />
-      )}
-      {canCopy && (
-        <ActionButton
-          {...shared}
-          look="soft"
-          label={t('mine.sendToAnother')}
-          onPress={() => composer.sendToAnotherFamily(message)}
-        />
-      )}
-    </ButtonRow>
+    <>
+      {isWaiting &&
+        (message.urgent ? (
+          <Notice tone="waiting" icon="phone-outline" text={t('urgent.marked')}>
+            {marking.data && (
+              <AppText face="detail">{describeEmail(marking.data)}</AppText>
+            )}
+            <AppText face="detail">{t('urgent.telephone')}</AppText>
+          </Notice>
+        ) : (
+          <ActionButton
+            guarded
+            paused={paused}
+            look="soft"
+            icon="alert-outline"
+            label={t('urgent.mark')}
+            busy={marking.isPending}
+            onPress={() => marking.mutate()}
+          />
+        ))}
+      <ButtonRow>
+        {isWaiting && (
+          <ActionButton
+            {...shared}
+            guarded
+            look="softDanger"
+            label={t('mine.withdraw')}
+            busy={running !== null}
+            onPress={() => decide(message, 'withdraw')}
+          />
+        )}
+        {canResend && (
+          <ActionButton
+            {...shared}
+            guarded
+            look="soft"
+            label={t('outbox.resend')}
+            busy={isOpening}
+            onPress={resend}
+          />
+        )}
+        {canCopy && (
+          <ActionButton
+            {...shared}
+            look="soft"
+            label={t('mine.sendToAnother')}
+            onPress={() => composer.sendToAnotherFamily(message)}
+          />
+        )}
+      </ButtonRow>
+    </>
   );
 }

@@ -1,7 +1,6 @@
 import { isTurnedDown, type StaffMessage } from '@care/contract';
-import { memo, useRef, type RefObject } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/basics/AppText';
 import { ButtonRow } from '../../../components/basics/ButtonRow';
 import { Notice } from '../../../components/basics/Notice';
@@ -9,6 +8,7 @@ import { Panel } from '../../../components/basics/Panel';
 import { Pill } from '../../../components/basics/Pill';
 import { MessageBody } from '../../../components/messages/MessageBody';
 import { OutcomePill } from '../../../components/messages/OutcomePill';
+import { PhotosWithheld } from '../../../components/messages/PhotosWithheld';
 import { RecipientLine } from '../../../components/messages/RecipientLine';
 import { useHasCorrection } from '../../../hooks/useCounts';
 import { formatAgo } from '../../../i18n/dates';
@@ -22,9 +22,8 @@ interface SentCardProps {
   /** The names of those who can approve it, or an empty string. */
   approvers: string;
   now: number;
-  /** The view that the list fills. */
-  frameRef: RefObject<View | null>;
-  onChange(message: StaffMessage): void;
+  /** It is in view, and its author has not yet seen that it was turned down. */
+  isBeingSeen: boolean;
 }
 
 export const SentCard = memo(function SentCard({
@@ -32,44 +31,41 @@ export const SentCard = memo(function SentCard({
   settingName,
   approvers,
   now,
-  frameRef,
-  onChange,
+  isBeingSeen,
 }: SentCardProps) {
   const { t } = useTranslation();
   const { id, settingId, recipient, status, editedAt, replacedBy } = message;
-  const headRef = useRef<View>(null);
-  useMarkSeen(message, headRef, frameRef);
+  useMarkSeen(message, isBeingSeen);
   const hasUnsentCorrection = useHasCorrection(id);
   const reason = message.rejectReason ?? message.removeReason;
   const sent = t('mine.sent', { ago: formatAgo(message.submittedAt, now) });
 
   return (
     <Panel role="article">
-      <View ref={headRef} collapsable={false} style={styles.head}>
-        <ButtonRow>
-          <OutcomePill message={message} />
-          {!!replacedBy && <Pill tone="info" label={t('mine.resent')} />}
-          {!replacedBy && hasUnsentCorrection && (
-            <Pill tone="waiting" label={t('mine.correctionUnsent')} />
-          )}
-          <AppText face="detail">
-            {editedAt ? `${sent} · ${t('message.edited')}` : sent}
-          </AppText>
-        </ButtonRow>
-        {isTurnedDown(message) && (
-          <Notice
-            tone="bad"
-            text={reason ? t('mine.reason', { reason }) : t('mine.noReason')}
-          >
-            <AppText face="detail">{describeOutcome(message)}</AppText>
-          </Notice>
+      <ButtonRow>
+        <OutcomePill message={message} />
+        {!!replacedBy && <Pill tone="info" label={t('mine.resent')} />}
+        {!replacedBy && hasUnsentCorrection && (
+          <Pill tone="waiting" label={t('mine.correctionUnsent')} />
         )}
-        <RecipientLine
-          setting={{ settingId, settingName }}
-          recipient={recipient}
-        />
-      </View>
+        <AppText face="detail">
+          {editedAt ? `${sent} · ${t('message.edited')}` : sent}
+        </AppText>
+      </ButtonRow>
+      {isTurnedDown(message) && (
+        <Notice
+          tone="bad"
+          text={reason ? t('mine.reason', { reason }) : t('mine.noReason')}
+        >
+          <AppText face="detail">{describeOutcome(message)}</AppText>
+        </Notice>
+      )}
+      <RecipientLine
+        setting={{ settingId, settingName }}
+        recipient={recipient}
+      />
       <MessageBody small message={message} />
+      <PhotosWithheld message={message} />
       {status === 'pending_review' && (
         <AppText face="detail">
           {approvers
@@ -77,11 +73,7 @@ export const SentCard = memo(function SentCard({
             : t('mine.noApprovers')}
         </AppText>
       )}
-      <AuthorActions message={message} onChange={onChange} />
+      <AuthorActions message={message} />
     </Panel>
   );
-});
-
-const styles = StyleSheet.create({
-  head: { gap: 12 },
 });

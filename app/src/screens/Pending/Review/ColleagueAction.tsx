@@ -1,13 +1,14 @@
+import type { StaffMessage } from '@care/contract';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '../../../components/basics/ActionButton';
 import { AppText } from '../../../components/basics/AppText';
 import { describeOutcome } from '../../../i18n/outcomes';
-import { hasUnreadEdit, type SteadyMessage } from '../SteadyList/steady-list';
 import { radii, sizes, textLength, tones } from '../../../theme';
 
 interface ColleagueActionProps {
-  held: SteadyMessage;
+  message: StaffMessage;
+  hasUnreadEdit: boolean;
   online: boolean;
   removing: boolean;
   onShowChanges(): void;
@@ -16,20 +17,20 @@ interface ColleagueActionProps {
 
 /** Takes the place of a waiting card's buttons, and says what someone else has done with it. */
 export function ColleagueAction({
-  held,
+  message,
+  hasUnreadEdit,
   online,
   removing,
   onShowChanges,
   onRemove,
 }: ColleagueActionProps) {
   const { t } = useTranslation();
-  const { latest, isListed } = held;
-  const isLive = latest.status === 'published';
+  const isLive = message.status === 'published';
 
   function describe(): string {
-    if (latest.status !== 'pending_review') return describeOutcome(latest);
-    return isListed
-      ? t('outcome.edited', { name: latest.editedByName ?? '' })
+    if (message.status !== 'pending_review') return describeOutcome(message);
+    return hasUnreadEdit
+      ? t('outcome.edited', { name: message.editedByName ?? '' })
       : t('errors.already_handled');
   }
 
@@ -42,7 +43,7 @@ export function ColleagueAction({
         {isLive && <AppText face="detail">{t('outcome.live')}</AppText>}
       </View>
       {/* A post that has been corrected is read before it can be removed. */}
-      {hasUnreadEdit(held) ? (
+      {hasUnreadEdit ? (
         <ActionButton
           key="show"
           guarded

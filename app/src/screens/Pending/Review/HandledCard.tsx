@@ -8,6 +8,7 @@ import { Panel } from '../../../components/basics/Panel';
 import { Tappable } from '../../../components/basics/Tappable';
 import { MessageBody } from '../../../components/messages/MessageBody';
 import { OutcomePill } from '../../../components/messages/OutcomePill';
+import { PhotosWithheld } from '../../../components/messages/PhotosWithheld';
 import { RecipientLine } from '../../../components/messages/RecipientLine';
 import { formatAgo } from '../../../i18n/dates';
 import { describeOutcome } from '../../../i18n/outcomes';
@@ -19,14 +20,12 @@ interface HandledCardProps {
   message: StaffMessage;
   settingName: string;
   now: number;
-  onChange(message: StaffMessage): void;
 }
 
 export const HandledCard = memo(function HandledCard({
   message,
   settingName,
   now,
-  onChange,
 }: HandledCardProps) {
   const { t } = useTranslation();
   const [isOpen, setOpen] = useState(false);
@@ -65,13 +64,15 @@ export const HandledCard = memo(function HandledCard({
         setting={{ settingId, settingName }}
         recipient={recipient}
       />
+      <AppText face="detail">
+        {t('composer.writtenBy', { name: message.authorName })}
+      </AppText>
       <MessageBody small message={message} />
+      <PhotosWithheld message={message} />
       {!!reason && (
         <AppText face="detail">{t('mine.reason', { reason })}</AppText>
       )}
-      {status === 'published' && (
-        <PostActions message={message} onChange={onChange} />
-      )}
+      {status === 'published' && <PostActions message={message} />}
     </Panel>
   );
 });

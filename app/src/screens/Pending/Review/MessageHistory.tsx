@@ -1,4 +1,4 @@
-import type { StaffMessage } from '@care/contract';
+import type { HistoryEntry, StaffMessage } from '@care/contract';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '../../../components/basics/ActionButton';
@@ -27,18 +27,8 @@ export function MessageHistory({ message }: { message: StaffMessage }) {
   return (
     <View style={styles.box}>
       {isPending && <Spinner />}
-      {data?.map(({ action, actorName, at, textBefore }, index) => (
-        <View key={index}>
-          <AppText face="link">
-            {t(ACTION_WORDS[action], { name: actorName })}
-          </AppText>
-          <AppText face="detail">{formatMoment(at)}</AppText>
-          {!!textBefore && (
-            <AppText face="detail" selectable>
-              {t('history.textBefore', { text: textBefore })}
-            </AppText>
-          )}
-        </View>
+      {data?.map((entry, index) => (
+        <Step key={index} {...entry} />
       ))}
       {error && (
         <>
@@ -59,6 +49,40 @@ export function MessageHistory({ message }: { message: StaffMessage }) {
           {message.id}
         </AppText>
       </View>
+    </View>
+  );
+}
+
+function Step({
+  action,
+  actorName,
+  at,
+  textBefore,
+  photosRemoved,
+  photosAdded,
+}: HistoryEntry) {
+  const { t } = useTranslation();
+  const changed = Math.min(photosRemoved, photosAdded);
+  const photoChanges = [
+    changed > 0 && t('history.photosChanged', { count: changed }),
+    photosRemoved > changed &&
+      t('history.photosRemoved', { count: photosRemoved - changed }),
+    photosAdded > changed &&
+      t('history.photosAdded', { count: photosAdded - changed }),
+  ];
+  return (
+    <View>
+      <AppText face="link">
+        {t(ACTION_WORDS[action], { name: actorName })}
+      </AppText>
+      <AppText face="detail">
+        {[formatMoment(at), ...photoChanges].filter(Boolean).join(' · ')}
+      </AppText>
+      {!!textBefore && (
+        <AppText face="detail" selectable>
+          {t('history.textBefore', { text: textBefore })}
+        </AppText>
+      )}
     </View>
   );
 }

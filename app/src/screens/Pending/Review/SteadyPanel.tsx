@@ -5,10 +5,17 @@ import { Panel, panelStyles } from '../../../components/basics/Panel';
 interface SteadyPanelProps extends PropsWithChildren {
   /** It keeps the height that it had. If the footer needs more room, the content is cut short. */
   frozen: boolean;
+  /** It must take no room. */
+  label: ReactNode;
   footer: ReactNode;
 }
 
-export function SteadyPanel({ frozen, footer, children }: SteadyPanelProps) {
+export function SteadyPanel({
+  frozen,
+  label,
+  footer,
+  children,
+}: SteadyPanelProps) {
   const [height, setHeight] = useState<number>();
   return (
     <Panel
@@ -18,6 +25,7 @@ export function SteadyPanel({ frozen, footer, children }: SteadyPanelProps) {
         if (!frozen) setHeight(nativeEvent.layout.height);
       }}
     >
+      {label}
       <View style={[styles.content, frozen && styles.yielding]}>
         {children}
       </View>

@@ -1,4 +1,9 @@
-import { sendProblem, writtenAt, type StaffMessage } from '@care/contract';
+import {
+  sendProblem,
+  writtenAt,
+  type StaffMessage,
+  type Verdict,
+} from '@care/contract';
 import { useNavigation } from '@react-navigation/native';
 import { memo, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,64 +15,107 @@ import { LateNews } from '../../../components/messages/LateNews';
 import { MessageBody } from '../../../components/messages/MessageBody';
 import { ModerationBar } from '../../../components/messages/ModerationBar';
 import { RecipientLine } from '../../../components/messages/RecipientLine';
+import type { PhotosState } from '../../../components/photos/PhotoGrid';
+import { NameCheckLine } from '../../../components/residents/NameCheckLine';
 import { PhotoConsentLine } from '../../../components/residents/PhotoConsentLine';
 import { useModeration } from '../../../hooks/useModeration';
-import { useOnline } from '../../../stores/useOnline';
-import type { SteadyListActions } from '../SteadyList/useSteadyList';
+import { useNameCheck } from '../../../hooks/useNameCheck';
 import { formatAgo } from '../../../i18n/dates';
 import type { StaffNavigation } from '../../../navigation/routes';
 import { useCurrentMessage } from '../../../queries/message';
-import { hasUnreadEdit, type SteadyMessage } from '../SteadyList/steady-list';
-import { hostViewOf, type HostView } from '../../../utils/host-view';
+import { failureCode, isRefusal } from '../../../services/failure';
+import { useUserId } from '../../../stores/signed-in';
+import { useOnline } from '../../../stores/useOnline';
+import { hostViewOf } from '../../../utils/host-view';
+import type { SteadyMessage } from '../SteadyList/useSteadyList';
 import { ColleagueAction } from './ColleagueAction';
 import { SteadyPanel } from './SteadyPanel';
+import { UrgentLabel } from './UrgentLabel';
+import type { DecidedCard } from './useNextAtTop';
 
-interface WaitingCardProps {
-  held: SteadyMessage;
+interface WaitingCardProps extends SteadyMessage {
   settingName: string;
   now: number;
-  actions: SteadyListActions;
+  /** The user has asked to see this version, or has made it. */
+  onRead(message: StaffMessage): void;
   /** The user's own verdict on it stands. */
-  onDecided(id: string, card: HostView | null): void;
+  onDecided(card: DecidedCard): void;
 }
 
 export const WaitingCard = memo(function WaitingCard({
-  held,
+  id,
+  read,
+  latest,
+  isListed,
   settingName,
   now,
-  actions,
+  onRead,
   onDecided,
 }: WaitingCardProps) {
   const { t } = useTranslation();
   const navigation = useNavigation<StaffNavigation>();
   const online = useOnline();
-  const { id, read: message, latest, isListed, wasChanged } = held;
-  const { settingId, recipient, media } = message;
   const card = useRef<View>(null);
-  const [photosLoaded, setPhotosLoaded] = useState(media.length === 0);
+  const topAtTap = useRef(0);
 
-  const { decide, running } = useModeration((result, transition) => {
-    if (result.outcome === 'changed') actions.showChanges(result.message);
-    else if (result.outcome === 'done' && transition !== 'remove')
-      onDecided(id, hostViewOf(card));
-    else actions.update(result.message);
+  const isWaiting = latest.status === 'pending_review';
+  const lookUp = useCurrentMessage(latest, isWaiting && !isListed);
+  const isErased = isRefusal(failureCode(lookUp.error));
+
+  const isEdited = latest.editedAt !== read.editedAt;
+  const isOwnEdit = useUserId() === latest.editedBy && isEdited;
+  useEffect(() => {
+    if (isOwnEdit) onRead(latest);
+  }, [isOwnEdit, latest, onRead]);
+  const hasUnreadEdit = isEdited && !isOwnEdit;
+  const isOutdated = !isWaiting || hasUnreadEdit || isErased;
+  const message = isOutdated ? read : latest;
+  const { settingId, recipient, authorName, text, media } = message;
+  const nameCheck = useNameCheck({ settingId, recipient, authorName, text });
+
+  const [changedAt, setChangedAt] = useState<string | null>();
+  function showChanges(current: StaffMessage) {
+    setChangedAt(current.editedAt);
+    onRead(current);
+  }
+
+  const [photos, setPhotos] = useState<PhotosState>(
+    media.length > 0 ? 'loading' : 'shown',
+  );
+  const { decide, running, failureOn } = useModeration((result, transition) => {
+    // A card that has been scrolled far away is no longer drawn. It stays in the list, and says who decided.
+    const view = hostViewOf(card);
+    if (result.outcome === 'changed') showChanges(result.message);
+    else if (result.outcome === 'done' && transition !== 'remove' && view)
+      onDecided({ id, view, topAtTap: topAtTap.current });
   });
+  function give(verdict: Verdict) {
+    topAtTap.current = hostViewOf(card)?.getBoundingClientRect().top ?? 0;
+    return decide(message, verdict);
+  }
 
-  const problem = sendProblem(media.length, recipient);
-  const isOutdated =
-    !isListed || latest.status !== 'pending_review' || hasUnreadEdit(held);
+  function obstacle(): string | null {
+    const problem = sendProblem(media.length, recipient);
+    if (problem) return t(`errors.${problem}`);
+    if (recipient?.unlinked) return t('errors.family_unlinked');
+    return photos === 'missing' || failureOn(message) === 'media_missing'
+      ? t('review.photoMissing')
+      : null;
+  }
+  const problem = obstacle();
   const byline = [
-    t('composer.writtenBy', { name: message.authorName }),
+    t('composer.writtenBy', { name: authorName }),
     formatAgo(writtenAt(message), now),
     message.editedAt && t('message.edited'),
   ];
 
   const footer = isOutdated ? (
     <ColleagueAction
-      held={held}
+      message={latest}
+      hasUnreadEdit={hasUnreadEdit}
       online={online}
       removing={running === 'remove'}
-      onShowChanges={() => actions.showChanges(latest)}
+      onShowChanges={() => showChanges(latest)}
       onRemove={() => decide(latest, 'remove')}
     />
   ) : (
@@ -75,7 +123,7 @@ export const WaitingCard = memo(function WaitingCard({
       online={online}
       running={running}
       verdict="reject"
-      onVerdict={() => decide(message, 'reject')}
+      onVerdict={() => give('reject')}
       onEdit={() => navigation.navigate('EditMessage', { message })}
     >
       <ActionButton
@@ -83,25 +131,36 @@ export const WaitingCard = memo(function WaitingCard({
         guarded
         icon="check"
         label={t('review.approve')}
-        disabled={!online || !photosLoaded || problem !== null}
+        disabled={!online || photos !== 'shown' || problem !== null}
         paused={running !== null}
-        busy={running === 'approve' || (online && !photosLoaded)}
-        onPress={() => decide(message, 'approve')}
+        busy={running === 'approve' || (online && photos === 'loading')}
+        onPress={() => give('approve')}
       />
     </ModerationBar>
   );
 
   return (
     <View ref={card} collapsable={false}>
-      {!isListed && <LookUp message={message} onFound={actions.update} />}
       {/* Other content makes it a new card, with its own height, photos to load and guard on Approve. */}
-      <SteadyPanel key={message.version} frozen={isOutdated} footer={footer}>
+      <SteadyPanel
+        key={message.version}
+        frozen={isOutdated}
+        label={isWaiting && latest.urgent && <UrgentLabel />}
+        footer={footer}
+      >
         <RecipientLine
           setting={{ settingId, settingName }}
           recipient={recipient}
         />
         <AppText face="detail">{byline.filter(Boolean).join(' · ')}</AppText>
         <LateNews message={message} />
+        {message.beforeRestore && (
+          <Notice
+            tone="waiting"
+            icon="history"
+            text={t('review.beforeRestore', { name: authorName })}
+          />
+        )}
         {!!message.earlierReason && (
           <Notice
             tone="quiet"
@@ -109,16 +168,17 @@ export const WaitingCard = memo(function WaitingCard({
             text={t('review.earlierReason', { reason: message.earlierReason })}
           />
         )}
-        {wasChanged && (
+        {changedAt === message.editedAt && (
           <Notice
             tone="waiting"
             icon="pencil-outline"
             text={t('errors.changed')}
           />
         )}
-        <MessageBody whole message={message} onLoaded={setPhotosLoaded} />
+        <MessageBody whole message={message} onState={setPhotos} />
+        <NameCheckLine check={nameCheck} />
         {problem ? (
-          <Notice tone="bad" text={t(`errors.${problem}`)} />
+          <Notice tone="bad" text={problem} />
         ) : (
           media.length > 0 && (
             <PhotoConsentLine settingId={settingId} recipient={recipient} />
@@ -128,17 +188,3 @@ export const WaitingCard = memo(function WaitingCard({
     </View>
   );
 });
-
-interface LookUpProps {
-  message: StaffMessage;
-  onFound(current: StaffMessage): void;
-}
-
-/** Finds out what became of a message that has left the queue. */
-function LookUp({ message, onFound }: LookUpProps) {
-  const current = useCurrentMessage(message);
-  useEffect(() => {
-    if (current) onFound(current);
-  }, [current, onFound]);
-  return null;
-}

@@ -1,44 +1,74 @@
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ActionButton } from '../../../components/basics/ActionButton';
+import { useReviewCount } from '../../../hooks/useCounts';
 import { useNow } from '../../../hooks/useNow';
-import { useActiveMembership, useSession } from '../../../stores/signed-in';
-import { useSteadyList } from '../SteadyList/useSteadyList';
 import { useMessageList } from '../../../queries/messages';
+import { useActiveMembership, useSession } from '../../../stores/signed-in';
 import { SteadyCardList } from '../SteadyList/SteadyCardList';
-import { useBadgeAgreement } from './useBadgeAgreement';
+import { useSteadyList, type SteadyMessage } from '../SteadyList/useSteadyList';
+import { useBadgeAgreement } from '../useBadgeAgreement';
 import { useNextAtTop } from './useNextAtTop';
 import { WaitingCard } from './WaitingCard';
 
 /** After this long the administrator is reading, even if the server has not answered yet. */
 const READING_BEGINS = 1000;
 
-export function WaitingList({ header }: { header: ReactNode }) {
+/** How many urgent messages wait behind an ordinary one. */
+function countUrgentBehind(items: SteadyMessage[] = []): number {
+  const marks = items
+    .filter(({ latest }) => latest.status === 'pending_review')
+    .map(({ latest }) => !!latest.urgent);
+  const firstOrdinary = marks.indexOf(false);
+  return firstOrdinary < 0
+    ? 0
+    : marks.slice(firstOrdinary).filter(Boolean).length;
+}
+
+export function WaitingList({ chips }: { chips: ReactNode }) {
   const { t } = useTranslation();
   const { api } = useSession();
   const { settingId, settingName } = useActiveMembership();
-  const queue = useMessageList(
-    settingId,
-    'review',
-    cursor => api.messages.awaitingReview(settingId, cursor),
-    { poll: true },
-  );
-  useBadgeAgreement(settingId, queue);
-  const [list, actions] = useSteadyList(queue, 'last');
-  const { listProps, dismiss } = useNextAtTop(list, actions.drop);
+  const queue = useMessageList(settingId, {
+    name: 'review',
+    fetchPage: cursor => api.messages.awaitingReview(settingId, cursor),
+    status: 'pending_review',
+    poll: true,
+  });
+  useBadgeAgreement(settingId, {
+    badge: useReviewCount(settingId),
+    loaded: queue.items?.length,
+    hasMore: queue.hasMore,
+  });
+  const steady = useSteadyList(settingId, queue);
+  const { listProps, dismiss, showFromTop } = useNextAtTop(steady);
   const now = useNow();
 
-  const hasCards = !!list.items?.length;
+  const hasCards = !!steady.items?.length;
+  const keepStill = useEffectEvent(steady.keepStill);
   useEffect(() => {
-    if (!hasCards) return undefined;
-    const timer = setTimeout(actions.holdNow, READING_BEGINS);
+    if (!hasCards || !queue.isCached) return undefined;
+    const timer = setTimeout(() => keepStill(), READING_BEGINS);
     return () => clearTimeout(timer);
-  }, [actions, hasCards]);
+  }, [hasCards, queue.isCached]);
 
+  const urgentBehind = countUrgentBehind(listProps.list.items);
   return (
     <SteadyCardList
       moderated
-      header={header}
+      chips={chips}
       {...listProps}
+      shortcut={
+        urgentBehind > 0 && (
+          <ActionButton
+            guarded
+            look="danger"
+            icon="arrow-up"
+            label={t('urgent.show', { count: urgentBehind })}
+            onPress={showFromTop}
+          />
+        )
+      }
       empty={{
         icon: 'clipboard-check-outline',
         title: t('pending.nothing'),
@@ -46,10 +76,10 @@ export function WaitingList({ header }: { header: ReactNode }) {
       }}
       renderItem={({ item }) => (
         <WaitingCard
-          held={item}
+          {...item}
           settingName={settingName}
           now={now}
-          actions={actions}
+          onRead={steady.markRead}
           onDecided={dismiss}
         />
       )}

@@ -13,7 +13,7 @@ export function PendingReview() {
   const options = VIEWS.map(value => ({ value, label: t(`review.${value}`) }));
   return (
     <List
-      header={
+      chips={
         <Chips
           options={options}
           chosen={view}

@@ -1,27 +1,37 @@
 import { useCallback, useLayoutEffect, useRef, useState } from 'react';
 import type { FlatList, View } from 'react-native';
-import type { ServerList } from '../../../queries/messages';
-import type { SteadyMessage } from '../SteadyList/steady-list';
+import { CARD_GAP } from '../../../components/layout/CardList';
+import { restartTapGuards } from '../../../hooks/tap-guard/tap-guard';
+import { sizes } from '../../../theme';
 import {
   hostViewOf,
-  scrollOffsets,
+  scrollOffsetAround,
   type HostView,
 } from '../../../utils/host-view';
-import { restartTapGuards } from '../../../hooks/tap-guard/tap-guard';
+import type { SteadyList, SteadyMessage } from '../SteadyList/useSteadyList';
 
 /** Stays free above the card. */
-const MARGIN = 4;
+const MARGIN = 10;
 
-/** Takes a decided card out of the list and puts the next one at the top of the screen, so that it is read from its first line. */
-export function useNextAtTop(
-  list: ServerList<SteadyMessage>,
-  drop: (id: string) => void,
-) {
+export interface DecidedCard {
+  id: string;
+  view: HostView;
+  /** Where on the screen it began when its button was tapped. */
+  topAtTap: number;
+}
+
+/**
+ * Takes a decided card out of the list and puts the next one at the top of the screen, so that it is read from its first line.
+ * If the reader has scrolled on while the server was answering, what they are reading stays where it is.
+ */
+export function useNextAtTop(list: SteadyList) {
   const ref = useRef<FlatList<SteadyMessage>>(null);
   const frameRef = useRef<View>(null);
-  const shown = useRef(list.items);
+  const [decidedIds, setDecidedIds] = useState<string[]>([]);
+  const items = list.items?.filter(({ id }) => !decidedIds.includes(id));
+  const shown = useRef(items);
   useLayoutEffect(() => {
-    shown.current = list.items;
+    shown.current = items;
   });
 
   const [target, setTarget] = useState<{ offset: number; room: number }>();
@@ -31,36 +41,40 @@ export function useNextAtTop(
     restartTapGuards();
   }, [target]);
 
-  const dismiss = useCallback(
-    (id: string, card: HostView | null) => {
-      const frame = hostViewOf(frameRef);
-      const { current: items = [] } = shown;
-      drop(id);
-      if (!card || !frame) return;
-      if (items.at(-1)?.id === id) return setTarget(undefined);
+  const dismiss = useCallback(({ id, view, topAtTap }: DecidedCard) => {
+    setDecidedIds(ids => [...ids, id]);
+    const frame = hostViewOf(frameRef)?.getBoundingClientRect();
+    const { current: cards = [] } = shown;
+    if (!frame || cards.at(-1)?.id === id) return setTarget(undefined);
 
-      const { current, toCard } = scrollOffsets(card, frame);
+    const { top, bottom } = view.getBoundingClientRect();
+    const current = scrollOffsetAround(view);
+    function offsetAfterwards(frameTop: number): number {
+      if (Math.abs(top - topAtTap) > sizes.target)
+        return top < frameTop ? current - (bottom - top) - CARD_GAP : current;
+      const toCard = current + top - frameTop - MARGIN;
       // The chips above the first card need not be scrolled away.
-      const limit = items[0]?.id === id ? current : Infinity;
-      const offset = Math.min(toCard - MARGIN, limit);
-      // A short card at the end can reach the top only if there is room beneath it.
-      const { top, bottom } = frame.getBoundingClientRect();
-      setTarget({ offset, room: offset > 0 ? offset + bottom - top : 0 });
-    },
-    [drop],
-  );
+      return cards[0]?.id === id ? Math.min(toCard, current) : toCard;
+    }
+    const offset = Math.max(0, offsetAfterwards(frame.top));
+    // A short card at the end can reach the top only if there is room beneath it.
+    const room = offset > 0 ? offset + frame.bottom - frame.top : 0;
+    setTarget({ offset, room });
+  }, []);
 
-  async function reload() {
-    await list.reload();
-    setTarget(undefined);
+  function showFromTop() {
+    list.reorder();
+    setTarget({ offset: 0, room: 0 });
   }
 
+  const reload = () => list.reload().then(() => setTarget(undefined));
   return {
     dismiss,
+    showFromTop,
     listProps: {
       ref,
       frameRef,
-      list: { ...list, reload },
+      list: { ...list, items, reload },
       contentContainerStyle: { minHeight: target?.room },
     },
   };

@@ -1,28 +1,38 @@
-import type { ComponentProps, ReactNode, Ref } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Notice } from '../../../components/basics/Notice';
-import { ListStatus } from '../../../components/layout/ListStatus';
-import { ServerCardList } from '../../../components/layout/ServerCardList';
-import { useOnline } from '../../../stores/useOnline';
+import {
+  LastUpdated,
+  ListStatus,
+  RefreshButton,
+} from '../../../components/layout/ListStatus';
+import {
+  ServerCardList,
+  type ServerCardListProps,
+} from '../../../components/layout/ServerCardList';
 import { describeFailure } from '../../../i18n';
-import type { SteadyMessage } from './steady-list';
+import { useOnline } from '../../../stores/useOnline';
 import { sizes } from '../../../theme';
+import type { SteadyMessage } from './useSteadyList';
 
-interface SteadyCardListProps extends ComponentProps<
-  typeof ServerCardList<SteadyMessage>
-> {
+interface SteadyCardListProps extends ServerCardListProps<SteadyMessage> {
   /** The view that the list fills. */
   frameRef?: Ref<View>;
-  header?: ReactNode;
+  /** Stands beside Refresh, above `header`. */
+  chips?: ReactNode;
+  /** A button that leads to a card which needs attention. */
+  shortcut?: ReactNode;
   /** Its cards have an administrator's buttons. */
   moderated?: boolean;
 }
 
-/** Trouble with the connection is shown beneath the cards, where its coming and going does not move them. */
+/** Whatever comes and goes is shown beneath the cards, where it does not move them. */
 export function SteadyCardList({
   frameRef,
+  chips,
   header,
+  shortcut,
   moderated,
   list,
   ...rest
@@ -37,29 +47,34 @@ export function SteadyCardList({
 
   return (
     <>
-      <View ref={frameRef} collapsable={false} style={styles.frame}>
+      <View ref={frameRef} collapsable={false} style={styles.fill}>
         <ServerCardList
           list={list}
           ListHeaderComponent={
             <View style={styles.header}>
+              <View style={styles.line}>
+                <View style={styles.fill}>{chips}</View>
+                <RefreshButton list={list} />
+              </View>
               {header}
-              <ListStatus list={items ? { ...list, error: null } : list} />
+              {!items && <ListStatus list={list} />}
             </View>
           }
           {...rest}
         />
       </View>
-      {trouble && (
-        <View style={styles.trouble}>
-          <Notice tone="waiting" icon="wifi-off" text={trouble} />
-        </View>
-      )}
+      <View style={styles.beneath}>
+        {shortcut}
+        {trouble && <Notice tone="waiting" icon="wifi-off" text={trouble} />}
+        <LastUpdated list={list} inBar />
+      </View>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: { flex: 1 },
-  header: { gap: 4 },
-  trouble: { paddingHorizontal: sizes.edge, paddingVertical: 4 },
+  fill: { flex: 1 },
+  header: { gap: 8, paddingBottom: 12 },
+  line: { flexDirection: 'row', alignItems: 'flex-start' },
+  beneath: { paddingHorizontal: sizes.edge, gap: 4 },
 });

@@ -1,58 +1,77 @@
 import type { StaffMessage } from '@care/contract';
-import { useMemo, useState } from 'react';
-import type { ServerList } from '../../../queries/messages';
-import {
-  holdList,
-  mergeList,
-  withLatest,
-  without,
-  withRead,
-  type SteadyList,
-  type SteadyMessage,
-  type Newcomers,
-} from './steady-list';
-import { useUserId } from '../../../stores/signed-in';
+import { useCallback, useLayoutEffect, useState } from 'react';
+import { restartTapGuards } from '../../../hooks/tap-guard/tap-guard';
+import { useKnownMessages } from '../../../queries/known-messages';
+import type { MessageList, ServerList } from '../../../queries/messages';
+import { withNewcomers, type TimeOf } from './steady-list';
 
-export interface SteadyListActions {
-  /** Takes in a newer state of a message. */
-  update(message: StaffMessage): void;
-  /** The same, and shows a colleague's edit of it. */
-  showChanges(message: StaffMessage): void;
-  drop(id: string): void;
-  /** Holds what is shown even if that is still the device's old copy. */
-  holdNow(): void;
+export interface SteadyMessage {
+  id: string;
+  /** As it was first shown, or last given to `markRead`. */
+  read: StaffMessage;
+  latest: StaffMessage;
+  /** The server's list still has it. */
+  isListed: boolean;
 }
 
-/** A list whose cards keep their places, whatever later replies say, until the user refreshes or leaves it. */
+export interface SteadyList extends ServerList<SteadyMessage> {
+  /** Makes the list steady even if it is still the cached one. */
+  keepStill(): void;
+  /** Notes that the reader has been shown this version. */
+  markRead(message: StaffMessage): void;
+  /** Puts the cards in the server's order again. */
+  reorder(): void;
+}
+
+/** From the server's first reply, the cards keep their places until the user refreshes the list or leaves it. */
 export function useSteadyList(
-  list: ServerList<StaffMessage>,
-  newcomers: Newcomers,
-): [ServerList<SteadyMessage>, SteadyListActions] {
-  const userId = useUserId();
-  const { items, busy } = list;
-  const [held, setHeld] = useState<SteadyList>(() => holdList(items, busy));
+  settingId: string,
+  list: MessageList,
+  timeOf?: TimeOf,
+): SteadyList {
+  const { name, items: listed, isCached } = list;
+  const known = useKnownMessages(settingId);
+  const [steady, setSteady] = useState<{
+    name: string;
+    shown: StaffMessage[];
+  }>();
 
-  // Until its first request has ended, the list is the device's old copy, which is not worth holding.
-  if (held.isOpening && (held.source !== items || !busy))
-    setHeld(holdList(items, busy));
-  else if (items && held.source !== items)
-    setHeld(mergeList(held, items, newcomers, userId));
+  const before = steady?.name === name ? steady.shown : undefined;
+  const shown =
+    before && listed ? withNewcomers(before, listed, timeOf) : listed;
+  const keepStill = () => setSteady(shown && { name, shown });
+  if (shown !== before && (before || !isCached)) keepStill();
 
-  const actions = useMemo<SteadyListActions>(
-    () => ({
-      update: message => setHeld(old => withLatest(old, message, userId)),
-      showChanges: message => setHeld(old => withRead(old, message, userId)),
-      drop: id => setHeld(old => without(old, id)),
-      holdNow: () =>
-        setHeld(old => (old.isOpening ? { ...old, isOpening: false } : old)),
-    }),
-    [userId],
+  // Another card may now lie under the finger.
+  const firstId = shown?.[0]?.id;
+  useLayoutEffect(restartTapGuards, [firstId]);
+
+  const markRead = useCallback(
+    (message: StaffMessage) =>
+      setSteady(
+        old =>
+          old && {
+            ...old,
+            shown: old.shown.map(one =>
+              one.id === message.id ? message : one,
+            ),
+          },
+      ),
+    [],
   );
 
-  async function reload() {
-    await list.reload();
-    setHeld(old => ({ ...old, isOpening: true }));
+  function reorder() {
+    setSteady(undefined);
+    restartTapGuards();
   }
 
-  return [{ ...list, items: items && held.messages, reload }, actions];
+  const listedIds = new Set(listed?.map(({ id }) => id));
+  const items = shown?.map(read => {
+    const { id, version } = read;
+    const stored = known?.byId[id];
+    const latest = stored && stored.version >= version ? stored : read;
+    return { id, read, latest, isListed: listedIds.has(id) };
+  });
+  const reload = () => list.reload().then(reorder);
+  return { ...list, items, reload, keepStill, markRead, reorder };
 }

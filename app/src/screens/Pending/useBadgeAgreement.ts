@@ -1,18 +1,22 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { useReviewCount } from '../../../hooks/useCounts';
-import { accountKeys } from '../../../queries/account';
-import { messageKeys, type ServerList } from '../../../queries/messages';
+import { accountKeys } from '../../queries/account';
+import { messageKeys } from '../../queries/messages';
 
-/** The badge and the queue come in separate replies. When they disagree, one is out of date, so both are read again. */
+interface Counts {
+  badge: number;
+  /** How many of the messages that the badge counts are in the list, once that has loaded. */
+  loaded: number | undefined;
+  /** Further pages may have more of them. */
+  hasMore?: boolean;
+}
+
+/** A tab's badge and its list come in separate replies. When they disagree, one is out of date, so both are read again. */
 export function useBadgeAgreement(
   settingId: string,
-  { items, hasMore }: ServerList<unknown>,
+  { badge, loaded, hasMore }: Counts,
 ): void {
   const client = useQueryClient();
-  const badge = useReviewCount(settingId);
-  const loaded = items?.length;
-
   useEffect(() => {
     if (loaded === undefined || (hasMore ? badge > loaded : badge === loaded))
       return;
