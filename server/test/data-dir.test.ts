@@ -13,6 +13,7 @@ import { openDatabase } from '../src/database/open-database';
 import { newOperator, signInWith } from './admin/operator';
 import { ADMIN, operatorOfMaple } from './admin/records';
 import { photoForm } from './support/caller';
+import { serveInProcess } from './support/in-process-server';
 import { plainJpeg } from './support/pictures';
 import { ServerProcess } from './support/server-process';
 import { refused } from './support/suite';
@@ -25,7 +26,11 @@ const open = async (storage: TestStorage) =>
 
 async function mapleWithPhoto() {
   const operator = await operatorOfMaple();
-  const ada = await signInWith(await operator.serve(), ADMIN.email, 'maple');
+  const ada = await signInWith(
+    await serveInProcess(operator.storage),
+    ADMIN.email,
+    'maple',
+  );
   await ada.send({ media: [await ada.upload()] });
   const { photos } = dataPaths(operator.storage.dataDir);
   const volume = join(operator.folder, 'volume');

@@ -93,7 +93,7 @@ async function trickle(
 const slowAndStalled = (url: string) =>
   Promise.all([trickle(url, PIECES), trickle(url, 5)]);
 
-test('the server limits silence and never a whole request', async () => {
+test('the server, and nginx too, limits silence and never a whole request', async () => {
   const { timeout, requestTimeout, headersTimeout } = httpServer();
   expect([timeout, requestTimeout, headersTimeout]).toEqual([
     120 * SECOND,
@@ -101,13 +101,11 @@ test('the server limits silence and never a whole request', async () => {
     60 * SECOND,
   ]);
   httpServer().timeout = STALL_SECONDS * SECOND;
-  const outcomes = await slowAndStalled(home.standIn.url);
+  const outcomes = await Promise.all(
+    [home.standIn.url, proxyUrl].map(slowAndStalled),
+  );
   httpServer().timeout = timeout;
-  expect(outcomes).toEqual([201, 'cut off']);
-});
-
-test('so does nginx', async () => {
-  expect(await slowAndStalled(proxyUrl)).toEqual([201, 'cut off']);
+  expect(outcomes).toEqual(Array(2).fill([201, 'cut off']));
 });
 
 test('nginx passes on the largest photo, our header and our refusals', async () => {

@@ -23,7 +23,7 @@ export async function fillEmptyFolder<Result>(
   try {
     return await fill();
   } catch (error) {
-    // Another command came first, and what is there is its own.
+    // Another command began to fill the folder first, so the files are not ours to remove.
     if ((error as NodeJS.ErrnoException).code === 'EEXIST') throw error;
     const ours = created
       ? [folder]

@@ -22,7 +22,7 @@ export function withSqlite<Result>(
   }
 }
 
-/** SQLite waits for readers and writers here, but not for a checkpoint of the server's own. */
+/** False if the server is running a checkpoint just now, which SQLite does not wait for. */
 const isLogEmptied = (file: string): boolean =>
   withSqlite(
     file,

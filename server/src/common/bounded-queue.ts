@@ -6,7 +6,7 @@ interface QueueSize {
   waiting: number;
 }
 
-/** Runs few costly jobs at once, and refuses more when the line is long. */
+/** Limits how many costly jobs run at once, and refuses new ones while too many are waiting. */
 export function boundedQueue({ running, waiting }: QueueSize) {
   const limit = pLimit(running);
   return async <Result>(job: () => Promise<Result>): Promise<Result> => {

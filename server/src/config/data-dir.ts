@@ -16,10 +16,10 @@ export function dataPaths(dataDir: string) {
     /** The database while a backup or a restore is still being written. */
     unfinishedCopy: `${sqliteFile}.unfinished`,
     photos,
-    /** Files still being written. It is inside `photos` to be on the same volume; a backup needs none of it. */
+    /** Files still being written. It is inside `photos`, so that they are on the same volume. A backup needs none of them. */
     incoming: join(photos, 'incoming'),
     mail: join(dataDir, 'mail'),
-    /** An empty file that says which database the photos belong to. It is inside `photos` to be absent when their volume is. */
+    /** An empty file that says which database the photos belong to. It is inside `photos`, so that it is missing whenever their volume is. */
     marker: (installationId: string) =>
       join(photos, MARKER_PREFIX + installationId),
     photo: (path: string, size: PhotoSize) =>

@@ -1,6 +1,6 @@
 import { statfs } from 'node:fs/promises';
 
-/** Photos stop here, so that sign-ins, texts and removals still find room. */
+/** With less free space than this, photos are refused, so that sign-ins, texts and removals still find room. */
 export const RESERVED_BYTES = 200 * 1024 * 1024;
 
 export async function freeBytesAt(folder: string): Promise<number> {

@@ -1,11 +1,11 @@
-// What can be told about DATA_DIR without the database.
+// The checks of DATA_DIR that need no database.
 import { accessSync, constants, existsSync, statSync } from 'node:fs';
 import { dataPaths, markersIn, photoFoldersIn } from './data-dir';
 import { SetupError } from './setup-error';
 
 const ROOT = 0;
 
-/** The folder itself is left out once it holds data: a volume's top folder often belongs to root and is shared by a group. */
+/** DATA_DIR itself counts only when root would be the first to write there. A volume's top folder often belongs to root, and that is no fault. */
 function pathsThatMustBeOwn(dataDir: string, user: number): string[] {
   const { sqliteFile, incoming, mail } = dataPaths(dataDir);
   const stored = [
@@ -18,7 +18,7 @@ function pathsThatMustBeOwn(dataDir: string, user: number): string[] {
   return stored.length === 0 && user === ROOT ? [dataDir] : stored;
 }
 
-/** What one user writes there, no other can read. Windows has no user ids. */
+/** Files there are readable by their owner only, so all must have the same owner. Windows has no user ids. */
 function requireOwnFiles(dataDir: string): void {
   const user = process.getuid?.();
   if (user === undefined) return;

@@ -50,7 +50,7 @@ export function refusePhotosWithoutSqliteFile(dataDir: string): void {
     );
 }
 
-/** A new database, and one from release 1.0.0, has no marker anywhere. What the two hold must then agree. */
+/** A new database has no marker yet, nor has one from release 1.0.0. The folder's photos must then be the ones that the database lists. */
 async function requireMatchingContents(
   tx: Queries,
   engineName: Engine['name'],

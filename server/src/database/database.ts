@@ -1,7 +1,7 @@
 import type { Engine, Locks, Queries, Work } from './engine';
 import { PreparedQuery, type QueryTemplate } from './prepared-query';
 
-/** The operator's commands hold it alone. Writes to messages share it, so that neither runs during the other. */
+/** A command takes this lock exclusively, and writes to messages share it. So no message is written while a command runs. */
 export const OPERATOR_LOCK = 'operator';
 
 export class Database {
@@ -23,7 +23,7 @@ export class Database {
 
   /**
    * One transaction, on disk when it resolves. It first waits for its locks, which hold across processes.
-   * Without locks it stops no race: use a conditional statement then.
+   * Without locks, other writes may run at the same time: put the condition into the statement that makes the change.
    */
   write<Result>(work: Work<Result>, locks?: Locks): Promise<Result> {
     return this.engine.transact(work, locks, this.checkUsable);
@@ -34,7 +34,7 @@ export class Database {
     await this.checkUsable?.(this.read);
   }
 
-  /** For busy queries. Each template, a module-level constant, is built, compiled and planned once. */
+  /** For frequent queries. The template must be a module-level constant, so that its SQL is built and planned only once. */
   async runPrepared<Args extends object, Row>(
     template: QueryTemplate<Args, Row>,
     args: NoInfer<Args>,

@@ -18,7 +18,7 @@ export interface Engine {
   readonly queries: Queries;
   /** The column type of text that is compared and sorted byte by byte. */
   readonly keyType: RawBuilder<unknown>;
-  /** An expression whose value is another in a restored copy of this database. */
+  /** An SQL expression that has a different value in a restored copy of this database. */
   readonly copyId: RawBuilder<string | null>;
   /** `check` runs once the locks are held, and throws to prevent the work. */
   transact<Result>(

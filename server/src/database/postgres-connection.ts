@@ -2,7 +2,7 @@ import { setImmediate } from 'node:timers';
 import { DatabaseError, type Pool, type PoolClient } from 'pg';
 import { ApiError } from '../common/api-error';
 
-/** SQLSTATEs that pass by themselves: connection, deadlock, resources other than disk, shutdown, a read-only standby, a time limit. */
+/** The SQLSTATEs of temporary trouble: a lost connection, a deadlock, too little memory or too many connections, a shutdown, a read-only standby, a time limit. */
 const PASSING_TROUBLE = /^(08|40|53[2-4]|57|25006|25P03|55P03)/;
 
 /** An error without an SQLSTATE comes from the connection. */
@@ -32,7 +32,7 @@ export class PostgresConnection {
   }
 
   async run(statement: Statement): Promise<unknown> {
-    // A rollback would wait for the silent connection again. Dropping the connection rolls back too.
+    // After a failure nothing more is sent, not even a rollback, which could hang as well. `release` drops the connection, and that rolls back.
     if (this.failure) throw this.failure;
     this.gatherWrites();
     try {
@@ -48,7 +48,7 @@ export class PostgresConnection {
     this.client.release(this.failure ?? discard);
   }
 
-  /** The statements of one turn of the event loop leave in one write to the socket, which costs more than all else in a query. */
+  /** Sends all statements of one turn of the event loop in a single write to the socket. That write is the most costly part of a query. */
   private gatherWrites(): void {
     if (this.isGathering) return;
     const { stream } = this.client.connection;

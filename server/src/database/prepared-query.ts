@@ -1,7 +1,7 @@
 import type { Compilable, CompiledQuery } from 'kysely';
 import type { Queries } from './engine';
 
-/** Gets placeholders for `args`: it may hand them to the query as values, but not compute or branch with them. */
+/** Builds a query. It is called with placeholders in place of real `args`, so it may only pass them on as values, never compute or branch with them. */
 export type QueryTemplate<Args, Row> = (
   db: Queries,
   args: Args,
@@ -46,7 +46,7 @@ export class PreparedQuery<Args extends object, Row> {
     return { sql, query, queryId, parameters };
   }
 
-  /** A placeholder is never null or empty. So each mix of such arguments is tried once on the template itself. */
+  /** Catches a template that branches on a null or empty argument, which placeholders cannot show. Each new combination is built once with its real values, and must give the same SQL. */
   private checkCase(args: Args): void {
     let key = '';
     for (const name of this.argNames)

@@ -2,7 +2,7 @@ import { setImmediate } from 'node:timers';
 import type { Pool } from 'pg';
 import { PostgresConnection, type Statement } from './postgres-connection';
 
-/** More would leave PostgreSQL's other processes idle, and keep the last read waiting. */
+/** One PostgreSQL process runs these reads in turn, so with more of them the last would wait too long. */
 const MOST_ON_ONE_CONNECTION = 16;
 
 interface WaitingRead {

@@ -13,7 +13,7 @@ import type { Tables } from './tables';
 
 export const IN_MEMORY = ':memory:';
 
-/** When two processes switch a new file at once, SQLite fails one of them without waiting. */
+/** When two processes switch a new file to WAL mode at once, SQLite fails one of them without waiting. */
 function enterWalMode(handle: SqliteHandle, triesLeft = 5): void {
   try {
     handle.pragma('journal_mode = WAL');
@@ -44,7 +44,7 @@ export class SqliteEngine implements Engine {
     enterWalMode(handle);
     handle.pragma('synchronous = FULL');
     handle.pragma('foreign_keys = ON');
-    // Gives back the space that a long import makes the log take.
+    // Shrinks the write-ahead log again after a long import.
     handle.pragma(`journal_size_limit = ${64 * 1024 * 1024}`);
 
     this.handle = handle;
@@ -63,7 +63,7 @@ export class SqliteEngine implements Engine {
     );
   }
 
-  /** SQLite has one write lock, which stands for every named one. */
+  /** SQLite has one write lock, so the named locks are not needed. */
   transact<Result>(
     work: Work<Result>,
     _locks?: Locks,

@@ -27,7 +27,7 @@ export class HealthService {
     );
   }
 
-  /** Low space is no error: a load balancer would take away servers that still do everything but uploads. */
+  /** Low space still answers 200. Otherwise a load balancer would drop a server that can do everything but uploads. */
   async check(): Promise<LivenessDto> {
     try {
       await this.database.requireUsable();

@@ -7,7 +7,7 @@ import { getMetadataStorage, type ValidationError } from 'class-validator';
 import { invalidField, ApiError } from '../common/api-error';
 import { isStorableText } from '../common/storable-text';
 
-/** Far more than any valid field holds, and few enough for libraries that recurse. */
+/** Far more than any valid field holds, and too few to overflow the stack of a library that recurses. */
 const MOST_VALUES_IN_A_FIELD = 500;
 
 function holdsTooMuch(field: unknown): boolean {

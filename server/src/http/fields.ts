@@ -12,7 +12,7 @@ export interface FieldOptions {
   description?: string;
 }
 
-/** Holds the value to `isValid`. `expected` goes on from the field's name: "must be a UUID". */
+/** Checks the value with `isValid`. In the error, `expected` follows the field's name, as in "id must be a UUID". */
 export const Rule = (
   expected: string,
   isValid: (value: unknown) => boolean,

@@ -2,7 +2,7 @@ import { LIMITS } from '@care/contract';
 import { json, type RequestHandler } from 'express';
 import { invalidField, ApiError } from '../common/api-error';
 
-// Whatever its Content-Type: an ignored body would approve a message without the version that it names.
+// A body is parsed whatever its Content-Type. If it were ignored, an approval would lose the version that it names.
 const parse = json({ limit: LIMITS.jsonBytes, type: () => true });
 
 const tooLarge = () =>
@@ -19,7 +19,7 @@ const asApiError = (error: unknown): ApiError =>
 export const jsonBody: RequestHandler = (request, response, next) => {
   const { 'content-type': type, 'content-length': length } = request.headers;
   if (type?.toLowerCase().startsWith('multipart/')) return next();
-  // The parser would answer only once it had read and dropped all of it.
+  // Refuse a body that is too large at once. The parser would first read all of it.
   if (Number(length) > LIMITS.jsonBytes) return next(tooLarge());
   parse(request, response, (error?: unknown) =>
     next(error ? asApiError(error) : undefined),

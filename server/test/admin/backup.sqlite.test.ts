@@ -15,6 +15,7 @@ import { restore } from '../../src/admin/commands/backup';
 import { dataPaths } from '../../src/config/data-dir';
 import { PhotoFiles } from '../../src/media/photo-files';
 import { photoForm } from '../support/caller';
+import { serveInProcess } from '../support/in-process-server';
 import { plainJpeg } from '../support/pictures';
 import { ServerProcess } from '../support/server-process';
 import { refused } from '../support/suite';
@@ -23,7 +24,7 @@ import { built, newOperator, outcomeOf, signInWith } from './operator';
 import { ADMIN, operatorOfMaple } from './records';
 
 const serveFor = async operator =>
-  signInWith(await operator.serve(), ADMIN.email, 'maple');
+  signInWith(await serveInProcess(operator.storage), ADMIN.email, 'maple');
 
 async function mapleWithPhoto() {
   const operator = await operatorOfMaple();
@@ -47,7 +48,10 @@ test('a backup taken during writes restores to a server on which every message h
     while (writing) await post();
   });
   const beforeBackup = [...acknowledged];
-  await operator.run('backup backup').finally(() => (writing = false));
+  const backingUp = operator.attemptAsProcess('backup backup');
+  expect(await backingUp.finally(() => (writing = false))).toMatchObject({
+    status: 0,
+  });
   await Promise.all(writers);
   expect(acknowledged.length).toBeGreaterThan(beforeBackup.length);
 

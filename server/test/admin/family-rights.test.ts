@@ -11,6 +11,7 @@ import { join } from 'node:path';
 import { PhotoFiles } from '../../src/media/photo-files';
 import { bodyOf } from '../support/caller';
 import { PASSWORD } from '../support/fixtures';
+import { serveInProcess } from '../support/in-process-server';
 import { plainJpeg } from '../support/pictures';
 import { idsOf, refused } from '../support/suite';
 import { photoFilesIn, runOnPostgres } from '../support/test-storage';
@@ -39,7 +40,8 @@ const BERT = {
 };
 const TO_ANNA = { familyId: ANNA.familyId };
 
-async function maple() {
+/** An erasure must also reach what another process has open, so some tests ask for one. */
+async function maple({ ownProcess = false } = {}) {
   const operator = await operatorOfMaple();
   await operator.import({
     users: [
@@ -52,7 +54,9 @@ async function maple() {
     residents: [BERT],
     families: [{ id: BERT.familyId, residentId: BERT.id, memberNames: [] }],
   });
-  const url = await operator.serve();
+  const url = await (ownProcess
+    ? operator.serve()
+    : serveInProcess(operator.storage));
   const [ada, rita] = await Promise.all(
     [ADMIN, RITA].map(({ email }) => signInWith(url, email, 'maple')),
   );
@@ -158,7 +162,7 @@ describe('resident export', () => {
 
 describe('messages erase', () => {
   test('takes the text, every earlier text and the photos that nothing else shows, while the server runs', async () => {
-    const { operator, ada, rita } = await maple();
+    const { operator, ada, rita } = await maple({ ownProcess: true });
     const [inRejected, dropped, shown, shared] = [
       await rita.upload(),
       await rita.upload(),
@@ -285,7 +289,7 @@ describe('messages erase', () => {
 
 describe('resident erase', () => {
   test('takes the resident, their family and its messages for good, and leaves the rest', async () => {
-    const { operator, url, ada, rita } = await maple();
+    const { operator, url, ada, rita } = await maple({ ownProcess: true });
     const secrets = [
       'Anna',
       'Müller',

@@ -1,4 +1,5 @@
-import { join } from 'node:path';
+import { writeFileSync } from 'node:fs';
+import { delimiter, join } from 'node:path';
 import { newOperator, outcomeOf, ROOT } from './operator';
 
 async function helpOnNode(version: string) {
@@ -7,15 +8,16 @@ async function helpOnNode(version: string) {
     'pretend.js',
     `Object.defineProperty(process.versions, 'node', { value: '${version}' });`,
   );
+  // Another Node may need other packages, which this test must not install.
+  writeFileSync(join(operator.folder, 'npm'), '#!/bin/sh\n', { mode: 0o755 });
+  const PATH = [operator.folder, operator.env.PATH].join(delimiter);
   const bootstrap = join(ROOT, 'scripts', 'bootstrap.js');
   return outcomeOf(
-    operator.start(process.execPath, [
-      '-r',
-      './pretend.js',
-      bootstrap,
-      'admin',
-      '--help',
-    ]),
+    operator.start(
+      process.execPath,
+      ['-r', './pretend.js', bootstrap, 'admin', '--help'],
+      { env: { ...operator.env, PATH } },
+    ),
   );
 }
 

@@ -6,8 +6,9 @@ import { dataPaths } from '../../src/config/data-dir';
 import { PhotoFiles } from '../../src/media/photo-files';
 import { bodyOf, HttpCaller } from '../support/caller';
 import { PASSWORD } from '../support/fixtures';
+import { serveInProcess, stopServers } from '../support/in-process-server';
 import { postgresPrograms } from '../support/postgres-cluster';
-import { killServerProcesses, ServerProcess } from '../support/server-process';
+import { ServerProcess } from '../support/server-process';
 import { filesIn, refused } from '../support/suite';
 import { runOnPostgres } from '../support/test-storage';
 import { eventually } from '../support/waiting';
@@ -100,7 +101,11 @@ async function runningMaple() {
     families: [ANNAS_FAMILY],
   });
   const key = await before.run('feed-key create --setting maple');
-  const earlier = await signInWith(await before.serve(), ADMIN.email, 'maple');
+  const earlier = await signInWith(
+    await serveInProcess(before.storage),
+    ADMIN.email,
+    'maple',
+  );
   return { before, key, earlier };
 }
 
@@ -208,10 +213,10 @@ test.each(Object.entries(WAYS_BACK))(
     bodyOf(
       await familyAt(earlier.url, key, ANNA.familyCode).get('/family/wall'),
     );
-    await killServerProcesses('SIGTERM');
+    await stopServers();
 
     const after = await wayBack(before);
-    const url = await after.serve();
+    const url = await serveInProcess(after.storage);
     const family = familyAt(url, key, ANNA.familyCode);
     expect(await family.get('/family/wall')).toMatchObject(
       refused('unavailable'),

@@ -7,6 +7,7 @@ import { MINUTE, timestamp } from '../../src/common/time';
 import { dataPaths } from '../../src/config/data-dir';
 import { openDatabase } from '../../src/database/open-database';
 import { PASSWORD } from '../support/fixtures';
+import { serveInProcess } from '../support/in-process-server';
 import { photoFilesIn, runOnPostgres } from '../support/test-storage';
 import { familyAt, newOperator, signInWith, type Operator } from './operator';
 
@@ -40,7 +41,7 @@ async function query({ storage }: Operator, text: string) {
 }
 
 async function expectWhole(operator: Operator, sample: string) {
-  const url = await operator.serve();
+  const url = await serveInProcess(operator.storage);
   const [ada, rita] = await Promise.all(
     ['ada@example.org', 'rita@example.org'].map(async email => {
       await operator.run(`user set --email ${email} --new-password`, PASSWORD);
@@ -163,7 +164,7 @@ test.each(['resident erase --id anna', 'messages erase ID'])(
       `update photos set "touchedAt" = '${timestamp(-MINUTE)}'`,
     ])
       await query(operator, edit);
-    const url = await operator.serve();
+    const url = await serveInProcess(operator.storage);
     await operator.run(
       'user set --email ada@example.org --new-password',
       PASSWORD,

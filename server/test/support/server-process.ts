@@ -67,10 +67,8 @@ export class ServerProcess {
   }
 }
 
-export async function killServerProcesses(
-  signal: 'SIGTERM' | 'SIGKILL' = 'SIGKILL',
-): Promise<void> {
-  await Promise.all([...running].map(server => server.end(signal)));
+export async function killServerProcesses(): Promise<void> {
+  await Promise.all([...running].map(server => server.end('SIGKILL')));
 }
 
 export async function addFixtures(storage: TestStorage): Promise<void> {

@@ -7,7 +7,7 @@ import { describeMissing, missingPhotos } from '../stored-photos';
 import { print } from '../terminal';
 import { WHAT_TO_REPEAT } from './backup';
 
-/** For a folder that is refused although it is the right one, as after the loss of a photo volume. */
+/** For a folder that the server will not use although it is the right one, as after the loss of a photo volume. */
 export async function adoptDataDir({ yes }: { yes?: true }): Promise<void> {
   await withInstallation(
     async ({ database, dataDir }) => {

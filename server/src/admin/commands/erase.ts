@@ -90,7 +90,7 @@ function erase(
       if (planned.resident) await eraseResidentRows(tx, planned.resident.id);
       return planned;
     });
-    // Reported even if the files fail, because a repeat no longer knows which photos stay.
+    // Report even if deleting the files fails: a second run could no longer tell which photos stay.
     await eraseFromDisk(installation).finally(() => report(erasure, true));
   });
 }

@@ -14,7 +14,7 @@ import { counted, print } from '../terminal';
 
 const PHOTO_FOLDER = 'photos';
 
-/** Those of the resident's present family only: the page is for the people who can read that wall. */
+/** Only messages to the resident's present family, because the page is for the people who can read that wall. */
 async function publishedPosts(db: Queries, familyId: string | null) {
   const rows = await db
     .selectFrom('messages')

@@ -69,7 +69,7 @@ async function laterCorrections(db: Queries, ids: string[]): Promise<string[]> {
   return [...new Set(remaining)];
 }
 
-/** Those that they show, and those that an edit took out. */
+/** The photos that the messages show, and those that an edit took out of them. */
 async function photosOf(db: Queries, messageIds: string[]): Promise<string[]> {
   const rows = await selectByKeys(messageIds, ids =>
     db
@@ -188,7 +188,7 @@ export const planForMessage = async (
   corrections: await laterCorrections(db, [id]),
 });
 
-/** Nothing records whose they were, and nothing can show them again, so any of them may be this resident's. */
+/** Nothing records whose profile a replaced photo was on, so any of them may be this resident's. None can be shown again. */
 async function replacedProfilePhotos(
   db: Queries,
   settingId: string,

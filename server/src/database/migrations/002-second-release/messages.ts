@@ -17,7 +17,7 @@ export const messages: MigrationPart = key => [
   sql`alter table messages add column "statusVersion" integer not null default 1`,
   sql`alter table messages add column "idOnly" integer not null default 0`,
   sql`drop index "unseenRejections"`,
-  // Removals from before the upgrade are no news to their authors.
+  // Removals from before the upgrade are not shown to their authors as new.
   sql`update messages set
     "editedByName" = ${lastEvent('actorName', 'edits')},
     "handledByName" = ${lastEvent('actorName', 'verdicts')},
