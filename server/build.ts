@@ -8,7 +8,6 @@ import { dependencies, optionalDependencies } from './package.json';
 const PROGRAMS = {
   main: 'src/main.ts',
   admin: 'src/admin/main.ts',
-  'xlsx-worker': 'src/admin/sheets/xlsx-worker.ts',
   demo: 'src/demo/main.ts',
 };
 

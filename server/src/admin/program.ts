@@ -1,5 +1,5 @@
 // The commands and their flags. Each action loads its own module, so that a command waits only for the libraries it uses.
-import { ROLES } from '@care/contract';
+import { LIMITS, ROLES } from '@care/contract';
 import { normalizeEncoding } from '@exodus/bytes/encoding.js';
 import { Command, InvalidArgumentError, Option } from 'commander';
 import { version } from '../../package.json';
@@ -18,10 +18,13 @@ const EMAIL = [
   'the address the user signs in with',
 ] as const;
 
-const DRY_RUN = [
-  '--dry-run',
-  'list what would change, and change nothing',
-] as const;
+const withImportFlags = (command: Command): Command =>
+  command
+    .option('--dry-run', 'list what would change, and change nothing')
+    .option(
+      '--widen',
+      'also reactivate people, raise roles, widen consent and show hidden codes; for a file that you have checked',
+    );
 
 const withPhoto = (command: Command): Command =>
   command
@@ -36,18 +39,19 @@ function knownEncoding(label: string): string {
   );
 }
 
-function wholeHours(text: string): number {
-  if (/^\d{1,4}$/.test(text)) return Number(text);
-  throw new InvalidArgumentError('Use a whole number from 0 to 9999.');
-}
+const wholeNumber = (least: number, most: number) => (text: string) => {
+  const number = Number(text);
+  if (/^\d+$/.test(text) && number >= least && number <= most) return number;
+  throw new InvalidArgumentError(
+    `Use a whole number from ${least} to ${most}.`,
+  );
+};
 
 const sheetImport = (group: Command, people: string): Command =>
-  group
-    .command('import')
+  withImportFlags(group.command('import'))
     .description(`add and update ${people} from a spreadsheet, all or nothing`)
     .argument('<file>', '.xlsx or CSV; see docs/spreadsheets.md', typedPath)
     .requiredOption(...SETTING)
-    .option(...DRY_RUN)
     .addOption(
       choice(
         '--date-order <order>',
@@ -60,7 +64,15 @@ const sheetImport = (group: Command, people: string): Command =>
       'for a CSV file that is not Unicode, such as windows-1252',
       knownEncoding,
     )
-    .option('--sheet <name>', 'for a workbook with several lists');
+    .option(
+      '--sheet <name>',
+      'for a workbook with several lists, or a hidden one',
+    )
+    .option(
+      '--skip-column <heading>',
+      'leave out a column that stops the import; may be repeated',
+      (heading, earlier: string[] = []) => [...earlier, heading],
+    );
 
 function defineSetting(program: Command): void {
   const actions = () => import('./commands/setting');
@@ -85,7 +97,12 @@ function defineSetting(program: Command): void {
       .option(
         '--remind-after <hours>',
         'e-mail the administrators when a message has awaited review this long; 4 at first, 0 for never',
-        wholeHours,
+        wholeNumber(0, 9999),
+      )
+      .option(
+        '--lock-after <minutes>',
+        'lock the app when a phone has not been touched this long; 5 at first',
+        wholeNumber(LIMITS.lockAfterMinutesMin, LIMITS.lockAfterMinutesMax),
       )
       .addOption(
         choice(
@@ -195,7 +212,17 @@ function defineResident(program: Command): void {
     .description('list residents with their ids and family codes')
     .requiredOption(...SETTING)
     .option('--json', 'print an array of Residents')
-    .action(async flags => (await actions()).listResidents(flags));
+    .addOption(
+      new Option(
+        '--consent-sheet <file.xlsx>',
+        "save a workbook in which to review everyone's photo consent",
+      )
+        .argParser(typedPath)
+        .conflicts('json'),
+    )
+    .action(async flags =>
+      (await import('./commands/list-residents')).listResidents(flags),
+    );
 }
 
 function defineFeedKey(program: Command): void {
@@ -225,11 +252,9 @@ function defineData(program: Command): void {
     )
     .argument('<id>', "the message's id")
     .action(async id => (await import('./commands/history')).printHistory(id));
-  program
-    .command('import')
+  withImportFlags(program.command('import'))
     .description("load or update the platform's records, all or nothing")
     .argument('<file.json>', 'see docs/command-line.md', typedPath)
-    .option(...DRY_RUN)
     .action(async (file, flags) =>
       (await import('./commands/import-records')).importRecords(file, flags),
     );

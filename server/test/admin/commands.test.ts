@@ -109,14 +109,20 @@ test('a resident may have one name, and the time when they were added never move
   expect(await stored()).toMatchObject({ lastName: '', addedAt });
 });
 
-test('the time before a reminder outlasts other changes and imports', async () => {
+test('the times before a reminder and a lock outlast other changes and imports', async () => {
   const operator = await operatorOfMaple();
   await operator.run('setting set --id maple --remind-after 0');
+  await operator.run('setting set --id maple --lock-after 60');
   await operator.import({ settings: [{ id: 'maple', name: 'Maple' }] });
   const { careSettings } = await operator.stored();
   expect(
-    Object.fromEntries(careSettings.map(row => [row.id, row.remindAfterHours])),
-  ).toEqual({ maple: 0, willow: 4 });
+    Object.fromEntries(
+      careSettings.map(row => [
+        row.id,
+        [row.remindAfterHours, row.lockAfterMinutes],
+      ]),
+    ),
+  ).toEqual({ maple: [0, 60], willow: [4, 5] });
 });
 
 test('resident add warns of a namesake', async () => {
@@ -266,6 +272,8 @@ test('a failure names its cause and changes nothing', async () => {
       /cannot be used with/,
     ],
     ['setting set --id maple --remind-after 1.5', /a whole number/],
+    ['setting set --id maple --lock-after 0', /from 1 to 60/],
+    ['setting set --id maple --lock-after 61', /from 1 to 60/],
     ['resident set --id bert --room 3', /no resident "bert"/],
     [
       'resident set --id anna --room 3 --photo notes.jpg',

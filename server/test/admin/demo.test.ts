@@ -67,6 +67,7 @@ test('the demo shows how residents are looked up, who has had no news, and what 
     new Set(['Ground floor', 'First floor', null]),
   );
   expect(valuesOf('photoConsent')).toEqual(new Set(PHOTO_CONSENTS));
+  expect(valuesOf('photoConsentRecorded')).toEqual(new Set([true, false]));
   expect(valuesOf('photoUrl')).toContain(null);
   expect(withoutNews).toHaveLength(5);
   expect(withoutNews.filter(resident => resident.awaitsReview)).toHaveLength(1);

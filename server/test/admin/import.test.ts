@@ -66,12 +66,14 @@ test('a dry run lists the same changes and stores none, and no code or password 
   expect(real.trim().split('\n')).toEqual([
     'Change  the setting maple: name "Maple Example House" → "Maple Court"',
     'Change  the user Ada Example (id ada): role in willow "none" → "regular"',
-    'Change  the resident Anna Müller (id anna): room "2" → "7", a new family code',
+    'Keep    the resident Anna Müller (id anna): the family code, which is not the one in residents[0]',
+    'Change  the resident Anna Müller (id anna): room "2" → "7"',
     'Change  the family family-anna: members "Paul Müller" → "Eva"',
-    'Change  the user Ada Example (id ada): a new password',
+    'Keep    the stored password of 1 user. To replace one, use "user set --new-password"',
     'Imported 1 setting, 1 user, 1 resident, 1 family, 1 message.',
+    'Photo consent is not recorded for 1 active resident of maple.',
   ]);
-  expect(await operator.run(`import ${file}`)).toMatch(/^Imported /);
+  expect(await operator.run(`import ${file}`)).not.toMatch(/^(Add|Change) /m);
 });
 
 test('what "residents list --json" prints can be imported, and changes nothing', async () => {
@@ -81,13 +83,23 @@ test('what "residents list --json" prints can be imported, and changes nothing',
   expect(await operator.stored()).toEqual(before);
 });
 
-test('the same password signs nobody out, and a new one does', async () => {
+test('a file gives a password only to a user who has none, and signs nobody out', async () => {
   const operator = await operatorOfMaple();
-  const ada = await signInWith(await operator.serve(), ADMIN.email, 'maple');
-  await operator.import({ users: [{ ...ADMIN, password: PASSWORD }] });
+  const url = await operator.serve();
+  const ada = await signInWith(url, ADMIN.email, 'maple');
+  const ben = { ...ADMIN, id: 'ben', email: 'ben@example.org' };
+  await operator.import({ users: [ben] });
+  const password = randomUUID();
+  await operator.import({
+    users: [ADMIN, ben].map(user => ({ ...user, password })),
+  });
   expect((await ada.get('/me')).status).toBe(200);
-  await operator.import({ users: [{ ...ADMIN, password: randomUUID() }] });
-  expect((await ada.get('/me')).status).toBe(401);
+  expect((await signInWith(url, ADMIN.email, 'maple', PASSWORD)).userId).toBe(
+    'ada',
+  );
+  expect((await signInWith(url, ben.email, 'maple', password)).userId).toBe(
+    'ben',
+  );
 });
 
 test('importing a deactivated resident again does not move the end of their feed', async () => {
@@ -141,6 +153,7 @@ const BERT = {
   ...ANNA,
   id: 'bert',
   firstName: 'Bert',
+  birthDate: '1936-07-02',
   familyCode: 'BERT2345',
   familyId: null,
 };

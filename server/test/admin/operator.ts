@@ -90,7 +90,7 @@ const TABLES = [
   'messages',
   'photos',
   'feedKeys',
-  'safeguards',
+  'marks',
 ] as const;
 
 export class Operator {
@@ -133,10 +133,11 @@ export class Operator {
 
   /** Runs a command in this process, after any that is still running. A string is split at its spaces. */
   attempt(command: string | string[], input?: string) {
-    const args = argumentsOf(command);
-    if (args.some(arg => /\.xlsx$/i.test(arg)))
-      return this.attemptAsProcess(args, input);
-    return runInProcess(args, { ...this.env, INIT_CWD: this.folder }, input);
+    return runInProcess(
+      argumentsOf(command),
+      { ...this.env, INIT_CWD: this.folder },
+      input,
+    );
   }
 
   /** Runs the built program, for a test of commands that overlap or of the process itself. */

@@ -2,7 +2,7 @@
 import { splitName } from '../../src/admin/sheets/whole-names';
 import { built, docBlocks, outcomeOf, type Operator } from './operator';
 import { operatorOfMaple } from './records';
-import { workbook } from './workbook';
+import { withPart, workbook } from './workbook';
 
 const command = (operator: Operator, content: string | Buffer, flags = '') =>
   `residents import ${operator.file(typeof content === 'string' ? 'roster.csv' : 'Roster.XLSX', content)} --setting willow ${flags}`.trim();
@@ -14,13 +14,15 @@ const listed = async (
 ) =>
   (await operator.run(command(operator, content, `--dry-run ${flags}`)))
     .split('\n')
-    .slice(0, -3);
+    .filter(line => /^(Add|Change|Keep|Skip|Note) /.test(line));
 
 test('one column for the name, with a vacant room and a total, as documented', async () => {
   const operator = await operatorOfMaple();
   const [roster] = docBlocks('spreadsheets.md', 'Residents', 'csv');
   const [printed] = docBlocks('spreadsheets.md', 'Residents', 'text');
-  expect(await operator.run(command(operator, roster))).toBe(printed);
+  expect(await operator.run(command(operator, roster))).toBe(
+    printed.replace('linden', 'willow'),
+  );
   expect(await operator.residents('willow')).toMatchObject([
     {
       firstName: 'Edith',
@@ -152,6 +154,40 @@ test('what could be misread stops the import', async () => {
     expect(await operator.refusal(command(operator, roster))).toMatch(cause);
 });
 
+test('a column that might hold a consent or a departure is read, or stops the import until it is skipped', async () => {
+  const operator = await operatorOfMaple();
+  const roster = (heading: string, cell: string) =>
+    `name,photo consent,${heading}\nIda Brandt,yes,${cell}\n`;
+  for (const [heading, cell, meaning] of [
+    ['Photos', 'no', 'photo consent'],
+    ['Fotos', 'nein', 'photo consent'],
+    ['Consent', 'no', 'photo consent'],
+    ['Einwilligung', 'nein', 'photo consent'],
+    ['Notes', 'Likes jazz. No photos!', 'photo consent'],
+    ['Situation', 'Deceased', 'status'],
+    ['Bemerkung', 'verstorben am 3.1.', 'status'],
+    ['Inactive', 'x', 'status'],
+    ['Leaver?', 'Y', 'date of leaving'],
+  ]) {
+    const content = roster(heading, cell);
+    expect(await operator.refusal(command(operator, content))).toContain(
+      `"${heading}" may hold the ${meaning}, as in Row 2`,
+    );
+    expect(await listed(operator, content, `--skip-column ${heading}`)).toEqual(
+      [expect.stringMatching(/^Add +Ida Brandt.*, photo consent all$/)],
+    );
+  }
+  for (const [heading, cell, ending] of [
+    ['Current status', 'Deceased', 'deactivated, photo consent all'],
+    ['Marital status', 'Widowed', '), photo consent all'],
+    ['Notes', 'Left hip replaced', '), photo consent all'],
+    ['Photos', '', '), photo consent all'],
+  ])
+    expect(await listed(operator, roster(heading, cell))).toEqual([
+      expect.stringContaining(ending),
+    ]);
+});
+
 test('exactly 50,000 residents are taken, with a title and a total besides', async () => {
   const operator = await operatorOfMaple();
   const letters = (number: number) =>
@@ -247,6 +283,123 @@ describe('.xlsx', () => {
     );
   });
 
+  const merging = (ranges: string[]) => (xml: string) =>
+    xml.replace(
+      '</sheetData>',
+      `</sheetData><mergeCells>${ranges.map(ref => `<mergeCell ref="${ref}"/>`).join('')}</mergeCells>`,
+    );
+
+  test('a cell that is merged downwards counts in each row, and a merged title stays a title', async () => {
+    const file = await workbook(
+      {
+        Roster: [
+          ['First name', 'Last name', 'Photo consent', 'Status'],
+          ['Ada', 'Quill', 'no', 'deceased'],
+          ['Bert', 'Quill'],
+          ['Cora', 'Vane'],
+          ['Printed: 3 May'],
+        ],
+      },
+      merging(['C2:C4', 'D2:D3', 'A5:D5']),
+    );
+    expect(await listed(await operatorOfMaple(), file)).toEqual([
+      'Skip    Row 5, which is a note: "Printed: 3 May"',
+      'Add     Ada Quill, deactivated, photo consent none',
+      'Add     Bert Quill, deactivated, photo consent none',
+      'Add     Cora Vane, photo consent none',
+    ]);
+  });
+
+  test('a formula is read by its stored value, and stops the import if it has none', async () => {
+    const operator = await operatorOfMaple();
+    const withCell = (cell: string) =>
+      workbook(
+        {
+          Roster: [
+            ['First', 'Last', 'Photo consent'],
+            ['Ida', 'Brandt', 'x'],
+          ],
+        },
+        xml => xml.replace(/<c r="C2".*?<\/c>/, cell),
+      );
+    for (const value of ['', '<v></v>'])
+      expect(
+        await operator.refusal(
+          command(operator, await withCell(`<c r="C2"><f>Z9</f>${value}</c>`)),
+        ),
+      ).toMatch(
+        /^Row 2, photo consent: "=Z9" is a formula with no stored value/,
+      );
+    expect(
+      await listed(
+        operator,
+        await withCell('<c r="C2" t="str"><f>Z9</f><v>no</v></c>'),
+      ),
+    ).toEqual(['Add     Ida Brandt, photo consent none']);
+  });
+
+  test('a number is read as its format shows it', async () => {
+    const file = await workbook({
+      Roster: [
+        ['First', 'Last', 'Room'],
+        ['Ada', 'Quill', { value: 1.1, format: '0.00' }],
+        ['Bert', 'Quill', { value: 7, format: '000' }],
+        ['Cora', 'Vane', 123456789012],
+      ],
+    });
+    expect(await listed(await operatorOfMaple(), file)).toEqual([
+      'Add     Ada Quill, room 1.10',
+      'Add     Bert Quill, room 007',
+      'Add     Cora Vane, room 123456789012',
+    ]);
+  });
+
+  test.each(['1', 'true'])(
+    'dates count from 1904 where date1904 is %s',
+    async flag => {
+      const file = withPart(
+        await workbook({
+          Roster: [
+            ['First', 'Last', 'Born'],
+            ['Edna', 'Yarrow', { value: 11094, format: 'dd/mm/yyyy' }],
+          ],
+        }),
+        'xl/workbook.xml',
+        xml =>
+          xml.replace(
+            /(<workbookPr[^>]*>)?(?=<bookViews|<sheets)/,
+            `<workbookPr date1904="${flag}"/>`,
+          ),
+      );
+      expect(await listed(await operatorOfMaple(), file)).toEqual([
+        'Add     Edna Yarrow, born 1934-05-17',
+      ]);
+    },
+  );
+
+  test('a chart tab is passed over, and a hidden sheet is read only when named', async () => {
+    const operator = await operatorOfMaple();
+    let file = await workbook({
+      Chart: [],
+      Former: [
+        ['First', 'Last'],
+        ['Gus', 'Old'],
+      ],
+      Roster: ROSTER,
+    });
+    file = withPart(file, 'xl/workbook.xml', xml =>
+      xml.replace('name="Former"', '$& state="hidden"'),
+    );
+    file = withPart(file, 'xl/_rels/workbook.xml.rels', xml =>
+      xml.replace('relationships/worksheet', 'relationships/chartsheet'),
+    );
+    file = withPart(file, 'xl/worksheets/sheet1.xml', () => '<chartsheet/>');
+    expect(await listed(operator, file)).toEqual(ADDED);
+    expect(await listed(operator, file, '--sheet Former')).toEqual([
+      'Add     Gus Old',
+    ]);
+  });
+
   test('a file that is damaged, of another kind or huge once unpacked is refused', async () => {
     const operator = await operatorOfMaple();
     const whole = await workbook({ Roster: ROSTER });
@@ -259,6 +412,12 @@ describe('.xlsx', () => {
       [
         await workbook({ Roster: ROSTER }, xml =>
           xml.replace('</sheetData>', farCell),
+        ),
+        /too large once unpacked/,
+      ],
+      [
+        withPart(whole, 'xl/worksheets/sheet1.xml', xml =>
+          xml.padEnd(30_000_000),
         ),
         /too large once unpacked/,
       ],

@@ -20,6 +20,8 @@ const utf16 = (text: string) => Buffer.from(`\ufeff${text}`, 'utf16le');
 
 const FORMS: Record<string, [string | Buffer, string?]> = {
   'byte-order mark and CRLF': [`\ufeff${CLEAN.replaceAll('\n', '\r\n')}`],
+  'no last line end': [CLEAN.trimEnd()],
+  'empty cells left out': [CLEAN.replace(/,\n$/, '\n')],
   'CR alone': [CLEAN.replaceAll('\n', '\r')],
   'UTF-16 with tabs': [utf16(CLEAN.replaceAll(',', '\t'))],
   'big-endian UTF-16': [utf16(CLEAN).swap16()],
@@ -164,7 +166,7 @@ test('what is wrong is reported with its row, and no row is stored', async () =>
       /^Row 1: "surname" repeats an earlier column/,
     ],
     [
-      `${CLEAN}Ida,Brandt,3,,away`,
+      `${CLEAN}Ida,Brandt,3,,away,`,
       /^Row 4, status: must be one of active, deactivated, not "away"/,
     ],
     [
@@ -176,6 +178,10 @@ test('what is wrong is reported with its row, and no row is stored', async () =>
       'first name,last name,family code\nA,B,SAME2345\nC,D,SAME2345',
       /^Row 3, family code: .*already has this code/,
     ],
+    [`${CLEAN}Ida,Brandt,3,1930-01-01`, /^Row 4: the file ends in the middle/],
+    [`${CLEAN}Ida,Brandt,3,1930-01-01,`, /^Row 4: the file ends in the middle/],
+    ['x'.repeat(9_000_000), /^A row has more than 100,000 characters/],
+    [`${CLEAN}"${'x\n'.repeat(4_000_000)}"`, /^A row has more than 100,000/],
     [CLEAN.padEnd(10 * 1024 * 1024), /over the limit of 10 MB/],
   ]);
 });
@@ -190,7 +196,6 @@ describe('matching', () => {
     ['id', 'anna,,Anna,Müller,,9'],
     ['family code', ',anna2345,Anna,Müller,,9'],
     ['name and birth date', ',,ANNA,Mueller,1938-03-01,9'],
-    ['id, with a new last name', 'anna,,Anna,Schmidt,1938-03-01,9'],
     ['id, with a code that is out of date', 'anna,OLDC2345,Anna,Müller,,9'],
   ])(
     'a match by %s keeps the family, the code and what empty cells leave out',
@@ -258,7 +263,11 @@ describe('matching', () => {
       ],
       [
         rows('bert,,Anna,Müller,1938-03-01,'),
-        /^Row 2: it fits both Bert Sample .* and Anna Müller/,
+        /^Row 2: it stands for Bert Sample .*describes someone else/,
+      ],
+      [
+        rows('anna,,Anna,Schmidt,1938-03-01,'),
+        /^Row 2: .* describes someone else/,
       ],
       [rows('anna,,Ida,Brandt,,'), /^Row 2: .* describes someone else/],
       [
@@ -266,7 +275,7 @@ describe('matching', () => {
         /^Row 2: .* describes someone else/,
       ],
       [
-        rows('wilma,,Wilma,Sample,,'),
+        rows('wilma,,Wilma,Sample,,', 'anna,,Anna,Müller,,'),
         /^Row 2, id: "wilma" is a resident of another setting/,
       ],
     ]);

@@ -111,7 +111,6 @@ test('what is wrong or in doubt is reported with its row, and no row is stored',
       /^Row 3, role: must be one of admin, regular, contributor, not "Nurse"/,
     ],
     ['Otto Lange,otto@example.org,', /^Row 3: a new member needs a role/],
-    ['Otto Lange,,regular', /^Row 3: it has no e-mail address/],
     ['Otto Lange,otto,regular', /^Row 3, e-mail: must be an e-mail address/],
     [',otto@example.org,regular', /^Row 3: .*no name/],
     [
@@ -120,7 +119,7 @@ test('what is wrong or in doubt is reported with its row, and no row is stored',
     ],
     [
       'Otto Lange,ada@example.org,regular',
-      /^Row 3: .*Ada Example, but the row describes someone else/,
+      /^Row 3: it stands for Ada Example .*describes someone else/,
     ],
     [
       'Ada Example,old@example.org,admin',
@@ -141,6 +140,26 @@ test('what is wrong or in doubt is reported with its row, and no row is stored',
   expect(await operator.refusal('staff list --setting elm')).toMatch(
     /no setting "elm"/,
   );
+});
+
+test('a row without an address is skipped and listed, unless it may be a member who has left', async () => {
+  const operator = await operatorOfMaple();
+  const list = (row: string) =>
+    command(
+      operator,
+      `name,e-mail,role,Employment status\nBen Sample,ben@example.org,regular,Current\n${row}`,
+    );
+  expect(await operator.refusal(list('Ada Example,,admin,Left'))).toMatch(
+    /^Row 3: it says that Ada Example has left/,
+  );
+  expect(await operator.run(list('Otto Lange,,Cook,Current'))).toMatch(
+    /Skip +Row 3, Otto Lange, who has no e-mail address\n[^]*1 row: 1 new/,
+  );
+  await operator.run(list('Ada Example,ada@example.org,admin,Left'));
+  expect(await members(operator)).toMatchObject([
+    { displayName: 'Ada Example', active: false },
+    { displayName: 'Ben Sample', active: true },
+  ]);
 });
 
 test('--version needs no installation', async () => {

@@ -1,6 +1,8 @@
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import writeWorkbook from 'write-excel-file/node';
 
-type Rows = (string | number | boolean | Date | null)[][];
+type Formatted = { value: number; format: string };
+type Rows = (string | number | boolean | Date | Formatted | null)[][];
 
 /** An .xlsx file with these sheets. `rewrite` changes each sheet's XML, for what the writer does not offer. */
 export function workbook(
@@ -16,4 +18,15 @@ export function workbook(
     })),
     { features: [{ files: { transform } }] },
   ).toBuffer();
+}
+
+/** A copy of a workbook with one of its XML files changed. */
+export function withPart(
+  file: Buffer,
+  name: string,
+  rewrite: (xml: string) => string,
+) {
+  const parts = unzipSync(file);
+  parts[name] = strToU8(rewrite(strFromU8(parts[name])));
+  return Buffer.from(zipSync(parts, { level: 1 }));
 }

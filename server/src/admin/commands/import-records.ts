@@ -8,10 +8,11 @@ import {
   type CheckedRecords,
   type Locator,
 } from '../records/check-records';
+import { notRecordedNotes } from '../records/consent';
 import {
   ImportReport,
   runImport,
-  type DryRunFlag,
+  type ImportFlags,
 } from '../records/import-report';
 import { mergeRecords } from '../records/merge-records';
 import { preparePasswords } from '../records/passwords';
@@ -86,10 +87,10 @@ function summaryOf(
 
 export async function importRecords(
   file: string,
-  flags: DryRunFlag,
+  flags: ImportFlags,
 ): Promise<void> {
   const inFile = await readRecords(file);
-  const report = new ImportReport();
+  const report = new ImportReport(flags);
   if ([...inFile.settings, ...inFile.residents].some(record => record.photoUrl))
     report.warnings.push('photoUrl is not imported. Set photos with --photo.');
   await withInstallation(
@@ -99,11 +100,16 @@ export async function importRecords(
         inFile.users,
         report,
       );
-      await runImport(database, flags, report, async (tx, safeguards) => {
-        const records = await mergeRecords(tx, inFile, safeguards, report);
-        const { newMessages } = await writeRecords(tx, records);
+      await runImport(database, report, async tx => {
+        const records = await mergeRecords(tx, inFile, report);
+        const { newMessages, notes } = await writeRecords(tx, records);
         await storePasswords(tx);
-        return summaryOf(records, newMessages);
+        const settingIds = records.residents.map(each => each.settingId);
+        return [
+          summaryOf(records, newMessages),
+          ...notes,
+          ...(await notRecordedNotes(tx, settingIds)),
+        ];
       });
     },
     { mayBeNew: true, open: flags.dryRun && openWithoutCreating },

@@ -1,11 +1,12 @@
-import { fullName, nameKeys, photoUrlOf, inRoomOrder } from '@care/contract';
+import { fullName } from '@care/contract';
 import { Option } from 'commander';
 import { SetupError } from '../../config/setup-error';
 import type { Queries, Work } from '../../database/engine';
 import { withInstallation } from '../installation';
 import { quoted } from '../problems';
+import { notRecordedNotes } from '../records/consent';
 import { randomFamilyCode } from '../records/family-code';
-import { GUARDED_RESIDENT_FIELDS } from '../records/merge-resident';
+import { sameName } from '../records/names';
 import {
   applyChanges,
   newcomer,
@@ -22,9 +23,8 @@ import {
   storedResidents,
   storedSetting,
 } from '../records/stored';
-import { markDecision } from '../records/safeguards';
 import { writeRecords } from '../records/write-records';
-import { print, printColumns, warn } from '../terminal';
+import { print, warn } from '../terminal';
 import { checkFlags, commitWithPhoto, type PhotoFlag } from './from-flags';
 
 /** Also has a flag for each of the resident's fields. */
@@ -59,19 +59,18 @@ async function warnOfNamesakes(
   db: Queries,
   resident: ResidentRecord,
 ): Promise<void> {
-  const keys = nameKeys(resident);
   for (const other of await storedResidents(db, 'settingId', [
     resident.settingId,
   ]))
     if (
       other.id !== resident.id &&
-      nameKeys(other).some(key => keys.includes(key))
+      sameName(fullName(other), fullName(resident))
     )
       warn(`the resident ${other.id} is also called ${fullName(other)}.`);
 }
 
 function saveResident(
-  verb: string,
+  verb: 'Added' | 'Changed',
   flags: ResidentFlags,
   findEarlier: Work<ResidentRecord>,
 ): Promise<void> {
@@ -84,27 +83,22 @@ function saveResident(
       async tx => {
         const before = await findEarlier(tx);
         const { resident, family } = applyChanges(before, changes);
-        for (const field of GUARDED_RESIDENT_FIELDS)
-          await markDecision(
-            tx,
-            field,
-            before.id,
-            before[field],
-            changes[field],
-          );
-        await writeRecords(
+        const { notes } = await writeRecords(
           tx,
           checkFlags({
             residents: [resident],
             families: family ? [family] : [],
           }),
         );
-        return storedResident(tx, resident.id);
+        if (verb === 'Added')
+          notes.push(...(await notRecordedNotes(tx, [resident.settingId])));
+        return { ...(await storedResident(tx, resident.id)), notes };
       },
     );
     print(
       `${verb} ${fullName(saved)}: id ${saved.id}, ${saved.status}, family code ${saved.familyCode}.`,
     );
+    saved.notes.forEach(print);
     if (changes.firstName ?? changes.lastName)
       await warnOfNamesakes(installation.database.read, saved);
   });
@@ -124,60 +118,3 @@ export const changeResident = (
   flags: ResidentFlags & { id: string },
 ): Promise<void> =>
   saveResident('Changed', flags, tx => storedResident(tx, flags.id));
-
-export async function listResidents({
-  setting,
-  json,
-}: {
-  setting: string;
-  json?: true;
-}): Promise<void> {
-  const stored = await withInstallation(async ({ database: { read } }) => {
-    await storedSetting(read, setting);
-    const photos = await read
-      .selectFrom('residents')
-      .select(['id', 'photoPath'])
-      .where('settingId', '=', setting)
-      .execute();
-    const photoUrls = new Map(
-      photos.map(({ id, photoPath }) => [
-        id,
-        photoPath && photoUrlOf(photoPath),
-      ]),
-    );
-    return (await storedResidents(read, 'settingId', [setting])).map(
-      resident => ({
-        ...resident,
-        photoUrl: photoUrls.get(resident.id) ?? null,
-      }),
-    );
-  });
-  const residents = inRoomOrder(stored);
-  if (json) return print(JSON.stringify(residents, null, 2));
-  printColumns([
-    [
-      'Room',
-      'Name',
-      'Born',
-      'Status',
-      'Family code',
-      'Id',
-      'Family members',
-      'Known as',
-      'Unit',
-      'Photo consent',
-    ],
-    ...residents.map(resident => [
-      resident.room ?? '',
-      fullName(resident),
-      resident.birthDate ?? '',
-      resident.status,
-      resident.familyCode ?? '',
-      resident.id,
-      resident.familyId ? resident.memberNames.join('; ') : '(no family)',
-      resident.knownAs ?? '',
-      resident.unit ?? '',
-      resident.photoConsent,
-    ]),
-  ]);
-}

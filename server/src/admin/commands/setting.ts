@@ -1,6 +1,5 @@
 import type { Work } from '../../database/engine';
 import { withInstallation } from '../installation';
-import { markDecision } from '../records/safeguards';
 import { refuseTakenId, storedSetting } from '../records/stored';
 import { writeRecords } from '../records/write-records';
 import { print } from '../terminal';
@@ -14,10 +13,17 @@ export interface SettingFlags extends PhotoFlag {
   familyContact?: string;
   contributorSeesCodes?: 'yes' | 'no';
   remindAfter?: number;
+  lockAfter?: number;
 }
 
 function saveSetting(
-  { photo, contributorSeesCodes, remindAfter, ...texts }: SettingFlags,
+  {
+    photo,
+    contributorSeesCodes,
+    remindAfter,
+    lockAfter,
+    ...texts
+  }: SettingFlags,
   findEarlier: Work<object | void>,
   mayBeNew: boolean,
 ): Promise<unknown> {
@@ -29,17 +35,10 @@ function saveSetting(
       commitWithPhoto(installation, 'careSettings', { photo }, async tx => {
         const setting = { ...(await findEarlier(tx)), ...texts, ...codes };
         await writeRecords(tx, checkFlags({ settings: [setting] }));
-        await markDecision(
-          tx,
-          'contributorSeesCodes',
-          setting.id,
-          true,
-          codes?.contributorSeesCodes,
-        );
-        if (remindAfter !== undefined)
+        if ((remindAfter ?? lockAfter) !== undefined)
           await tx
             .updateTable('careSettings')
-            .set({ remindAfterHours: remindAfter })
+            .set({ remindAfterHours: remindAfter, lockAfterMinutes: lockAfter })
             .where('id', '=', setting.id)
             .execute();
         return { id: setting.id, settingId: setting.id };

@@ -1,7 +1,7 @@
 import { SetupError } from '../../config/setup-error';
 import { withInstallation } from '../installation';
-import { Problems } from '../problems';
 import { ImportReport, runImport } from '../records/import-report';
+import { statusOf } from '../records/merge-user';
 import { storedMembers, storedSetting } from '../records/stored';
 import { writeRecords } from '../records/write-records';
 import type { SheetFlags } from '../sheets/options';
@@ -13,24 +13,23 @@ export async function importStaff(
   file: string,
   flags: SheetFlags,
 ): Promise<void> {
-  const [report, problems] = [new ImportReport(), new Problems()];
-  const rows = await readStaff(file, flags, report, problems);
-  problems.refuseIfAny();
+  const report = new ImportReport(flags);
+  const rows = await readStaff(file, flags, report);
+  report.problems.refuseIfAny();
   if (rows.length === 0)
     throw new SetupError(`${file} has no staff below its headings.`);
 
   await withInstallation(({ database }) =>
-    runImport(database, flags, report, async (tx, safeguards) => {
+    runImport(database, report, async tx => {
       await storedSetting(tx, flags.setting);
       const { records, summary } = await planStaff(
         tx,
         rows,
         flags.setting,
-        safeguards,
         report,
       );
       await writeRecords(tx, records);
-      return summary;
+      return [summary];
     }),
   );
 }
@@ -53,7 +52,7 @@ export async function listStaff({
       displayName,
       email,
       role,
-      active ? 'active' : 'deactivated',
+      statusOf(active),
       hasPassword ? 'set' : 'not yet set',
       id,
     ]),

@@ -8,8 +8,7 @@ import { askPassword } from '../ask-password';
 import { withInstallation } from '../installation';
 import { commitChange, dryRun } from '../records/change';
 import type { Draft } from '../records/check-records';
-import { membershipIn } from '../records/merge-user';
-import { markDecision, membershipKey } from '../records/safeguards';
+import { membershipIn, statusOf } from '../records/merge-user';
 import { refuseTakenId, storedSetting, storedUser } from '../records/stored';
 import { writeRecords } from '../records/write-records';
 import { print } from '../terminal';
@@ -83,7 +82,6 @@ export async function changeUser(flags: {
     async tx => {
       const user = await storedUser(tx, flags.email);
       const email = canonicalEmail(flags.newEmail ?? user.email);
-      await markDecision(tx, 'email', user.id, user.email, email);
       return { ...user, email, displayName: flags.name ?? user.displayName };
     },
     { askForPassword: flags.newPassword, signOut: flags.signOut },
@@ -108,14 +106,9 @@ export async function setMember(flags: {
     if (!role) throw new SetupError('--role: a new member needs one.');
     const wasActive = earlier?.active ?? true;
     const active = flags.status ? flags.status === 'active' : wasActive;
-    const key = membershipKey(user.id, settingId);
-    await markDecision(tx, 'role', key, earlier?.role, flags.role);
-    if (flags.status) await markDecision(tx, 'active', key, wasActive, active);
     const others = user.memberships.filter(entry => entry !== earlier);
     return { ...user, memberships: [{ settingId, role, active }, ...others] };
   });
-  for (const { settingId, role, active } of memberships)
-    print(
-      `${email} in ${settingId}: ${role}, ${active ? 'active' : 'deactivated'}.`,
-    );
+  for (const { settingId, role, active = true } of memberships)
+    print(`${email} in ${settingId}: ${role}, ${statusOf(active)}.`);
 }

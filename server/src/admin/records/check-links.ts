@@ -3,6 +3,7 @@ import type { Queries } from '../../database/engine';
 import { Problems, quoted } from '../problems';
 import { selectByKeys } from './batches';
 import type { CheckedRecords, RecordKind } from './check-records';
+import { markOf, storedMarks } from './marks';
 
 type Report = (
   kind: RecordKind,
@@ -58,7 +59,7 @@ async function checkEmailsUnique(
   });
 }
 
-/** A code cannot pass straight from one resident to another: the family that has it would read the other's wall. */
+/** A code is given out once: whoever had it before would read the new owner's wall. */
 async function checkCodesUnique(
   tx: Queries,
   { residents }: CheckedRecords,
@@ -75,9 +76,17 @@ async function checkCodesUnique(
   const owners = new Map(
     stored.map(row => [`${row.settingId} ${row.familyCode}`, row.id]),
   );
+  const retired = await storedMarks(tx, ['replaced_code', 'erased']);
   residents.forEach(({ id, settingId, familyCode }, index) => {
     if (!familyCode) return;
     const key = `${settingId} ${familyCode}`;
+    if (!owners.has(key) && retired.has(markOf(settingId, familyCode)))
+      report(
+        'residents',
+        index,
+        'familyCode',
+        'this code was replaced or erased, and is never given out again. Leave it out to get a new one.',
+      );
     const owner = owners.get(key) ?? id;
     owners.set(key, owner);
     if (owner !== id)

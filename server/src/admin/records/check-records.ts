@@ -6,7 +6,6 @@ import {
   LIMITS,
   MESSAGE_KINDS,
   MESSAGE_STATUSES,
-  PHOTO_CONSENTS,
   RESIDENT_STATUSES,
   ROLES,
 } from '@care/contract';
@@ -26,7 +25,8 @@ const settingRecord = is.fields({
   description: v.optional(is.paragraphs(PROFILE_CHARACTERS), ''),
   visitingHours: v.optional(is.paragraphs(PROFILE_CHARACTERS), ''),
   familyContact: v.optional(is.paragraphs(PROFILE_CHARACTERS), ''),
-  contributorSeesCodes: v.optional(is.flag, true),
+  /** Without one, a setting keeps its own or shows the codes. */
+  contributorSeesCodes: v.optional(is.flag),
   photoUrl: unread,
 });
 
@@ -61,7 +61,8 @@ const residentRecord = v.pipe(
     room: is.optionalLine,
     unit: is.optionalLine,
     birthDate: v.nullish(is.birthDate, null),
-    photoConsent: is.emptyOr(is.oneOf(PHOTO_CONSENTS)),
+    photoConsent: is.emptyOr(is.consent),
+    photoConsentRecorded: v.optional(is.flag),
     status: is.oneOf(RESIDENT_STATUSES),
     /** Without one, a resident keeps theirs or gets a random one. */
     familyCode: v.nullish(is.familyCode, null),
@@ -72,6 +73,9 @@ const residentRecord = v.pipe(
     memberNames: unread,
     lastMessageAt: unread,
     awaitsReview: unread,
+    photoConsentSince: unread,
+    codeLastUsedAt: unread,
+    codeNotUsedYet: unread,
   }),
   v.forward(
     v.check(
@@ -79,6 +83,18 @@ const residentRecord = v.pipe(
       'a resident needs a first name or a last name.',
     ),
     ['lastName'],
+  ),
+  // The API gives a consent that is not recorded as `family_only` and `photoConsentRecorded: false`.
+  v.check(
+    ({ photoConsent, photoConsentRecorded }) =>
+      photoConsentRecorded !== false ||
+      (photoConsent !== 'all' && photoConsent !== 'none'),
+    'it gives a photoConsent, but photoConsentRecorded is false. Take out one of the two.',
+  ),
+  v.transform(({ photoConsentRecorded, memberNames: _unread, ...resident }) =>
+    photoConsentRecorded === false
+      ? { ...resident, photoConsent: 'not_recorded' as const }
+      : resident,
   ),
 );
 

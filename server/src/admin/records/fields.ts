@@ -11,6 +11,7 @@ import { isStorableText } from '../../common/storable-text';
 import { DAY, isCalendarDay, parseTime, timestamp } from '../../common/time';
 import { UUID_PATTERN } from '../../common/uuid';
 import { quoted } from '../problems';
+import { CONSENTS } from './consent';
 
 const LINE_CHARACTERS = 200;
 const EARLIEST_BIRTH = '1900-01-01';
@@ -138,6 +139,12 @@ export const oneOf = <const Choices extends readonly string[]>(
     choices,
     ({ received }) => `must be one of ${choices.join(', ')}, not ${received}.`,
   );
+
+export const consent = v.pipe(
+  anyText,
+  v.transform(text => text.replace(/[ -]/, '_')),
+  oneOf(CONSENTS),
+);
 
 /** A day's grace allows for time zones and clocks that differ. */
 const TOMORROW = timestamp(DAY);

@@ -1,28 +1,14 @@
-// An import never turns a stored person into another: their family would read a stranger's wall.
-import { fullName, nameKeys } from '@care/contract';
+// An import never changes who someone is: one family would read another's wall, or one colleague get another's rights.
+import { fullName } from '@care/contract';
 import type { Problems } from '../problems';
-import type { ResidentRecord } from './resident-changes';
+import { keysOfName, sameName, wordsOfName } from './names';
+import type { ResidentChanges, ResidentRecord } from './resident-changes';
 
-interface Named {
+/** What a row or a record says of a resident, and where in the file it stands. */
+export interface ResidentInFile extends ResidentChanges {
+  place: string;
   firstName: string;
   lastName: string;
-}
-
-/** What a file says of someone, and the stored resident whom it means, if any. */
-export interface Claim extends Named {
-  place: string;
-  settingId: string;
-  birthDate?: string | null;
-  stored?: ResidentRecord;
-}
-
-/** Whatever their case and accents. */
-export function sameName(one: string, other: string): boolean {
-  if (one === other) return true;
-  const [keys, otherKeys] = [one, other].map(firstName =>
-    nameKeys({ firstName, lastName: '' }),
-  );
-  return Boolean(keys?.some(key => otherKeys?.includes(key)));
 }
 
 /** Returns a look-up of the items that share a key with someone. It keeps two for each key, enough to tell none, one and several. */
@@ -34,70 +20,109 @@ export function indexBy<Key, Item extends Key>(
   for (const item of items)
     for (const key of keysOfItem(item))
       index.set(key, [...(index.get(key) ?? []), item].slice(0, 2));
-  return wanted => [
-    ...new Set(keysOfItem(wanted).flatMap(key => index.get(key) ?? [])),
-  ];
+  return wanted =>
+    index.size === 0
+      ? []
+      : [...new Set(keysOfItem(wanted).flatMap(key => index.get(key) ?? []))];
 }
 
 export const described = (resident: ResidentRecord): string =>
   `${fullName(resident)} (id ${resident.id}, born ${resident.birthDate ?? 'on an unknown date'})`;
 
-const keysInSetting = (person: Named & { settingId: string }): string[] =>
-  nameKeys(person).map(key => `${person.settingId} ${key}`);
+/** So that a command can be pasted into a shell, whatever the file holds. */
+const shellWord = (value: string): string =>
+  /^[\w.:@-]+$/.test(value) ? value : `'${value.replaceAll("'", "'\\''")}'`;
 
-const keepsAName = (claim: Named, stored: Named): boolean =>
-  (['firstName', 'lastName'] as const).some(
-    part => stored[part] && sameName(stored[part], claim[part]),
-  );
-
-/** `neighbours` are all stored residents of the claims' settings. */
-export function checkResidentIdentities(
-  claims: Claim[],
-  neighbours: ResidentRecord[],
+/** `changes` holds the file's value for each flag of `command` that would make the correction. */
+function refuseChanges(
+  { place, stored, command }: Record<'place' | 'stored' | 'command', string>,
+  changes: Record<string, string | false | null | undefined>,
   problems: Problems,
 ): void {
-  const newlyNamed = new Set(
-    claims.filter(
-      claim =>
-        !claim.stored || !sameName(fullName(claim), fullName(claim.stored)),
-    ),
+  const flags = Object.entries(changes).flatMap(([flag, value]) =>
+    typeof value === 'string' ? `${flag} ${shellWord(value)}` : [],
   );
-  const anyRenamed = [...newlyNamed].some(claim => claim.stored);
-  const storedWithName = indexBy(anyRenamed ? neighbours : [], keysInSetting);
-  const claimsWithName = indexBy(
-    anyRenamed ? [...newlyNamed] : [],
-    keysInSetting,
-  );
-
-  function causeOfDoubt(
-    claim: Claim,
-    stored: ResidentRecord,
-  ): string | undefined {
-    if (
-      claim.birthDate &&
-      stored.birthDate &&
-      claim.birthDate !== stored.birthDate
-    )
-      return `the birth date would become ${claim.birthDate}`;
-    if (!newlyNamed.has(claim)) return undefined;
-    const renaming = `the name would become ${fullName(claim)}`;
-    const [namesake] = storedWithName(claim);
-    if (namesake)
-      return `${renaming}, which is that of the resident ${namesake.id}`;
-    const [takesOldName] = claimsWithName(stored);
-    if (takesOldName)
-      return `${renaming}, while ${takesOldName.place} takes the old one`;
-    return keepsAName(claim, stored) ? undefined : renaming;
-  }
-
-  for (const claim of claims) {
-    const { stored, place } = claim;
-    const cause = stored && causeOfDoubt(claim, stored);
-    if (cause)
-      problems.add(
-        place,
-        `it stands for ${described(stored)}, but describes someone else: ${cause}. ` +
-          `Give a new person a new id and family code. To correct this one, use "resident set --id ${stored.id}" first.`,
-      );
-  }
+  if (flags.length > 0)
+    problems.add(
+      place,
+      `it stands for ${stored}, but describes someone else. A new person needs an id, code and address of their own. ` +
+        `If it is the same person, correct them first: ${command} ${flags.join(' ')}`,
+    );
 }
+
+/** One of the two names may be empty on either side. */
+function hasSameName(stored: ResidentRecord, inFile: ResidentInFile): boolean {
+  const onBothSides = (['firstName', 'lastName'] as const).filter(
+    part => stored[part] && inFile[part],
+  );
+  return (
+    sameName(fullName(stored), fullName(inFile)) ||
+    (onBothSides.length > 0 &&
+      onBothSides.every(part => sameName(stored[part], inFile[part])))
+  );
+}
+
+export function checkSameResident(
+  stored: ResidentRecord,
+  inFile: ResidentInFile,
+  problems: Problems,
+): void {
+  const { place, firstName, lastName, birthDate } = inFile;
+  const isRenamed = !hasSameName(stored, inFile);
+  refuseChanges(
+    {
+      place,
+      stored: described(stored),
+      command: `resident set --id ${stored.id}`,
+    },
+    {
+      '--first-name': isRenamed && firstName,
+      '--last-name': isRenamed && lastName,
+      '--birth-date':
+        stored.birthDate !== null &&
+        stored.birthDate !== birthDate &&
+        birthDate,
+    },
+    problems,
+  );
+}
+
+type Account = Record<'displayName' | 'email', string>;
+
+export function checkSameUser(
+  stored: Account,
+  { displayName, email }: Account,
+  place: string,
+  problems: Problems,
+): void {
+  refuseChanges(
+    {
+      place,
+      stored: `${stored.displayName} (${stored.email})`,
+      command: `user set --email ${shellWord(stored.email)}`,
+    },
+    {
+      '--name': !sameName(stored.displayName, displayName) && displayName,
+      '--new-email': stored.email !== email && email,
+    },
+    problems,
+  );
+}
+
+/** The birth date together with each name, the room and each relative. */
+function traitsOf(person: Omit<ResidentInFile, 'place'>): string[] {
+  const { birthDate, room, memberNames = [] } = person;
+  if (!birthDate) return [];
+  return [
+    ...wordsOfName(fullName(person)).map(word => `name ${word}`),
+    ...(room ? keysOfName(room) : []).map(key => `room ${key}`),
+    ...memberNames.flatMap(keysOfName).map(key => `relative ${key}`),
+  ].map(trait => `${birthDate} ${trait}`);
+}
+
+/** Returns a look-up of the residents who could be a newcomer under another name, as after a marriage. */
+export const indexByTraits = (residents: ResidentRecord[]) =>
+  indexBy(residents, traitsOf);
+
+export const mayBeResident = (resident: ResidentRecord): string =>
+  `it may or may not be ${described(resident)}, who is not in the file. If it is, give it that id, and correct a name or birth date with "resident set --id ${resident.id}". If not, add the new resident with "resident add" first.`;

@@ -1,33 +1,30 @@
-// Sets a JSON file's records against those stored: what stops the import, what stays ours, and what changes.
+// Sets a JSON file's records against those stored: what stops the import, what stays, and what changes.
 import { fullName } from '@care/contract';
 import type { Queries } from '../../database/engine';
-import { Problems } from '../problems';
 import { selectByKeys } from './batches';
 import type { Checked, CheckedRecords } from './check-records';
-import { checkResidentIdentities, sameName } from './identity';
+import { checkSameUser, indexByTraits, mayBeResident } from './identity';
 import { difference, shown, type ImportReport } from './import-report';
 import {
-  guardedValues,
+  allowedChanges,
   residentDetails,
   residentDifferences,
 } from './merge-resident';
 import {
-  guardedMembership,
+  allowedMembership,
   membershipIn,
   standingOf,
   userDifferences,
   type UserRecord,
 } from './merge-user';
-import { membershipKey, type Safeguards } from './safeguards';
+import { narrowed } from './narrowing';
 import { storedResidents, storedSettings, storedUsers } from './stored';
 import { withoutErased } from './without-erased';
 
 interface Merge {
   tx: Queries;
   records: CheckedRecords;
-  safeguards: Safeguards;
   report: ImportReport;
-  problems: Problems;
 }
 
 const byId = <Row extends { id: string }>(rows: Row[]) =>
@@ -45,7 +42,6 @@ const SETTING_FIELDS = [
 async function mergeSettings({
   tx,
   records,
-  safeguards,
   report,
 }: Merge): Promise<Checked<'settings'>[]> {
   const earlier = byId(await storedSettings(tx));
@@ -58,9 +54,10 @@ async function mergeSettings({
     }
     const setting = {
       ...inFile,
-      contributorSeesCodes: safeguards.choose(
+      contributorSeesCodes: narrowed(
+        report,
+        name,
         'contributorSeesCodes',
-        { id: stored.id, name },
         stored.contributorSeesCodes,
         inFile.contributorSeesCodes,
       ),
@@ -75,34 +72,28 @@ async function mergeSettings({
   });
 }
 
-/** A marked membership that the file leaves out ends, but stays stored, so that an older file cannot bring back what it was. */
+/** A membership that the file leaves out ends. It stays stored, so that an older file cannot bring it back. */
 function mergeMemberships(
-  safeguards: Safeguards,
   stored: UserRecord,
   inFile: UserRecord,
+  report: ImportReport,
 ) {
   const listed = inFile.memberships.map(membership => {
     const earlier = membershipIn(stored, membership.settingId);
     return earlier
-      ? guardedMembership(safeguards, stored, earlier, membership)
+      ? allowedMembership(stored, earlier, membership, report)
       : membership;
   });
-  const ended = stored.memberships.filter(({ settingId }) => {
-    const key = membershipKey(stored.id, settingId);
-    return (
-      !membershipIn(inFile, settingId) &&
-      (safeguards.has('active', key) || safeguards.has('role', key))
-    );
-  });
+  const ended = stored.memberships.filter(
+    ({ settingId }) => !membershipIn(inFile, settingId),
+  );
   return [...listed, ...ended.map(entry => ({ ...entry, active: false }))];
 }
 
 async function mergeUsers({
   tx,
   records,
-  safeguards,
   report,
-  problems,
 }: Merge): Promise<UserRecord[]> {
   const earlier = byId(await storedUsers(tx, 'id', idsOf(records.users)));
   return records.users.map((inFile, index) => {
@@ -117,27 +108,17 @@ async function mergeUsers({
       );
       return inFile;
     }
-    const name = `the user ${stored.displayName} (id ${stored.id})`;
-    if (
-      inFile.email !== stored.email &&
-      !sameName(inFile.displayName, stored.displayName)
-    )
-      problems.add(
-        records.locate('users', index),
-        `it stands for ${name}, but describes someone else: both the name and the e-mail address would change. ` +
-          `Give a new person a new id. To correct this one, use "user set --email ${stored.email}" first.`,
-      );
+    const place = records.locate('users', index);
+    checkSameUser(stored, inFile, place, report.problems);
     const user = {
       ...inFile,
-      email: safeguards.choose(
-        'email',
-        { id: stored.id, name },
-        stored.email,
-        inFile.email,
-      ),
-      memberships: mergeMemberships(safeguards, stored, inFile),
+      email: stored.email,
+      memberships: mergeMemberships(stored, inFile, report),
     };
-    report.listChange(name, userDifferences(stored, user));
+    report.listChange(
+      `the user ${stored.displayName} (id ${stored.id})`,
+      userDifferences(stored, user),
+    );
     return user;
   });
 }
@@ -145,9 +126,7 @@ async function mergeUsers({
 async function mergeResidents({
   tx,
   records,
-  safeguards,
   report,
-  problems,
 }: Merge): Promise<Checked<'residents'>[]> {
   const neighbours = await storedResidents(
     tx,
@@ -155,36 +134,36 @@ async function mergeResidents({
     records.residents.map(resident => resident.settingId),
   );
   const earlier = byId(neighbours);
-  checkResidentIdentities(
-    records.residents.map(
-      ({ id, settingId, firstName, lastName, birthDate }, index) => ({
-        place: records.locate('residents', index),
-        settingId,
-        firstName,
-        lastName,
-        birthDate,
-        stored: earlier.get(id),
-      }),
-    ),
-    neighbours,
-    problems,
+  const idsInFile = new Set(idsOf(records.residents));
+  const absentWithTraits = indexByTraits(
+    neighbours.filter(({ id }) => !idsInFile.has(id)),
   );
-  return records.residents.map(({ memberNames: _unread, ...inFile }) => {
-    const stored = earlier.get(inFile.id);
-    const name = `the resident ${fullName(stored ?? inFile)} (id ${inFile.id})`;
+  const families = byId(records.families);
+
+  return records.residents.map((record, index) => {
+    const { id, settingId, familyId, addedAt } = record;
+    const place = records.locate('residents', index);
+    const inFile = {
+      ...record,
+      photoConsent: record.photoConsent ?? undefined,
+    };
+    const stored = earlier.get(id);
+    const name = `the resident ${fullName(stored ?? inFile)} (id ${id})`;
     if (!stored) {
-      const resident = {
-        ...inFile,
-        photoConsent: inFile.photoConsent ?? 'all',
-      };
-      report.list('Add', [name, ...residentDetails(resident)].join(', '));
-      return resident;
+      const { memberNames } = families.get(familyId ?? '') ?? {};
+      const alike = absentWithTraits({ ...inFile, memberNames }).find(
+        other => other.settingId === settingId,
+      );
+      if (alike) report.problems.add(place, mayBeResident(alike));
+      report.list('Add', [name, ...residentDetails(inFile)].join(', '));
+      return record;
     }
     const resident = {
-      ...inFile,
-      knownAs: inFile.knownAs ?? stored.knownAs,
-      unit: inFile.unit ?? stored.unit,
-      ...guardedValues(safeguards, stored, inFile),
+      ...allowedChanges(stored, { ...inFile, place }, name, report),
+      id,
+      settingId,
+      familyId: familyId ?? stored.familyId,
+      addedAt,
     };
     report.listChange(name, [
       ...residentDifferences(stored, resident),
@@ -226,18 +205,17 @@ async function listFamilies({ tx, records, report }: Merge): Promise<void> {
 export async function mergeRecords(
   tx: Queries,
   inFile: CheckedRecords,
-  safeguards: Safeguards,
   report: ImportReport,
 ): Promise<CheckedRecords> {
   const records = await withoutErased(tx, inFile, report);
-  const merge = { tx, records, safeguards, report, problems: new Problems() };
+  const merge = { tx, records, report };
   const merged = {
     ...records,
     settings: await mergeSettings(merge),
     users: await mergeUsers(merge),
     residents: await mergeResidents(merge),
   };
-  merge.problems.refuseIfAny();
+  report.problems.refuseIfAny();
   await listFamilies(merge);
   return merged;
 }

@@ -1,57 +1,67 @@
 // What any import does to one resident.
 import { fullName } from '@care/contract';
-import { difference, shown } from './import-report';
+import { checkSameResident, type ResidentInFile } from './identity';
+import { difference, shown, type ImportReport } from './import-report';
+import { sameName } from './names';
+import { narrowed } from './narrowing';
 import type { ResidentChanges, ResidentRecord } from './resident-changes';
 import { RESIDENT_FIELD_NAMES, RESIDENT_FIELDS } from './resident-fields';
-import type { Safeguards } from './safeguards';
 
-export const GUARDED_RESIDENT_FIELDS = [
-  'familyCode',
-  'status',
-  'photoConsent',
-] as const;
-type Guarded = (typeof GUARDED_RESIDENT_FIELDS)[number];
+/** The file's spelling counts, but it takes away neither a name nor a split that someone has corrected. */
+function nameAfter(stored: ResidentRecord, inFile: ResidentInFile) {
+  const { firstName, lastName } =
+    fullName(stored) === fullName(inFile) ? stored : inFile;
+  return sameName(fullName(stored), fullName(inFile))
+    ? { firstName, lastName }
+    : {
+        firstName: firstName || stored.firstName,
+        lastName: lastName || stored.lastName,
+      };
+}
 
-/** The values that admit or shut out a family: the file's, unless a safeguard keeps the stored one. */
-export function guardedValues(
-  safeguards: Safeguards,
+/** What an import may apply to a stored resident, whom the report calls `who`. */
+export function allowedChanges(
   stored: ResidentRecord,
-  inFile: { [Field in Guarded]?: ResidentRecord[Field] | null },
-): Pick<ResidentRecord, Guarded> {
-  const who = { id: stored.id, name: `${fullName(stored)} (id ${stored.id})` };
-  const choose = <Field extends Guarded>(field: Field) =>
-    safeguards.choose<ResidentRecord[Field]>(
-      field,
-      who,
-      stored[field],
-      inFile[field],
+  inFile: ResidentInFile,
+  who: string,
+  report: ImportReport,
+) {
+  checkSameResident(stored, inFile, report.problems);
+  if (inFile.familyCode && inFile.familyCode !== stored.familyCode)
+    report.list(
+      'Keep',
+      `${who}: the family code, which is not the one in ${inFile.place}`,
     );
   return {
-    familyCode: choose('familyCode'),
-    status: choose('status'),
-    photoConsent: choose('photoConsent'),
+    ...nameAfter(stored, inFile),
+    birthDate: stored.birthDate ?? inFile.birthDate ?? null,
+    knownAs: inFile.knownAs ?? stored.knownAs,
+    unit: inFile.unit ?? stored.unit,
+    room: inFile.room === undefined ? stored.room : inFile.room,
+    memberNames: inFile.memberNames,
+    familyCode: stored.familyCode,
+    status: narrowed(report, who, 'status', stored.status, inFile.status),
+    photoConsent: narrowed(
+      report,
+      who,
+      'photo consent',
+      stored.photoConsent,
+      inFile.photoConsent,
+    ),
   };
 }
 
-/** A code is a key, and an import's output may go to a log, so it is never shown. */
 export const residentDifferences = (
   stored: ResidentRecord,
   changes: ResidentChanges,
 ): string[] =>
-  RESIDENT_FIELD_NAMES.flatMap(field => {
-    const value = changes[field];
-    if (value === undefined) return [];
-    const found = difference(
-      RESIDENT_FIELDS[field].label,
-      stored[field],
-      value,
-    );
-    return field === 'familyCode'
-      ? found.map(() => 'a new family code')
-      : found;
-  });
+  RESIDENT_FIELD_NAMES.flatMap(field =>
+    changes[field] === undefined
+      ? []
+      : difference(RESIDENT_FIELDS[field].label, stored[field], changes[field]),
+  );
 
-/** What follows a new resident's name in the list of changes. */
+/** What follows a new resident's name in the list of changes. A code is a key and the list may go to a log, so it is never shown. */
 export const residentDetails = (resident: ResidentChanges): string[] =>
   [
     resident.room && `room ${resident.room}`,
@@ -59,7 +69,7 @@ export const residentDetails = (resident: ResidentChanges): string[] =>
     resident.knownAs && `known as ${resident.knownAs}`,
     resident.birthDate && `born ${resident.birthDate}`,
     resident.status === 'deactivated' && resident.status,
-    resident.photoConsent !== 'all' &&
+    resident.photoConsent !== 'not_recorded' &&
       resident.photoConsent &&
       `photo consent ${resident.photoConsent}`,
     resident.memberNames?.length &&

@@ -1,7 +1,7 @@
 // What any import does to one user.
 import type { Checked } from './check-records';
-import { difference } from './import-report';
-import { membershipKey, type Safeguards } from './safeguards';
+import { difference, type ImportReport } from './import-report';
+import { narrowed } from './narrowing';
 
 export type UserRecord = Checked<'users'>;
 export type MembershipRecord = UserRecord['memberships'][number];
@@ -9,21 +9,23 @@ export type MembershipRecord = UserRecord['memberships'][number];
 export const membershipIn = (user: UserRecord | undefined, settingId: string) =>
   user?.memberships.find(entry => entry.settingId === settingId);
 
-/** A stored membership with the file's values, except those that a safeguard keeps. */
-export function guardedMembership(
-  safeguards: Safeguards,
+export const statusOf = (active: boolean) =>
+  active ? 'active' : 'deactivated';
+
+/** A stored membership with those of the file's values that an import may apply. */
+export function allowedMembership(
   user: UserRecord,
-  { settingId, role, active }: MembershipRecord,
-  inFile: Partial<MembershipRecord>,
+  stored: MembershipRecord,
+  { role, active = stored.active }: Partial<MembershipRecord>,
+  report: ImportReport,
 ): MembershipRecord {
-  const who = {
-    id: membershipKey(user.id, settingId),
-    name: `${user.email} in ${settingId}`,
-  };
+  const { settingId } = stored;
+  const who = `${user.displayName} in ${settingId}`;
+  const [before, inFile] = [statusOf(stored.active), statusOf(active)];
   return {
     settingId,
-    role: safeguards.choose('role', who, role, inFile.role),
-    active: safeguards.choose('active', who, active, inFile.active),
+    role: narrowed(report, who, 'role', stored.role, role),
+    active: narrowed(report, who, 'status', before, inFile) === 'active',
   };
 }
 
@@ -32,22 +34,16 @@ export const standingOf = (membership: MembershipRecord | undefined): string =>
     ? membership.role + (membership.active ? '' : ', deactivated')
     : 'none';
 
-export function userDifferences(
+export const userDifferences = (
   stored: UserRecord,
   user: UserRecord,
-): string[] {
-  const settingIds = [...stored.memberships, ...user.memberships].map(
-    entry => entry.settingId,
-  );
-  return [
-    ...difference('name', stored.displayName, user.displayName),
-    ...difference('e-mail', stored.email, user.email),
-    ...[...new Set(settingIds)].flatMap(id =>
-      difference(
-        `role in ${id}`,
-        standingOf(membershipIn(stored, id)),
-        standingOf(membershipIn(user, id)),
-      ),
+): string[] => [
+  ...difference('name', stored.displayName, user.displayName),
+  ...user.memberships.flatMap(membership =>
+    difference(
+      `role in ${membership.settingId}`,
+      standingOf(membershipIn(stored, membership.settingId)),
+      standingOf(membership),
     ),
-  ];
-}
+  ),
+];

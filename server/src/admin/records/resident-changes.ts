@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { ResidentRow } from '../../database/tables';
+import type { Consent } from './consent';
 import type { ResidentFieldName } from './resident-fields';
 
 /** A resident with their family's members, as the command line reads and changes them. */
@@ -8,11 +9,12 @@ export type ResidentRecord = Pick<
   | 'id'
   | 'settingId'
   | 'familyId'
-  | Exclude<ResidentFieldName, 'familyCode' | 'memberNames'>
+  | Exclude<ResidentFieldName, 'familyCode' | 'memberNames' | 'photoConsent'>
 > & {
   /** Null until they are stored. */
   familyCode: string | null;
   memberNames: string[];
+  photoConsent: Consent;
 };
 
 /** What a roster row or a command's flags say of a resident. Undefined leaves a value as it is. */
@@ -30,7 +32,7 @@ export const newcomer = (
   knownAs: null,
   room: null,
   unit: null,
-  photoConsent: 'all',
+  photoConsent: 'not_recorded',
   birthDate: null,
   status: 'active',
   familyCode: null,

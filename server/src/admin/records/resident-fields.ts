@@ -1,5 +1,5 @@
 // What an operator can say of a resident. Each field is a column of the roster and a flag of `resident add` and `resident set`.
-import { PHOTO_CONSENTS, RESIDENT_STATUSES } from '@care/contract';
+import { RESIDENT_STATUSES } from '@care/contract';
 import type { Column } from '../sheets/headings';
 import { list } from '../sheets/words';
 
@@ -75,23 +75,31 @@ const FIELDS = {
     headings: list(
       'photo permission, photography consent, consent for photos, consent to photos, photos allowed, Fotoeinwilligung, Fotoerlaubnis, Fotofreigabe, Einwilligung Foto, Einwilligung Fotos',
     ),
-    help: 'who may see them in photos; all at first',
+    help: 'who may see them in photos; not recorded at first',
     isLiteral: true,
-    resembles:
-      /^(?=.*(photo|foto|picture|image|bild|media)).*(consent|permi|allow|agree|\bok\b|\bopt|\bno\b|einwill|erlaub|freigab|einverst|verbot|kein)/,
-    choices: PHOTO_CONSENTS.map(consent => consent.replace('_', '-')),
-    fromText: text => text.replace('-', '_'),
+    headingSign:
+      /photo|foto|picture|image|\bbild|media\b|consent|permission|\bopt (in|out)|einwill|erlaub|freigab|einverst|zustimm/,
+    cellSign: /\b(no|keine?) (photo|picture|foto|bild)|fotoverbot/i,
+    choices: ['all', 'family-only', 'none', 'not-recorded', 'not recorded'],
     words: {
       all: list('all, yes, y, true, given, alle, ja, j, wahr, erteilt'),
       family_only: list(
         'family only, only family, family, nur Familie, Familie, nur Angehörige, Angehörige',
       ),
       none: list('none, no, n, false, refused, keine, nein, falsch, abgelehnt'),
+      not_recorded: list(
+        'not recorded, not asked, nicht erfasst, nicht gefragt',
+      ),
     },
   },
   status: {
     label: 'status',
-    headings: list('resident status, active, Bewohnerstatus, aktiv'),
+    headings: list(
+      'resident status, current status, employment status, employee status, staff status, active, Bewohnerstatus, aktueller Status, Beschäftigungsstatus, aktiv',
+    ),
+    headingSign: /\b(in|de)?a[ck]tiv(e|ated|iert)?\b|employed|archiv/,
+    cellSign:
+      /^(deceased|died|dead|r\.?i\.?p\.?|passed away|discharged|left|leaver|moved out|former|inactive|deactivated|terminated|resigned|dismissed|(ver|ge)storben|ausgezogen|entlassen|ausgetreten|ausgeschieden|gekündigt|ehemalig|inaktiv|[†✝])(\W*$|\W*((on|in|am|im) |\d))/i,
     help: 'deactivated stops personal messages',
     choices: RESIDENT_STATUSES,
     words: {
@@ -100,7 +108,7 @@ const FIELDS = {
           'aktiv, aktuell, anwesend, eingezogen, Dauerpflege, Kurzzeitpflege, vollstationär, Krankenhaus, im Krankenhaus, Urlaub, ja, j, wahr',
       ),
       deactivated: list(
-        'deactivated, inactive, discharged, deceased, died, dead, RIP, passed away, left, leaver, moved out, transferred, former, former resident, archived, no, n, false, ' +
+        'deactivated, inactive, discharged, deceased, died, dead, RIP, passed away, left, leaver, terminated, resigned, dismissed, moved out, transferred, former, former resident, archived, no, n, false, ' +
           'deaktiviert, inaktiv, verstorben, gestorben, ausgezogen, entlassen, ausgetreten, ausgeschieden, ehemalig, archiviert, nein, falsch',
       ),
     },

@@ -5,12 +5,11 @@ import type { Queries } from '../../database/engine';
 import { quoted } from '../problems';
 import { selectByKeys } from './batches';
 import type { Checked } from './check-records';
+import { consentOf } from './consent';
 import type { ResidentRecord } from './resident-changes';
 import { RESIDENT_FIELD_NAMES } from './resident-fields';
 
-export async function storedSettings(
-  db: Queries,
-): Promise<Checked<'settings'>[]> {
+export async function storedSettings(db: Queries) {
   const rows = await db
     .selectFrom('careSettings')
     .select([
@@ -110,13 +109,15 @@ export async function storedResidents(
         'residents.id',
         'settingId',
         'familyId',
+        'photoConsentRecorded',
         ...RESIDENT_FIELD_NAMES,
       ])
       .where(`residents.${by}`, 'in', keys)
       .where('erasedAt', 'is', null),
   );
-  return rows.map(row => ({
+  return rows.map(({ photoConsentRecorded, ...row }) => ({
     ...row,
+    photoConsent: consentOf({ ...row, photoConsentRecorded }),
     memberNames: JSON.parse(row.memberNames ?? '[]') as string[],
   }));
 }

@@ -4,15 +4,18 @@ import { timestamp } from '../../common/time';
 import type { Queries } from '../../database/engine';
 import type { Flag, MessageRow, Tables } from '../../database/tables';
 import { newMessageRow } from '../../messages/message-row';
+import { recordDepartures } from '../../residents/departures';
 import { progressOf } from '../terminal';
 import { batchesOf, selectByKeys } from './batches';
 import { checkLinks } from './check-links';
 import type { Checked, CheckedRecords } from './check-records';
+import { consentColumns, narrowingNotes, narrowsConsent } from './consent';
 import { randomFamilyCode } from './family-code';
+import { addMarks, markOf } from './marks';
 
 const asFlag = (value: boolean): Flag => (value ? 1 : 0);
 
-/** Inserts rows or replaces them by id. Columns that the rows lack, photos and passwords, stay. */
+/** Inserts rows or replaces them by id. Columns that the rows lack, such as photos and passwords, keep their values. */
 async function upsert<
   Table extends 'careSettings' | 'users' | 'families' | 'residents',
 >(tx: Queries, table: Table, rows: Insertable<Tables[Table]>[]): Promise<void> {
@@ -42,7 +45,7 @@ async function writeSettings(
     description: setting.description,
     visitingHours: setting.visitingHours,
     familyContact: setting.familyContact,
-    contributorSeesCodes: asFlag(setting.contributorSeesCodes),
+    contributorSeesCodes: asFlag(setting.contributorSeesCodes ?? true),
   }));
   await upsert(tx, 'careSettings', rows);
 }
@@ -97,16 +100,25 @@ async function writeFamilies(
   await upsert(tx, 'families', rows);
 }
 
+/** Returns what the operator should know about consents that have narrowed. */
 async function writeResidents(
   tx: Queries,
   residents: Checked<'residents'>[],
-): Promise<void> {
+): Promise<string[]> {
   const stored = await selectByKeys(
     residents.map(({ id }) => id),
     ids =>
       tx
         .selectFrom('residents')
-        .select(['id', 'familyCode', 'deactivatedAt', 'addedAt'])
+        .select([
+          'id',
+          'familyCode',
+          'deactivatedAt',
+          'addedAt',
+          'photoConsent',
+          'photoConsentRecorded',
+          'photoConsentSince',
+        ])
         .where('id', 'in', ids),
   );
   const earlier = new Map(stored.map(row => [row.id, row]));
@@ -122,8 +134,7 @@ async function writeResidents(
       room: resident.room,
       unit: resident.unit,
       birthDate: resident.birthDate,
-      photoConsent: resident.photoConsent ?? 'all',
-      photoConsentRecorded: asFlag(true),
+      ...consentColumns(resident.photoConsent ?? 'not_recorded', before, now),
       status: resident.status,
       deactivatedAt:
         resident.status === 'active' ? null : (before?.deactivatedAt ?? now),
@@ -134,9 +145,24 @@ async function writeResidents(
     };
   });
   await upsert(tx, 'residents', rows);
+
+  const departed: string[] = [];
+  const replacedCodes: string[] = [];
+  const narrowed: typeof rows = [];
+  for (const row of rows) {
+    const before = earlier.get(row.id);
+    if (row.deactivatedAt && !before?.deactivatedAt) departed.push(row.id);
+    if (before && before.familyCode !== row.familyCode)
+      replacedCodes.push(markOf(row.settingId, before.familyCode));
+    if (before && narrowsConsent(before.photoConsent, row.photoConsent))
+      narrowed.push(row);
+  }
+  await recordDepartures(tx, departed);
+  await addMarks(tx, 'replaced_code', replacedCodes);
+  return narrowingNotes(tx, narrowed);
 }
 
-/** Field by field, which V8 runs several times faster than a spread that replaces some. */
+/** Copies each field by name, which is several times faster than spreading the message. */
 const messageRow = (message: Checked<'messages'>): MessageRow =>
   newMessageRow({
     id: message.id,
@@ -152,7 +178,7 @@ const messageRow = (message: Checked<'messages'>): MessageRow =>
     publishedAt: message.publishedAt,
     editedBy: message.editedBy,
     editedAt: message.editedAt,
-    // An earlier system's rejections and removals are no news to their authors.
+    // Their authors need not be told of an earlier system's rejections and removals.
     rejectionSeen: asFlag(['rejected', 'removed'].includes(message.status)),
   });
 
@@ -178,11 +204,11 @@ async function addMessages(
 export async function writeRecords(
   tx: Queries,
   records: CheckedRecords,
-): Promise<{ newMessages: number }> {
+): Promise<{ newMessages: number; notes: string[] }> {
   await checkLinks(tx, records);
   await writeSettings(tx, records.settings);
   await writeUsers(tx, records.users);
   await writeFamilies(tx, records.families);
-  await writeResidents(tx, records.residents);
-  return { newMessages: await addMessages(tx, records.messages) };
+  const notes = await writeResidents(tx, records.residents);
+  return { notes, newMessages: await addMessages(tx, records.messages) };
 }

@@ -1,23 +1,29 @@
 // Decides which stored resident each row is. A wrong match would give one family another's wall, so doubt stops the import.
-import { fullName, nameKeys } from '@care/contract';
+import { fullName } from '@care/contract';
+import type { Queries } from '../../database/engine';
 import type { Problems } from '../problems';
 import {
-  checkResidentIdentities,
   described,
   indexBy,
-  type Claim,
+  indexByTraits,
+  mayBeResident,
 } from '../records/identity';
+import { keysOfName } from '../records/names';
+import { refuseOtherSettingsFile } from '../records/other-setting';
 import type { ResidentRecord } from '../records/resident-changes';
 import type { RosterRow } from './read-roster';
 
 type Person = Pick<RosterRow, 'firstName' | 'lastName' | 'birthDate'>;
+
+const nameKeys = (person: Person): string[] => keysOfName(fullName(person));
 
 const nameAndBirthKeys = (person: Person): string[] =>
   person.birthDate
     ? nameKeys(person).map(key => `${key} ${person.birthDate}`)
     : [];
 
-function matchKnown(
+/** Gives the stored resident of each row that has one: by id or family code, or else by name and birth date. */
+export function matchRows(
   rows: RosterRow[],
   stored: ResidentRecord[],
   problems: Problems,
@@ -31,19 +37,13 @@ function matchKnown(
   const claimedAt = new Map<ResidentRecord, string>();
 
   for (const row of rows) {
-    const withId = byId.get(row.id ?? '');
-    const withCode = byCode.get(row.familyCode ?? '');
-    const alike = byNameAndBirth(row);
-    const resident = withId ?? withCode ?? alike[0];
+    const named = [
+      byId.get(row.id ?? ''),
+      byCode.get(row.familyCode ?? ''),
+    ].flatMap(resident => resident ?? []);
+    const [resident, rival] =
+      named.length > 0 ? new Set(named) : byNameAndBirth(row);
     if (!resident) continue;
-
-    // An id or a code chooses among those whom the name and birth date fit, but never overrules them.
-    const isChosen =
-      (withId ?? withCode) && row.birthDate === resident.birthDate;
-    const rival = [
-      withCode,
-      ...(isChosen && alike.length > 1 ? [] : alike),
-    ].find(other => other && other !== resident);
     if (rival)
       problems.add(
         row.place,
@@ -60,43 +60,56 @@ function matchKnown(
   return matches;
 }
 
-/** Gives the stored resident of each row that has one. The other rows are new residents. */
-export function matchRows(
+/** A new row must not be an `absent` resident, nor another of the file's `rows` again. */
+export function checkNewRows(
+  newRows: RosterRow[],
   rows: RosterRow[],
-  settingId: string,
-  stored: ResidentRecord[],
+  absent: ResidentRecord[],
   problems: Problems,
-): Map<RosterRow, ResidentRecord> {
-  const matches = matchKnown(rows, stored, problems);
-  const claims = rows.map((row): Claim => ({
-    ...row,
-    settingId,
-    stored: matches.get(row),
-  }));
-  checkResidentIdentities(claims, stored, problems);
-  const matched = new Set(matches.values());
-  const absentNamesakes = indexBy(
-    stored.filter(resident => !matched.has(resident)),
-    nameKeys,
-  );
+): void {
+  if (newRows.length === 0) return;
+  const absentWithName = indexBy(absent, nameKeys);
+  const absentWithTraits = indexByTraits(absent);
   const rowsWithName = indexBy(rows, nameKeys);
   const rowsWithNameAndBirth = indexBy(rows, nameAndBirthKeys);
 
-  for (const row of rows.filter(row => !matches.has(row))) {
-    const [namesake] = absentNamesakes(row);
-    const twin = (row.birthDate ? rowsWithNameAndBirth : rowsWithName)(
+  for (const row of newRows) {
+    const [alike] = [...absentWithName(row), ...absentWithTraits(row)];
+    const double = (row.birthDate ? rowsWithNameAndBirth : rowsWithName)(
       row,
     ).find(other => other !== row);
-    if (namesake)
+    if (alike) problems.add(row.place, mayBeResident(alike));
+    else if (double && !row.id && !row.familyCode)
       problems.add(
         row.place,
-        `it may or may not be ${described(namesake)}. If it is, put that id or family code in the row. If not, add the new resident with "resident add" first.`,
-      );
-    else if (twin && !row.id && !row.familyCode)
-      problems.add(
-        row.place,
-        `${twin.place} is also ${fullName(row)}. If they are two people, give each an id or a different birth date.`,
+        `${double.place} is also ${fullName(row)}. If they are two people, give each an id or a different birth date.`,
       );
   }
-  return matches;
+}
+
+export async function refuseOtherSettingsRoster(
+  tx: Queries,
+  newRows: RosterRow[],
+  rowCount: number,
+  settingId: string,
+): Promise<void> {
+  if (newRows.length <= rowCount / 2) return;
+  const elsewhere = await tx
+    .selectFrom('residents')
+    .select(['settingId', 'firstName', 'lastName', 'birthDate'])
+    .where('settingId', '<>', settingId)
+    .where('status', '=', 'active')
+    .execute();
+  const namesakes = indexBy(elsewhere, nameKeys);
+  const withNameAndBirth = indexBy(elsewhere, nameAndBirthKeys);
+  refuseOtherSettingsFile(
+    rowCount,
+    newRows.map(row =>
+      [
+        ...withNameAndBirth(row),
+        ...namesakes(row).filter(other => !other.birthDate || !row.birthDate),
+      ].map(other => other.settingId),
+    ),
+    'If they have moved, deactivate them there first.',
+  );
 }

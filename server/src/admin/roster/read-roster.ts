@@ -1,6 +1,5 @@
-import type { Problems } from '../problems';
+import type { ResidentInFile } from '../records/identity';
 import type { ImportReport } from '../records/import-report';
-import type { ResidentChanges } from '../records/resident-changes';
 import {
   RESIDENT_FIELD_NAMES,
   RESIDENT_FIELDS,
@@ -11,11 +10,8 @@ import { readPeople } from '../sheets/people-sheet';
 import { list, wordReader } from '../sheets/words';
 
 /** A row's values. Those of empty cells are undefined. */
-export interface RosterRow extends ResidentChanges {
-  place: string;
+export interface RosterRow extends ResidentInFile {
   id?: string;
-  firstName: string;
-  lastName: string;
   wholeName?: string;
 }
 
@@ -28,20 +24,13 @@ export async function readRoster(
   file: string,
   flags: SheetFlags,
   report: ImportReport,
-  problems: Problems,
 ): Promise<RosterRow[]> {
-  const { people, dates } = await readPeople(
-    file,
-    flags,
-    COLUMNS,
-    report,
-    problems,
-  );
+  const { people, dates } = await readPeople(file, flags, COLUMNS, report);
   const readers = RESIDENT_FIELD_NAMES.map(field => {
     const { label, words, isDate } = RESIDENT_FIELDS[field];
     const readWord = words && wordReader(label, words);
     const read = (text: string, place: string) => {
-      if (readWord) return readWord(text, place, problems);
+      if (readWord) return readWord(text, place, report.problems);
       return isDate ? dates.birthDate({ place, text }) : valueOf(field, text);
     };
     return { field, read };

@@ -13,28 +13,44 @@ const FORMULA_ERROR = /^#(N\/A|NV|[A-Z/0]+[!?]|#+)$/;
 const MADE_A_DATE =
   /^(\d{4}-\d\d-\d\d|\d\d?(\. |-)(Jan|Feb|Mar|Mrz|Apr|Ma[iy]|Ju[nl]|Aug|Sep|O[ck]t|Nov|De[cz]))$/;
 
+/** A column that is not read must not hold a consent or a departure. */
+function refuseSuspectColumn(
+  { headings, rows }: Table<string>,
+  at: number,
+  columns: Column[],
+): void {
+  const heading = headings[at] ?? '';
+  const words = plainWords(heading).join(' ');
+  for (const { label, headingSign, cellSign } of columns) {
+    const sign = headingSign?.test(words) ? /\S/ : cellSign;
+    const row = sign && rows.find(({ cells }) => sign.test(cells[at] ?? ''));
+    if (row)
+      throw new SetupError(
+        `The column ${quoted(heading)} may hold the ${label}, as in ${row.place}: ${quoted(row.cells[at] ?? '')}. ` +
+          `If it does, rename it "${label}" and check its values. If not, add --skip-column ${quoted(heading)}.`,
+      );
+  }
+}
+
 /** Refuses a table that lacks a column or may hide one, and warns of what is not read. */
-export function checkHeadings<Name extends string>(
-  { headings, positions, rows }: Table<Name>,
-  columns: [Name, Column][],
+export function checkHeadings(
+  table: Table<string>,
+  columns: [string, Column][],
   report: ImportReport,
 ): void {
-  const read = new Set([...positions.values()].flat());
-  const unread = headings.filter((heading, at) => heading && !read.has(at));
-  for (const [name, { label, isRequired, joiner, resembles }] of columns) {
-    if (positions.has(name) && !joiner) continue;
-    if (isRequired)
+  const { headings, positions, rows } = table;
+  for (const [name, { label, isRequired }] of columns)
+    if (isRequired && !positions.has(name))
       throw new SetupError(
         `The sheet needs a column with the heading "${label}".`,
       );
-    const alike = unread.find(heading =>
-      resembles?.test(plainWords(heading).join(' ')),
-    );
-    if (alike)
-      throw new SetupError(
-        `The column ${quoted(alike)} may hold the ${label}. If it does, rename it "${label}" and check its values. If not, delete it.`,
-      );
-  }
+  const read = new Set([...positions.values()].flat());
+  const known = columns.map(([, column]) => column);
+  const width = rows.reduce((most, row) => Math.max(most, row.cells.length), 0);
+  for (let at = 0; at < width; at += 1)
+    if (!read.has(at)) refuseSuspectColumn(table, at, known);
+
+  const unread = headings.filter((heading, at) => heading && !read.has(at));
   if (unread.length > 0)
     report.warnings.push(
       `these columns were not read: ${unread.map(quoted).join(', ')}.`,
@@ -51,6 +67,8 @@ export function checkHeadings<Name extends string>(
 function faultOf(text: string, { isDate }: Column): string | undefined {
   if (FORMULA_ERROR.test(text))
     return "is a spreadsheet's error. Put the value there.";
+  if (text.startsWith('='))
+    return 'is a formula with no stored value. Open the file in a spreadsheet program, and save it again.';
   if (!isDate && MADE_A_DATE.test(text))
     return 'has been turned into a date. Format the column as text, and type the value again.';
   return undefined;

@@ -17,8 +17,10 @@ export interface Column {
   isLiteral?: true;
   isDate?: true;
   isRequired?: true;
-  /** An unknown heading of this kind stops the import, since skipping it could do harm. */
-  resembles?: RegExp;
+  /** For a column that must never be skipped: an unknown column stops the import if its heading, in plain words, has this sign. */
+  headingSign?: RegExp;
+  /** The same for a sign in any of its cells. */
+  cellSign?: RegExp;
 }
 
 const withoutBrackets = (heading: string): string =>

@@ -1,6 +1,6 @@
 // The rows of a list that are nobody: vacant rooms, totals, notes and headings of a section.
 import { plainWords } from '@care/contract';
-import { quoted, type Problems } from '../problems';
+import { quoted } from '../problems';
 import type { ImportReport } from '../records/import-report';
 import { list } from './words';
 
@@ -91,16 +91,12 @@ function kindOfRow({
 }
 
 /** Any other row is listed as skipped or, if it may be a person, reported as a problem. */
-export function isPerson(
-  row: RowOutline,
-  report: ImportReport,
-  problems: Problems,
-): boolean {
+export function isPerson(row: RowOutline, report: ImportReport): boolean {
   const kind = kindOfRow(row);
   if (kind === 'person') return true;
   const text = quoted(row.filled.join(', '));
   if (kind === 'total' || kind === 'vacant' || kind === 'note')
     report.list('Skip', `${row.place}, which is ${SKIPPED_AS[kind]}: ${text}`);
-  else problems.add(row.place, `${text} ${REFUSED_BECAUSE[kind]}`);
+  else report.problems.add(row.place, `${text} ${REFUSED_BECAUSE[kind]}`);
   return false;
 }

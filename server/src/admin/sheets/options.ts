@@ -1,14 +1,15 @@
-import type { DryRunFlag } from '../records/import-report';
+import type { ImportFlags } from '../records/import-report';
 
 export const DATE_ORDERS = ['dmy', 'mdy'] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];
 
 /** The flags of `residents import` and `staff import`. */
-export interface SheetFlags extends DryRunFlag {
+export interface SheetFlags extends ImportFlags {
   setting: string;
   dateOrder?: DateOrder;
   encoding?: string;
   sheet?: string;
+  skipColumn?: string[];
 }
 
 export const SHEET_MEGABYTES = 10;

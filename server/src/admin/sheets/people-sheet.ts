@@ -54,9 +54,9 @@ export async function readPeople<Own extends string>(
   flags: SheetFlags,
   ownColumns: Record<Own, Column>,
   report: ImportReport,
-  problems: Problems,
 ): Promise<{ people: PersonRow<Own>[]; dates: SheetDates }> {
   type Name = Own | keyof typeof COMMON_COLUMNS;
+  const { problems } = report;
   const byName = { ...COMMON_COLUMNS, ...ownColumns } as Record<Name, Column>;
   const columns = Object.entries(byName) as [Name, Column][];
   const headings = new Headings(byName, found => Boolean(layoutOf(found)));
@@ -80,9 +80,13 @@ export async function readPeople<Own extends string>(
       ),
       hasOtherColumns,
     };
-    return isPerson(outline, report, problems)
-      ? { place, cells, ...readName(place, names, layout, problems) }
-      : [];
+    if (!isPerson(outline, report)) return [];
+    if (row.isCutShort)
+      problems.add(
+        place,
+        'the file ends in the middle of this row, so it may have been cut short. Save or copy it again. If it is whole, end it with a line break.',
+      );
+    return { place, cells, ...readName(place, names, layout, problems) };
   });
   if (rows.length > MOST_PEOPLE) throw tooManyRows();
 
@@ -96,7 +100,7 @@ export async function readPeople<Own extends string>(
   const dates = new SheetDates(dateCells, flags.dateOrder, problems);
   const people = rows.map(row => ({
     ...row,
-    status: readStatus(row.place, row.cells, dates, report, problems),
+    status: readStatus(row.place, row.cells, dates, report),
   }));
   return { people, dates };
 }

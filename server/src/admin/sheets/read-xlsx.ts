@@ -1,59 +1,110 @@
-import { join } from 'node:path';
-import { Worker } from 'node:worker_threads';
+// A workbook's sheets as text, as a spreadsheet program shows them.
+import { read, type CellObject, type WorkSheet } from '@e965/xlsx';
+import { unzipSync, zipSync } from 'fflate';
 import { SetupError } from '../../config/setup-error';
 import { MEGABYTE, readBytes } from '../input-file';
-import { SHEET_MEGABYTES } from './options';
+import { MOST_ROWS, SHEET_MEGABYTES } from './options';
 
 export interface Worksheet {
   name: string;
+  isHidden: boolean;
   rows: string[][];
 }
 
-export type WorkerReply = Worksheet[] | 'too_large' | 'unreadable';
+/** A small file can unpack to gigabytes. This much XML holds about 500,000 cells. */
+const UNPACKED_MEGABYTES = 25;
 
-/** Several times what the largest roster takes. */
-const MEMORY_MEGABYTES = 600;
-const WATCH_EVERY_MS = 10;
+class TooLarge extends Error {}
 
-/**
- * A small file can unpack to gigabytes, or have a cell so far out that the grid up to it is as large.
- * The library sets no limit on either, so it runs in a thread that is stopped when memory has grown too much.
- */
-function unpackInThread(bytes: Buffer): Promise<WorkerReply> {
-  // The library reads the date cells of "Strict Open XML" in the local zone, and all others in UTC.
-  process.env.TZ = 'UTC';
-  const most = process.memoryUsage.rss() + MEMORY_MEGABYTES * MEGABYTE;
-  const worker = new Worker(join(__dirname, 'xlsx-worker.js'), {
-    workerData: bytes,
+/** Returns a function to call with each amount, which throws once their sum passes the limit. */
+function allowanceOf(megabytes: number): (amount: number) => void {
+  let left = megabytes * MEGABYTE;
+  return amount => {
+    left -= amount;
+    if (left < 0) throw new TooLarge();
+  };
+}
+
+/** The reader unpacks without a limit, so it gets parts that are unpacked already. `fflate` keeps each to its declared size. */
+function unpacked(bytes: Buffer): Uint8Array {
+  const spend = allowanceOf(UNPACKED_MEGABYTES);
+  const parts = unzipSync(bytes, {
+    filter: ({ name, originalSize }) => {
+      const isNeeded = /\.(xml|rels)$/.test(name);
+      if (isNeeded) spend(originalSize);
+      return isNeeded;
+    },
   });
-  let watch: NodeJS.Timeout;
-  return new Promise<WorkerReply>((resolve, reject) => {
-    watch = setInterval(() => {
-      if (process.memoryUsage.rss() > most) resolve('too_large');
-    }, WATCH_EVERY_MS);
-    worker
-      .on('message', resolve)
-      .on('error', (error: NodeJS.ErrnoException) =>
-        error.code === 'ERR_WORKER_OUT_OF_MEMORY'
-          ? resolve('too_large')
-          : reject(error),
-      )
-      .on('exit', () => resolve('unreadable'));
-  }).finally(() => {
-    clearInterval(watch);
-    return worker.terminate();
+  return zipSync(parts, { level: 0 });
+}
+
+function textOf(cell: CellObject | undefined): string {
+  if (!cell) return '';
+  const { t: type, v: value, w: shown, f: formula, z: format } = cell;
+  if (type === 'z') return formula ? `=${formula}` : '';
+  // A date cell has no zone, and the reader gives it as UTC.
+  if (value instanceof Date) return value.toISOString().slice(0, 10);
+  // Without a format of its own, a long number would be shown rounded.
+  const isPlain = type === 's' || (type === 'n' && format === 'General');
+  return isPlain ? String(value) : (shown ?? String(value));
+}
+
+function rowsOf(sheet: WorkSheet, spend: (amount: number) => void): string[][] {
+  const rows: string[][] = [];
+  function put(row: number, column: number, text: string): void {
+    if (row >= MOST_ROWS) throw new TooLarge();
+    while (rows.length <= row) rows.push([]);
+    const cells = rows[row] ?? [];
+    spend(text.length + Math.max(column + 1 - cells.length, 0));
+    while (cells.length < column) cells.push('');
+    cells[column] = text;
+  }
+
+  sheet['!data']?.forEach((cells: CellObject[], row: number) =>
+    cells.forEach((cell, column) => {
+      const text = textOf(cell);
+      if (text) put(row, column, text);
+    }),
+  );
+  // A cell that is merged downwards speaks for each of its rows. Merged sideways, it is a title, and stays one cell.
+  for (const { s: start, e: end } of sheet['!merges'] ?? []) {
+    const text = rows[start.r]?.[start.c];
+    for (let row = start.r + 1; text && row <= end.r; row += 1)
+      if (rows[row]?.length) put(row, start.c, text);
+  }
+  return rows;
+}
+
+function worksheetsIn(bytes: Buffer): Worksheet[] {
+  const workbook = read(unpacked(bytes), {
+    dense: true,
+    cellDates: true,
+    cellNF: true,
+    cellHTML: false,
+    // A formula without a stored value is a stub.
+    sheetStubs: true,
+  });
+  const spend = allowanceOf(SHEET_MEGABYTES);
+  return workbook.SheetNames.map((name, at) => {
+    const sheet = workbook.Sheets[name];
+    if (!sheet) throw new Error(`The sheet ${name} cannot be read.`);
+    return {
+      name,
+      isHidden: Boolean(workbook.Workbook?.Sheets?.[at]?.Hidden),
+      rows: sheet['!type'] === 'chart' ? [] : rowsOf(sheet, spend),
+    };
   });
 }
 
 export async function readXlsx(file: string): Promise<Worksheet[]> {
-  const reply = await unpackInThread(await readBytes(file, SHEET_MEGABYTES));
-  if (reply === 'too_large')
+  const bytes = await readBytes(file, SHEET_MEGABYTES);
+  try {
+    return worksheetsIn(bytes);
+  } catch (error) {
     throw new SetupError(
-      `${file} is too large once unpacked. Copy the rows that matter into a new workbook.`,
+      error instanceof TooLarge
+        ? `${file} is too large once unpacked. Copy the rows that matter into a new workbook, or save them as CSV.`
+        : `${file} is damaged, has a password, or is not an .xlsx workbook. Open it, and save it as .xlsx without a password.`,
     );
-  if (reply === 'unreadable')
-    throw new SetupError(
-      `${file} is damaged, has a password, or is not an .xlsx workbook. Open it, and save it as .xlsx without a password.`,
-    );
-  return reply;
+  }
 }

@@ -1,6 +1,6 @@
 // Whether a row's person is still there, by its status and any date of death, discharge or leaving.
 import type { ResidentStatus } from '@care/contract';
-import { quoted, type Problems } from '../problems';
+import { quoted } from '../problems';
 import type { ImportReport } from '../records/import-report';
 import { RESIDENT_FIELDS } from '../records/resident-fields';
 import type { SheetDates } from './dates';
@@ -19,8 +19,8 @@ export const LEAVING: Column = {
   ),
   joiner: BETWEEN_CELLS,
   isDate: true,
-  resembles:
-    /^(?=.*(date|dt\b|dat\b|datum|\bam\b|\bon\b)).*(death|died|deceas|disch|leaving|left|depart(ed|ure)|exit|terminat|sterbe|storben|todes|auszug|entlass|austritt)/,
+  headingSign:
+    /death|died|deceas|discharg|leav(ing|er)|\bleft\b|depart(ed|ure)|\bexit|terminat|sterbe|storben|todes|auszug|ausgezog|entlass|austritt/,
 };
 
 /** Such a column may also be a mere tick. */
@@ -43,9 +43,8 @@ export function readStatus(
   cells: { status: string; leaving: string },
   dates: SheetDates,
   report: ImportReport,
-  problems: Problems,
 ): ResidentStatus | undefined {
-  const status = statusOf(cells.status, place, problems);
+  const status = statusOf(cells.status, place, report.problems);
   const leavings = dateTexts(cells.leaving).filter(
     text => answerOf(text) !== 'no',
   );

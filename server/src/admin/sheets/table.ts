@@ -11,8 +11,8 @@ import {
   SHEET_MEGABYTES,
   type SheetFlags,
 } from './options';
-import { readCsv } from './read-csv';
-import { readXlsx } from './read-xlsx';
+import { readCsv, type Grid } from './read-csv';
+import type { Worksheet } from './read-xlsx';
 
 const OTHER_FORMATS = /^\.(xls[bm]?|ods|numbers)$/;
 
@@ -20,6 +20,8 @@ export interface TableRow {
   /** "Row 7", as a spreadsheet numbers it. */
   place: string;
   cells: string[];
+  /** It ends a CSV file, with cells missing and no line end. */
+  isCutShort: boolean;
 }
 
 export interface Table<Name> {
@@ -44,11 +46,22 @@ const tidy = (cell: string): string =>
     .trim()
     .replace(/^="(.*)"$/, '$1');
 
+const namesOf = (sheets: Worksheet[]): string =>
+  sheets.map(({ name }) => quoted(name)).join(', ');
+
+function namedSheet(all: Worksheet[], name: string): Worksheet {
+  const named = all.find(sheet => sheet.name === name);
+  if (named) return named;
+  throw new SetupError(
+    `--sheet: there is no sheet ${quoted(name)}. The sheets are: ${namesOf(all)}.`,
+  );
+}
+
 async function readRows(
   file: string,
   { encoding, sheet }: SheetFlags,
   countHeadings: (rows: string[][]) => number,
-): Promise<{ rows: string[][]; delimiter?: string }> {
+): Promise<Grid> {
   const extension = extname(file).toLowerCase();
   if (OTHER_FORMATS.test(extension))
     throw new SetupError(
@@ -60,21 +73,17 @@ async function readRows(
       countHeadings,
     );
 
+  const { readXlsx } = await import('./read-xlsx');
   const all = await readXlsx(file);
-  const names = (sheets: typeof all) =>
-    sheets.map(({ name }) => quoted(name)).join(', ');
-  const found = all.filter(({ name, rows }) =>
-    sheet === undefined ? countHeadings(rows) > 0 : name === sheet,
+  if (sheet !== undefined) return namedSheet(all, sheet);
+  const found = all.filter(
+    ({ isHidden, rows }) => !isHidden && countHeadings(rows) > 0,
   );
   if (found.length > 1)
     throw new SetupError(
-      `Several sheets list people: ${names(found)}. Name one with --sheet.`,
+      `Several sheets list people: ${namesOf(found)}. Name one with --sheet.`,
     );
-  if (found.length === 0 && sheet !== undefined)
-    throw new SetupError(
-      `--sheet: there is no sheet ${quoted(sheet)}. The sheets are: ${names(all)}.`,
-    );
-  return { rows: found[0]?.rows ?? [] };
+  return found[0] ?? { rows: [] };
 }
 
 /** Finds the rows below any title and between any empty rows. */
@@ -84,30 +93,36 @@ export async function readTable<Name extends string>(
   known: Headings<Name>,
   problems: Problems,
 ): Promise<Table<Name>> {
-  const { rows: raw, delimiter } = await readRows(
-    file,
-    flags,
-    rows => known.find(rows).count,
-  );
+  const {
+    rows: raw,
+    delimiter,
+    lacksLastLineEnd,
+  } = await readRows(file, flags, rows => known.find(rows).count);
   if (raw.length > MOST_ROWS) throw tooManyRows();
   const headerIndex = known.find(raw).index;
-  const headings = raw[headerIndex]?.map(tidy);
-  if (!headings)
+  const allHeadings = raw[headerIndex]?.map(tidy);
+  if (!allHeadings)
     throw new SetupError(
       'No row has the headings "first name" and "last name", or "name". Add them, and save the sheet as .xlsx or as CSV.',
     );
+  const cellsOf = (row: string[]): string[] =>
+    row.map((cell, at) =>
+      flags.skipColumn?.includes(allHeadings[at] ?? '') ? '' : tidy(cell),
+    );
+  const headings = cellsOf(allHeadings);
   const positions = known.positionsIn(headings, placeOf(headerIndex));
   const firstColumns = [...positions.values()].flat().slice(0, 2);
-  const width = headings.findLastIndex(Boolean) + 1;
+  const width = allHeadings.findLastIndex(Boolean) + 1;
 
   const rows: TableRow[] = [];
   for (const [index, rawCells] of raw.entries()) {
-    const cells = rawCells.map(tidy);
+    const cells = cellsOf(rawCells);
     if (index <= headerIndex || !cells.some(Boolean)) continue;
     // A printed list repeats its headings on every page.
     if (headings.every((heading, at) => heading === (cells[at] ?? '')))
       continue;
     const place = placeOf(index);
+    const endsFile = Boolean(lacksLastLineEnd) && index === raw.length - 1;
     const surplus = cells.slice(width).find(Boolean);
     if (known.areIn(cells, firstColumns))
       problems.add(
@@ -120,7 +135,8 @@ export async function readTable<Name extends string>(
         place,
         `${quoted(surplus)} stands under no heading. A cell that holds ${quoted(delimiter)} needs quotation marks round it.`,
       );
-    else rows.push({ place, cells });
+    else
+      rows.push({ place, cells, isCutShort: endsFile && cells.length < width });
   }
   return { headings, positions, rows };
 }

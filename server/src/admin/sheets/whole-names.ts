@@ -1,4 +1,5 @@
 // Splits a name that a sheet gives in one cell.
+import { LETTERS_AFTER_A_NAME, TITLES } from '../records/names';
 import { list } from './words';
 
 export interface NameParts {
@@ -6,9 +7,11 @@ export interface NameParts {
   lastName: string;
 }
 
-const TITLE = /^((mr|mrs|ms|miss|mx|dr|prof|rev|herr|frau|hr|fr)\.? )+/i;
-const SUFFIX =
-  /,? (jr|sr|jnr|snr|jun|sen)\.$|,? (jr|sr|jnr|snr|ii|iii|iv|rn|rgn|mbe|obe|phd)$/i;
+const TITLE = new RegExp(`^((${TITLES.join('|')})\\.? )+`, 'i');
+const SUFFIX = new RegExp(
+  `,? (jr|sr|jnr|snr|jun|sen)\\.$|,? (jr|sr|jnr|snr|ii|iii|iv|${LETTERS_AFTER_A_NAME.join('|')})$`,
+  'i',
+);
 
 /** Words with which a last name may begin. */
 const PARTICLES = new Set(

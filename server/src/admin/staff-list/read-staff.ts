@@ -1,5 +1,4 @@
 import { canonicalEmail, fullName, type Role } from '@care/contract';
-import type { Problems } from '../problems';
 import type { ImportReport } from '../records/import-report';
 import type { Column } from '../sheets/headings';
 import type { SheetFlags } from '../sheets/options';
@@ -44,14 +43,16 @@ export async function readStaff(
   file: string,
   flags: SheetFlags,
   report: ImportReport,
-  problems: Problems,
 ): Promise<StaffRow[]> {
-  const { people } = await readPeople(file, flags, COLUMNS, report, problems);
+  const { people } = await readPeople(file, flags, COLUMNS, report);
   return people.map(({ place, cells, status, ...name }) => ({
     place,
     displayName: fullName(name),
     email: canonicalEmail(cells.email).replace(/^mailto:/, ''),
-    role: readRole(cells.role, place, problems),
+    // A row without an address is skipped, whatever its role.
+    role: cells.email
+      ? readRole(cells.role, place, report.problems)
+      : undefined,
     active: status && status === 'active',
   }));
 }

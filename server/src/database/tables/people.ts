@@ -23,8 +23,6 @@ export interface UserRow {
   displayName: string;
   /** Null until the user sets a password through a reset link. */
   passwordHash: string | null;
-  /** A digest of the last `passwordHash` that came from an import. Any other hash was set here. */
-  importedHashDigest: Generated<string | null>;
 }
 
 export interface MembershipRow {
@@ -69,21 +67,11 @@ export interface ResidentRow {
   erasedAt: string | null;
 }
 
-/** Marks a value that was set here to shut someone out, so that no import undoes it. */
-export interface SafeguardRow {
-  field:
-    | 'familyCode'
-    | 'status'
-    | 'photoConsent'
-    | 'email'
-    | 'active'
-    | 'role'
-    | 'contributorSeesCodes'
-    | 'erased';
-  /** The id of the resident, user or setting; for a membership, both ids with a space between; for `erased`, a hash. */
-  subject: string;
-  /** 1 for a value from before there were marks, which a command or an import may have set. */
-  assumed: Flag;
+/** Remembers what no import may bring back, without storing it. */
+export interface MarkRow {
+  kind: 'erased' | 'replaced_code';
+  /** Of the setting's id with a family code, or with a name and a birth date. */
+  digest: string;
 }
 
 export interface PeopleTables {
@@ -92,5 +80,5 @@ export interface PeopleTables {
   memberships: MembershipRow;
   families: FamilyRow;
   residents: ResidentRow;
-  safeguards: SafeguardRow;
+  marks: MarkRow;
 }
