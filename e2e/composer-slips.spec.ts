@@ -61,7 +61,10 @@ test('Change recipient takes text and photos along, leaves nothing behind, merge
   await phone.tap('All families', phone.dialog);
   await expect(phone.text('All families at Maple Example House')).toBeVisible();
   await changeRecipient(phone, 'Bert Sample');
-  await expect(phone.field('Message')).toHaveValue('Meant for Bert');
+  for (const text of ['Begun earlier', 'Meant for Bert']) {
+    await phone.tap('Open it');
+    await expect(phone.field('Message')).toHaveValue(text);
+  }
   await phone.sendButton.click();
   await expect(phone.toast).toHaveText(/Sent for approval/);
   expect(await waiting(home)).toMatchObject([
@@ -73,6 +76,36 @@ test('Change recipient takes text and photos along, leaves nothing behind, merge
   await expect(phone.entry('Anna Sample')).not.toContainText('Draft');
   await phone.go('Bert Sample');
   await expect(phone.field('Message')).toHaveValue('Begun earlier');
+});
+
+test('a text that names another resident is pointed out, and sending asks', async ({
+  home,
+  phoneOf,
+}) => {
+  const phone = await phoneOf(STAFF.regular);
+  await phone.write('Bert had a fall', { to: 'Anna Sample' });
+  await expect(phone.text('names Bert Sample, not Anna')).toBeInViewport();
+  await phone.sendButton.click();
+  await phone.tap('Keep editing', phone.dialog);
+  expect(await waiting(home)).toEqual([]);
+  await phone.sendButton.click();
+  await phone.tap('Send anyway', phone.dialog);
+  await expect.poll(() => waiting(home)).toMatchObject([{ familyId: ANNA }]);
+});
+
+test('at 130% on a small screen, the footer shows all of its lines', async ({
+  phoneOf,
+}) => {
+  const phone = await phoneOf(STAFF.regular, {
+    viewport: { width: 320, height: 568 },
+  });
+  await phone.page.addStyleTag({ content: 'html { font-size: 130% }' });
+  await phone.write('Tea', { to: 'Anna Sample' });
+  for (const part of [
+    phone.text('Posting as'),
+    phone.button('Change recipient'),
+  ])
+    await expect(part).toBeInViewport({ ratio: 1 });
 });
 
 test('the second tap of a double tap neither publishes nor removes another photo', async ({
@@ -97,7 +130,7 @@ test('the second tap of a double tap neither publishes nor removes another photo
   ).toEqual([]);
 });
 
-test('a queued message is held while it is edited, goes if left unchanged, and stays a draft if left changed', async ({
+test('a queued message waits while it is edited, goes if left unchanged, and stays a draft if left changed', async ({
   home,
   phoneOf,
 }) => {
@@ -199,7 +232,9 @@ test('five notes after a concert, each with three photos and its own text, take 
     await phone.go(`${name} Sample`);
     await expect(phone.text('Copied from the message for Anna')).toBeVisible();
     await note(name);
-    await expect(phone.text(`for ${name} Sample.`)).toBeVisible();
+    await expect(phone.entry(`${name} Sample`)).toContainText(
+      'Has this message',
+    );
   }
   await phone.tap('Done');
   await expect(phone.entry('Message to all')).toBeVisible();
@@ -226,8 +261,10 @@ test('photos follow consent when a message is written, moved or copied', async (
     photos: await plainPhotos('red'),
   });
   const keptOut = phone.page.getByRole('button', { expanded: false });
-  await expect(keptOut).toContainText('Bert Sample');
-  await expect(keptOut).not.toContainText('Anna Sample');
+  await expect(keptOut).toContainText(/must not be in photos/);
+  await keptOut.click();
+  await expect(phone.text('Bert Sample')).toBeVisible();
+  await expect(phone.text('Anna Sample')).toHaveCount(1);
 
   await changeRecipient(phone, 'Bert Sample');
   await phone.tap('Text only', phone.dialog);

@@ -64,7 +64,8 @@ test('the limit counts code points, and never cuts pasted text', async ({
 }) => {
   const phone = await phoneOf(STAFF.admin);
   await phone.write('🌼'.repeat(2001));
-  await expect(phone.text('1 character too many · 2001 / 2000')).toBeVisible();
+  await expect(phone.text('2001 / 2000')).toBeVisible();
+  await expect(phone.text('1 character too many')).toBeInViewport();
   await expect(phone.sendButton).toBeDisabled();
   await expect(phone.field('Message')).toHaveValue('🌼'.repeat(2001));
   await phone.field('Message').fill(' \n ');

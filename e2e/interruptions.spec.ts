@@ -62,13 +62,13 @@ test('backing out of a question does nothing, and no question stays over another
   await expect(phone.dialog).toBeVisible();
   await phone.page.goBack();
   await expect(phone.dialog).toHaveCount(0);
+  await phone.back();
   await expect(phone.text('Anna Sample · Room 2')).toBeVisible();
   await expect(phone.button('Photo 1')).toBeVisible();
 
   await phone.tap('Discard draft');
   await phone.page.goBack();
   await expect(phone.dialog).toHaveCount(0);
-  await phone.go('Anna Sample');
   await phone.sendButton.click();
 
   await openCopyPicker(phone);
@@ -95,8 +95,82 @@ test('while a copy’s photos load, the family chosen last gets it', async ({
   await phone.go('Bert Sample', 'Cleo Sample');
   release();
   await phone.sendButton.click();
-  await expect(phone.text('Written for Cleo Sample')).toBeVisible();
+  await expect(phone.entry('Cleo Sample')).toContainText('Has this message');
   await expect(phone.entry('Bert Sample')).not.toContainText('Draft');
+});
+
+test('a round of copies keeps its unit, its photos, its drafts and who has it, through a restart and without Wi-Fi', async ({
+  home,
+  phoneOf,
+}) => {
+  const { id } = await sendForAnna(home);
+  for (const name of ['Cleo', 'Emil'])
+    await home.admin(
+      ...['resident', 'add', '--setting', 'maple', '--first-name', name],
+      ...['--last-name', 'Sample', '--family-members', 'A relative'],
+      ...['--unit', 'East'],
+    );
+  const phone = await phoneOf(STAFF.regular);
+  const hasIt = (name: string) =>
+    expect(phone.entry(name)).toContainText('Has this message');
+  await phone.installed();
+  await openCopyPicker(phone);
+  await phone.tap('Sort and filter');
+  await phone.tap('East');
+  await phone.page.getByLabel('Search residents').fill('Cleo');
+  await phone.go('Cleo Sample');
+  await phone.sendButton.click();
+  await hasIt('Cleo Sample');
+  await expect(phone.entry('Bert Sample')).toHaveCount(0);
+
+  await phone.setNetwork('none');
+  await phone.go('Emil Sample');
+  await phone.field('Message').fill('Emil weeded');
+  await phone.page.waitForFunction(() =>
+    Object.values(localStorage).some(value => value.includes('Emil weeded')),
+  );
+  await phone.reopen();
+  await openCopyPicker(phone);
+  await hasIt('Anna Sample');
+  await hasIt('Cleo Sample');
+  await expect(phone.entry('Emil Sample')).toContainText('Draft');
+  await phone.go('Emil Sample');
+  await expect(phone.field('Message')).toHaveValue('Emil weeded');
+  await expect(phone.text('Copied from the message for Anna')).toBeVisible();
+
+  await phone.tap('Change recipient');
+  await phone.go('Cleo Sample');
+  await expect(phone.dialog).toContainText('already sent this message');
+  await phone.tap('Cancel', phone.dialog);
+  await phone.back();
+  await phone.sendButton.click();
+  await phone.go('Emil Sample');
+  await expect(phone.dialog).toContainText('already sent this message');
+
+  await phone.setNetwork('wifi');
+  const copy = { copyOf: id, media: [{}] };
+  await expect.poll(() => mine(home)).toMatchObject([copy, copy, { id }]);
+});
+
+test('leaving a changed message that a later one would overtake asks first', async ({
+  home,
+  phoneOf,
+}) => {
+  const phone = await phoneOf(STAFF.regular);
+  await phone.setNetwork('cellular');
+  await phone.send('Concert at 3');
+  await phone.send('Bring a hat');
+  await phone.openPending('Awaiting connection');
+  await phone.tap('Edit', phone.card('Concert at 3'));
+  await phone.field('Message').fill('Concert at 4');
+  await phone.setNetwork('wifi');
+  await phone.back();
+  await expect(phone.dialog).toContainText('goes first');
+  await phone.tap('Keep editing');
+  await phone.sendButton.click();
+  await expect
+    .poll(() => mine(home))
+    .toMatchObject([{ text: 'Bring a hat' }, { text: 'Concert at 4' }]);
 });
 
 test('Edit and resend says that it has withdrawn the message, even if the link then fails', async ({
@@ -151,6 +225,7 @@ test('an unfinished collage is sent as the single photos on screen, and the bin 
     photos: await plainPhotos('red', 'green', 'blue'),
   });
   await phone.tap('Collage');
+  await phone.tap('Reorder or remove');
   await phone.tap('Remove photo 2');
   await phone.back();
   await expect(phone.text('Collage not finished')).toBeInViewport();

@@ -1,4 +1,4 @@
-import type { Resident, StaffMessage } from '@care/contract';
+import type { Recipient, Resident, StaffMessage } from '@care/contract';
 import { useNavigation, type NavigationProp } from '@react-navigation/native';
 import i18next from 'i18next';
 import { useMemo } from 'react';
@@ -8,22 +8,16 @@ import { failureCode } from '../services/failure';
 import type { Draft } from '../services/outbox/draft';
 import { targetFor } from '../services/residents/recipients';
 import { hideToast, showToast } from '../stores/overlays';
-import type { ComposerRoutes, Copying } from '../types/composer-routes';
+import type { ComposerRoutes } from '../types/composer-routes';
 import { useChosenMembership, useSession } from '../stores/signed-in';
 
 /** The second tap of a double tap gets the draft that the first has opened. */
 const shownDrafts = new WeakSet<Draft>();
 
-interface CopyOptions {
-  withPhotos: boolean;
-  /** Asked once the copy is made. If not, it is dropped. */
-  isWanted(): boolean;
-}
-
 /** Every way into the composer. Each says in a toast why it failed, and never throws. */
 export function useOpenComposer() {
   const navigation = useNavigation<NavigationProp<ComposerRoutes>>();
-  const { outbox, moderation } = useSession();
+  const { outbox, moderation, photos } = useSession();
   const { settingId = '', settingName = '' } = useChosenMembership() ?? {};
   const showCurrent = useShowCurrent();
 
@@ -34,12 +28,12 @@ export function useOpenComposer() {
     const sayWhy = (error: unknown) =>
       void showToast(describeFailure(error), 'bad');
 
-    function show(draft: Draft, copying?: Copying): void {
+    function show(draft: Draft): void {
       const { id: draftId } = draft.item;
       if (navigation.isFocused()) {
         // The last message's "Published" would seem to be about this one.
         hideToast();
-        navigation.navigate('Composer', { draftId, copying });
+        navigation.navigate('Composer', { draftId });
         shownDrafts.add(draft);
       } else if (!shownDrafts.has(draft))
         // The user went elsewhere while it was being made.
@@ -57,12 +51,12 @@ export function useOpenComposer() {
 
     async function correct(
       shown: StaffMessage,
-      onChange: (current: StaffMessage) => void,
+      onChange?: (current: StaffMessage) => void,
     ): Promise<void> {
       if (shown.status !== 'pending_review')
         return show(await drafts.correctSent(shown, settingName));
       const { outcome, message } = await moderation.withdraw(shown);
-      onChange(message);
+      onChange?.(message);
       void showCurrent(message);
       if (message.status === 'published')
         return showToast(t('composer.alreadyPublished'), 'bad');
@@ -91,22 +85,35 @@ export function useOpenComposer() {
       editAndResend: (...call: Parameters<typeof correct>) =>
         correct(...call).catch(sayWhy),
       sendToAnotherFamily: (message: StaffMessage) =>
-        navigation.navigate('RecipientPicker', { message, sentTo: [] }),
+        navigation.navigate('RecipientPicker', { message }),
 
-      async writeCopy(
-        copying: Copying,
-        resident: Resident,
-        { withPhotos, isWanted }: CopyOptions,
-      ): Promise<void> {
-        const { message } = copying;
-        const source = withPhotos ? message : { ...message, media: [] };
-        await drafts
-          .copyTo(source, targetFor(setting, resident))
-          .then(
-            copy => (isWanted() ? show(copy, copying) : copy.leave()),
-            sayWhy,
-          );
+      /** Opens the copy that was begun for this family, and returns whether there was one. */
+      resumeCopy(message: StaffMessage, recipient: Recipient): boolean {
+        const begun = drafts.copyBegunFor(message, { ...setting, recipient });
+        if (begun) show(begun);
+        return !!begun;
       },
+
+      /** `isWanted` is asked once the copy is made. If it is not, the copy is dropped. */
+      writeCopy: (
+        message: StaffMessage,
+        recipient: Recipient,
+        isWanted: () => boolean,
+      ) =>
+        drafts
+          // Through the cache, so that the photos are fetched once for all families.
+          .copyTo(message, { ...setting, recipient }, url =>
+            photos.uri(message.settingId, url, 'full'),
+          )
+          .then(copy => (isWanted() ? show(copy) : copy.leave()), sayWhy),
     };
-  }, [moderation, navigation, outbox, settingId, settingName, showCurrent]);
+  }, [
+    moderation,
+    navigation,
+    outbox,
+    photos,
+    settingId,
+    settingName,
+    showCurrent,
+  ]);
 }

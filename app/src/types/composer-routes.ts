@@ -1,17 +1,11 @@
-import type { Recipient, StaffMessage } from '@care/contract';
-
-/** A message that is being sent to further families, one after another. */
-export interface Copying {
-  message: StaffMessage;
-  sentTo: Recipient[];
-}
+import type { StaffMessage } from '@care/contract';
 
 export type ComposerRoutes = {
-  RecipientPicker: Copying | undefined;
+  /** With a message, it chooses the families that get a copy of it. */
+  RecipientPicker: { message: StaffMessage } | undefined;
   Composer: {
     draftId: string;
-    copying?: Copying;
-    /** The system ended the app while the camera or gallery was open. */
+    /** The system ended the app while photos were being picked or prepared. */
     recovering?: boolean;
   };
 };

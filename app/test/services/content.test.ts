@@ -4,13 +4,16 @@ import {
 } from '../../src/services/messages/edit-content';
 import {
   collagePlan,
+  coveredWith,
   EMPTY_CONTENT,
   filesOf,
+  uncovered,
   withCollage,
   withCollageLayout,
   withCollageTakenApart,
   withoutPhoto,
   withPhoto,
+  withPhotoReplaced,
   withText,
 } from '../../src/services/outbox/content';
 
@@ -24,6 +27,17 @@ const photo = (file: string) => ({
 const files = ({ photos }) => photos.map(({ file }) => file);
 const collaged = content =>
   withCollage(content, collagePlan(content), { ...SIZE, file: 'collage' });
+
+const covered = (content, file: string) =>
+  withPhotoReplaced(
+    content,
+    file,
+    coveredWith(
+      content.photos.find(one => one.file === file),
+      [{ x: 1, y: 1, radius: 1 }],
+      `covered ${file}`,
+    ),
+  );
 
 test('text loses control characters and half emoji, and nothing else', () => {
   const typed = '👩‍👩‍👧 \u200fשלום\n\tend';
@@ -46,6 +60,20 @@ test('a collage keeps its photos’ files, and gives them back with its layout',
     layout: 'strips',
     leftOut: [photo('c')],
   });
+});
+
+test('a photo that is covered twice keeps its original, inside a collage too', () => {
+  const plain = { text: '', photos: ['a', 'b'].map(photo) };
+  const twice = covered(covered(plain, 'a'), 'covered a');
+  expect(uncovered(twice.photos[0])).toEqual(photo('a'));
+  const content = collaged(twice);
+  expect(filesOf(content)).toEqual(['collage', 'covered covered a', 'a', 'b']);
+  expect(withCollageTakenApart(content, 'collage').photos).toEqual(twice.photos);
+});
+
+test('a covered collage does not come apart', () => {
+  const content = covered(collaged({ text: '', photos: ['a', 'b'].map(photo) }), 'collage');
+  expect(withCollageTakenApart(content, 'covered collage')).toBe(content);
 });
 
 test('bringing a photo back twice attaches it once', () => {
@@ -78,6 +106,13 @@ describe('an edit carried over to a colleague’s version', () => {
       'mine',
       'theirs',
     ]);
+  });
+
+  test('drops a newly covered photo if they removed its original', () => {
+    const edited = covered(opened, 'b');
+    const after = (...paths) => files(rebased(edited, before, message('Hi', ...paths)));
+    expect(after('a', 'b', 'c')).toEqual(['a', 'covered b', 'c']);
+    expect(after('a', 'c')).toEqual(['a', 'c']);
   });
 
   test('takes a new collage apart if it shows a photo that they removed', () => {

@@ -46,16 +46,51 @@ describe('editing a queued message', () => {
   });
 
   test.each([
-    [
-      'left changed',
-      draft => draft.change(typing('Coffee')).then(() => draft.leave()),
-    ],
+    ['left', draft => draft.leave()],
     ['cut off by a crash', () => phone.restart()],
-  ])('%s leaves a draft that counts as unsent', async (_name, end) => {
-    await end(await phone.outbox.drafts.edit(id));
+  ])(
+    'changed and %s leaves a draft that counts as unsent',
+    async (_name, end) => {
+      const draft = await phone.outbox.drafts.edit(id);
+      await draft.change(typing('Coffee'));
+      await end(draft);
+      await phone.join('wifi');
+      expect(await home.messages()).toEqual([]);
+      expect(countItems(phone.items)).toMatchObject({ unsent: 1, queued: 0 });
+    },
+  );
+
+  test.each([
+    ['only opened', []],
+    ['changed back', ['Teas', 'Tea']],
+  ])('%s is still sent after a crash', async (_name, texts) => {
+    const draft = await phone.outbox.drafts.edit(id);
+    for (const text of texts) await draft.change(typing(text));
+    await phone.restart();
+    await phone.join('wifi');
+    expect(await home.messages()).toMatchObject([{ id, text: 'Tea' }]);
+  });
+
+  test('unchanged, goes on sending when the phone locks, unless its camera is open', async () => {
+    const { drafts } = phone.outbox;
+    await drafts.edit(id);
+    await drafts.leaveUnchangedQueued(id);
     await phone.join('wifi');
     expect(await home.messages()).toEqual([]);
-    expect(countItems(phone.items)).toMatchObject({ unsent: 1, queued: 0 });
+    await drafts.leaveUnchangedQueued();
+    await phone.steps.quiet();
+    expect(await home.texts()).toEqual(['Tea']);
+  });
+
+  test('would be overtaken only once it is changed, and only by a later message to its family', async () => {
+    await phone.post({ to: 'bert' });
+    const draft = await phone.outbox.drafts.edit(id);
+    await draft.change(typing('Coffee'));
+    expect(draft.wouldBeOvertaken).toBe(false);
+    await phone.post({ to: 'anna' });
+    expect(draft.wouldBeOvertaken).toBe(true);
+    await draft.change(typing('Tea'));
+    expect(draft.wouldBeOvertaken).toBe(false);
   });
 
   test('gives two taps one draft', async () => {
@@ -64,11 +99,13 @@ describe('editing a queued message', () => {
     expect(again).toBe(draft);
   });
 
-  test('on a full disk fails, and the message still goes', async () => {
+  test('on a full disk and then left, goes as it was, and the lost change does not return', async () => {
     phone.disk.condition = 'full';
-    await expect(phone.outbox.drafts.edit(id)).rejects.toThrow(
-      'device_storage',
-    );
+    const draft = await phone.outbox.drafts.edit(id);
+    await draft.change(typing('Coffee'));
+    expect(draft.state().unsaved).toBe(true);
+    await draft.leave();
+    expect(phone.outbox.drafts.get(id)).toBeUndefined();
     phone.disk.condition = 'sound';
     await phone.join('wifi');
     expect(await home.texts()).toEqual(['Tea']);
@@ -159,12 +196,78 @@ describe('editing a message whose request may have left', () => {
     expect(await home.texts()).toEqual(['A', 'B, as a follow-up']);
   });
 
+  test.each([0, 1])(
+    'does not publish over a removal until its reason has been shown, with %d refusals lost',
+    async lostRefusals => {
+      phone = await StaffPhone.of(home, 'ada');
+      const id = await postWith('lost reply');
+      const colleague = await StaffPhone.of(home, 'ben');
+      await colleague.decide(id, 'remove', 'Wrong resident');
+      if (lostRefusals) phone.network.spoilNext('POST /messages', 'lost reply');
+      await phone.correct(id, 'B');
+      await phone.outbox.retry(id);
+      expect(await waitingOrLive()).toEqual([]);
+
+      const draft = await phone.outbox.drafts.edit(id);
+      expect(draft.item).toMatchObject({
+        lastError: 'original_removed',
+      });
+      await phone.outbox.publish(draft);
+      expect(await waitingOrLive()).toMatchObject([{ text: 'B' }]);
+    },
+  );
+
   test('keeps the warning about the original, even when the draft is emptied', async () => {
     const draft = await phone.outbox.drafts.edit(await postWith('lost reply'));
     await draft.change(() => ({ text: '', photos: [] }));
     await draft.leave();
     await phone.restart();
     expect(phone.items.map(anyVersionMayHaveArrived)).toEqual([true]);
+  });
+});
+
+describe('a refused message', () => {
+  let id: string;
+  beforeEach(async () => {
+    await home.server.setResidentStatus('anna', 'deactivated');
+    ({ id } = await phone.post({ to: 'anna', text: 'Tea', photos: [10] }));
+  });
+
+  test('loses its refusal once that no longer applies, and still counts as unsent', async () => {
+    const draft = await phone.outbox.drafts.edit(id);
+    await draft.change(typing('Coffee'));
+    expect(draft.item.lastError).toBe('resident_deactivated');
+    await draft.changeRecipient(targetFor('bert').recipient);
+    await phone.restart();
+    expect(phone.items).toMatchObject([{ lastError: null }]);
+    expect(countItems(phone.items)).toMatchObject({ unsent: 1, drafts: 0 });
+  });
+
+  test('is taken over by an administrator as a message of their own', async () => {
+    const [item] = phone.items;
+    const uri = await phone.outbox.photoUri(item.content.photos[0].file);
+    await phone.handTo('ada');
+    const draft = await phone.outbox.drafts.takeOver(item, async () => phone.disk.files.get(uri).bytes);
+    await draft.leave();
+    await phone.restart();
+    await home.server.setResidentStatus('anna', 'active');
+    await phone.outbox.publish(await phone.outbox.drafts.edit(draft.item.id));
+    expect(await home.messages()).toMatchObject([
+      {
+        authorId: 'ada',
+        familyId: familyOf('anna'),
+        text: 'Tea',
+        widths: [10],
+      },
+    ]);
+  });
+
+  test('that is taken over without its photo says so', async () => {
+    const { item } = await phone.outbox.drafts.takeOver(
+      phone.items[0],
+      async () => null,
+    );
+    expect(item).toMatchObject({ lastError: 'photo_lost' });
   });
 });
 

@@ -58,15 +58,20 @@ describe('changing the recipient', () => {
     },
   );
 
-  test('to one that has a draft keeps both, and the later one opens', async () => {
+  test('to one that has a draft keeps both, and each leads to the other', async () => {
     const moved = await phone.write({ to: 'anna', text: 'Moved' });
     await phone.write({ to: 'bert', text: 'There before' });
     await phone.wait(SECOND);
     await moved.changeRecipient(recipient('bert'));
     await phone.restart();
 
+    const { drafts } = phone.outbox;
+    const other = drafts.nextBeside(phone.draftFor('bert'));
+    expect(other.content.text).toBe('There before');
+    expect(drafts.nextBeside(drafts.get(other.id)).id).toBe(moved.item.id);
     await phone.outbox.publish(phone.draftFor('bert'));
     expect(await home.texts()).toEqual(['Moved']);
+    expect(drafts.nextBeside(phone.draftFor('bert'))).toBeUndefined();
     expect(phone.draftFor('bert').item.content.text).toBe('There before');
   });
 });
@@ -111,6 +116,22 @@ describe('a copy for another family', () => {
     await adapted.change(typing('Bert sang along'));
     await adapted.leave();
     expect(countItems(phone.items)).toMatchObject({ drafts: 1, unsent: 0 });
+  });
+
+  test('is found again after a crash, and says whom it was about', async () => {
+    const copy = await copyForBert();
+    await (await copy()).change(typing('Bert sang along'));
+    await phone.write({ to: 'maple' });
+    await phone.restart();
+    const [{ id }] = await home.messages();
+    const message = await phone.read(id);
+    const begunFor = to =>
+      phone.outbox.drafts.copyBegunFor(message, targetFor(to));
+    expect(begunFor('bert').item).toMatchObject({
+      content: { text: 'Bert sang along' },
+      copyOf: { id, about: expect.stringContaining('Anna') },
+    });
+    expect(begunFor('maple')).toBeUndefined();
   });
 
   test('is not made without all its photos', async () => {

@@ -12,6 +12,9 @@ export class ComposerVisit {
   private readonly meant;
   private readonly restoreLedger: () => void;
   private isChanged = false;
+  /** The disk still has the queued or refused message as it was. */
+  private isStoredAsOpened: boolean;
+  private readonly requestsBefore: number;
 
   /** `manner` says what to change, and where the draft came from. */
   constructor(
@@ -22,6 +25,10 @@ export class ComposerVisit {
   ) {
     this.restoreLedger = world.ledger.opened(draft.item);
     this.meant = contentOf(draft.item);
+    this.requestsBefore = world.phone.network.requests.length;
+    this.isStoredAsOpened = !!manner.isReopened;
+    // If the app ends now, the message goes as it was.
+    if (manner.isReopened) this.restoreLedger();
     if (!manner.copyOf) return;
     const { authorId, settingId, familyId, text, media } = manner.copyOf;
     const widths = media.map(photo => photo.width);
@@ -44,6 +51,7 @@ export class ComposerVisit {
     }
     for (let n = 0; n < photos && meant.widths.length < MOST_PHOTOS; n++) {
       const photo = world.newPicture();
+      this.entry.known = null;
       // A photo that cannot be kept is refused, and the composer stays open.
       const isKept = await attach(draft, photo).then(
         () => true,
@@ -51,7 +59,7 @@ export class ComposerVisit {
       );
       if (!isKept) break;
       meant.widths = [...meant.widths, photo.width];
-      this.isChanged = true;
+      await this.changed(draft.settled());
     }
     const target = movesTo && targetFor(movesTo);
     const familyId = target?.recipient?.familyId ?? null;
@@ -63,6 +71,13 @@ export class ComposerVisit {
   }
 
   async leaveBy(ending: string) {
+    const { ledger, phone } = this.world;
+    const meanwhile = phone.network.requests.slice(this.requestsBefore);
+    if (this.manner.isReopened && this.outbox === phone.session?.outbox)
+      assert(
+        meanwhile.every(one => ledger.entryOfRequest(one) !== this.entry),
+        'Sent while it was being edited',
+      );
     if (ending === 'back') return this.goBack();
     const left =
       ending === 'discard'
@@ -74,16 +89,24 @@ export class ComposerVisit {
     });
   }
 
-  private changed(saving: Promise<void>) {
+  private get entry() {
+    return this.world.ledger.entryFor(this.draft.item);
+  }
+
+  private async changed(saving: Promise<void>) {
     this.isChanged = true;
-    return saving;
+    this.entry.known = null;
+    await saving;
+    if (this.draft.state().unsaved) return;
+    this.isStoredAsOpened = false;
+    this.entry.maySend = false;
   }
 
   private async goBack() {
     const { draft, manner, isChanged } = this;
     const { ledger, order, count } = this.world;
     const { item, unsaved } = draft.state();
-    const goesBack = manner.isReopened && !isChanged;
+    const goesBack = this.isStoredAsOpened;
     if (manner.isReopened)
       count(`edit left ${isChanged ? 'changed' : 'unchanged'}`);
     if (goesBack) this.restoreLedger();
@@ -136,6 +159,7 @@ export class ComposerVisit {
           if (isStored) return world.noteFailure(error);
           stopListening();
           ledger.publishFailed(item);
+          if (this.isStoredAsOpened) this.restoreLedger();
           reject(error);
         },
       );

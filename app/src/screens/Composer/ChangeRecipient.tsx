@@ -1,13 +1,19 @@
 import { shownName, type Recipient } from '@care/contract';
-import { useEffect } from 'react';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../components/basics/ActionButton';
+import { useIsConsentUnrecorded } from '../../hooks/useIsConsentUnrecorded';
 import { useSubmission } from '../../hooks/useSubmission';
+import { useCopies } from '../../queries/copies';
 import type { Draft } from '../../services/outbox/draft';
 import { familyOf } from '../../services/residents/recipients';
-import { confirm, dismissDialog } from '../../stores/overlays';
-import { takePhotosAlong } from '../RecipientPicker/photo-question';
+import { confirm } from '../../stores/overlays';
+import {
+  agreesToSendAgain,
+  takePhotosAlong,
+} from '../RecipientPicker/questions';
 import { RecipientList } from '../RecipientPicker/RecipientList';
+import { useOwnBack } from './Form/useLeaveGuard';
 
 interface ChangeRecipientProps {
   draft: Draft;
@@ -24,10 +30,16 @@ export function ChangeRecipient({
   onDone,
 }: ChangeRecipientProps) {
   const { t } = useTranslation();
-  const { settingId, settingName: setting } = draft.item;
+  const { settingId, settingName: setting, copyOf } = draft.item;
   const { submit } = useSubmission();
-  // A browser's Back button closes this view even while it asks a question.
-  useEffect(() => dismissDialog, []);
+  const copies = useCopies(settingId, copyOf?.id);
+  const isConsentUnrecorded = useIsConsentUnrecorded(settingId);
+  // The server's answer about copies may come after the user has gone back.
+  const isClosed = useRef(false);
+  useOwnBack(() => {
+    isClosed.current = true;
+    onDone();
+  });
 
   const agreesToWiden = (family: Recipient) =>
     confirm({
@@ -40,8 +52,12 @@ export function ChangeRecipient({
   async function moveTo(recipient: Recipient | null): Promise<void> {
     if (recipient?.familyId === from?.familyId) return onDone();
     if (from && !recipient && !(await agreesToWiden(from))) return;
+    const hasIt = recipient && (await copies.isSentTo(recipient.familyId));
+    if (isClosed.current) return;
+    if (hasIt && !(await agreesToSendAgain(recipient))) return;
     const hasPhotos = draft.item.content.photos.length > 0;
-    const keepsPhotos = !hasPhotos || (await takePhotosAlong(from));
+    const keepsPhotos =
+      !hasPhotos || (await takePhotosAlong(from, isConsentUnrecorded));
     if (keepsPhotos === null) return;
     if (!keepsPhotos) onLeavePhotos();
     void draft.changeRecipient(recipient);
@@ -52,8 +68,9 @@ export function ChangeRecipient({
     <RecipientList
       title={t('composer.changeRecipient')}
       settingId={settingId}
+      sentFamilyIds={copies.sentFamilyIds}
       guarded
-      onChoose={resident => void submit(() => moveTo(familyOf(resident)))}
+      onChoose={resident => submit(() => moveTo(familyOf(resident)))}
     >
       {from && (
         <ActionButton

@@ -1,9 +1,8 @@
-import { can, sendProblem, shownName } from '@care/contract';
+import { can, sendProblem } from '@care/contract';
 import { useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/basics/Notice';
 import { RoundButton } from '../../components/basics/RoundButton';
-import { CorrectionNotices } from '../../components/messages/OutboxNotices';
 import { useCurrentRecipient } from '../../hooks/useCurrentRecipient';
 import {
   useMembershipOf,
@@ -13,6 +12,7 @@ import {
 import { useSubmission } from '../../hooks/useSubmission';
 import { describeFailure } from '../../i18n';
 import type { StaffScreenProps } from '../../navigation/routes';
+import { useNoteCopy } from '../../queries/copies';
 import { isEmpty } from '../../services/outbox/content';
 import type { Draft } from '../../services/outbox/draft';
 import { isCorrection, isEditOfQueued } from '../../services/outbox/item';
@@ -20,6 +20,8 @@ import { announceWaiting, deletionWarning } from '../../hooks/outbox-questions';
 import { confirm } from '../../stores/overlays';
 import { ChangeRecipient } from './ChangeRecipient';
 import { ComposerForm } from './Form/ComposerForm';
+import { DraftNotices } from './DraftNotices';
+import { StatusRow } from './Form/StatusRow';
 import { useDraft } from './useDraft';
 import { usePhotoRemoval } from './Photos/usePhotoRemoval';
 
@@ -46,40 +48,39 @@ function DraftComposer({
   route,
   draft,
 }: ComposerProps & { draft: Draft }) {
-  const { copying, recovering } = route.params;
   const { t } = useTranslation();
   const { user, session } = useSignedIn();
   const { outbox, preferences } = session;
   const [pickStartedAt] = useState(() =>
-    recovering ? preferences.get().picking?.startedAt : undefined,
+    route.params.recovering ? preferences.get().picking?.startedAt : undefined,
   );
   const { item, unsaved, composition } = useDraft(draft);
-  const { settingId, content, lastError } = item;
+  const { settingId, content } = item;
   const membership = useMembershipOf(settingId);
   const to = useCurrentRecipient(settingId, item.recipient);
   const removal = usePhotoRemoval(composition);
   const { busy, error, submit } = useSubmission();
+  const noteCopy = useNoteCopy();
 
   const [isMoving, setIsMoving] = useState(false);
   const startMoving = useCallback(() => setIsMoving(true), []);
-  const stopMoving = () => setIsMoving(false);
 
   const [exit, setExit] = useState<'published' | 'discarded' | null>(null);
+  // After one copy, the picker beneath offers the next family.
+  const [isInRound] = useState(() => {
+    const beneath = navigation.getState().routes.at(-2);
+    return beneath?.name === 'RecipientPicker' && !!beneath.params;
+  });
   const leave = useCallback(() => {
-    const { recipient } = draft.item;
     if (!navigation.isFocused()) return;
-    if (exit === 'discarded') navigation.goBack();
-    else if (!copying || !recipient) navigation.popToTop();
-    else
-      navigation.popTo('RecipientPicker', {
-        ...copying,
-        sentTo: [...copying.sentTo, recipient],
-      });
-  }, [copying, draft, exit, navigation]);
+    if (exit === 'discarded' || isInRound) navigation.goBack();
+    else navigation.popToTop();
+  }, [exit, isInRound, navigation]);
 
   const publish = () =>
     submit(async () => {
       const result = await outbox.publish(draft);
+      if (result.outcome !== 'refused') void noteCopy(draft.item);
       announceWaiting(outbox, item.id, result);
       setExit('published');
     });
@@ -108,7 +109,21 @@ function DraftComposer({
 
   const publishesAtOnce =
     membership && can(membership.role, 'publish_without_review');
-  const copiedFrom = copying?.message.recipient;
+  const leaveQuestion =
+    !unsaved && draft.wouldBeOvertaken
+      ? {
+          title: t('composer.overtakenQuestion'),
+          body: t('composer.overtakenBody'),
+          action: t('composer.keepAsDraft'),
+          harmless: true,
+        }
+      : undefined;
+
+  const otherDraft = !isInRound && outbox.drafts.nextBeside(draft);
+  function openDraft(draftId: string) {
+    composition.close();
+    navigation.setParams({ draftId, recovering: false });
+  }
 
   return (
     <ComposerForm
@@ -139,37 +154,30 @@ function DraftComposer({
         obstacle: obstacle(),
         onPress: publish,
       }}
-      cover={
-        isMoving
-          ? {
-              close: stopMoving,
-              view: (
-                <ChangeRecipient
-                  draft={draft}
-                  from={to.recipient}
-                  onLeavePhotos={() =>
-                    removal.remove(draft.item.content.photos)
-                  }
-                  onDone={stopMoving}
-                />
-              ),
-            }
-          : null
+      replacement={
+        isMoving ? (
+          <ChangeRecipient
+            draft={draft}
+            from={to.recipient}
+            onLeavePhotos={() => removal.remove(draft.item.content.photos)}
+            onDone={() => setIsMoving(false)}
+          />
+        ) : undefined
       }
-      hasUnsavedChanges={unsaved}
+      hasUnsavedChanges={unsaved || !!leaveQuestion}
+      leaveQuestion={leaveQuestion}
       leave={exit && leave}
       pickStartedAt={pickStartedAt}
     >
       {!!error && <Notice tone="bad" text={describeFailure(error)} />}
       {unsaved && !error && <Notice tone="bad" text={t('composer.unsaved')} />}
-      <CorrectionNotices item={item} />
-      {isEditOfQueued(item) && !lastError && (
-        <Notice tone="quiet" text={t('composer.heldWhileEditing')} />
-      )}
-      {copiedFrom && (
-        <Notice
-          tone="quiet"
-          text={t('composer.copiedFrom', { name: shownName(copiedFrom) })}
+      <DraftNotices item={item} />
+      {otherDraft && (
+        <StatusRow
+          text={t('composer.otherDraft')}
+          action={t('composer.openOtherDraft')}
+          paused={busy || unsaved}
+          onPress={() => openDraft(otherDraft.id)}
         />
       )}
     </ComposerForm>

@@ -1,43 +1,60 @@
-import { useCallback, useSyncExternalStore } from 'react';
-import { useSession } from '../../stores/signed-in';
+import { useMemo, useSyncExternalStore } from 'react';
+import type { Session } from '../../services/account/session';
 import { releaseImage } from '../../services/device/jpeg';
-import type { ContentPhoto } from '../../services/outbox/content';
 import type { Draft } from '../../services/outbox/draft';
 import { targetOf } from '../../services/outbox/item';
+import { PhotoIntake } from '../../services/photos/intake';
+import { useSession } from '../../stores/signed-in';
 import type { Composition } from './Form/types';
 
-const sourceOf = ({ file }: ContentPhoto) => ({ file });
+/** Photos go on arriving while a lock has unmounted the composer. */
+const intakes = new WeakMap<Draft, PhotoIntake>();
+
+function compositionOf(
+  draft: Draft,
+  { preferences }: Session,
+): Omit<Composition, 'content'> {
+  const keepPhoto: Composition['keepPhoto'] = ({ uri }) =>
+    draft.keepPhoto(uri).finally(() => releaseImage(uri));
+
+  async function notePicking(startedAt?: number): Promise<void> {
+    await draft.settled();
+    const { item } = draft;
+    await preferences.set({
+      picking:
+        startedAt === undefined
+          ? undefined
+          : { draftId: item.id, target: targetOf(item), startedAt },
+    });
+  }
+
+  const intake =
+    intakes.get(draft) ?? new PhotoIntake({ keepPhoto, notePicking });
+  intakes.set(draft, intake);
+  return {
+    change: change => void draft.change(change),
+    keepPhoto,
+    sourceOf: ({ file }) => ({ file }),
+    intake,
+    close() {
+      intake.dismiss();
+      if (preferences.get().picking) void notePicking();
+      void draft.leave();
+    },
+  };
+}
 
 /** A draft, as something that the form can edit. */
 export function useDraft(draft: Draft) {
-  const { preferences } = useSession();
+  const session = useSession();
   const { item, unsaved } = useSyncExternalStore(
     draft.changed.listen,
     draft.state,
   );
-
-  async function notePicking(open: boolean): Promise<void> {
-    await draft.settled();
-    const picking = {
-      draftId: item.id,
-      target: targetOf(draft.item),
-      startedAt: Date.now(),
-    };
-    await preferences.set({ picking: open ? picking : undefined });
-  }
-
-  const composition: Composition = {
-    content: item.content,
-    change: useCallback(change => void draft.change(change), [draft]),
-    keepPhoto: ({ uri }) =>
-      draft.keepPhoto(uri).finally(() => releaseImage(uri)),
-    sourceOf,
-    notePicking,
-    close() {
-      if (preferences.get().picking) void notePicking(false);
-      void draft.leave();
-    },
-  };
-
+  const methods = useMemo(
+    () => compositionOf(draft, session),
+    [draft, session],
+  );
+  const composition: Composition = { ...methods, content: item.content };
   return { item, unsaved, composition };
 }

@@ -1,61 +1,58 @@
-import { shownName, type Resident } from '@care/contract';
+import type { Recipient, StaffMessage } from '@care/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../components/basics/AppText';
 import { RoundButton } from '../../components/basics/RoundButton';
 import { Spinner } from '../../components/basics/Spinner';
+import { useCurrentRecipient } from '../../hooks/useCurrentRecipient';
+import { useIsConsentUnrecorded } from '../../hooks/useIsConsentUnrecorded';
 import { useOpenComposer } from '../../hooks/useOpenComposer';
 import type { StaffNavigation } from '../../navigation/routes';
-import { confirm } from '../../stores/overlays';
-import type { Copying } from '../../types/composer-routes';
-import { useCurrentRecipient } from '../../hooks/useCurrentRecipient';
-import { takePhotosAlong } from './photo-question';
+import { useCopies } from '../../queries/copies';
+import { useCurrentMessage } from '../../queries/message';
+import { firstIdOf } from '../../services/outbox/drafts';
+import { familyOf } from '../../services/residents/recipients';
+import { agreesToSendAgain, takePhotosAlong } from './questions';
 import { RecipientList } from './RecipientList';
 
-interface CopyPickerProps {
-  copying: Copying;
-}
-
-/** Chooses one family after another for copies of a message. */
-export function CopyPicker({ copying }: CopyPickerProps) {
-  const { message, sentTo } = copying;
+/** Chooses one family after another for copies of a message. It stays open beneath the composer. */
+export function CopyPicker(props: { message: StaffMessage }) {
+  // An administrator may have covered a face since the list was read.
+  const message = useCurrentMessage(props.message).data ?? props.message;
+  const { settingId, familyId, media } = message;
   const { t } = useTranslation();
   const navigation = useNavigation<StaffNavigation>();
-  const { writeCopy } = useOpenComposer();
-  const about = useCurrentRecipient(message.settingId, message.recipient);
-  // Fetching the photos takes a while on a weak link. Of the choices made meanwhile, the last one counts.
+  const composer = useOpenComposer();
+  const copies = useCopies(settingId, firstIdOf(message));
+  const about = useCurrentRecipient(settingId, message.recipient).recipient;
+  const isConsentUnrecorded = useIsConsentUnrecorded(settingId);
+  const sent = new Set([...copies.sentFamilyIds, familyId ?? '']);
+  // The server's answer and the photos take a while on a weak link. Of the choices made meanwhile, the last one counts.
   const lastChoice = useRef('');
   const [underWay, setUnderWay] = useState(0);
 
-  async function choose(resident: Resident): Promise<void> {
-    lastChoice.current = '';
-    const hasIt = [message.recipient, ...sentTo].some(
-      recipient => recipient?.id === resident.id,
-    );
-    const again = {
-      title: t('composer.againQuestion'),
-      body: t('composer.againBody', { name: shownName(resident) }),
-      action: t('composer.writeAgain'),
-      harmless: true,
-    };
-    if (hasIt && !(await confirm(again))) return;
+  async function choose(to: Recipient): Promise<void> {
+    lastChoice.current = to.id;
+    const hasIt = sent.has(to.familyId) || (await copies.isSentTo(to.familyId));
+    if (lastChoice.current !== to.id || !navigation.isFocused()) return;
+    if (hasIt && !(await agreesToSendAgain(to))) return;
+    if (composer.resumeCopy(message, to)) return;
     const withPhotos =
-      message.media.length > 0 &&
-      resident.photoConsent !== 'none' &&
-      (resident.id === about.recipient?.id ||
-        (await takePhotosAlong(about.recipient)));
+      media.length > 0 &&
+      to.photoConsent !== 'none' &&
+      (to.id === about?.id ||
+        (await takePhotosAlong(about, isConsentUnrecorded)));
     if (withPhotos === null) return;
 
-    const choice = (lastChoice.current = `${resident.id} ${withPhotos}`);
-    const isWanted = () => lastChoice.current === choice;
-    setUnderWay(count => count + 1);
-    await writeCopy(copying, resident, { withPhotos, isWanted });
-    setUnderWay(count => count - 1);
+    const choice = (lastChoice.current = `${to.id} ${withPhotos}`);
+    await composer.writeCopy(
+      withPhotos ? message : { ...message, media: [] },
+      to,
+      () => lastChoice.current === choice,
+    );
   }
 
-  const latest = sentTo.at(-1);
-  const done = latest && (
+  const done = sent.size > 1 && (
     <RoundButton
       icon="check"
       label={t('composer.done')}
@@ -67,18 +64,17 @@ export function CopyPicker({ copying }: CopyPickerProps) {
     <RecipientList
       title={t('composer.anotherFamily')}
       titleActions={underWay > 0 ? <Spinner /> : done}
-      settingId={message.settingId}
+      settingId={settingId}
+      sentFamilyIds={[...sent]}
+      draftFamilyIds={copies.draftFamilyIds}
+      // Each next family is looked for afresh, in the same unit.
+      searchKey={sent.size}
       guarded
-      onChoose={resident => void choose(resident)}
-    >
-      {latest && (
-        <AppText face="detail">
-          {t('composer.copiedTo', {
-            count: sentTo.length,
-            name: shownName(latest),
-          })}
-        </AppText>
-      )}
-    </RecipientList>
+      onChoose={async resident => {
+        setUnderWay(count => count + 1);
+        await choose(familyOf(resident));
+        setUnderWay(count => count - 1);
+      }}
+    />
   );
 }

@@ -1,38 +1,37 @@
 import type { Resident } from '@care/contract';
-import type { PropsWithChildren, ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { ScreenFrame } from '../../components/layout/ScreenFrame';
 import { ResidentSearch } from '../../components/residents/ResidentSearch';
 import { useDraftFamilyIds } from '../../hooks/useCounts';
 
-interface RecipientListProps extends PropsWithChildren {
+interface RecipientListProps extends Pick<
+  ComponentProps<typeof ResidentSearch>,
+  'settingId' | 'draftFamilyIds' | 'sentFamilyIds' | 'searchKey' | 'children'
+> {
   title: string;
   titleActions?: ReactNode;
-  settingId: string;
   /** For a choice that puts a finished text under a family's name, where the second tap of a double tap must not choose. */
   guarded?: boolean;
-  onChoose(resident: Resident): void;
+  onChoose(resident: Resident): unknown;
 }
 
 /** The residents whose family can be written to. Children stand between the search field and the list. */
 export function RecipientList({
   title,
   titleActions,
-  settingId,
-  guarded,
+  draftFamilyIds,
   onChoose,
-  children,
+  ...search
 }: RecipientListProps) {
+  const withAnyDraft = useDraftFamilyIds(search.settingId);
   return (
     <ScreenFrame title={title} actions={titleActions}>
       <ResidentSearch
-        settingId={settingId}
+        {...search}
         status="active"
-        guarded={guarded}
-        draftFamilyIds={useDraftFamilyIds(settingId)}
+        draftFamilyIds={draftFamilyIds ?? withAnyDraft}
         onPress={onChoose}
-      >
-        {children}
-      </ResidentSearch>
+      />
     </ScreenFrame>
   );
 }

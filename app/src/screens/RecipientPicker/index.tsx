@@ -11,10 +11,8 @@ export function RecipientPicker({
   const { t } = useTranslation();
   const { settingId } = useActiveMembership();
   const { write } = useOpenComposer();
-  const copying = route.params;
-  return copying ? (
-    // Each next family is looked for afresh.
-    <CopyPicker key={copying.sentTo.length} copying={copying} />
+  return route.params ? (
+    <CopyPicker message={route.params.message} />
   ) : (
     <RecipientList
       title={t('residents.pickTitle')}

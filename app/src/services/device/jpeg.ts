@@ -2,33 +2,35 @@ import { LIMITS } from '@care/contract';
 import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { logProblem } from '../../utils/log';
+import type { ImageKind } from '../photos/file-bytes';
 import {
   fitWithinLimit,
+  sceneOf,
   type Extent,
-  type JpegOptions,
+  type Scene,
 } from '../photos/geometry';
+import { captureScene } from './capture';
 import type { LocalImage, UploadPart } from './ports';
 
-/**
- * An upright JPEG within the size limit, without metadata.
- * The manipulator cannot fill transparency, which Android would turn black: `drawScene` does.
- */
+/** An upright JPEG within the size limit, without metadata. */
 export async function toJpeg(
   uri: string,
-  { kind, drawScene }: JpegOptions,
+  kind: ImageKind,
 ): Promise<LocalImage> {
   if (kind !== 'other') return shrink(uri, SaveFormat.JPEG);
+  // The manipulator cannot fill transparency, which Android would turn black. A scene has white behind it.
   const clear = await shrink(uri, SaveFormat.PNG);
-  const size = { width: clear.width, height: clear.height };
-  return drawScene({
-    size,
-    cells: [{ item: clear, box: { ...size, left: 0, top: 0 } }],
-  }).finally(() => releaseImage(clear.uri));
+  return drawScene(sceneOf(clear)).finally(() => releaseImage(clear.uri));
 }
 
-/** For a captured view, which the screen's density can leave a few pixels off its size. */
-export const toJpegOfSize = (uri: string, size: Extent): Promise<LocalImage> =>
-  shrink(uri, SaveFormat.JPEG, size);
+/** Makes a temporary JPEG of the scene's size, in pixels. */
+export async function drawScene(scene: Scene): Promise<LocalImage> {
+  const shot = await captureScene(scene);
+  // The screen's density can leave a capture a few pixels off its size.
+  return shrink(shot, SaveFormat.JPEG, scene.size).finally(() =>
+    releaseImage(shot),
+  );
+}
 
 async function shrink(
   uri: string,

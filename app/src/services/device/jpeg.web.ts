@@ -3,12 +3,12 @@
 import { LIMITS } from '@care/contract';
 import { PHOTO_BACKDROP } from '../../theme/colors';
 import { Failure } from '../failure';
+import type { ImageKind } from '../photos/file-bytes';
 import {
-  coverBox,
+  fillingBox,
   fitWithinLimit,
   type Box,
   type Extent,
-  type JpegOptions,
   type Scene,
 } from '../photos/geometry';
 import type { LocalImage, UploadPart } from './ports';
@@ -17,7 +17,7 @@ const blobAt = async (uri: string) => (await fetch(uri)).blob();
 
 export async function toJpeg(
   uri: string,
-  { kind }: JpegOptions,
+  kind: ImageKind,
 ): Promise<LocalImage> {
   const blob = await blobAt(uri);
   const bitmap = await createImageBitmap(blob).catch(error =>
@@ -37,9 +37,10 @@ async function decodeHeic(blob: Blob): Promise<ImageBitmap> {
   return heicTo({ blob, type: 'bitmap' });
 }
 
-export async function drawOnCanvas({
+export async function drawScene({
   size,
   cells,
+  discs = [],
 }: Scene): Promise<LocalImage> {
   const context = whiteCanvas(size);
   await Promise.all(
@@ -50,10 +51,16 @@ export async function drawOnCanvas({
       context.beginPath();
       context.rect(0, 0, Math.round(box.width), Math.round(box.height));
       context.clip();
-      draw(context, bitmap, coverBox(bitmap, box));
+      draw(context, bitmap, fillingBox(bitmap, box));
       context.restore();
     }),
   );
+  for (const { x, y, radius, color } of discs) {
+    context.fillStyle = color;
+    context.beginPath();
+    context.arc(x, y, radius, 0, 2 * Math.PI);
+    context.fill();
+  }
   return encode(context.canvas);
 }
 

@@ -11,7 +11,12 @@ import {
 import { Platform } from 'react-native';
 import { tolerate } from '../../utils/log';
 import type { PhotoOrigin, PickedFile } from '../photos/picked';
-import { savedPicks, saveInterruptedPick } from './interrupted-pick';
+import {
+  beginPick,
+  isLatestPick,
+  savedPicks,
+  saveInterruptedPick,
+} from './interrupted-pick';
 
 /** At full quality both systems hand the file over without decoding it. */
 const UNTOUCHED: ImagePickerOptions = {
@@ -57,14 +62,19 @@ async function openPicker(
   return filesOf(await launchCameraAsync(CAMERA));
 }
 
-/** Opens the camera or the gallery. The system's gallery needs no permission, though a device's policy can refuse it. */
+/**
+ * Opens the camera or the gallery. The system's gallery needs no permission, though a device's policy can refuse it.
+ * `startedAt` names the pick for `recoverPickedPhotos`.
+ */
 export async function pickPhotos(
   origin: PhotoOrigin,
   most: number,
+  startedAt: number,
 ): Promise<PickedFile[] | 'denied'> {
   if (openPick) return [];
-  openPick = { startedAt: Date.now() };
+  openPick = { startedAt };
   try {
+    await tolerate('Noting a pick', beginPick(startedAt));
     return await openPicker(origin, most);
   } catch (error) {
     const { code = '' } = error as { code?: string };
@@ -76,7 +86,7 @@ export async function pickPhotos(
 }
 
 /**
- * Call it when the app's screens mount. If Android destroyed the activity behind the picker, the picker's call never
+ * Call it when the app mounts. If Android destroyed the activity behind the picker, the picker's call never
  * settles and it opens no more until the app is reloaded. A reload deletes the camera's file, so that is saved first.
  */
 export async function reloadIfPickerIsStuck(): Promise<void> {
@@ -91,12 +101,17 @@ export async function reloadIfPickerIsStuck(): Promise<void> {
   return openPick.reload;
 }
 
-/** What was picked since `startedAt` while the system had ended the app. */
+/** The photos of this pick that were not yet prepared when the system ended the app. A later pick, by anyone, has deleted them. */
 export async function recoverPickedPhotos(
   startedAt: number,
 ): Promise<PickedFile[] | 'lost'> {
+  if (!isLatestPick(startedAt)) return 'lost';
   await reloadIfPickerIsStuck();
   await saveInterruptedPick(startedAt);
   const files = savedPicks(startedAt);
   return files.length > 0 ? files.map(file => pickedFile(file)) : 'lost';
 }
+
+/** A phone's text field takes no images. */
+export const onPastedPhotos =
+  (_listener: (files: PickedFile[]) => void) => () => {};

@@ -1,6 +1,11 @@
 // A stored message as content that the composer's form can edit. A photo on the server has its path as its `file`.
 import type { MessageContent } from '@care/contract';
-import type { Content } from '../outbox/content';
+import {
+  partsOf,
+  uncovered,
+  type Content,
+  type ContentPhoto,
+} from '../outbox/content';
 
 export const editableContent = ({ text, media }: MessageContent): Content => ({
   text,
@@ -16,13 +21,19 @@ export function rebased(
   const theirs = editableContent(after);
   const isIn = ({ media }: MessageContent, path: string | null) =>
     media.some(photo => photo.path === path);
-  const isGone = ({ path }: { path: string | null }) =>
-    isIn(before, path) && !isIn(after, path);
-  const kept = edited.photos.flatMap(photo => {
-    const parts = photo.madeFrom?.photos ?? [];
-    // A new collage would bring a removed photo back.
-    return (parts.some(isGone) ? parts : [photo]).filter(one => !isGone(one));
-  });
+  // A new collage or a newly covered photo would bring back what the colleague has taken out.
+  const showsRemoved = (photo: ContentPhoto): boolean => {
+    const { path, madeFrom } = uncovered(photo);
+    return (
+      (isIn(before, path) && !isIn(after, path)) ||
+      !!madeFrom?.photos.some(showsRemoved)
+    );
+  };
+  const kept = edited.photos
+    .flatMap(photo =>
+      showsRemoved(photo) ? (partsOf(photo)?.photos ?? []) : [photo],
+    )
+    .filter(photo => !showsRemoved(photo));
   const added = theirs.photos.filter(
     ({ path }) => !isIn(before, path) && !kept.some(one => one.path === path),
   );

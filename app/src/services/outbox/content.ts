@@ -2,8 +2,15 @@
 import { isBlank } from '@care/contract';
 import * as v from 'valibot';
 import { COLLAGE_LAYOUTS, type CollageLayout } from '../photos/collage-layouts';
+import type { Cover } from '../photos/covers';
 
 const LayoutSchema = v.picklist(COLLAGE_LAYOUTS);
+
+const CoverSchema = v.object({
+  x: v.number(),
+  y: v.number(),
+  radius: v.number(),
+}) satisfies v.GenericSchema<Cover>;
 
 const PlainPhotoSchema = v.object({
   /** Its name in the owner's photo folder. */
@@ -13,6 +20,13 @@ const PlainPhotoSchema = v.object({
   isCollage: v.boolean(),
   /** The server's path, once uploaded. */
   path: v.nullable(v.string()),
+  /** The covers that are drawn into `file`, and the photo without them, so that they can be changed. That photo is not sent. */
+  covered: v.optional(
+    v.object({
+      covers: v.array(CoverSchema),
+      original: v.object({ file: v.string(), path: v.nullable(v.string()) }),
+    }),
+  ),
 });
 
 const PhotoSchema = v.object({
@@ -27,7 +41,7 @@ export const ContentSchema = v.object({
   text: v.string(),
   /** What is sent, in this order. */
   photos: v.array(PhotoSchema),
-  /** The collage being made. It holds the attached single photos, but for the files left out. */
+  /** The collage being made. It holds all attached single photos except those in `leftOut`. */
   unfinishedCollage: v.optional(
     v.object({ layout: LayoutSchema, leftOut: v.array(v.string()) }),
   ),
@@ -43,17 +57,21 @@ export const EMPTY_CONTENT: Content = { text: '', photos: [] };
 export const isEmpty = ({ text, photos }: Content): boolean =>
   photos.length === 0 && isBlank(text);
 
-/** Every file that the content needs, with those that its collages were made from. */
+/** Every file that the content needs, including those that its collages and covered photos were made from. */
 export const filesOf = ({ photos }: Content): string[] =>
   photos
     .flatMap(photo => [photo, ...(photo.madeFrom?.photos ?? [])])
-    .map(photo => photo.file);
+    .flatMap(({ file, covered }) =>
+      covered ? [file, covered.original.file] : [file],
+    );
+
+export const hasSamePhotos = (one: Content, other: Content): boolean =>
+  one.photos.length === other.photos.length &&
+  one.photos.every(({ file }, index) => file === other.photos[index]?.file);
 
 /** Whether a family would get the same from both. */
 export const isSameContent = (one: Content, other: Content): boolean =>
-  one.text === other.text &&
-  one.photos.length === other.photos.length &&
-  one.photos.every(({ file }, index) => file === other.photos[index]?.file);
+  one.text === other.text && hasSamePhotos(one, other);
 
 export const withUpload = (
   content: Content,
@@ -116,7 +134,51 @@ export function withPhotosSwapped(
   return { ...content, photos };
 }
 
-const singlePhotos = ({ photos }: Content): ContentPhoto[] =>
+/** The photo as it was before any face was covered. */
+export const uncovered = ({
+  covered,
+  ...photo
+}: ContentPhoto): ContentPhoto => ({
+  ...photo,
+  ...covered?.original,
+});
+
+/** The photo with these covers, and no others, drawn into `file`. */
+export function coveredWith(
+  photo: ContentPhoto,
+  covers: Cover[],
+  file: string,
+): ContentPhoto {
+  const plain = uncovered(photo);
+  const original = { file: plain.file, path: plain.path };
+  return { ...plain, file, path: null, covered: { covers, original } };
+}
+
+export function withPhotoReplaced(
+  content: Content,
+  file: string,
+  photo: ContentPhoto,
+): Content {
+  const { photos, unfinishedCollage } = content;
+  return {
+    ...content,
+    photos: photos.map(one => (one.file === file ? photo : one)),
+    unfinishedCollage: unfinishedCollage && {
+      ...unfinishedCollage,
+      leftOut: unfinishedCollage.leftOut.map(left =>
+        left === file ? photo.file : left,
+      ),
+    },
+  };
+}
+
+/** What a collage comes apart into. One with a cover on it stays whole, since its photos would show the face again. */
+export const partsOf = ({ madeFrom, covered }: ContentPhoto) =>
+  covered ? undefined : madeFrom;
+
+type Photos = Omit<Content, 'text'>;
+
+const singlePhotos = ({ photos }: Photos): ContentPhoto[] =>
   photos.filter(photo => !photo.isCollage);
 
 export interface CollagePlan {
@@ -127,7 +189,7 @@ export interface CollagePlan {
 }
 
 /** The collage that the attached single photos would make. */
-export function collagePlan(content: Content): CollagePlan {
+export function collagePlan(content: Photos): CollagePlan {
   const { layout = 'grid', leftOut = [] } = content.unfinishedCollage ?? {};
   const singles = singlePhotos(content);
   return {
@@ -144,6 +206,9 @@ export const withCollageLayout = (
   ...content,
   unfinishedCollage: { leftOut: [], ...content.unfinishedCollage, layout },
 });
+
+export const withCollageBegun = (content: Content): Content =>
+  withCollageLayout(content, collagePlan(content).layout);
 
 export const withoutUnfinishedCollage = ({
   unfinishedCollage: _,
@@ -174,7 +239,8 @@ export function withCollage(
 
 /** Puts a collage's photos back in its place, as an unfinished collage with the same order and layout. */
 export function withCollageTakenApart(content: Content, file: string): Content {
-  const { madeFrom } = content.photos.find(photo => photo.file === file) ?? {};
+  const collage = content.photos.find(photo => photo.file === file);
+  const madeFrom = collage && partsOf(collage);
   if (!madeFrom) return content;
   return {
     ...content,

@@ -1,7 +1,7 @@
 // How an item is linked to its earlier versions, so that the server lets at most one of them reach a family.
 import type { Device } from '../device/ports';
 import type { FailureCode } from '../failure';
-import { withoutUploads } from './content';
+import { hasSamePhotos, isSameContent, withoutUploads } from './content';
 import { anyVersionMayHaveArrived, NO_FAILURE, type OutboxItem } from './item';
 
 type Ids = Pick<Device, 'newUuid'>;
@@ -31,17 +31,49 @@ const FINAL_REFUSALS: (FailureCode | null)[] = [
 export const canOnlyGoAsNew = ({ lastError }: OutboxItem): boolean =>
   FINAL_REFUSALS.includes(lastError);
 
+/** A refused item with only those links that the next version should name. */
+function linksAfterRefusal(item: OutboxItem): OutboxItem {
+  // By not naming the refused version, the next one tells the server that its author has read the reason.
+  if (item.lastError === 'original_removed')
+    return { ...item, mayHaveArrived: false };
+  if (!canOnlyGoAsNew(item)) return item;
+  return {
+    ...item,
+    replaces: [],
+    mayHaveArrived: false,
+    originalMayHaveArrived: false,
+  };
+}
+
 /** A queued item as a draft that keeps its place, or a refused one as a draft that keeps the reason. */
 export function asDraft(item: OutboxItem, device: Ids): OutboxItem {
   const status = 'draft_local';
   if (item.status !== 'rejected') return { ...item, ...NO_FAILURE, status };
-  const linked = canOnlyGoAsNew(item)
-    ? {
-        ...item,
-        replaces: [],
-        mayHaveArrived: false,
-        originalMayHaveArrived: false,
-      }
-    : item;
-  return { ...asNewVersion(linked, device), status, position: null };
+  const next = asNewVersion(linksAfterRefusal(item), device);
+  return { ...next, status, position: null };
+}
+
+/** Whether a change to a refused message has put right what it was refused for. */
+export function answersRefusal(
+  { lastError, content, recipient }: OutboxItem,
+  changed: OutboxItem,
+): boolean {
+  switch (lastError) {
+    case 'resident_deactivated':
+    case 'family_unlinked':
+      return recipient?.familyId !== changed.recipient?.familyId;
+    case 'photos_not_allowed':
+      return (
+        recipient?.familyId !== changed.recipient?.familyId ||
+        changed.content.photos.length === 0
+      );
+    case 'photo_lost':
+    case 'media_missing':
+    case 'too_large':
+      return !hasSamePhotos(content, changed.content);
+    case 'invalid':
+      return !isSameContent(content, changed.content);
+    default:
+      return false;
+  }
 }

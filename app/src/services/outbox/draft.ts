@@ -10,14 +10,16 @@ import {
   withoutUploads,
   type ContentChange,
 } from './content';
-import { asNewVersion } from './corrections';
+import { answersRefusal, asNewVersion } from './corrections';
 import {
   isCorrection,
+  isDraft,
   isWorthKeeping,
   NO_FAILURE,
   recipientKey,
   type OutboxItem,
 } from './item';
+import { byPosition } from './order';
 import type { OutboxStorage } from './storage';
 
 export interface DraftState {
@@ -28,7 +30,7 @@ export interface DraftState {
 
 /** What a draft was made from, which matters until its composer closes. */
 export type DraftOrigin =
-  /** Left unchanged, the draft becomes this queued or refused item again. `resume` lets the queue go on. */
+  /** The record stays this queued or refused item for as long as the draft is unchanged. `resume` lets the queue go on. */
   | { kind: 'reopened'; item: OutboxItem; resume(): void }
   /** Left unchanged, the draft is deleted. */
   | { kind: 'copied'; item: OutboxItem };
@@ -40,7 +42,7 @@ const isSameMessage = (one: OutboxItem, other: OutboxItem): boolean =>
 /** A message being written. Every change shows at once and is stored straight after. */
 export class Draft {
   readonly changed = new Emitter();
-  /** Its record is no longer a draft. */
+  /** It has been published, discarded or put back into the queue. */
   readonly finished = new Emitter();
   /** Finished, or on the way there: it takes no more changes. */
   frozen = false;
@@ -67,6 +69,26 @@ export class Draft {
 
   get item(): OutboxItem {
     return this.current.item;
+  }
+
+  /** It was opened from the queue, and says what it said there. */
+  get isUnchangedQueued(): boolean {
+    return this.untouchedOrigin()?.item.status === 'queued';
+  }
+
+  /** It was opened from the queue and changed, so leaving it lets a later message to its recipient go first. */
+  get wouldBeOvertaken(): boolean {
+    const { item, origin } = this;
+    return (
+      origin?.item.status === 'queued' &&
+      !this.isUnchangedQueued &&
+      this.storage.items.some(
+        other =>
+          other.status === 'queued' &&
+          recipientKey(other) === recipientKey(item) &&
+          byPosition(item, other) < 0,
+      )
+    );
   }
 
   change(change: ContentChange): Promise<void> {
@@ -102,24 +124,34 @@ export class Draft {
       await this.finish(() => this.storage.remove(this.item.id));
   }
 
-  /** For when its composer closes. It never fails: what cannot be stored stays a draft. */
+  /** For when its composer closes. It never fails. */
   async leave(): Promise<void> {
-    const { item } = this;
-    const untouched = this.untouchedOrigin();
     if (this.frozen) await this.settled();
-    else if (untouched?.kind === 'reopened')
-      await tolerate(
-        'Queueing again',
-        this.finish(() => this.storage.put(untouched.item)),
-      );
-    else if (untouched || (isCorrection(item) && !isWorthKeeping(item)))
-      await tolerate('Dropping a draft', this.discard());
+    else await tolerate('Closing a draft', this.close());
     await this.release();
   }
 
   /** Resolves once the changes so far are stored, or have failed to be. */
   settled(): Promise<void> {
     return this.queue.idle();
+  }
+
+  private async close(): Promise<void> {
+    const { item, origin, storage } = this;
+    const isUntouched = !!this.untouchedOrigin();
+    const isStoredAsOrigin = () => {
+      const stored = storage.get(item.id);
+      return !!stored && !isDraft(stored);
+    };
+    if (isUntouched && origin?.kind === 'reopened')
+      return this.finish(async () => {
+        if (!isStoredAsOrigin()) await storage.put(origin.item);
+      });
+    if (isUntouched || (isCorrection(item) && !isWorthKeeping(item)))
+      return this.discard();
+    await this.settled();
+    // Changes that could not be stored are given up, since the message now goes as it was.
+    if (!this.frozen && isStoredAsOrigin()) await this.finish(async () => {});
   }
 
   private untouchedOrigin(): DraftOrigin | undefined {
@@ -183,6 +215,8 @@ export class Draft {
   private async edit(patch: Partial<OutboxItem>): Promise<void> {
     if (this.frozen) return;
     const edited = { ...this.item, ...patch, createdAt: this.writtenAt() };
+    if (answersRefusal(this.item, edited))
+      Object.assign(edited, { lastError: null, serverMessage: null });
     // The server would answer an id that it knows with the old text.
     const needsNewId =
       edited.mayHaveArrived && !isSameMessage(edited, this.item);
@@ -194,7 +228,8 @@ export class Draft {
   }
 
   private async save(): Promise<void> {
-    const { item } = this;
+    const origin = this.untouchedOrigin();
+    const item = origin?.kind === 'reopened' ? origin.item : this.item;
     const write = isWorthKeeping(item)
       ? this.storage.put(item)
       : this.storage.remove(item.id);

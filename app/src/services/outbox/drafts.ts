@@ -1,4 +1,9 @@
-import { photoUrlOf, type StaffMessage, type StaffUser } from '@care/contract';
+import {
+  photoUrlOf,
+  shownName,
+  type StaffMessage,
+  type StaffUser,
+} from '@care/contract';
 import type { StaffApi } from '../api';
 import type { Device } from '../device/ports';
 import { Failure } from '../failure';
@@ -6,6 +11,7 @@ import { EMPTY_CONTENT, type ContentPhoto } from './content';
 import { asDraft, newMessageId } from './corrections';
 import { Draft, type DraftOrigin } from './draft';
 import {
+  anyVersionMayHaveArrived,
   isCorrection,
   isDraft,
   isWorthKeeping,
@@ -25,6 +31,18 @@ export interface DraftsParts {
   author: Pick<StaffUser, 'id' | 'displayName'>;
 }
 
+/** A temporary address, or JPEG bytes. */
+type PhotoData = Parameters<OutboxStorage['keepPhoto']>[0];
+
+type FetchPhoto = (photoUrl: string) => Promise<PhotoData>;
+
+interface PhotoToCopy extends Omit<ContentPhoto, 'file'> {
+  data: PhotoData;
+}
+
+/** The id that a message shares with all its copies and corrections. */
+export const firstIdOf = ({ id, copyOf }: StaffMessage): string => copyOf ?? id;
+
 /** A draft with something in it comes before an empty one, and a later before an earlier. */
 const byRelevance = (one: OutboxItem, other: OutboxItem): number =>
   Number(isWorthKeeping(other)) - Number(isWorthKeeping(one)) ||
@@ -41,11 +59,17 @@ export class Drafts {
 
   /** The latest draft of a new message to this recipient, or an empty one. */
   open(target: DraftTarget): Draft {
-    const [latest] = this.all()
-      .filter(item => recipientKey(item) === recipientKey(target))
-      .filter(item => !isCorrection(item))
-      .sort(byRelevance);
+    const [latest] = this.newMessagesTo(target);
     return (latest && this.get(latest.id)) ?? this.use(this.blank(target));
+  }
+
+  /** The next of the other drafts to this one's recipient. Going from each to the next visits them all. */
+  nextBeside({ item }: Draft): OutboxItem | undefined {
+    if (isCorrection(item)) return undefined;
+    const others = this.newMessagesTo(item)
+      .filter(other => other.id !== item.id && isWorthKeeping(other))
+      .sort((one, other) => (one.id < other.id ? -1 : 1));
+    return others.find(other => other.id > item.id) ?? others[0];
   }
 
   /** Undefined once it is published or discarded. */
@@ -57,7 +81,7 @@ export class Drafts {
     return isFree ? this.use(item) : undefined;
   }
 
-  /** Makes a queued or refused item a draft again, in one write. It fails with `not_found` if the item has been sent. */
+  /** Opens a queued or refused item as a draft, and keeps it from sending meanwhile. It fails with `not_found` if the item has been sent. */
   edit(id: string): Promise<Draft> {
     const draft = this.get(id);
     return draft
@@ -67,7 +91,7 @@ export class Drafts {
 
   /**
    * The correction of a message that the server has: the one begun earlier, or a copy of the message.
-   * A copy that is left unchanged goes again, unless the message was `justWithdrawn` for it.
+   * A copy that is left unchanged is deleted, unless the message was `justWithdrawn` for it.
    */
   correctSent(
     message: StaffMessage,
@@ -81,8 +105,12 @@ export class Drafts {
       );
       if (begun) return this.edit(begun.id);
       if (kind === 'personal' && !recipient) throw new Failure('not_found');
-      const item = await this.storeCopy(message, {
+      const photos = await photosOf(message, url =>
+        this.parts.media.download(settingId, url, 'full'),
+      );
+      const item = await this.storeCopy(message.text, photos, {
         ...this.blank({ settingId, settingName, recipient }),
+        copyOf: message.copyOf ? { id: message.copyOf, about: null } : null,
         replaces: [id],
         originalMayHaveArrived:
           status === 'pending_review' || status === 'published',
@@ -96,26 +124,93 @@ export class Drafts {
     });
   }
 
-  /** A new draft with a sent message's text and photos. Left unchanged, it goes again. */
-  copyTo(message: StaffMessage, target: DraftTarget): Promise<Draft> {
-    const key = `copy of ${message.id} with ${message.media.length} photos to ${recipientKey(target)}`;
+  /** The copy of a sent message that was begun for this family, if there is one. */
+  copyBegunFor(message: StaffMessage, target: DraftTarget): Draft | undefined {
+    const begun = this.newMessagesTo(target).find(
+      item => item.copyOf?.id === firstIdOf(message) && isWorthKeeping(item),
+    );
+    return begun && this.get(begun.id);
+  }
+
+  /** A new draft with a sent message's text and photos. It is deleted if it is left unchanged. */
+  copyTo(
+    message: StaffMessage,
+    target: DraftTarget,
+    fetchPhoto: FetchPhoto = url =>
+      this.parts.media.download(message.settingId, url, 'full'),
+  ): Promise<Draft> {
+    const { id, text, media, recipient } = message;
+    const key = `copy of ${id} with ${media.length} photos to ${recipientKey(target)}`;
     return this.once(key, async () => {
-      const item = await this.storeCopy(message, this.blank(target));
+      const photos = await photosOf(message, fetchPhoto);
+      const item = await this.storeCopy(text, photos, {
+        ...this.blank(target),
+        copyOf: {
+          id: firstIdOf(message),
+          about: recipient ? shownName(recipient) : null,
+        },
+      });
       return this.use(item, { kind: 'copied', item });
     });
+  }
+
+  /**
+   * Stores a colleague's refused message as a draft of this user's, which counts as unsent.
+   * A photo whose file is gone is left out, and the draft says so.
+   */
+  takeOver(
+    item: OutboxItem,
+    photoUri: (file: string) => Promise<string | null>,
+  ): Promise<Draft> {
+    return this.once(`takeover of ${item.id}`, async () => {
+      const { content, lastError, serverMessage, earlierReason, copyOf } = item;
+      const photos: PhotoToCopy[] = [];
+      for (const { file, width, height, isCollage } of content.photos) {
+        const data = await photoUri(file);
+        if (data) photos.push({ data, width, height, isCollage, path: null });
+      }
+      const isWhole = photos.length === content.photos.length;
+      return this.use(
+        await this.storeCopy(content.text, photos, {
+          ...this.blank(item),
+          lastError: isWhole ? lastError : 'photo_lost',
+          serverMessage,
+          attempts: item.attempts,
+          originalMayHaveArrived: anyVersionMayHaveArrived(item),
+          earlierReason,
+          copyOf,
+        }),
+      );
+    });
+  }
+
+  /** For when the user's screens close for good. */
+  async leaveAll(): Promise<void> {
+    await Promise.all([...this.inUse.values()].map(draft => draft.leave()));
+  }
+
+  /** Lets the queued messages that were opened and not changed go on sending. */
+  async leaveUnchangedQueued(exceptId?: string): Promise<void> {
+    const unchanged = [...this.inUse.values()].filter(
+      draft => draft.isUnchangedQueued && draft.item.id !== exceptId,
+    );
+    await Promise.all(unchanged.map(draft => draft.leave()));
   }
 
   async settled(): Promise<void> {
     await Promise.all([...this.inUse.values()].map(draft => draft.settled()));
   }
 
-  /** As they are in memory, where that is newer than the disk. */
-  private all(): OutboxItem[] {
+  /** The drafts that are no corrections, as they are in memory where that is newer than the disk. */
+  private newMessagesTo(target: DraftTarget): OutboxItem[] {
     const stored = this.parts.storage.items.filter(
       item => isDraft(item) && !this.inUse.has(item.id),
     );
     const open = [...this.inUse.values()].filter(draft => !draft.frozen);
-    return [...open.map(draft => draft.item), ...stored];
+    return [...open.map(draft => draft.item), ...stored]
+      .filter(item => recipientKey(item) === recipientKey(target))
+      .filter(item => !isCorrection(item))
+      .sort(byRelevance);
   }
 
   private async reopen(id: string): Promise<Draft> {
@@ -125,46 +220,31 @@ export class Drafts {
     const stillDraft = this.inUse.get(id);
     if (stillDraft) return stillDraft;
 
-    let item = storage.get(id);
-    if (!item) throw new Failure('not_found');
-    const resume = sender.pause(item);
-    try {
-      const draft = await storage.update(id, latest =>
-        asDraft((item = latest), device),
-      );
-      if (!draft) throw new Failure('not_found');
-      return this.use(draft, { kind: 'reopened', item, resume });
-    } catch (error) {
+    const asFound = storage.get(id);
+    if (!asFound) throw new Failure('not_found');
+    const resume = sender.pause(asFound);
+    // The sender's last writes say whether the item has left, or may have.
+    await storage.settled();
+    const item = storage.get(id);
+    if (!item) {
       resume();
-      throw error;
+      throw new Failure('not_found');
     }
+    return this.use(asDraft(item, device), { kind: 'reopened', item, resume });
   }
 
-  /** Stores the message's text and photos as this draft's content: all of them, or nothing. */
+  /** Stores a draft with this text and copies of these photos: all of them, or nothing. */
   private async storeCopy(
-    { settingId, text, media }: StaffMessage,
+    text: string,
+    originals: PhotoToCopy[],
     draft: OutboxItem,
   ): Promise<OutboxItem> {
     const { storage } = this.parts;
-    const downloads = await Promise.all(
-      media.map(async ({ path, ...photo }) => ({
-        photo,
-        bytes: await this.parts.media.download(
-          settingId,
-          photoUrlOf(path),
-          'full',
-        ),
-      })),
-    );
     const photos: ContentPhoto[] = [];
     const item = { ...draft, content: { text, photos } };
     try {
-      for (const { photo, bytes } of downloads)
-        photos.push({
-          ...photo,
-          file: await storage.keepPhoto(bytes),
-          path: null,
-        });
+      for (const { data, ...photo } of originals)
+        photos.push({ ...photo, file: await storage.keepPhoto(data) });
       await storage.put(item);
       return item;
     } catch (error) {
@@ -214,6 +294,19 @@ export class Drafts {
       replaces: [],
       originalMayHaveArrived: false,
       earlierReason: null,
+      copyOf: null,
     };
   }
 }
+
+/** Each keeps its path, so that a cover which an administrator puts on it later reaches the copies too. */
+const photosOf = (
+  { media }: StaffMessage,
+  fetchPhoto: FetchPhoto,
+): Promise<PhotoToCopy[]> =>
+  Promise.all(
+    media.map(async photo => ({
+      ...photo,
+      data: await fetchPhoto(photoUrlOf(photo.path)),
+    })),
+  );

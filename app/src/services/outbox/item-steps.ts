@@ -16,7 +16,13 @@ function recipientFromFormat1(addressee: unknown) {
   const stored = v.parse(Format1Addressee, addressee);
   if (!stored) return null;
   const { residentId: id, ...rest } = stored;
-  return { id, ...rest, knownAs: null, status: 'active', photoConsent: 'all' };
+  return {
+    id,
+    ...rest,
+    knownAs: null,
+    status: 'active',
+    photoConsent: 'family_only',
+  };
 }
 
 const toFormat2: FormatStep = ({
@@ -38,4 +44,6 @@ const toFormat2: FormatStep = ({
   supersededRecord: resendOf ?? undefined,
 });
 
-export const ITEM_STEPS = [toFormat2];
+const toFormat3: FormatStep = item => ({ ...item, copyOf: null });
+
+export const ITEM_STEPS = [toFormat2, toFormat3];

@@ -51,6 +51,15 @@ const ItemSchema = v.object({
   originalMayHaveArrived: v.boolean(),
   /** Why an administrator rejected or removed the message that this one corrects. */
   earlierReason: v.nullable(v.string()),
+  /** Set on a copy for another family. */
+  copyOf: v.nullable(
+    v.object({
+      /** The message that was copied first. All copies of it, and copies of those, have the same id here. */
+      id: v.string(),
+      /** The resident whom the copied text was written about, where that is known. */
+      about: v.nullable(v.string()),
+    }),
+  ),
   /** Format 1 kept a refused message in a record beside its resend. That record is hidden, and goes with this one. */
   supersededRecord: v.optional(v.string()),
 });
@@ -78,14 +87,15 @@ export const NO_FAILURE = {
 export const isDraft = (item: OutboxItem): boolean =>
   item.status === 'draft_local';
 
-/** A queued message that its author has opened to edit. */
+/** A draft that was a queued message, and keeps that message's place in the queue. */
 export const isEditOfQueued = (item: OutboxItem): boolean =>
   isDraft(item) && item.position !== null;
 
 /** A draft that takes the place of a message which was queued, refused or sent. It counts as unsent. */
 export const isCorrection = (item: OutboxItem): boolean =>
   isEditOfQueued(item) ||
-  (isDraft(item) && (item.lastError !== null || item.replaces.length > 0));
+  (isDraft(item) &&
+    (item.attempts > 0 || item.lastError !== null || item.replaces.length > 0));
 
 /** Whether deleting the item could leave some version of it on its way to a family. */
 export const anyVersionMayHaveArrived = (item: OutboxItem): boolean =>

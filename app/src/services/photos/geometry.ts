@@ -1,6 +1,5 @@
 import { LIMITS } from '@care/contract';
 import type { LocalImage } from '../device/ports';
-import type { ImageKind } from './file-bytes';
 
 export interface Extent {
   width: number;
@@ -12,19 +11,29 @@ export interface Box extends Extent {
   top: number;
 }
 
+export interface Point {
+  x: number;
+  y: number;
+}
+
+export interface Disc extends Point {
+  radius: number;
+  color: string;
+}
+
 /** Images that are each cropped to fill a cell, over white. */
 export interface Scene<Item = LocalImage> {
   size: Extent;
   cells: { item: Item; box: Box }[];
+  /** Opaque, and drawn over the images in this order. */
+  discs?: Disc[];
 }
 
-/** Makes a temporary JPEG of the scene's size, in pixels. */
-export type DrawScene = (scene: Scene) => Promise<LocalImage>;
-
-export interface JpegOptions {
-  kind: ImageKind;
-  /** How a phone puts white behind what may be transparent. */
-  drawScene: DrawScene;
+/** One image at its own size. */
+export function sceneOf(image: LocalImage, discs?: Disc[]): Scene {
+  const size = { width: image.width, height: image.height };
+  const box = { ...size, left: 0, top: 0 };
+  return { size, cells: [{ item: image, box }], discs };
 }
 
 /** The size with the same shape whose long edge is within the limit. It never enlarges. */
@@ -37,7 +46,7 @@ export function fitWithinLimit({ width, height }: Extent): Extent {
 }
 
 /** Where an image lies, relative to a frame, when it is centred and cropped to fill it. */
-export function coverBox(image: Extent, frame: Extent): Box {
+export function fillingBox(image: Extent, frame: Extent): Box {
   const scale = Math.max(
     frame.width / image.width,
     frame.height / image.height,

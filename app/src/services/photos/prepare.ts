@@ -3,7 +3,6 @@ import { toJpeg } from '../device/jpeg';
 import type { LocalImage } from '../device/ports';
 import { failureCode } from '../failure';
 import { isCutShort, kindOf } from './file-bytes';
-import type { DrawScene } from './geometry';
 import type { PickedFile } from './picked';
 
 export type FileFault =
@@ -17,14 +16,13 @@ export type FileFault =
 /** Turns a picked file into the JPEG that is sent, or says what is wrong with it. */
 export async function preparePhoto(
   file: PickedFile,
-  drawScene: DrawScene,
 ): Promise<LocalImage | FileFault> {
   if (file.bytes === 0) return 'empty';
   if (file.bytes > LIMITS.photoBytes) return 'too_large';
   try {
     const bytes = await file.read();
     if (isCutShort(bytes)) return 'cut_short';
-    return await toJpeg(file.uri, { kind: kindOf(bytes), drawScene });
+    return await toJpeg(file.uri, kindOf(bytes));
   } catch (error) {
     return failureCode(error) === 'unreachable'
       ? 'needs_connection'

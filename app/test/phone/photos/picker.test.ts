@@ -10,7 +10,7 @@ jest.mock(
 );
 
 test('the gallery is asked for files as they are, which it then does not decode', async () => {
-  expect(await pickPhotos('gallery', 6)).toEqual([]);
+  expect(await pickPhotos('gallery', 6, 1)).toEqual([]);
   expect(launchImageLibraryAsync).toHaveBeenCalledWith(
     expect.objectContaining({
       quality: 1,
@@ -20,7 +20,7 @@ test('the gallery is asked for files as they are, which it then does not decode'
 });
 
 test('a camera shot is compressed only where the picker encodes it anyway', async () => {
-  await pickPhotos('camera', 1);
+  await pickPhotos('camera', 1, 1);
   const [[{ quality }]] = launchCameraAsync.mock.calls;
   expect(quality < 1).toBe(Platform.OS === 'ios');
 });

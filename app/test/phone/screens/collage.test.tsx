@@ -119,6 +119,7 @@ test('a drag that leaves the board or is cancelled changes nothing', async () =>
 });
 
 test('buttons reorder it too', async () => {
+  await tap('Reorder or remove');
   await tap('Move photo 1 later');
   await tap('Move photo 4 earlier');
   const { cells } = await finishAndPublish();

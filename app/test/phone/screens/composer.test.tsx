@@ -63,7 +63,7 @@ test('a draft that was still blank gets its recipient back after the app was end
   await tap('Camera');
   await waitFor(() => expect(launchCameraAsync).toHaveBeenCalled());
   await killAndReopenApp();
-  await see(/it was lost/);
+  await see(/was lost/);
   expect(screen.getByText('Anna Sample · Room 2')).toBeVisible();
 });
 

@@ -6,8 +6,8 @@ import {
 } from './support/running-app';
 import { screen, waitFor } from '@testing-library/react-native';
 import { reloadAppAsync } from 'expo';
-import { File } from 'expo-file-system';
 import { Platform } from 'react-native';
+import { beginPick } from '../../../src/services/device/interrupted-pick';
 import {
   imageBytes,
   temporaryFiles,
@@ -15,7 +15,7 @@ import {
 } from './support/image-files';
 import { photo, photoSystem } from './support/photo-modules';
 import { realServer } from './support/real-server';
-import { control, fill, pick, see, tap } from './support/user';
+import { control, fill, imagesOnStage, pick, see, tap } from './support/user';
 
 jest.mock('expo', () => ({
   ...jest.requireActual('expo'),
@@ -24,25 +24,21 @@ jest.mock('expo', () => ({
 
 runAppForEachTest();
 
-// The library's mock counts writes in place of keeping time.
-const oldFiles = new Set<string>();
-Object.defineProperty(File.prototype, 'lastModified', {
-  get() {
-    return Date.now() - (oldFiles.has(this.uri) ? 3_600_000 : 0);
-  },
-});
-
-async function openPicker(button: string) {
+async function write() {
   await openAppAs('cody');
   await tap(/^Personal message/);
   await tap(/^Anna Sample/);
   await fill('Message', 'Anna won at bingo');
+}
+
+async function openPicker(button: string) {
+  await write();
   photoSystem.chosen = new Promise(() => {});
   await tap(button);
   await waitFor(() => expect(photoSystem.open).not.toBeNull());
 }
 
-async function expectSentWith(...shown: string[]) {
+async function expectSentWith(...shown) {
   await control(`Photo ${shown.length}`);
   expect(screen.getByText(/^Anna Sample/)).toBeVisible();
   await tap('Submit for approval');
@@ -55,9 +51,7 @@ async function expectSentWith(...shown: string[]) {
 }
 
 test('a photo that cannot be found again is said to be lost, and an older one never stands in', async () => {
-  oldFiles.add(
-    writeTemporary(imageBytes({ shows: 'another resident' }), 'ImagePicker'),
-  );
+  writeTemporary(imageBytes({ shows: 'another resident' }), 'ImagePicker');
   await openPicker('Camera');
   await killAndReopenApp();
 
@@ -65,6 +59,53 @@ test('a photo that cannot be found again is said to be lost, and an older one ne
   expect(screen.getByDisplayValue('Anna won at bingo')).toBeVisible();
   expect(screen.queryByRole('button', { name: 'Photo 1' })).toBeNull();
   expect(temporaryFiles()).toEqual([]);
+});
+
+test('a photo that a colleague has picked since never stands in', async () => {
+  await openPicker('Camera');
+  await beginPick(1);
+  writeTemporary(imageBytes({ shows: 'a colleague’s' }), 'ImagePicker');
+  await killAndReopenApp();
+
+  await see(/lost/);
+  expect(screen.queryByRole('button', { name: 'Photo 1' })).toBeNull();
+});
+
+describe('while a picked photo is being prepared', () => {
+  let finishLoading;
+  const shown = ['#FFFFFF', 'card.png'];
+  beforeEach(async () => {
+    await write();
+    await pick(
+      'Gallery',
+      photo('prize.jpg'),
+      photo('card.png', { format: 'png' }),
+    );
+    [finishLoading] = await imagesOnStage(1);
+    await see('Preparing the photos…');
+  });
+
+  test('Back waits for it, and keeps it', async () => {
+    await tap('Back');
+    await see(/^Keeping the photos/);
+    finishLoading();
+    await tap(/^Anna Sample.*Draft/);
+    await expectSentWith('prize.jpg', shown);
+  });
+
+  test('it still arrives after the screens have been mounted anew', async () => {
+    recreateScreens();
+    await see('Preparing the photos…');
+    (await imagesOnStage(1))[0]();
+    await expectSentWith('prize.jpg', shown);
+  });
+});
+
+test('photos that were not yet prepared when the app was killed are prepared on return', async () => {
+  await openPicker('Gallery');
+  writeTemporary(photo('prize.jpg').content, 'ImagePicker');
+  await killAndReopenApp();
+  await expectSentWith('prize.jpg');
 });
 
 if (Platform.OS === 'android') {

@@ -1,4 +1,5 @@
 import { LIMITS } from '@care/contract';
+import { useState, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -14,31 +15,26 @@ import { COLLAGE_LAYOUTS } from '../../../services/photos/collage-layouts';
 import { ActionFooter } from '../Form/ActionFooter';
 import { IntakeNotice } from '../Photos/IntakeNotice';
 import { UndoRow } from '../Photos/UndoRow';
-import type { PhotoIntake } from '../Photos/usePhotoIntake';
-import type { PhotoRemoval } from '../Photos/usePhotoRemoval';
 import { useScrollToNotice } from '../Form/useScrollToNotice';
 import { DragBoard } from './DragBoard';
 import { LayoutChoice } from './LayoutChoice';
 import { LeftOutRows, OrderRows } from './PhotoRows';
-import type { CollageState } from './useCollage';
+import { useCollage, type CollageEditorProps } from './useCollage';
 
 const RANGE = { min: LIMITS.photosPerCollageMin, max: LIMITS.photosPerMessage };
 
-interface CollageEditorProps {
-  collage: CollageState;
-  intake: PhotoIntake;
-  removal: PhotoRemoval;
-}
-
-export default function CollageEditor({
-  collage,
-  intake,
-  removal,
-}: CollageEditorProps) {
+export function CollageEditor(props: CollageEditorProps) {
+  const { intake, removal } = props;
   const { t } = useTranslation();
+  const collage = useCollage(props);
   const { busy, error, isComplete } = collage;
-  const isPreparing = intake.preparing > 0;
-  const scroller = useScrollToNotice({ top: error ?? intake.problem });
+  const { preparing, problem } = useSyncExternalStore(
+    intake.changed.listen,
+    intake.state,
+  );
+  const isPreparing = preparing > 0;
+  const [showsOrder, setShowsOrder] = useState(false);
+  const scroller = useScrollToNotice({ top: error ?? problem });
 
   return (
     <ScreenFrame
@@ -49,7 +45,9 @@ export default function CollageEditor({
       {/* Above the scroller, which on Android would otherwise take an upward drag for itself. */}
       <GestureHandlerRootView style={styles.fill}>
         <Scroller ref={scroller}>
-          <IntakeNotice intake={intake} />
+          {problem && (
+            <IntakeNotice problem={problem} onDismiss={intake.dismiss} />
+          )}
           {!!error && <Notice tone="bad" text={describeFailure(error)} />}
           <DragBoard collage={collage} />
           <AppText face="detail" centered>
@@ -83,7 +81,14 @@ export default function CollageEditor({
             />
           </ButtonRow>
           <LeftOutRows collage={collage} />
-          <OrderRows collage={collage} />
+          <ActionButton
+            look="link"
+            icon={showsOrder ? 'chevron-up' : 'chevron-down'}
+            label={t('collage.showOrder')}
+            aria-expanded={showsOrder}
+            onPress={() => setShowsOrder(!showsOrder)}
+          />
+          {showsOrder && <OrderRows collage={collage} />}
         </Scroller>
       </GestureHandlerRootView>
       <ActionFooter>

@@ -1,12 +1,11 @@
 import { LIMITS } from '@care/contract';
-import { useState } from 'react';
-import { photoUri } from '../../../queries/photos';
 import { useSession } from '../../../stores/signed-in';
 import { useSubmission } from '../../../hooks/useSubmission';
-import { Failure } from '../../../services/failure';
+import { drawScene } from '../../../services/device/jpeg';
 import {
   collagePlan,
   withCollage,
+  withCollageBegun,
   withCollageLayout,
   withCollageTakenApart,
   withoutUnfinishedCollage,
@@ -20,10 +19,20 @@ import {
   arrange,
   type CollageLayout,
 } from '../../../services/photos/collage-layouts';
-import type { DrawScene } from '../../../services/photos/geometry';
+import type { PhotoIntake } from '../../../services/photos/intake';
 import type { Composition } from '../Form/types';
-import type { PhotoIntake } from '../Photos/usePhotoIntake';
+import { useOwnBack } from '../Form/useLeaveGuard';
 import type { PhotoRemoval } from '../Photos/usePhotoRemoval';
+import { fullImage } from '../Scene/full-image';
+
+export interface CollageEditorProps {
+  composition: Composition;
+  intake: PhotoIntake;
+  removal: PhotoRemoval;
+  /** The file of a finished collage that is opened again. */
+  reopened?: string;
+  onClose(): void;
+}
 
 export type CollageState = ReturnType<typeof useCollage>;
 
@@ -31,18 +40,17 @@ export type CollageState = ReturnType<typeof useCollage>;
  * The collage editor works on the message's own photos, so each change in it is saved as any other is.
  * A finished collage that is opened again is taken apart by the first change.
  */
-export function useCollage(
-  composition: Composition,
-  intake: PhotoIntake,
-  removal: PhotoRemoval,
-  drawScene: DrawScene,
-) {
+export function useCollage({
+  composition,
+  intake,
+  removal,
+  reopened,
+  onClose,
+}: CollageEditorProps) {
   const session = useSession();
   const { sourceOf } = composition;
-  const [editor, setEditor] = useState<{ reopened?: string } | null>(null);
   const { busy, error, submit } = useSubmission();
 
-  const reopened = editor?.reopened;
   const asEdited = (content: Content) =>
     reopened ? withCollageTakenApart(content, reopened) : content;
   const content = asEdited(composition.content);
@@ -52,27 +60,15 @@ export function useCollage(
   const hasEnough = photos.length >= LIMITS.photosPerCollageMin;
   const isComplete = hasEnough && room >= 0;
   const isUntouched = content !== composition.content;
-  const lastCollage = content.photos.filter(photo => photo.madeFrom).at(-1);
 
   function change(edit: ContentChange): void {
     if (busy) return;
-    composition.change(before => {
-      const begun = asEdited(before);
-      return edit(withCollageLayout(begun, collagePlan(begun).layout));
-    });
+    composition.change(before => edit(withCollageBegun(asEdited(before))));
   }
-
-  const addFromGallery = () => intake.pick('gallery', { room, change });
-  const reopen = (file: string) => setEditor({ reopened: file });
-  const close = () => setEditor(null);
 
   async function draw(): Promise<void> {
     const images = await Promise.all(
-      photos.map(async photo => {
-        const uri = await photoUri(session, sourceOf(photo), 'full');
-        if (!uri) throw new Failure('photo_lost');
-        return { uri, width: photo.width, height: photo.height };
-      }),
+      photos.map(photo => fullImage(session, composition, photo)),
     );
     const image = await drawScene(
       arrange(images, plan.layout, LIMITS.photoEdge),
@@ -82,34 +78,29 @@ export function useCollage(
     composition.change(before =>
       withCollage(before, plan, { file, width, height }),
     );
-    close();
+    onClose();
   }
 
-  const finish = async () => (isUntouched ? close() : submit(draw));
+  const finish = async () => (isUntouched ? onClose() : submit(draw));
+
+  // What was a collage stays one, with its changes. A new one stays unfinished.
+  useOwnBack(async () => {
+    if (busy) return;
+    const canFinish = isComplete && intake.state().preparing === 0 && !error;
+    if (reopened && canFinish) await finish();
+    else onClose();
+  });
 
   return {
     ...plan,
     sourceOf,
-    isOpen: editor !== null,
-    canOpen:
-      photos.length > 0 ||
-      !!lastCollage ||
-      content.photos.length < LIMITS.photosPerMessage,
-    /** It was begun and left, so its photos would be sent one by one. */
-    isUnfinished: hasEnough && !!content.unfinishedCollage,
     isComplete,
     hasRoom: room > 0,
     busy,
     error,
-    addFromGallery,
-    reopen,
     finish,
 
-    async open() {
-      if (!hasEnough && lastCollage) reopen(lastCollage.file);
-      else if (hasEnough || (await addFromGallery())) setEditor({});
-    },
-
+    addFromGallery: () => intake.pick('gallery', { room, change }),
     setLayout: (layout: CollageLayout) =>
       change(before => withCollageLayout(before, layout)),
     include: ({ file }: ContentPhoto) =>
@@ -125,15 +116,7 @@ export function useCollage(
 
     takeApart() {
       change(withoutUnfinishedCollage);
-      close();
-    },
-
-    /** What was a collage stays one, with its changes. A new one stays unfinished. */
-    async goBack() {
-      if (busy) return;
-      const canFinish = isComplete && intake.preparing === 0 && !error;
-      if (reopened && canFinish) await finish();
-      else close();
+      onClose();
     },
   };
 }

@@ -1,7 +1,15 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { AppText } from '../../../components/basics/AppText';
 import { ToastSlot } from '../../../components/overlays/ToastSlot';
-import { colors, radii, shadows, sizes } from '../../../theme';
+import {
+  colors,
+  radii,
+  shadows,
+  sizes,
+  tones,
+  type Tone,
+} from '../../../theme';
 
 interface ActionFooterProps extends PropsWithChildren {
   /** Stands above the children, and scrolls if large text leaves no room. They never scroll. */
@@ -29,9 +37,23 @@ export function ActionFooter({ above, children }: ActionFooterProps) {
   );
 }
 
+/** One short sentence above the button. */
+export function FooterLine({ text, tone }: { text: string; tone: Tone }) {
+  return (
+    <AppText
+      inBar
+      role={tone === 'bad' ? 'alert' : undefined}
+      face="small"
+      color={tones[tone].text}
+    >
+      {text}
+    </AppText>
+  );
+}
+
 const styles = StyleSheet.create({
   upper: {
-    maxHeight: '30%',
+    maxHeight: '42%',
     flexShrink: 1,
     paddingHorizontal: sizes.edge,
     paddingTop: 12,

@@ -1,9 +1,7 @@
-import { contentProblem, editProblem, LIMITS, shownName } from '@care/contract';
+import { editProblem, shownName } from '@care/contract';
 import {
   lazy,
   Suspense,
-  useEffect,
-  useEffectEvent,
   useState,
   type PropsWithChildren,
   type ReactNode,
@@ -11,34 +9,32 @@ import {
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '../../../components/basics/ActionButton';
-import { AppText } from '../../../components/basics/AppText';
-import { ButtonRow } from '../../../components/basics/ButtonRow';
 import { ScreenBackground } from '../../../components/layout/ScreenBackground';
 import { ScreenFrame } from '../../../components/layout/ScreenFrame';
 import { Scroller } from '../../../components/layout/Scroller';
 import { PhotoConsentLine } from '../../../components/residents/PhotoConsentLine';
-import { useCopy } from '../../../hooks/useCopy';
-import { withText } from '../../../services/outbox/content';
-import { confirm } from '../../../stores/overlays';
-import { sizes, tones } from '../../../theme';
-import { ActionFooter } from './ActionFooter';
-import { Attachments } from '../Photos/Attachments';
-import { useCollage } from '../Collage/useCollage';
-import { IntakeNotice } from '../Photos/IntakeNotice';
-import { MessageField } from './MessageField';
-import { NoPhotosNotice } from '../Photos/NoPhotosNotice';
-import { RecipientBlock, type RecipientBlockProps } from './RecipientBlock';
-import { ToolButton } from './ToolButton';
-import type { Composition } from './types';
+import { copyAndSay } from '../../../hooks/useCopy';
 import type { CurrentRecipient } from '../../../hooks/useCurrentRecipient';
-import { useLeaveGuard } from './useLeaveGuard';
-import { usePhotoIntake, type PhotoTarget } from '../Photos/usePhotoIntake';
+import { withText } from '../../../services/outbox/content';
+import { useSignedIn } from '../../../stores/signed-in';
+import { sizes } from '../../../theme';
+import type { Question } from '../../../types/overlays';
+import { Attachments } from '../Photos/Attachments';
+import { IntakeNotice } from '../Photos/IntakeNotice';
+import { NoPhotosNotice } from '../Photos/NoPhotosNotice';
+import { PhotoTools } from '../Photos/PhotoTools';
+import { useIntake } from '../Photos/useIntake';
 import type { PhotoRemoval } from '../Photos/usePhotoRemoval';
-import { useSceneDrawing } from '../Scene/useSceneDrawing';
+import { OffscreenScene } from '../Scene/OffscreenScene';
+import { MessageField } from './MessageField';
+import type { RecipientBlockProps } from './RecipientBlock';
+import { SendFooter, type SendAction } from './SendFooter';
+import type { Composition, OpenEditor } from './types';
+import { useLeaveGuard } from './useLeaveGuard';
 import { useScrollToNotice } from './useScrollToNotice';
 
-// The gesture and animation libraries are a third of the app, and only the collage needs them.
-const CollageEditor = lazy(() => import('../Collage'));
+// The gesture and animation libraries are a third of the app, and only the photo editors need them.
+const PhotoEditor = lazy(() => import('../Photos/PhotoEditor'));
 
 interface ComposerFormProps extends PropsWithChildren {
   title: string;
@@ -46,22 +42,17 @@ interface ComposerFormProps extends PropsWithChildren {
   composition: Composition;
   removal: PhotoRemoval;
   to: CurrentRecipient;
+  /** Who wrote the text, if not the user. */
+  authorName?: string;
   /** Who gets it and who writes it. */
   recipientBlock: Omit<RecipientBlockProps, 'recipient' | 'paused'>;
-  action: {
-    label: string;
-    busy: boolean;
-    /** What stopped the last try. The children say it in words. */
-    failure: unknown;
-    disabled?: boolean;
-    /** Why no change to the content would let it go. Its text can then be copied. */
-    obstacle: string | null;
-    onPress(): unknown;
-  };
-  /** A view that takes the form's place until it is closed. */
-  cover?: { view: ReactNode; close(): void } | null;
-  /** Going back would lose changes. */
+  action: SendAction;
+  /** A view in the form's place. It handles Back with `useOwnBack`. */
+  replacement?: ReactNode;
+  /** Going back asks first. */
   hasUnsavedChanges: boolean;
+  /** What it then asks, in place of "Discard your changes?". */
+  leaveQuestion?: Pick<Question, 'title' | 'body' | 'action' | 'harmless'>;
   /** Set once the work is finished; it leaves the screen. */
   leave: (() => void) | null;
   /** When the camera or gallery was opened, if the system ended the app meanwhile. */
@@ -70,69 +61,43 @@ interface ComposerFormProps extends PropsWithChildren {
 
 /** The one form for a new message, a correction and an edit. Children are notices above the text. */
 export function ComposerForm(props: ComposerFormProps) {
-  const { composition, removal, action, cover, to, pickStartedAt } = props;
-  const { text, photos } = composition.content;
+  const { composition, removal, action, to, recipientBlock } = props;
+  const { content, change } = composition;
+  const { text, photos } = content;
   const { t } = useTranslation();
-  const { drawScene, offscreenView } = useSceneDrawing();
-  const intake = usePhotoIntake(composition, drawScene);
-  const collage = useCollage(composition, intake, removal, drawScene);
-  const copyText = useCopy(text, t('composer.copied'));
+  const { user } = useSignedIn();
+  const isLocked = action.busy || !!props.leave;
+  const withoutConsent = editProblem(1, to.recipient) && to.recipient;
+  const [intake, intakeState] = useIntake(composition, {
+    refusal: withoutConsent ? 'no_consent' : undefined,
+    locked: isLocked || !!props.replacement,
+    pickStartedAt: props.pickStartedAt,
+  });
+  const { preparing, problem } = intakeState;
+  const [editor, setEditor] = useState<OpenEditor | null>(null);
   const [space, setSpace] = useState(Infinity);
   const scroller = useScrollToNotice({
-    top: intake.problem ?? action.failure,
+    top: problem ?? action.failure,
     end: removal.latest,
   });
 
-  const isPreparing = intake.preparing > 0;
-  const isLocked = action.busy || !!props.leave;
-  const withoutConsent = editProblem(1, to.recipient) && to.recipient;
-  const message: PhotoTarget = {
-    room: LIMITS.photosPerMessage - photos.length,
-    change: composition.change,
-  };
-  const cannotPick = isLocked || isPreparing || message.room <= 0;
-
-  const recover = useEffectEvent((startedAt: number) =>
-    intake.recover(startedAt, message),
-  );
-  useEffect(() => {
-    if (pickStartedAt !== undefined) void recover(pickStartedAt);
-  }, [pickStartedAt]);
-
-  async function interceptBack(): Promise<boolean> {
-    if (cover) cover.close();
-    else if (collage.isOpen) await collage.goBack();
-    else
-      return intake.discardIf(
-        confirm({
-          title: props.hasUnsavedChanges
-            ? t('composer.leaveQuestion')
-            : t('composer.leavePreparing'),
+  const isWaitingToLeave = useLeaveGuard({
+    leave: props.leave,
+    isReplaced: !!(editor ?? props.replacement),
+    intake: intakeState,
+    question: props.hasUnsavedChanges
+      ? {
+          title: t('composer.leaveQuestion'),
           action: t('common.discard'),
           decline: t('composer.keepEditing'),
-        }),
-      );
-    return false;
-  }
-  const intercepts =
-    cover || collage.isOpen || props.hasUnsavedChanges || isPreparing;
-  useLeaveGuard({
-    leave: props.leave,
-    intercept: intercepts ? interceptBack : null,
-    onLeft() {
-      void intake.discardIf(Promise.resolve(true));
-      composition.close();
-    },
+          ...props.leaveQuestion,
+        }
+      : null,
+    onLeft: composition.close,
   });
-
-  function photoObstacle(): string | null {
-    if (withoutConsent && photos.length > 0)
-      return t('composer.removePhotosFirst');
-    return message.room < 0
-      ? t('composer.full', { max: LIMITS.photosPerMessage })
-      : null;
-  }
-  const obstacle = action.obstacle ?? photoObstacle();
+  const preparingText = t(
+    isWaitingToLeave ? 'composer.leavesWhenPrepared' : 'composer.preparingAll',
+  );
 
   const form = (
     <ScreenFrame compact title={props.title} actions={props.titleActions}>
@@ -141,13 +106,13 @@ export function ComposerForm(props: ComposerFormProps) {
         style={styles.page}
         onLayout={event => setSpace(event.nativeEvent.layout.height)}
       >
-        <IntakeNotice intake={intake} />
+        {problem && (
+          <IntakeNotice problem={problem} onDismiss={intake.dismiss} />
+        )}
         {props.children}
         <MessageField
           text={text}
-          onChange={typed =>
-            composition.change(content => withText(content, typed))
-          }
+          onChange={typed => change(before => withText(before, typed))}
           locked={isLocked}
           space={space}
         />
@@ -155,101 +120,75 @@ export function ComposerForm(props: ComposerFormProps) {
           <ActionButton
             look="soft"
             label={t('composer.copyText')}
-            onPress={copyText}
+            onPress={() => copyAndSay(text, t('composer.copied'))}
           />
         )}
-        {!withoutConsent ? (
-          <ButtonRow>
-            <ToolButton
-              icon="camera-outline"
-              label={t('composer.camera')}
-              disabled={cannotPick}
-              onPress={() => intake.pick('camera', message)}
-            />
-            <ToolButton
-              icon="image-outline"
-              label={t('composer.gallery')}
-              disabled={cannotPick}
-              onPress={() => intake.pick('gallery', message)}
-            />
-            <ToolButton
-              icon="view-dashboard-outline"
-              label={t('composer.collage')}
-              disabled={isLocked || isPreparing || !collage.canOpen}
-              onPress={collage.open}
-            />
-          </ButtonRow>
-        ) : (
+        {withoutConsent ? (
           <NoPhotosNotice
             name={shownName(withoutConsent)}
             onRemove={
               photos.length > 0 ? () => removal.remove(photos) : undefined
             }
           />
-        )}
-        {!withoutConsent && photos.length > 0 && (
-          <PhotoConsentLine
-            settingId={props.recipientBlock.settingId}
-            recipient={to.recipient}
-          />
+        ) : (
+          <>
+            <PhotoConsentLine
+              settingId={recipientBlock.settingId}
+              recipient={to.recipient}
+            />
+            <PhotoTools
+              photos={photos}
+              unfinishedCollage={content.unfinishedCollage}
+              change={change}
+              intake={intake}
+              paused={isLocked || preparing > 0}
+              onOpen={setEditor}
+            />
+          </>
         )}
         <Attachments
-          composition={composition}
-          collage={collage}
+          photos={photos}
+          sourceOf={composition.sourceOf}
           removal={removal}
-          preparing={intake.preparing}
+          preparing={preparing}
           locked={isLocked}
+          onOpen={setEditor}
         />
       </Scroller>
-      <ActionFooter
-        above={
-          <RecipientBlock
-            {...props.recipientBlock}
-            recipient={to.recipient}
-            paused={isLocked || isPreparing}
-          />
-        }
-      >
-        {obstacle ? (
-          <AppText inBar role="alert" face="small" color={tones.bad.text}>
-            {obstacle}
-          </AppText>
-        ) : (
-          to.hasNamesake && (
-            <AppText inBar face="small" color={tones.waiting.text}>
-              {t('residents.namesake')}
-            </AppText>
-          )
-        )}
-        <ActionButton
-          guarded
-          actsOn={`${action.label} ${to.recipient?.familyId}`}
-          label={action.label}
-          busy={isLocked}
-          disabled={
-            action.disabled ||
-            !!obstacle ||
-            isPreparing ||
-            contentProblem(text, photos.length) !== null
-          }
-          onPress={() => {
+      <SendFooter
+        content={content}
+        to={to}
+        authorName={props.authorName ?? user.displayName}
+        recipientBlock={recipientBlock}
+        action={{
+          ...action,
+          busy: isLocked,
+          onPress() {
             intake.dismiss();
             return action.onPress();
-          }}
-        />
-      </ActionFooter>
+          },
+        }}
+        preparingText={preparing > 0 ? preparingText : null}
+        onContinueCollage={() => setEditor({ kind: 'collage' })}
+      />
     </ScreenFrame>
   );
 
   return (
     <View style={styles.fill}>
-      {offscreenView}
-      {collage.isOpen ? (
+      <OffscreenScene />
+      {editor ? (
         <Suspense fallback={<ScreenBackground />}>
-          <CollageEditor collage={collage} intake={intake} removal={removal} />
+          <PhotoEditor
+            editor={editor}
+            composition={composition}
+            intake={intake}
+            removal={removal}
+            onClose={() => setEditor(null)}
+          />
         </Suspense>
       ) : (
-        (cover?.view ?? form)
+        (props.replacement ?? form)
       )}
     </View>
   );

@@ -23,8 +23,7 @@ export function MessageField({
 }: MessageFieldProps) {
   const { t } = useTranslation();
   const count = countCharacters(text);
-  const excess = count - LIMITS.messageCharacters;
-  const counter = `${count} / ${LIMITS.messageCharacters}`;
+  const isTooLong = count > LIMITS.messageCharacters;
   return (
     <View style={styles.field}>
       <TextInput
@@ -42,13 +41,11 @@ export function MessageField({
         ]}
       />
       <AppText
-        face={excess > 0 ? 'link' : 'detail'}
-        color={excess > 0 ? tones.bad.text : undefined}
+        face={isTooLong ? 'link' : 'detail'}
+        color={isTooLong ? tones.bad.text : undefined}
         style={styles.counter}
       >
-        {excess > 0
-          ? `${t('composer.tooLong', { count: excess })} · ${counter}`
-          : counter}
+        {`${count} / ${LIMITS.messageCharacters}`}
       </AppText>
     </View>
   );

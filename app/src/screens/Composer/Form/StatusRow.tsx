@@ -7,13 +7,15 @@ interface StatusRowProps {
   action: string;
   onPress(): unknown;
   paused?: boolean;
+  /** In the footer, which does not scroll. */
+  inBar?: boolean;
 }
 
-/** A quiet line about the photos, with the one thing to do about it. */
-export function StatusRow({ text, action, ...button }: StatusRowProps) {
+/** A quiet line, with the one thing to do about it. */
+export function StatusRow({ text, action, inBar, ...button }: StatusRowProps) {
   return (
     <View style={styles.row}>
-      <AppText face="detail" style={styles.text}>
+      <AppText inBar={inBar} face="detail" style={styles.text}>
         {text}
       </AppText>
       <ActionButton look="link" label={action} {...button} />

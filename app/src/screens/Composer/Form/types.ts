@@ -1,20 +1,24 @@
-import type { LocalImage } from '../../../services/device/ports';
 import type {
   Content,
   ContentChange,
   ContentPhoto,
 } from '../../../services/outbox/content';
+import type { IntakeParts, PhotoIntake } from '../../../services/photos/intake';
 import type { PhotoSource } from '../../../types/photos';
 
 /** What is being written: a draft in the outbox, or an administrator's edit. */
-export interface Composition {
+export interface Composition extends Pick<IntakeParts, 'keepPhoto'> {
   content: Content;
   change(change: ContentChange): void;
-  /** Takes a temporary image over, and resolves to the `file` by which the content can refer to it. */
-  keepPhoto(image: LocalImage): Promise<string>;
   sourceOf(photo: ContentPhoto): PhotoSource;
-  /** Called before the camera or gallery opens, and after it has closed. */
-  notePicking?(open: boolean): Promise<void>;
+  /** One that outlasts the screen. Without it, the form makes its own. */
+  intake?: PhotoIntake;
   /** The user has left the screen. */
   close(): void;
 }
+
+/** The view that has taken the form's place. */
+export type OpenEditor =
+  /** `reopened` is the file of a finished collage. */
+  | { kind: 'collage'; reopened?: string }
+  | { kind: 'cover'; photo: ContentPhoto };

@@ -2,7 +2,7 @@ import { useEffect, useRef } from 'react';
 import type { ScrollView } from 'react-native';
 import { restartTapGuards } from '../../../hooks/tap-guard/tap-guard';
 
-/** Returns the ref for a scroller, which goes to its top or end whenever what is said there becomes something new. */
+/** Returns the ref for a scroller, which scrolls to its top or its end whenever a new notice appears there. */
 export function useScrollToNotice({
   top,
   end,

@@ -1,6 +1,6 @@
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { ActionButton } from '../../../components/basics/ActionButton';
 import { AppIcon } from '../../../components/basics/AppIcon';
 import { Spinner } from '../../../components/basics/Spinner';
 import { Tappable } from '../../../components/basics/Tappable';
@@ -15,15 +15,17 @@ interface AttachedPhotosProps extends Pick<Composition, 'sourceOf'> {
   preparing: number;
   locked: boolean;
   onRemove(photos: ContentPhoto[]): void;
+  onCover(photo: ContentPhoto): void;
 }
 
-/** Uncropped, so that the author sees who is in them. Typing does not draw them again. */
-export const AttachedPhotos = memo(function AttachedPhotos({
+/** Uncropped, so that the author sees who is in them. */
+export function AttachedPhotos({
   photos,
   sourceOf,
   preparing,
   locked,
   onRemove,
+  onCover,
 }: AttachedPhotosProps) {
   const { t } = useTranslation();
   return (
@@ -38,6 +40,15 @@ export const AttachedPhotos = memo(function AttachedPhotos({
       trailing={Array.from({ length: preparing }, (_, index) => (
         <Spinner key={index} label={t('composer.preparing')} />
       ))}
+      viewerActions={index => (
+        <ActionButton
+          look="soft"
+          icon="emoticon-happy-outline"
+          label={t('cover.action')}
+          disabled={locked}
+          onPress={() => photos[index] && onCover(photos[index])}
+        />
+      )}
       corner={index => (
         <Tappable
           guarded
@@ -54,7 +65,7 @@ export const AttachedPhotos = memo(function AttachedPhotos({
       )}
     />
   );
-});
+}
 
 const styles = StyleSheet.create({
   remove: {

@@ -1,32 +1,30 @@
 import { LIMITS } from '@care/contract';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '../../../components/basics/ActionButton';
 import { AppText } from '../../../components/basics/AppText';
 import { ButtonRow } from '../../../components/basics/ButtonRow';
+import { partsOf, type ContentPhoto } from '../../../services/outbox/content';
+import type { Composition, OpenEditor } from '../Form/types';
 import { AttachedPhotos } from './AttachedPhotos';
-import type { CollageState } from '../Collage/useCollage';
-import { StatusRow } from '../Form/StatusRow';
-import type { Composition } from '../Form/types';
 import { UndoRow } from './UndoRow';
 import type { PhotoRemoval } from './usePhotoRemoval';
 
-interface AttachmentsProps {
-  composition: Composition;
-  collage: CollageState;
+interface AttachmentsProps extends Pick<Composition, 'sourceOf'> {
+  photos: ContentPhoto[];
   removal: PhotoRemoval;
   preparing: number;
   locked: boolean;
+  onOpen(editor: OpenEditor): void;
 }
 
-/** The attached photos, and what can be done with them. */
-export function Attachments(props: AttachmentsProps) {
-  const { composition, collage, removal, preparing, locked } = props;
+/** The attached photos, and what can be done with them. Typing does not draw them again. */
+export const Attachments = memo(function Attachments(props: AttachmentsProps) {
+  const { photos, sourceOf, removal, preparing, locked, onOpen } = props;
   const { t } = useTranslation();
-  const { sourceOf, content } = composition;
-  const { photos } = content;
   const room = LIMITS.photosPerMessage - photos.length;
-  const collages = photos.filter(photo => photo.madeFrom);
+  const collages = photos.filter(partsOf);
   const isBusy = locked || preparing > 0;
 
   return (
@@ -37,15 +35,9 @@ export function Attachments(props: AttachmentsProps) {
         preparing={Math.min(preparing, room)}
         locked={locked}
         onRemove={removal.remove}
+        onCover={photo => onOpen({ kind: 'cover', photo })}
       />
-      {collage.isUnfinished && (
-        <StatusRow
-          text={t('collage.unfinished')}
-          action={t('collage.continue')}
-          paused={isBusy}
-          onPress={collage.open}
-        />
-      )}
+      {photos.length > 0 && <AppText face="detail">{t('cover.how')}</AppText>}
       {collages.length > 0 && (
         <ButtonRow>
           {collages.map(({ file }, index) => (
@@ -58,7 +50,7 @@ export function Attachments(props: AttachmentsProps) {
                 { number: index + 1 },
               )}
               paused={isBusy}
-              onPress={() => collage.reopen(file)}
+              onPress={() => onOpen({ kind: 'collage', reopened: file })}
             />
           ))}
         </ButtonRow>
@@ -71,7 +63,7 @@ export function Attachments(props: AttachmentsProps) {
       <UndoRow removal={removal} paused={locked} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   attachments: { gap: 4 },

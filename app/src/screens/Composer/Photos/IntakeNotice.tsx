@@ -6,11 +6,7 @@ import { ButtonRow } from '../../../components/basics/ButtonRow';
 import { RoundButton } from '../../../components/basics/RoundButton';
 import { radii, textLength, tones } from '../../../theme';
 import { describeSkipped } from './skipped-files';
-import type { IntakeProblem, PhotoIntake } from './usePhotoIntake';
-
-interface IntakeNoticeProps {
-  intake: PhotoIntake;
-}
+import type { IntakeProblem } from '../../../services/photos/intake';
 
 function useWording(problem: IntakeProblem) {
   const { t } = useTranslation();
@@ -22,18 +18,13 @@ function useWording(problem: IntakeProblem) {
   return { text, details: [] };
 }
 
-/** The one notice about the latest pick. */
-export function IntakeNotice({ intake }: IntakeNoticeProps) {
-  const { problem, dismiss } = intake;
-  return problem && <ProblemNotice problem={problem} onDismiss={dismiss} />;
-}
-
-interface ProblemNoticeProps {
+interface IntakeNoticeProps {
   problem: IntakeProblem;
   onDismiss(): void;
 }
 
-function ProblemNotice({ problem, onDismiss }: ProblemNoticeProps) {
+/** The one notice about the latest pick. */
+export function IntakeNotice({ problem, onDismiss }: IntakeNoticeProps) {
   const { t } = useTranslation();
   const { text, details } = useWording(problem);
   const isDenied = problem.kind === 'denied';

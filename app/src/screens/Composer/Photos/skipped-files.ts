@@ -1,11 +1,6 @@
 import { LIMITS } from '@care/contract';
 import i18next from 'i18next';
-import type { FileFault } from '../../../services/photos/prepare';
-
-export interface SkippedFile {
-  name: string;
-  fault: FileFault | 'too_many' | 'not_kept';
-}
+import type { SkippedFile } from '../../../services/photos/intake';
 
 const MOST_NAMES = 3;
 

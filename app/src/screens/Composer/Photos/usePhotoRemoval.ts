@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import {
   withoutPhoto,
   withPhoto,
@@ -37,21 +37,24 @@ export function usePhotoRemoval({ content, change }: Composition) {
     [change, photos],
   );
 
-  return {
-    /** What Undo would bring back. */
-    latest,
+  return useMemo(
+    () => ({
+      /** What Undo would bring back. */
+      latest,
 
-    remove,
+      remove,
 
-    undo() {
-      if (!latest) return;
-      setRemovals(before => before.filter(removed => removed !== latest));
-      change(before =>
-        latest.reduce(
-          (restored, { photo, index }) => withPhoto(restored, photo, index),
-          before,
-        ),
-      );
-    },
-  };
+      undo() {
+        if (!latest) return;
+        setRemovals(before => before.filter(removed => removed !== latest));
+        change(before =>
+          latest.reduce(
+            (restored, { photo, index }) => withPhoto(restored, photo, index),
+            before,
+          ),
+        );
+      },
+    }),
+    [change, latest, remove],
+  );
 }

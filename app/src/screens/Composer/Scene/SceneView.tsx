@@ -1,7 +1,8 @@
 import { useEffect, useRef, useState } from 'react';
 import { Image, PixelRatio, StyleSheet, View } from 'react-native';
-import { coverBox, type Scene } from '../../../services/photos/geometry';
+import { fillingBox, type Scene } from '../../../services/photos/geometry';
 import { PHOTO_BACKDROP } from '../../../theme/colors';
+import { Discs } from './Discs';
 
 interface SceneViewProps {
   scene: Scene;
@@ -12,7 +13,7 @@ interface SceneViewProps {
 
 /** The view that a phone captures. */
 export function SceneView({ scene, onReady, onError }: SceneViewProps) {
-  const { size, cells } = scene;
+  const { size, cells, discs = [] } = scene;
   const view = useRef<View>(null);
   const [loaded, setLoaded] = useState<ReadonlySet<number>>(new Set());
   const isReady = loaded.size === cells.length;
@@ -59,11 +60,12 @@ export function SceneView({ scene, onReady, onError }: SceneViewProps) {
               fadeDuration={0}
               resizeMethod="none"
               resizeMode="stretch"
-              style={[styles.image, coverBox(item, frame)]}
+              style={[styles.image, fillingBox(item, frame)]}
             />
           </View>
         );
       })}
+      <Discs discs={discs} scale={points(1)} />
     </View>
   );
 }

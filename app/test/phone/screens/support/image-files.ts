@@ -15,10 +15,15 @@ const TEMPORARY_FOLDERS = [
   'ReactNative',
 ];
 
+const filesUnder = (folder: Directory): File[] =>
+  (folder.exists ? folder.list() : []).flatMap(entry =>
+    entry instanceof File ? entry : filesUnder(entry),
+  );
+
 /** What the picker, the manipulator and the capture have left in the cache. */
 export const temporaryFiles = () =>
-  TEMPORARY_FOLDERS.map(name => new Directory(Paths.cache, name)).flatMap(
-    folder => (folder.exists ? folder.list() : []),
+  TEMPORARY_FOLDERS.flatMap(name =>
+    filesUnder(new Directory(Paths.cache, name)),
   );
 
 export function writeTemporary(

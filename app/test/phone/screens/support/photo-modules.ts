@@ -1,6 +1,5 @@
 // The native sides of the picker, the manipulator and view-shot, as their sources describe them.
 import { File } from 'expo-file-system';
-import { Children } from 'react';
 import { PixelRatio, Platform, StyleSheet } from 'react-native';
 import { imageAt, imageBytes, writeTemporary } from './image-files';
 
@@ -131,17 +130,32 @@ export const imageManipulator = {
   ImageManipulator: { manipulate },
 };
 
+const DISCS_PER_COVER = 8;
+
 export const viewShot = {
-  /** The result shows its ground and then each cell. Layout rounds a size up to whole points here, the worst it can. */
+  /** The result shows its ground then each cell, then each cover as x, y and radius. Layout rounds a size up to whole points here, the worst it can. */
   captureRef: jest.fn(async ({ props }) => {
     const { width, height, backgroundColor } = StyleSheet.flatten(props.style);
     const pixels = points => Math.round(Math.ceil(points) * PixelRatio.get());
-    const cells = Children.map(
-      props.children,
+    const [
+      images,
+      {
+        props: { discs, scale },
+      },
+    ] = props.children;
+    const cells = images.map(
       cell => imageAt(cell.props.children.props.source.uri).shows,
     );
+    // Each cover's largest disc, where the capture has it.
+    const covers = discs
+      .filter((_, index) => index % DISCS_PER_COVER === 0)
+      .map(({ x, y, radius }) =>
+        [x, y, radius].map(value =>
+          Math.round(value * scale * PixelRatio.get()),
+        ),
+      );
     const size = { width: pixels(width), height: pixels(height) };
-    const shows = [backgroundColor, ...cells];
+    const shows = [backgroundColor, ...cells, ...covers];
     const uri = writeTemporary(imageBytes({ ...size, capture: size, shows }));
     return Platform.OS === 'ios' ? uri.replace('file://', '') : uri;
   }),

@@ -1,0 +1,2 @@
+/** A browser draws on a canvas, and needs no view. */
+export const OffscreenScene = () => null;
