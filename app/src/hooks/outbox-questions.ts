@@ -1,6 +1,8 @@
 // The questions about an outbox item that both its card and the composer ask.
 import i18next from 'i18next';
 import { describeFailure } from '../i18n';
+import { device } from '../services/device';
+import { suggestsOutage } from '../services/failure';
 import type { Outbox, PublishResult } from '../services/outbox';
 import type { OutboxItem } from '../services/outbox/item';
 import type { Question } from '../types/overlays';
@@ -32,13 +34,26 @@ export async function offerToSendFirst(
       .catch(error => showToast(describeFailure(error), 'bad'));
 }
 
+function whyItWaits(outbox: Outbox, id: string): string {
+  const { t } = i18next;
+  const { connection, outage } = device.reachability;
+  if (connection !== 'wifi') return t('sent.waiting');
+  const { items, tries } = outbox.view();
+  const cause = outage ?? items.find(item => item.id === id)?.lastError;
+  if (!cause || tries.has(id)) return t('sent.stillSending');
+  if (cause === 'login_page') return t('sent.waitingForLogin');
+  return suggestsOutage(cause)
+    ? t('sent.waitingForServer')
+    : t('sent.waitingBecause', { reason: t(`errors.${cause}`) });
+}
+
 /** Tells the author why a message that they have just published waits. The server's answer has its own toast, whenever it comes. */
 export function announceWaiting(
   outbox: Outbox,
   id: string,
   { outcome }: PublishResult,
 ): void {
-  if (outcome === 'waiting') showToast(i18next.t('sent.waiting'), 'waiting');
+  if (outcome === 'waiting') showToast(whyItWaits(outbox, id), 'waiting');
   else if (outcome === 'held_back') void offerToSendFirst(outbox, id);
 }
 

@@ -23,9 +23,9 @@ export function useUnsentLines(openTab: OpenPendingTab) {
     openTab('Mine');
   }, [activeId, openTab]);
 
-  /** Leads to what was not delivered, before what only waits. */
-  function open({ settingId, refused, unseenRejections }: SettingCounts) {
-    if (refused > 0 || unseenRejections === 0) return openTab('Outbox');
+  /** Leads first to what needs its author, then to what was turned down, and last to what only waits. */
+  function open({ settingId, needsAuthor, unseenRejections }: SettingCounts) {
+    if (needsAuthor > 0 || unseenRejections === 0) return openTab('Outbox');
     if (settingId === activeId) return openTab('Mine');
     useOutboxStore.setState({ opensMineIn: settingId });
     activateSetting(settingId);
@@ -34,11 +34,11 @@ export function useUnsentLines(openTab: OpenPendingTab) {
   return { lines, open };
 }
 
-/** The progress of the first upload that is under way for this setting. */
+/** The first try that is uploading a photo for this setting. */
 export const useUploadIn = (settingId: string) =>
   useOutboxStore(({ items, tries }) =>
     items
       .filter(item => tries.has(item.id) && item.settingId === settingId)
-      .map(item => tries.get(item.id)?.upload)
-      .find(Boolean),
+      .map(item => tries.get(item.id))
+      .find(underWay => underWay?.upload),
   );

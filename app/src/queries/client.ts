@@ -7,8 +7,6 @@ import { AppState } from 'react-native';
 import { useReachability } from '../stores/useOnline';
 
 export const POLL_INTERVAL = 30_000;
-/** How soon a request is repeated while the server does not answer. */
-export const RETRY_INTERVAL = 4000;
 
 /** Tells TanStack Query when the app is in the foreground and when the device has a connection. */
 function connectManagers(): void {

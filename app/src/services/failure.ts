@@ -8,9 +8,14 @@ export const FAILURE_CODES = [
   'unreachable',
   /** A Wi-Fi login page answered in place of our server. */
   'login_page',
+  /** A proxy on the way to our server refuses a request of this size. */
+  'too_large_for_network',
   'cancelled',
   'tokens_locked',
+  /** The device's storage is full. */
   'device_storage',
+  /** It failed for any other reason. */
+  'device_fault',
   'photo_lost',
   'unexpected',
 ] as const;
@@ -22,14 +27,20 @@ interface FailureDetails {
   field?: string;
   /** The server's own words, in English. */
   serverMessage?: string;
+  /** With `original_removed`: the administrator's reason. */
+  reason?: string;
   retryAfterSeconds?: number;
+  /** With `unreachable`: the request was given up because no bytes moved. */
+  wasSilent?: boolean;
 }
 
 /** Anything that went wrong, by a code that the app translates. */
 export class Failure extends Error implements FailureDetails {
   readonly field?: string;
   readonly serverMessage?: string;
+  readonly reason?: string;
   readonly retryAfterSeconds?: number;
+  readonly wasSilent?: boolean;
 
   constructor(
     readonly code: FailureCode,
@@ -38,12 +49,24 @@ export class Failure extends Error implements FailureDetails {
     super(code);
     this.field = details.field;
     this.serverMessage = details.serverMessage;
+    this.reason = details.reason;
     this.retryAfterSeconds = details.retryAfterSeconds;
+    this.wasSilent = details.wasSilent;
   }
 }
 
 export const failureCode = (error: unknown): FailureCode =>
   error instanceof Failure ? error.code : 'unexpected';
+
+/** How browsers, SQLite, and the file systems of Android and iOS say that there is no room. */
+const FULL_DISK =
+  /QuotaExceeded|SQLITE_FULL|disk (is )?full|ENOSPC|(no|enough|out of) space/i;
+
+/** The failure for an error of the device's storage. */
+export const storageFailure = (cause: unknown): Failure =>
+  new Failure(
+    FULL_DISK.test(String(cause)) ? 'device_storage' : 'device_fault',
+  );
 
 const isErrorCode = (code: FailureCode): code is ErrorCode =>
   code in ERROR_STATUS;

@@ -13,6 +13,5 @@ export const useOutboxStore = create<OutboxState>(() => ({
   tries: new Map(),
   backoffIds: new Set(),
   heldBackIds: new Set(),
-  connection: null,
   opensMineIn: null,
 }));

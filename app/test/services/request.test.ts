@@ -16,7 +16,7 @@ async function begin(call = {}) {
       config.signal.addEventListener('abort', reject);
     });
   exchange(
-    { serverUrl: 'https://care.example', transport, clock },
+    { serverUrl: 'https://care.example', transport, uploadOvercount: 1, clock },
     { method: 'POST', path: '/', isOurs: () => true, ...call },
   ).then(
     () => (link.outcome = 'arrived'),
@@ -24,7 +24,11 @@ async function begin(call = {}) {
   );
   const settle = () => new Promise<void>(setImmediate);
   await settle();
-  const progress = loaded => ({ loaded, progress: loaded / PHOTO_BYTES });
+  const progress = loaded => ({
+    progress: loaded / PHOTO_BYTES,
+    total: PHOTO_BYTES,
+    event: { loaded },
+  });
   return {
     clock,
     outcome: () => link.outcome?.code ?? link.outcome,
@@ -47,7 +51,7 @@ describe('a reply without our header', () => {
     [403, 'login_page'],
     [511, 'login_page'],
     [404, 'unreachable'],
-    [413, 'unreachable'],
+    [413, 'too_large_for_network'],
     [502, 'unreachable'],
     [504, 'unreachable'],
   ])('with status %i is %s, whatever it says', async (status, code) => {
@@ -99,8 +103,8 @@ describe('a slow link', () => {
     },
   );
 
-  test('may take its time to empty a buffer that took the whole photo at once', async () => {
-    const call = await upload();
+  test('lets a patient upload empty a buffer that took the whole photo at once', async () => {
+    const call = await upload({ isPatient: true });
     call.sent(PHOTO_BYTES);
     await call.pass(3 * (PHOTO_BYTES / AT_28_KBIT) * SECOND);
     expect(await call.reply()).toBe('arrived');
@@ -109,7 +113,13 @@ describe('a slow link', () => {
   test.each([
     ['JSON', 15 * SECOND, begin, () => {}],
     ['an upload that never starts', 30 * SECOND, upload, () => {}],
-    ['an upload that stalls', 90 * SECOND, upload, call => call.sent(60_000)],
+    ['an upload that stalls', 30 * SECOND, upload, call => call.sent(60_000)],
+    [
+      'a patient one',
+      90 * SECOND,
+      () => upload({ isPatient: true }),
+      call => call.sent(60_000),
+    ],
     [
       'a download that stalls',
       30 * SECOND,

@@ -1,7 +1,7 @@
 import { SERVER_HEADER } from '@care/contract';
 import axios from 'axios';
 import { Agent } from 'node:http';
-import { SECOND, type FakeClock } from './fake-clock';
+import { MINUTE, SECOND, type FakeClock } from './fake-clock';
 
 const http = axios.getAdapter('http');
 const httpAgent = new Agent({ keepAlive: true });
@@ -47,6 +47,8 @@ export const MISHAPS = {
   'gateway error after delivery': (_request, forward) =>
     forward().then(page(504)),
   'proxy 408': page(408),
+  'proxy 413': page(413),
+  'proxy 502': page(502),
   'server 429': serverError(429, 'slow_down'),
   'server 500': serverError(500, 'internal'),
   'server 507': serverError(507, 'storage_full'),
@@ -65,6 +67,7 @@ const REFUSALS = {
 /** On a slow link an upload takes this many pauses, longer in all than any time-out. */
 const SLOW_UPLOAD_PARTS = 16;
 const SLOW_PAUSE = 10 * SECOND;
+export const BYTES_AT_28_KBIT = 3500;
 
 /** The phone's connection, and all that lies between it and the stand-in. */
 export class FakeNetwork {
@@ -75,7 +78,13 @@ export class FakeNetwork {
   /** Names what becomes of a request, if it is not to get through. */
   mishap = (_request): string | undefined => undefined;
 
-  /** Says of a request that it is `slow`, or that it `stalls` for good. */
+  /** The size of each photo, as the link and the progress events take it. */
+  photoBytes = 1000;
+
+  /**
+   * Says of a request that it is `slow`, or that it `stalls` for good. An upload can also go into the
+   * system's buffer at once, and then be `buffered` on a link of 28 kbit/s, or `swallowed` by a dead one.
+   */
   pace = (_request): string | undefined => undefined;
 
   constructor(
@@ -86,6 +95,23 @@ export class FakeNetwork {
   change(connection, { announced = true } = {}) {
     this.connection = connection;
     if (announced) for (const listener of this.listeners) listener(connection);
+  }
+
+  /** Until the returned function is called, every request meets this mishap or, with `silence`, gets no reply. */
+  breakDown(fault: string) {
+    if (fault === 'silence') this.pace = () => 'swallowed';
+    else this.mishap = () => fault;
+    return () => void (this.mishap = this.pace = () => undefined);
+  }
+
+  /** The most requests that have failed within any one minute. */
+  mostFailuresInAMinute(since = 0) {
+    const times = this.requests
+      .slice(since)
+      .filter(request => request.hasFailed)
+      .map(request => request.leftAt);
+    const within = from => times.filter(t => t >= from && t < from + MINUTE);
+    return Math.max(0, ...times.map(from => within(from).length));
   }
 
   /** The next request to this route meets this mishap. */
@@ -109,7 +135,11 @@ export class FakeNetwork {
 
   watch(perform) {
     return {
-      current: () => perform('read', () => this.connection),
+      current: () =>
+        perform('read', () => {
+          [...this.listeners][0](this.connection);
+          return this.connection;
+        }),
       listen: listener => {
         this.listeners.add(listener);
         listener(this.connection);
@@ -129,9 +159,15 @@ export class FakeNetwork {
         signal,
         body: typeof data === 'string' ? JSON.parse(data) : undefined,
         file: data?.get?.('file').name,
-        /** Tells the app how much of an upload has left, from 0 to 1. */
-        report: (progress: number) =>
-          config.onUploadProgress?.({ progress, loaded: progress * 1000 }),
+        leftAt: this.clock.uptime(),
+        /** Whether the app got anything but an answer of a healthy server. */
+        hasFailed: false,
+        /** Tells the app how much of an upload the system has taken, from 0 to 1, as axios passes it on. */
+        report: (progress: number) => {
+          const total = this.photoBytes;
+          const event = { loaded: progress * total, total };
+          config.onUploadProgress?.({ ...event, progress, event });
+        },
       };
       this.requests.push(request);
       const forward = () => this.forward(request, config);
@@ -139,6 +175,7 @@ export class FakeNetwork {
         if (this.connection === 'none') throw new Error('No network');
         const mishap = this.mishap(request);
         if (!mishap) return forward();
+        request.hasFailed = true;
         const reply = await (MISHAPS[mishap] ?? REFUSALS[mishap])(
           request,
           forward,
@@ -171,7 +208,14 @@ export class FakeNetwork {
         cancel();
         reject(new Error('Aborted'));
       });
+      request.hasFailed = pace === 'stalls' || pace === 'swallowed';
       if (pace === 'slow') move(0);
+      if (pace === 'buffered' || pace === 'swallowed') request.report(1);
+      if (pace === 'buffered')
+        cancel = this.clock.after(
+          (this.photoBytes / BYTES_AT_28_KBIT) * SECOND,
+          () => move(parts),
+        );
     });
   }
 

@@ -1,6 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { SessionManager } from '../../src/services/account/session-manager';
 import { Reachability } from '../../src/services/api/reachability';
+import { TriesUnderWay } from '../../src/services/outbox/try';
 import { FakeClock } from './fake-clock';
 import { FakeDisk } from './fake-disk';
 import { FakeKeychain } from './fake-keychain';
@@ -20,6 +21,7 @@ export class FakePhone {
   steps = new Steps();
   sessions: SessionManager;
   reachability: Reachability;
+  tries: TriesUnderWay;
 
   private readonly number = ++phones;
   private uuids = 0;
@@ -71,13 +73,16 @@ export class FakePhone {
     const link = {
       serverUrl: this.serverUrl,
       transport: network.transport(perform),
+      uploadOvercount: 1,
       network: network.watch(perform),
       clock: this.clock,
     };
     this.reachability = new Reachability(link);
+    this.tries = new TriesUnderWay();
     return {
       ...link,
       reachability: this.reachability,
+      tries: this.tries,
       store: disk.store(perform),
       secrets: keychain.store(perform),
       keptPhotos: path => disk.folder(`kept/${path}`, perform),

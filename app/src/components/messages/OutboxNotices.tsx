@@ -36,22 +36,31 @@ export function LastErrorNotice({ item, children }: ItemProps) {
   );
 }
 
-/** What the author of a correction must know of the message that it corrects. For any other item it shows nothing. */
-export function CorrectionNotices({ item }: ItemProps) {
+/** What the author must know of the message that a draft or a refused item corrects. */
+export function EarlierVersionNotices({ item }: ItemProps) {
   const { t } = useTranslation();
-  if (!isDraft(item)) return null;
+  if (item.status === 'queued') return null;
   return (
     <>
-      <LastErrorNotice item={item} />
       {!!item.earlierReason && (
         <Notice
           tone="info"
           text={t('outbox.earlierReason', { reason: item.earlierReason })}
         />
       )}
-      {anyVersionMayHaveArrived(item) && (
+      {isDraft(item) && anyVersionMayHaveArrived(item) && (
         <Notice tone="waiting" text={t('outbox.originalMayHaveArrived')} />
       )}
+    </>
+  );
+}
+
+export function CorrectionNotices({ item }: ItemProps) {
+  if (!isDraft(item)) return null;
+  return (
+    <>
+      <LastErrorNotice item={item} />
+      <EarlierVersionNotices item={item} />
     </>
   );
 }

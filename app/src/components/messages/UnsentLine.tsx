@@ -18,7 +18,10 @@ interface UnsentLineProps {
   onOpen: OpenPendingTab;
 }
 
-/** "2 unsent · 1 not delivered", until each is dealt with or seen. Another setting's counts have a line with its name. */
+/**
+ * "2 unsent · 1 to finish · 1 not delivered". The unsent ones go by themselves, and the others stay
+ * until their author has dealt with them. Another setting's counts have a line with its name.
+ */
 export function UnsentLine({ onOpen }: UnsentLineProps) {
   const { lines, open } = useUnsentLines(onOpen);
   return (
@@ -44,15 +47,17 @@ interface SettingLineProps {
 
 function SettingLine({ counts, onPress }: SettingLineProps) {
   const { t } = useTranslation();
-  const { settingId, otherSettingName, unsent } = counts;
-  const progress = useUploadIn(settingId);
+  const { settingId, otherSettingName, queued, unfinished, removed } = counts;
+  const upload = useUploadIn(settingId);
 
-  const undelivered = counts.refused + counts.unseenRejections;
-  const tone = undelivered > 0 ? 'bad' : 'waiting';
+  const undelivered = counts.refused + counts.unseenRejections - removed;
+  const tone = undelivered + removed > 0 ? 'bad' : 'waiting';
   const { background, text: foreground } = tones[tone];
   const text = [
-    unsent > 0 && t('dashboard.unsent', { count: unsent }),
+    queued > 0 && t('dashboard.unsent', { count: queued }),
+    unfinished > 0 && t('outbox.toFinish', { count: unfinished }),
     undelivered > 0 && t('dashboard.notDelivered', { count: undelivered }),
+    removed > 0 && t('outbox.removed', { count: removed }),
   ]
     .filter(Boolean)
     .join(' · ');
@@ -70,7 +75,7 @@ function SettingLine({ counts, onPress }: SettingLineProps) {
         {!!otherSettingName && (
           <AppText face="detail">{otherSettingName}</AppText>
         )}
-        {progress && <UploadProgressBar progress={progress} />}
+        {upload && <UploadProgressBar underWay={upload} />}
       </View>
       <AppIcon name="chevron-right" color={foreground} />
     </Tappable>

@@ -1,17 +1,18 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { UploadProgress } from '../../services/outbox/delivery';
+import type { TryState } from '../../services/outbox/try';
 import { colors } from '../../theme';
 import { AppText } from '../basics/AppText';
 
 interface UploadProgressBarProps {
-  progress: UploadProgress;
+  underWay: TryState;
 }
 
-/** "Photo 2 of 6", and a bar for all six. */
-export function UploadProgressBar({ progress }: UploadProgressBarProps) {
+/** "Photo 2 of 6", and a bar for all six. It shows nothing for a try that uploads nothing. */
+export function UploadProgressBar({ underWay }: UploadProgressBarProps) {
   const { t } = useTranslation();
-  const { photo, photos, fraction } = progress;
+  if (!underWay.upload) return null;
+  const { photo, photos, fraction } = underWay.upload;
   const label = t('outbox.photoProgress', { photo, photos });
   const percent = Math.round(fraction * 100);
   return (
@@ -27,6 +28,9 @@ export function UploadProgressBar({ progress }: UploadProgressBarProps) {
       >
         <View style={[styles.done, { width: `${percent}%` }]} />
       </View>
+      {underWay.isStalled && (
+        <AppText face="detail">{t('outbox.stalled')}</AppText>
+      )}
     </View>
   );
 }

@@ -18,7 +18,7 @@ export const en = {
     id_taken: 'The server could not accept this copy of the message.',
     already_replaced: 'This message has been corrected already.',
     original_removed:
-      'An administrator has removed the message that this corrects.',
+      'An administrator removed the first version. Read the reason before you send it again.',
     original_published:
       'The first version is already published, so this correction was not sent.',
     too_large: 'This is too large to send.',
@@ -30,10 +30,13 @@ export const en = {
     login_page:
       'This Wi-Fi wants you to log in first. Open a web page in the browser to do so.',
     unreachable: 'The server cannot be reached.',
+    too_large_for_network:
+      'The network refuses a photo of this size. Tell whoever runs your server, or send the message without it.',
     cancelled: 'This was interrupted.',
     tokens_locked: 'Unlock this device to go on.',
     device_storage:
       'This device could not save. Free some space and try again.',
+    device_fault: 'This device could not save. Please try again.',
     photo_lost: 'A photo of this message is no longer on this device.',
     unexpected: 'Something went wrong.',
   },
@@ -64,7 +67,7 @@ export const de: Translation<typeof en> = {
     id_taken: 'Der Server konnte diese Kopie der Nachricht nicht annehmen.',
     already_replaced: 'Diese Nachricht wurde schon korrigiert.',
     original_removed:
-      'Die Leitung hat die Nachricht entfernt, die hier korrigiert wird.',
+      'Die Leitung hat die erste Fassung entfernt. Lesen Sie den Grund, bevor Sie sie erneut senden.',
     original_published:
       'Die erste Fassung ist schon veröffentlicht. Diese Korrektur wurde deshalb nicht gesendet.',
     too_large: 'Das ist zu groß zum Senden.',
@@ -76,10 +79,14 @@ export const de: Translation<typeof en> = {
     login_page:
       'Dieses WLAN verlangt eine Anmeldung. Öffnen Sie dazu eine Webseite im Browser.',
     unreachable: 'Der Server ist nicht erreichbar.',
+    too_large_for_network:
+      'Das Netz lässt ein Foto dieser Größe nicht durch. Sagen Sie Ihrer IT Bescheid oder senden Sie die Nachricht ohne das Foto.',
     cancelled: 'Der Vorgang wurde unterbrochen.',
     tokens_locked: 'Entsperren Sie das Gerät, um fortzufahren.',
     device_storage:
       'Das Gerät konnte nicht speichern. Schaffen Sie Platz und versuchen Sie es erneut.',
+    device_fault:
+      'Das Gerät konnte nicht speichern. Bitte versuchen Sie es erneut.',
     photo_lost: 'Ein Foto dieser Nachricht ist nicht mehr auf dem Gerät.',
     unexpected: 'Etwas ist schiefgelaufen.',
   },

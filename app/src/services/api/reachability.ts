@@ -50,18 +50,23 @@ export class Reachability {
   }
 
   /** Asks the system, since its events can be missed. */
-  async checkConnection(): Promise<Connection> {
-    const connection = await this.link.network.current();
-    this.observe(connection);
-    return connection;
+  async checkConnection(): Promise<Connection | null> {
+    // The answer comes through the listener, in order with the system's other reports.
+    await this.link.network.current();
+    return this.connection;
   }
 
-  /** During an outage, probes now if the minute's limit allows. Resolves once no probe is under way. */
+  /** During an outage, probes now if the minute's limit allows. */
   async checkServer(): Promise<void> {
     if (this.outage && !this.probe && this.hasAllowance()) {
       this.count();
       this.startProbe();
     }
+    await this.probed();
+  }
+
+  /** Resolves once the probe that is under way, if any, has ended. */
+  async probed(): Promise<void> {
     await this.probe?.ended;
   }
 
@@ -92,8 +97,8 @@ export class Reachability {
       this.scheduleProbe();
       void this.checkServer();
     }
-    this.changed.emit();
     if (connection !== 'none' && !this.outage) this.regained.emit();
+    this.changed.emit();
   }
 
   private noteAnswer(): void {

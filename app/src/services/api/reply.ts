@@ -10,9 +10,13 @@ const WordedSchema = v.object({ message: v.string() });
 export const isFromOurServer = ({ headers }: AxiosResponse): boolean =>
   SERVER_HEADER.toLowerCase() in headers;
 
-/** A login page answers with itself, a redirect or a demand to log in. Other errors are a proxy's. */
-const isLoginPageStatus = (status: number): boolean =>
-  status < 400 || [401, 403, 511].includes(status);
+/** For a reply that is not our server's. */
+function foreignCode(status: number): FailureCode {
+  if (status === 413) return 'too_large_for_network';
+  // A login page answers with itself, a redirect or a demand to log in. Other errors are a proxy's.
+  const isLoginPage = status < 400 || [401, 403, 511].includes(status);
+  return isLoginPage ? 'login_page' : 'unreachable';
+}
 
 /** For a reply of our server that this release has no code for. */
 function codeByStatus(status: number): FailureCode {
@@ -26,10 +30,7 @@ function codeByStatus(status: number): FailureCode {
 
 export function failureOf(reply: AxiosResponse, isBinary: boolean): Failure {
   const { status, headers, data } = reply;
-  if (!isFromOurServer(reply))
-    return new Failure(
-      isLoginPageStatus(status) ? 'login_page' : 'unreachable',
-    );
+  if (!isFromOurServer(reply)) return new Failure(foreignCode(status));
 
   const body: unknown =
     isBinary && data
@@ -40,6 +41,10 @@ export function failureOf(reply: AxiosResponse, isBinary: boolean): Failure {
     retryAfterSeconds: Number(headers['retry-after']) || undefined,
   };
   return isErrorBody(status, body)
-    ? new Failure(body.code, { ...details, field: body.field })
+    ? new Failure(body.code, {
+        ...details,
+        field: body.field,
+        reason: body.reason,
+      })
     : new Failure(codeByStatus(status), details);
 }

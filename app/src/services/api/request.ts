@@ -13,6 +13,8 @@ export interface RequestControl {
   beforeSending?(): Promise<void>;
   /** From 0 to 1, of the photo that is uploaded or else of the reply. An upload can reach 1 well before it has arrived. */
   onProgress?(fraction: number): void;
+  /** An upload waits for as long as its bytes may need to leave the system's buffer on a very slow link. */
+  isPatient?: boolean;
 }
 
 export interface ApiRequest extends RequestControl {
@@ -44,7 +46,10 @@ export const isEmptyReply: ApiRequest['isOurs'] = ({ status }) =>
   status === 204;
 
 /** What it takes to exchange a request and a reply with our server. */
-export type Link = Pick<Device, 'serverUrl' | 'transport' | 'clock'>;
+export type Link = Pick<
+  Device,
+  'serverUrl' | 'transport' | 'uploadOvercount' | 'clock'
+>;
 
 /** One request and its reply, from which the phone also learns whether the server answers. */
 export const request = <Reply>(
@@ -65,9 +70,11 @@ export async function exchange<Reply>(
   const stall = stallTimer(device.clock, isUpload || !!call.binary);
   const either = followSignals(call.signal, stall.signal);
 
-  function onUploadProgress({ loaded, progress }: AxiosProgressEvent) {
-    stall.restart(loaded);
-    if (progress !== undefined) call.onProgress?.(progress);
+  // axios caps its own `loaded` at the total, so this reads the system's event.
+  function onUploadProgress({ event, total }: AxiosProgressEvent) {
+    const sent = (event as ProgressEvent).loaded / device.uploadOvercount;
+    stall.restart(call.isPatient ? sent : 0);
+    if (total) call.onProgress?.(Math.min(sent / total, 1));
   }
   function onDownloadProgress({ progress }: AxiosProgressEvent) {
     stall.restart();
@@ -95,7 +102,8 @@ export async function exchange<Reply>(
       validateStatus: null,
     })
     .catch(() => {
-      throw new Failure(call.signal?.aborted ? 'cancelled' : 'unreachable');
+      if (call.signal?.aborted) throw new Failure('cancelled');
+      throw new Failure('unreachable', { wasSilent: stall.signal.aborted });
     })
     .finally(() => {
       stall.stop();

@@ -13,12 +13,17 @@ const TRIM_EVERY = BYTES_PER_SETTING / 10;
 const fileName = (photoUrl: string, size: PhotoSize): string =>
   `${size}${safeName(photoUrl)}.jpg`;
 
+const thumbnailKey = (settingId: string, photoUrl: string): string =>
+  JSON.stringify([settingId, photoUrl]);
+
 /** Photos fetched for one user. The oldest go when a setting's share is full. */
 export class PhotoCache {
   private readonly writes = new SerialQueue();
   private readonly laterFetches = new SerialQueue();
   private readonly thumbnailFetches = new Map<string, Promise<string>>();
   private readonly untrimmed = new Map<string, number>();
+  /** The thumbnails that `keepThumbnails` need not look for again, until the cache loses something. */
+  private readonly checked = new Set<string>();
   private closed = false;
 
   constructor(
@@ -57,6 +62,8 @@ export class PhotoCache {
   /** Fetches thumbnails for use offline, behind whatever a screen is loading. It stops at any failure but a missing photo. */
   async keepThumbnails(settingId: string, photoUrls: string[]): Promise<void> {
     for (const photoUrl of photoUrls) {
+      const key = thumbnailKey(settingId, photoUrl);
+      if (this.checked.has(key)) continue;
       try {
         await this.afterThumbnails(() =>
           this.uri(settingId, photoUrl, 'thumb'),
@@ -64,15 +71,18 @@ export class PhotoCache {
       } catch (error) {
         if (failureCode(error) !== 'not_found') return;
       }
+      this.checked.add(key);
     }
   }
 
   forget(settingId: string): Promise<void> {
-    return this.writes.run(() => this.folderOf(settingId).clear());
+    return this.writes.run(() => this.clear(this.folderOf(settingId)));
   }
 
   forgetAll(): Promise<void> {
-    return this.writes.run(() => this.device.cachedPhotos(this.owner).clear());
+    return this.writes.run(() =>
+      this.clear(this.device.cachedPhotos(this.owner)),
+    );
   }
 
   /** Nothing is written afterwards. */
@@ -90,7 +100,7 @@ export class PhotoCache {
   }
 
   private fetchThumbnail(settingId: string, photoUrl: string): Promise<string> {
-    const key = JSON.stringify([settingId, photoUrl]);
+    const key = thumbnailKey(settingId, photoUrl);
     const fetching =
       this.thumbnailFetches.get(key) ??
       this.fetch(settingId, photoUrl, 'thumb').finally(() =>
@@ -116,10 +126,10 @@ export class PhotoCache {
       if (this.closed) throw new Failure('cancelled');
       const grown =
         (this.untrimmed.get(settingId) ?? TRIM_EVERY) + bytes.length;
-      if (grown > TRIM_EVERY) await trim(folder);
+      if (grown > TRIM_EVERY) await this.trim(folder);
       this.untrimmed.set(settingId, grown > TRIM_EVERY ? bytes.length : grown);
       await folder.put(name, bytes).catch(async () => {
-        await folder.clear();
+        await this.clear(folder);
         await tolerate('Caching a photo', folder.put(name, bytes));
       });
     });
@@ -131,15 +141,21 @@ export class PhotoCache {
   private folderOf(settingId: string): PhotoFolder {
     return this.device.cachedPhotos(`${this.owner}${safeName(settingId)}/`);
   }
-}
 
-async function trim(folder: PhotoFolder): Promise<void> {
-  const newestFirst = (await folder.list()).sort(
-    (a, b) => b.modified - a.modified,
-  );
-  let total = 0;
-  const surplus = newestFirst.filter(
-    ({ bytes }) => (total += bytes) > BYTES_PER_SETTING - TRIM_EVERY,
-  );
-  await folder.remove(surplus.map(entry => entry.name));
+  private clear(folder: PhotoFolder): Promise<void> {
+    this.checked.clear();
+    return folder.clear();
+  }
+
+  private async trim(folder: PhotoFolder): Promise<void> {
+    const newestFirst = (await folder.list()).sort(
+      (a, b) => b.modified - a.modified,
+    );
+    let total = 0;
+    const surplus = newestFirst.filter(
+      ({ bytes }) => (total += bytes) > BYTES_PER_SETTING - TRIM_EVERY,
+    );
+    if (surplus.length > 0) this.checked.clear();
+    await folder.remove(surplus.map(entry => entry.name));
+  }
 }

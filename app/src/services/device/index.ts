@@ -1,7 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getRandomValues } from 'expo-crypto';
+import { Platform } from 'react-native';
 import { v4 } from 'uuid';
 import { Reachability } from '../api/reachability';
+import { TriesUnderWay } from '../outbox/try';
 import { clock } from './clock';
 import { network } from './network';
 import { cachedPhotos, keptPhotos } from './photo-folders';
@@ -9,14 +11,22 @@ import type { Device } from './ports';
 import { secrets } from './secrets';
 import { serverUrl } from './server-url';
 
-// Expo's fetch cannot send a file by reference, so axios uses XMLHttpRequest.
-const link = { serverUrl, transport: 'xhr', network, clock } as const;
+const link = {
+  serverUrl,
+  // Expo's fetch cannot send a file by reference.
+  transport: 'xhr',
+  // React Native's ProgressRequestBody.kt counts each byte alone, and again with its block.
+  uploadOvercount: Platform.OS === 'android' ? 2 : 1,
+  network,
+  clock,
+} as const;
 
 const randomBytes = (length: number) => getRandomValues(new Uint8Array(length));
 
 export const device: Device = {
   ...link,
   reachability: new Reachability(link),
+  tries: new TriesUnderWay(),
   store: AsyncStorage,
   secrets,
   keptPhotos,

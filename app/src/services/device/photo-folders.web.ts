@@ -92,8 +92,18 @@ function folderIn(database: UseStore, path: string): PhotoFolder {
   };
 }
 
-const kept = createStore('care-outbox-photos', 'files');
-const cached = createStore('care-cached-photos', 'files');
+/** Safari can close a connection without the event that idb-keyval waits for, so a failed call gets a new one. */
+function reopeningStore(name: string): UseStore {
+  let store = createStore(name, 'files');
+  return (mode, use) =>
+    store(mode, use).catch(() => {
+      store = createStore(name, 'files');
+      return store(mode, use);
+    });
+}
+
+const kept = reopeningStore('care-outbox-photos');
+const cached = reopeningStore('care-cached-photos');
 
 export const keptPhotos = (path: string) => folderIn(kept, path);
 export const cachedPhotos = (path: string) => folderIn(cached, path);

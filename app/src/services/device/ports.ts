@@ -1,6 +1,7 @@
 // What the services need of a device. Tests hand them their own.
 import type { AxiosAdapter } from 'axios';
 import type { Reachability } from '../api/reachability';
+import type { TriesUnderWay } from '../outbox/try';
 import type { SecretStore } from './secret-store';
 
 export interface KeyValueStore {
@@ -57,6 +58,8 @@ export interface Device {
   serverUrl: string;
   /** How axios reaches the network. */
   transport: 'xhr' | 'http' | AxiosAdapter;
+  /** How many times the system's upload progress counts each byte. */
+  uploadOvercount: number;
   store: KeyValueStore;
   secrets: SecretStore;
   /** Stays until the app removes it. */
@@ -65,6 +68,7 @@ export interface Device {
   cachedPhotos(folder: string): PhotoFolder;
   network: NetworkWatch;
   reachability: Reachability;
+  tries: TriesUnderWay;
   clock: Clock;
   randomBytes(length: number): Uint8Array;
   newUuid(): string;

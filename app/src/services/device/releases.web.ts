@@ -8,6 +8,8 @@ let registration: ServiceWorkerRegistration | undefined;
 /** A newer worker has taken over, so this page runs an old release. */
 let isOutdated = false;
 let lastTouch = 0;
+let isSafe = () => false;
+let timer: ReturnType<typeof setTimeout> | undefined;
 
 export async function keepAppFiles(): Promise<void> {
   const workers = navigator.serviceWorker;
@@ -15,13 +17,20 @@ export async function keepAppFiles(): Promise<void> {
   workers.addEventListener('controllerchange', () => {
     isOutdated = isControlled;
     isControlled = true;
+    considerNewRelease();
   });
-  for (const event of ['pointerdown', 'keydown'])
-    window.addEventListener(event, () => (lastTouch = performance.now()), {
-      capture: true,
-    });
+  const noteTouch = () => {
+    lastTouch = performance.now();
+    considerNewRelease();
+  };
+  for (const event of ['pointerdown', 'keydown', 'input'])
+    window.addEventListener(event, noteTouch, { capture: true });
 
   registration = await workers.register('sw.js');
+  registration.addEventListener('updatefound', watchInstalling);
+  watchInstalling();
+  considerNewRelease();
+
   // Offline it fails, and the next check tries again.
   const check = () => void registration?.update().catch(() => undefined);
   setInterval(check, CHECK_INTERVAL);
@@ -29,24 +38,34 @@ export async function keepAppFiles(): Promise<void> {
   window.addEventListener('online', check);
 }
 
+function watchInstalling(): void {
+  registration?.installing?.addEventListener('statechange', considerNewRelease);
+}
+
 const holdsTypedText = (): boolean =>
   [...document.querySelectorAll<HTMLInputElement>('input, textarea')].some(
     field => field.value !== '',
   );
 
-/** Reloads into a new release once `isSafe` holds and nobody is using the page. Returns the function that stops this. */
-export function takeNewReleasesWhen(isSafe: () => boolean): () => void {
-  const timer = setInterval(() => {
-    const waiting = registration?.waiting;
-    if (!waiting && !isOutdated) return;
-    if (
-      performance.now() - lastTouch < IDLE_TIME ||
-      holdsTypedText() ||
-      !isSafe()
-    )
-      return;
-    if (waiting) waiting.postMessage({ type: 'SKIP_WAITING' });
-    else window.location.reload();
-  }, 500);
-  return () => clearInterval(timer);
+/** Reloads into a new release once `condition` holds and nobody is using the page. Returns the function that stops this. */
+export function takeNewReleasesWhen(condition: () => boolean): () => void {
+  isSafe = condition;
+  considerNewRelease();
+  return () => {
+    if (isSafe === condition) isSafe = () => false;
+  };
+}
+
+/** Call it whenever that condition may have come to hold. */
+export function considerNewRelease(): void {
+  if (!registration?.waiting && !isOutdated) return;
+  clearTimeout(timer);
+  timer = setTimeout(takeNewRelease, lastTouch + IDLE_TIME - performance.now());
+}
+
+function takeNewRelease(): void {
+  if (holdsTypedText() || !isSafe()) return;
+  const waiting = registration?.waiting;
+  if (waiting) waiting.postMessage({ type: 'SKIP_WAITING' });
+  else if (isOutdated) window.location.reload();
 }

@@ -5,20 +5,10 @@ import type { OutboxItem } from './item';
 export const retryDelay = (earlierFailures: number): number =>
   Math.min(30_000 * 2 ** earlierFailures, 30 * 60_000);
 
-/**
- * A link can carry small requests and drop every upload. Each failed upload is then soon followed by
- * an answer from the server, and only this many such answers may cut one wait short.
- */
-const QUICK_ANSWERS_PER_WAIT = 2;
-const QUICK_ANSWER_TIME = 10_000;
-
 interface Wait {
   cancelTimer(): void;
   /** The item may be tried although its timer still runs. */
   isCutShort: boolean;
-  /** When the last try failed for want of a connection. Null if it failed otherwise, or the server has answered since. */
-  disconnectedAt: number | null;
-  quickAnswers: number;
 }
 
 /** When each item that has failed is tried next. An early try that fails leaves that time as it was. */
@@ -35,16 +25,10 @@ export class Backoff {
   }
 
   /** Notes a failed try, and returns what that changes in the item. */
-  start(
-    { id, attempts }: OutboxItem,
-    isDisconnected: boolean,
-  ): Partial<OutboxItem> {
-    const now = this.clock.now();
-    const disconnectedAt = isDisconnected ? now : null;
-    const failed = { isCutShort: false, disconnectedAt };
+  start({ id, attempts }: OutboxItem): Partial<OutboxItem> {
     const running = this.waits.get(id);
     if (running) {
-      Object.assign(running, failed);
+      running.isCutShort = false;
       return {};
     }
     const delay = retryDelay(attempts);
@@ -52,8 +36,8 @@ export class Backoff {
       this.waits.delete(id);
       this.onDue();
     });
-    this.waits.set(id, { ...failed, cancelTimer, quickAnswers: 0 });
-    return { attempts: attempts + 1, nextTryAt: now + delay };
+    this.waits.set(id, { cancelTimer, isCutShort: false });
+    return { attempts: attempts + 1, nextTryAt: this.clock.now() + delay };
   }
 
   cutShort(id: string): void {
@@ -62,20 +46,7 @@ export class Backoff {
   }
 
   cutAllShort(): void {
-    for (const wait of this.waits.values())
-      Object.assign(wait, { isCutShort: true, quickAnswers: 0 });
-  }
-
-  /** Cuts short the waits of the items that lacked only a connection. */
-  serverAnswered(): void {
-    for (const wait of this.waits.values()) {
-      if (wait.isCutShort || wait.disconnectedAt === null) continue;
-      const elapsed = Math.abs(this.clock.now() - wait.disconnectedAt);
-      wait.isCutShort =
-        elapsed >= QUICK_ANSWER_TIME ||
-        ++wait.quickAnswers <= QUICK_ANSWERS_PER_WAIT;
-      wait.disconnectedAt = null;
-    }
+    for (const wait of this.waits.values()) wait.isCutShort = true;
   }
 
   cancel(id: string): void {

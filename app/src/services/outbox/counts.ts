@@ -6,10 +6,14 @@ export interface OutboxCounts {
   drafts: number;
   /** The messages that will go by themselves. */
   queued: number;
-  /** Those, and the unfinished corrections. */
-  unsent: number;
+  /** Corrections that their author has begun and not sent. */
+  unfinished: number;
   /** With the records that cannot be read. */
   refused: number;
+  /** The unfinished and the refused ones, which will not go by themselves. */
+  needsAuthor: number;
+  /** The queued and the unfinished ones. */
+  unsent: number;
 }
 
 export function countItems(
@@ -23,7 +27,9 @@ export function countItems(
     drafts: counts.draft_local,
     queued: counts.queued,
     unsent: counts.queued + counts.correction,
+    unfinished: counts.correction,
     refused: counts.rejected + unreadable,
+    needsAuthor: counts.correction + counts.rejected + unreadable,
   };
 }
 
@@ -32,6 +38,8 @@ export interface SettingCounts extends OutboxCounts {
   /** Null for the active setting. */
   otherSettingName: string | null;
   unseenRejections: number;
+  /** Those of them that were live until an administrator removed them. */
+  removed: number;
 }
 
 /**
@@ -56,6 +64,7 @@ export function unsentBySetting(
         settingId,
         otherSettingName: isActive ? null : name,
         unseenRejections: membership?.unseenRejections ?? 0,
+        removed: membership?.unseenRemovals ?? 0,
       };
     })
     .filter(line => line.unsent + line.refused + line.unseenRejections > 0);

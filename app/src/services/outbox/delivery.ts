@@ -20,6 +20,8 @@ export interface DeliveryParts {
   api: Pick<StaffApi, 'media' | 'messages'>;
   /** Its signal ends the try, which then requests and stores nothing more. */
   control: RequestControl;
+  /** The photo, from 1, whose upload went silent in an earlier try. It now gets the long time-out. */
+  patientPhoto: number | undefined;
   onProgress(progress: UploadProgress): void;
 }
 
@@ -48,6 +50,7 @@ export async function uploadPhotos(
       if (!part) throw new Failure('photo_lost');
       const { path } = await api.media.upload(item.settingId, part, {
         ...control,
+        isPatient: parts.patientPhoto === index + 1,
         onProgress,
       });
       await store(item, parts, ({ content }) => ({

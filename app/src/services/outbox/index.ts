@@ -1,6 +1,6 @@
 import type { StaffUser } from '@care/contract';
 import type { StaffApi } from '../api';
-import type { Connection, Device } from '../device/ports';
+import type { Device } from '../device/ports';
 import { Failure } from '../failure';
 import type { Draft } from './draft';
 import { Drafts } from './drafts';
@@ -14,8 +14,8 @@ import {
 
 /** How long Publish waits for the server's answer. */
 const PUBLISH_WAIT = 5000;
-/** How long it waits for earlier messages to the same recipient. */
-const EARLIER_MESSAGES_WAIT = 1500;
+/** How long it waits for earlier messages to the same recipient, or for the end of an outage. */
+const SHORT_WAIT = 1500;
 
 export interface OutboxView extends SenderView {
   /** Drafts that were never queued, then the rest in queue order. */
@@ -23,7 +23,7 @@ export interface OutboxView extends SenderView {
   unreadable: readonly UnreadableRecord[];
 }
 
-/** `held_back`: on Wi-Fi, but behind an earlier message to the same recipient. */
+/** `held_back`: it could go, but is behind an earlier message to the same recipient. */
 export type PublishResult = TryResult | { outcome: 'held_back' };
 
 export interface OutboxParts {
@@ -50,6 +50,7 @@ export class Outbox {
     const sender = (this.sender = new OutboxSender(storage, parts));
     const { media } = api;
     this.drafts = new Drafts({ device, storage, sender, media, author });
+    void sender.run();
   }
 
   static async open(parts: OutboxParts): Promise<Outbox> {
@@ -90,17 +91,17 @@ export class Outbox {
   async publish(draft: Draft): Promise<PublishResult> {
     if (this.closing) throw new Failure('cancelled');
     const { id } = draft.item;
-    const { clock } = this.parts.device;
+    const { clock, reachability } = this.parts.device;
     let settle: (result: PublishResult) => void;
     const answer = new Promise<PublishResult>(resolve => (settle = resolve));
-    const reportIfHeldBack = () => {
-      const { connection, heldBackIds } = this.sender.view();
-      if (connection === 'wifi' && heldBackIds.has(id))
-        settle({ outcome: 'held_back' });
-    };
-    const giveUp = () => {
-      reportIfHeldBack();
-      settle({ outcome: 'waiting' });
+    const isHeldBack = () =>
+      reachability.connection === 'wifi' &&
+      !reachability.outage &&
+      this.sender.view().heldBackIds.has(id);
+    const giveUp = () =>
+      settle({ outcome: isHeldBack() ? 'held_back' : 'waiting' });
+    const giveUpIfBlocked = () => {
+      if (reachability.outage || isHeldBack()) giveUp();
     };
     const stops = [
       this.onTried(({ id: tried, result }) => {
@@ -112,7 +113,7 @@ export class Outbox {
     try {
       await draft.publish();
       stops.push(
-        clock.after(EARLIER_MESSAGES_WAIT, reportIfHeldBack),
+        clock.after(SHORT_WAIT, giveUpIfBlocked),
         clock.after(PUBLISH_WAIT, giveUp),
       );
       void this.sender.runUpTo(id).then(giveUp);
@@ -131,13 +132,9 @@ export class Outbox {
     await this.sender.runAll();
   }
 
-  checkConnection(): Promise<Connection> {
-    return this.sender.checkConnection();
-  }
-
-  /** For when any request gets through again: sends what waited for the connection. */
+  /** For when any request gets through again. */
   serverAnswered(): Promise<void> {
-    return this.sender.serverAnswered();
+    return Promise.resolve();
   }
 
   /** Mobile data carries this one message alone, so there it passes earlier ones. */
@@ -161,8 +158,8 @@ export class Outbox {
   }
 
   /** Takes no new message, stops sending and awaits every write. With `erase`, the drafts and messages go too. */
-  async close({ erase }: { erase: boolean }): Promise<void> {
-    this.closing = { erase: erase || this.isErased() };
+  async close({ erase }: { erase?: boolean } = {}): Promise<void> {
+    this.closing = { erase: erase !== false || this.isErased() };
     await this.sender.stop();
     await this.drafts.settled();
     await this.storage.close();

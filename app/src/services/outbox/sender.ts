@@ -1,14 +1,8 @@
 import type { MessageStatus } from '@care/contract';
 import { Emitter } from '../../utils/emitter';
 import { tolerate } from '../../utils/log';
-import type { Connection, Device } from '../device/ports';
-import {
-  Failure,
-  failureCode,
-  isConnectionFailure,
-  isRefusal,
-  type FailureCode,
-} from '../failure';
+import type { Device } from '../device/ports';
+import { Failure, isRefusal, type FailureCode } from '../failure';
 import { Backoff } from './backoff';
 import {
   deliver,
@@ -26,7 +20,7 @@ export type TryResult =
   | { outcome: 'refused'; reason: FailureCode; serverMessage?: string }
   | { outcome: 'waiting' };
 
-/** Tries at once in each stage. A browser has six connections to a server. */
+/** Tries at once in each stage, on the whole phone. A browser has six connections to a server. */
 const PARALLEL_TRIES = 3;
 /**
  * A message that waits for an earlier one uploads while fewer than this do. That keeps the
@@ -35,8 +29,6 @@ const PARALLEL_TRIES = 3;
 const PARALLEL_EARLY_UPLOADS = 2;
 
 export interface SenderView {
-  /** Null until the system has answered. */
-  connection: Connection | null;
   /** The tries under way, by the item's id. */
   tries: ReadonlyMap<string, TryState>;
   /** The items that failed and wait for their next try. Only for these does `lastError` still hold. */
@@ -51,7 +43,7 @@ export interface SenderParts {
   maySend?(): boolean;
 }
 
-/** Sends queued items whenever the connection allows: in order to each recipient, side by side to different ones. */
+/** Sends queued items while there is Wi-Fi and the server answers: in order to each recipient, side by side to different ones. */
 export class OutboxSender {
   readonly tried = new Emitter<{
     id: string;
@@ -60,42 +52,54 @@ export class OutboxSender {
   }>();
   readonly changed = new Emitter();
 
-  private connection: Connection | null = null;
   private readonly underWay = new Map<string, Try>();
-  private readonly ending = new Set<Promise<void>>();
   private readonly backoff: Backoff;
   /** The items whose next try the user asked for, with whether it may use mobile data. */
   private readonly requested = new Map<string, { onMobileData: boolean }>();
   /** Items that are being edited or deleted, as they were queued. */
   private readonly paused = new Set<{ item: OutboxItem }>();
+  /** For each item, the last photo whose upload went silent. */
+  private readonly silentPhotos = new Map<string, number>();
   private stopped = false;
-  private readonly unwatch: () => void;
+  private readonly unwatch: (() => void)[];
 
   constructor(
     private readonly storage: OutboxStorage,
     private readonly parts: SenderParts,
   ) {
-    const { device } = parts;
-    this.backoff = new Backoff(device.clock, () => void this.run());
-    this.unwatch = device.network.listen(next => this.observe(next));
+    const { clock, reachability, tries } = parts.device;
+    this.backoff = new Backoff(clock, () => void this.run());
+    this.unwatch = [
+      reachability.changed.listen(() => this.followConnection()),
+      reachability.regained.listen(() => this.endWaits()),
+      // After a try of its own this sender starts last, so that colleagues get their turn.
+      tries.ended.listen(ended => {
+        if (![...this.underWay.values()].includes(ended)) this.startDue();
+      }),
+    ];
   }
 
   view(): SenderView {
     const queue = this.queue();
     const ids = queue.map(item => item.id);
     return {
-      connection: this.connection,
       tries: new Map([...this.underWay].map(([id, { state }]) => [id, state])),
       backoffIds: new Set(ids.filter(id => this.backoff.isWaiting(id))),
       heldBackIds: new Set(firstAheadOf(queue).keys()),
     };
   }
 
-  /** Sends what is due, and resolves once nothing is under way. It never fails. */
+  /** Sends what is due, and resolves once the phone can send no more for now. It never fails. */
   async run(): Promise<void> {
-    await tolerate('Asking for the connection', this.checkConnection());
-    this.startDue();
-    await this.idle();
+    const { reachability, tries } = this.parts.device;
+    await tolerate('Asking for the connection', reachability.checkConnection());
+    this.followConnection();
+    if (!this.queue().some(({ id }) => this.mayUseConnection(id))) return;
+    if (reachability.outage) await reachability.checkServer();
+    do {
+      await tries.endOf();
+      await reachability.probed();
+    } while (tries.count() > 0);
   }
 
   /** Makes every item due. */
@@ -121,12 +125,6 @@ export class OutboxSender {
     return this.runUpTo(id);
   }
 
-  /** Makes due what failed for want of a connection. */
-  serverAnswered(): Promise<void> {
-    this.backoff.serverAnswered();
-    return this.run();
-  }
-
   /**
    * No request for the item leaves, and nothing is stored for it, from now until the returned
    * function is called. A queued one goes on holding back later messages to its recipient.
@@ -143,34 +141,33 @@ export class OutboxSender {
 
   async stop(): Promise<void> {
     this.stopped = true;
-    this.unwatch();
+    this.unwatch.forEach(stop => stop());
     for (const running of this.underWay.values()) running.abort();
-    await this.idle();
+    await this.parts.device.tries.endOf(this.underWay.values());
     this.backoff.cancelAll();
   }
 
-  /** Asks the system, since its events can be missed. */
-  async checkConnection(): Promise<Connection> {
-    const connection = await this.parts.device.network.current();
-    this.observe(connection);
-    return connection;
-  }
-
-  private observe(next: Connection): void {
-    if (next === 'none') this.requested.clear();
-    if (next === this.connection) return;
-    this.connection = next;
+  private followConnection(): void {
+    const { connection } = this.parts.device.reachability;
+    if (connection === 'none') this.requested.clear();
     for (const [id, running] of this.underWay)
       if (!this.mayUseConnection(id)) running.abort();
-    this.changed.emit();
-    if (next === 'wifi') void this.runAll();
+    this.startDue();
+  }
+
+  private endWaits(): void {
+    for (const running of this.underWay.values())
+      running.hasOutlivedOutage = true;
+    this.backoff.cutAllShort();
+    this.startDue();
   }
 
   private mayUseConnection(id: string): boolean {
+    const { connection } = this.parts.device.reachability;
     return (
       !this.stopped &&
-      (this.connection === 'wifi' ||
-        (this.connection === 'mobile' &&
+      (connection === 'wifi' ||
+        (connection === 'mobile' &&
           this.requested.get(id)?.onMobileData === true))
     );
   }
@@ -189,7 +186,9 @@ export class OutboxSender {
   }
 
   private startDue(): void {
-    const queue = this.parts.maySend?.() === false ? [] : this.queue();
+    const { reachability, tries } = this.parts.device;
+    const maySend = !reachability.isInDoubt && this.parts.maySend?.() !== false;
+    const queue = maySend ? this.queue() : [];
     const ahead = firstAheadOf(queue);
     const paused = this.pausedItems();
     const isDue = (id: string) =>
@@ -203,47 +202,43 @@ export class OutboxSender {
       const first = ahead.get(id);
       const hasRoom =
         first === undefined
-          ? this.requested.has(id) || this.countTries(stage) < PARALLEL_TRIES
+          ? this.requested.has(id) || tries.count(stage) < PARALLEL_TRIES
           : stage === 'upload' &&
             isDue(first) &&
-            this.countTries(stage) < PARALLEL_EARLY_UPLOADS;
+            tries.count(stage) < PARALLEL_EARLY_UPLOADS;
       if (hasRoom) this.start(item, stage);
     }
     this.changed.emit();
   }
 
-  private countTries(stage: Stage): number {
-    return [...this.underWay.values()].filter(one => one.stage === stage)
-      .length;
-  }
-
   private start(item: OutboxItem, stage: Stage): void {
     const { id } = item;
-    const started = new Try(stage, this.parts.device.clock, () =>
-      this.changed.emit(),
-    );
+    const { clock, tries } = this.parts.device;
+    const started = new Try(stage, clock, () => this.changed.emit());
     this.underWay.set(id, started);
-    const ended = this.try(item, started).then(result => {
+    const ending = this.try(item, started).then(result => {
       started.end();
+      tries.delete(started);
       this.underWay.delete(id);
-      this.ending.delete(ended);
       this.startDue();
       if (result) this.tried.emit({ id, item, result });
     });
-    this.ending.add(ended);
+    tries.add(started, ending);
   }
 
   /** Null when the photos are uploaded, or the try was called off: the item then goes on as soon as it can. */
   private async try(item: OutboxItem, started: Try): Promise<TryResult | null> {
     const { signal } = started;
+    const { reachability } = this.parts.device;
     const parts: DeliveryParts = {
       storage: this.storage,
       api: this.parts.api,
       control: {
         signal,
         // A connection that may not carry the item aborts the signal.
-        beforeSending: async () => void (await this.checkConnection()),
+        beforeSending: async () => void (await reachability.checkConnection()),
       },
+      patientPhoto: this.silentPhotos.get(item.id),
       onProgress: started.noteProgress,
     };
     try {
@@ -257,44 +252,58 @@ export class OutboxSender {
       this.forget(item.id);
       return { outcome: 'delivered', status };
     } catch (error) {
-      return signal.aborted ? null : this.recordFailure(item, error);
+      if (signal.aborted) return null;
+      const failure =
+        error instanceof Failure ? error : new Failure('unexpected');
+      return isRefusal(failure.code) || failure.code === 'photo_lost'
+        ? this.recordRefusal(item, failure)
+        : this.recordFailure(item, failure, started);
     }
   }
 
   /** `item` is as it was when the try began. */
+  private async recordRefusal(
+    item: OutboxItem,
+    { code, serverMessage, reason }: Failure,
+  ): Promise<TryResult> {
+    const isOverRemoval = code === 'original_removed';
+    this.forget(item.id);
+    await this.storage.noteFailure(item.id, {
+      status: 'rejected',
+      attempts: item.attempts + 1,
+      lastError: code,
+      serverMessage: serverMessage ?? null,
+      earlierReason: isOverRemoval ? (reason ?? null) : item.earlierReason,
+      nextTryAt: null,
+      // An earlier try may still be on its way. After `original_removed` the server refuses that one too.
+      mayHaveArrived: item.mayHaveArrived && !isOverRemoval,
+    });
+    return { outcome: 'refused', reason: code, serverMessage };
+  }
+
   private async recordFailure(
     item: OutboxItem,
-    error: unknown,
+    { code, wasSilent }: Failure,
+    { state, hasOutlivedOutage }: Try,
   ): Promise<TryResult> {
     const { id } = item;
-    const code = failureCode(error);
-    if (isRefusal(code) || code === 'photo_lost') {
-      const { serverMessage } = error as Failure;
-      this.forget(id);
-      await this.storage.noteFailure(id, {
-        status: 'rejected',
-        attempts: item.attempts + 1,
-        lastError: code,
-        serverMessage: serverMessage ?? null,
-        nextTryAt: null,
-        // This try was answered, but an earlier one may still be on its way.
-        mayHaveArrived: item.mayHaveArrived,
-      });
-      return { outcome: 'refused', reason: code, serverMessage };
-    }
-
     this.requested.delete(id);
-    const nextTry = this.backoff.start(item, isConnectionFailure(code));
+    const nextTry = this.backoff.start(item);
+
+    // A slow upload in the system's buffer looks like a dead one. So it starts over once, with the long time-out.
+    const photo = state.upload?.photo;
+    const startsOver =
+      wasSilent && photo !== undefined && photo !== this.silentPhotos.get(id);
+    if (startsOver) this.silentPhotos.set(id, photo);
+    if (startsOver || hasOutlivedOutage) this.backoff.cutShort(id);
+
     await this.storage.noteFailure(id, { ...nextTry, lastError: code });
     return { outcome: 'waiting' };
   }
 
   private forget(id: string): void {
     this.requested.delete(id);
+    this.silentPhotos.delete(id);
     this.backoff.cancel(id);
-  }
-
-  private async idle(): Promise<void> {
-    while (this.ending.size > 0) await Promise.all(this.ending);
   }
 }

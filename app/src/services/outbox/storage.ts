@@ -2,7 +2,7 @@ import { Emitter } from '../../utils/emitter';
 import { logProblem, tolerate } from '../../utils/log';
 import { SerialQueue } from '../../utils/serial-queue';
 import type { Device, PhotoFolder } from '../device/ports';
-import { Failure } from '../failure';
+import { Failure, storageFailure } from '../failure';
 import { keysUnder, OUTBOX_AREA, removeKeys } from '../storage/layout';
 import { filesOf } from './content';
 import { isWorthKeeping, itemFormat, type OutboxItem } from './item';
@@ -212,8 +212,8 @@ export class OutboxStorage {
   }
 
   private async removeRecord(id: string): Promise<void> {
-    await removeKeys(this.device.store, [this.prefix + id]).catch(() => {
-      throw new Failure('device_storage');
+    await removeKeys(this.device.store, [this.prefix + id]).catch(cause => {
+      throw storageFailure(cause);
     });
     const files = this.filesOfRecord(id);
     this.byId.delete(id);
@@ -266,13 +266,15 @@ async function writeEvictingCaches(
   cacheEvictors: readonly CacheEvictor[],
   write: () => Promise<void>,
 ): Promise<void> {
+  let lastCause: unknown;
   for (const evict of [null, ...cacheEvictors]) {
     if (evict) await tolerate('Making room', evict());
     try {
       return await write();
     } catch (cause) {
       logProblem('Writing to the outbox', cause);
+      lastCause = cause;
     }
   }
-  throw new Failure('device_storage');
+  throw storageFailure(lastCause);
 }

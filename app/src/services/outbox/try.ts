@@ -1,7 +1,8 @@
+import { Emitter } from '../../utils/emitter';
 import type { Clock } from '../device/ports';
 import type { UploadProgress } from './delivery';
 
-/** After this long without progress, Retry may start a try over. */
+/** After this long without progress the user is told so, and Retry starts the try over. */
 const STALL_TIME = 20_000;
 /** Smaller steps of an upload are not reported. */
 const PROGRESS_STEP = 0.01;
@@ -18,6 +19,8 @@ export interface TryState {
 /** One try at sending an item, while it is under way. */
 export class Try {
   state: TryState = { upload: null, isStalled: false };
+  /** An outage has ended since it began, so its failure says nothing about the next try. */
+  hasOutlivedOutage = false;
 
   private readonly controller = new AbortController();
   private cancelStallTimer = () => {};
@@ -61,5 +64,32 @@ export class Try {
   private show(state: TryState): void {
     this.state = state;
     this.onChange();
+  }
+}
+
+/** The tries of everyone's outboxes. They share the phone's link, so they share its limits. */
+export class TriesUnderWay {
+  /** Tells of each try that ends, which leaves room for another. */
+  readonly ended = new Emitter<Try>();
+
+  private readonly endings = new Map<Try, Promise<void>>();
+
+  count(stage?: Stage): number {
+    const all = [...this.endings.keys()];
+    return all.filter(one => !stage || one.stage === stage).length;
+  }
+
+  add(started: Try, ending: Promise<void>): void {
+    this.endings.set(started, ending);
+  }
+
+  delete(ended: Try): void {
+    this.endings.delete(ended);
+    this.ended.emit(ended);
+  }
+
+  /** Resolves once these tries have ended, or else all that are under way now. */
+  async endOf(tries: Iterable<Try> = this.endings.keys()): Promise<void> {
+    await Promise.all([...tries].flatMap(one => this.endings.get(one) ?? []));
   }
 }

@@ -4,6 +4,7 @@ import {
   server,
   signIn,
 } from '../support/installed-app';
+import { device } from '../../../src/services/device';
 import { network, noteResumed } from '../../../src/services/device/network';
 import { sessions } from '../../../src/services/sessions';
 import { phoneSystem } from '../support/phone-system';
@@ -24,7 +25,7 @@ test.each([
 ])('%s (expensive: %s) counts as %s', async (type, expensive, connection) => {
   phoneSystem.connect(type, { expensive });
   await postPhoto();
-  expect(sessions.session.outbox.view().connection).toBe(connection);
+  expect(device.reachability.connection).toBe(connection);
   expect(server.messages).toHaveLength(connection === 'wifi' ? 1 : 0);
 });
 

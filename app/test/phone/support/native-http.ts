@@ -31,7 +31,13 @@ async function answer(
       method,
       url,
       timeout,
-      reportSent: (bytes, total) => emit('didSendNetworkData', bytes, total),
+      // ProgressRequestBody.kt counts each byte twice.
+      reportSent: (bytes, total) =>
+        emit(
+          'didSendNetworkData',
+          Platform.OS === 'android' ? 2 * bytes : bytes,
+          total,
+        ),
       headers: lowerCased(headers),
       body: data.string && JSON.parse(data.string),
       parts: data.formData?.map(part => ({

@@ -9,7 +9,7 @@ import { Pill } from '../../../components/basics/Pill';
 import { AppText } from '../../../components/basics/AppText';
 import { MessageText } from '../../../components/messages/MessageBody';
 import {
-  CorrectionNotices,
+  EarlierVersionNotices,
   LastErrorNotice,
 } from '../../../components/messages/OutboxNotices';
 import { RecipientLine } from '../../../components/messages/RecipientLine';
@@ -17,13 +17,13 @@ import { UploadProgressBar } from '../../../components/messages/UploadProgressBa
 import { PhotoGrid } from '../../../components/photos/PhotoGrid';
 import { outboxPhotos } from '../../../components/photos/shown-photos';
 import { formatAgo, formatClock } from '../../../i18n/dates';
-import type { OutboxView } from '../../../services/outbox';
 import {
   isCorrection,
   isDraft,
   type OutboxItem,
 } from '../../../services/outbox/item';
 import { useOutboxStore } from '../../../stores/outbox';
+import { useReachability } from '../../../stores/useOnline';
 import type { OutboxActions } from './useOutboxActions';
 
 const STATUS_TONES = {
@@ -37,12 +37,13 @@ const STATUS_TONES = {
 
 function statusOf(
   item: OutboxItem,
-  { tries, connection }: OutboxView,
+  isSending: boolean,
+  isOnWifi: boolean,
 ): keyof typeof STATUS_TONES {
   if (isDraft(item)) return isCorrection(item) ? 'unfinished' : 'draft';
   if (item.status === 'rejected') return 'refused';
-  if (tries.has(item.id)) return 'sending';
-  return connection === 'wifi' ? 'waitingToSend' : 'waitingForWifi';
+  if (isSending) return 'sending';
+  return isOnWifi ? 'waitingToSend' : 'waitingForWifi';
 }
 
 interface OutboxCardProps {
@@ -61,14 +62,17 @@ export const OutboxCard = memo(function OutboxCard({
 }: OutboxCardProps) {
   const { t } = useTranslation();
   const { id, recipient, content, nextTryAt } = item;
-  const { status, underWay, hasFailed, isHeldBack } = useOutboxStore(
+  const { connection, outage } = useReachability();
+  const { underWay, hasFailed, isHeldBack } = useOutboxStore(
     useShallow(view => ({
-      status: statusOf(item, view),
       underWay: view.tries.get(id),
       hasFailed: view.backoffIds.has(id),
-      isHeldBack: view.connection === 'wifi' && view.heldBackIds.has(id),
+      isHeldBack: view.heldBackIds.has(id),
     })),
   );
+  const isOnWifi = connection === 'wifi';
+  const status = statusOf(item, !!underWay, isOnWifi);
+  const waitsForServer = status === 'waitingToSend' && outage !== null;
   const isRefused = status === 'refused';
 
   return (
@@ -84,9 +88,13 @@ export const OutboxCard = memo(function OutboxCard({
       </RecipientLine>
       <MessageText preview={isDraft(item)} content={content} />
       <PhotoGrid small photos={outboxPhotos(content.photos)} />
-      {underWay?.upload && <UploadProgressBar progress={underWay.upload} />}
-      <CorrectionNotices item={item} />
-      {(isRefused || hasFailed) && (
+      {underWay && <UploadProgressBar underWay={underWay} />}
+      {waitsForServer && (
+        <Notice tone="waiting" text={t(`errors.${outage}`)}>
+          <AppText face="detail">{t('outbox.goesByItself')}</AppText>
+        </Notice>
+      )}
+      {(item.status !== 'queued' || (hasFailed && !waitsForServer)) && (
         <LastErrorNotice item={item}>
           {status === 'waitingToSend' && nextTryAt !== null && (
             <AppText face="detail">
@@ -95,7 +103,8 @@ export const OutboxCard = memo(function OutboxCard({
           )}
         </LastErrorNotice>
       )}
-      {isHeldBack && (
+      <EarlierVersionNotices item={item} />
+      {isHeldBack && isOnWifi && !outage && (
         <Notice tone="waiting" text={t('outbox.heldBack')}>
           <ButtonRow>
             <ActionButton

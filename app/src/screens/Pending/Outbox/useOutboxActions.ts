@@ -7,6 +7,7 @@ import {
   deletionWarning,
   offerToSendFirst,
 } from '../../../hooks/outbox-questions';
+import { device } from '../../../services/device';
 import { confirm, showToast } from '../../../stores/overlays';
 
 export type OutboxActions = ReturnType<typeof useOutboxActions>;
@@ -48,7 +49,7 @@ export function useOutboxActions() {
     }
 
     async function retry(id: string): Promise<void> {
-      const connection = await outbox.checkConnection();
+      const connection = await device.reachability.checkConnection();
       if (connection === 'none')
         return showToast(t('outbox.noNetwork'), 'waiting');
       const onMobileData = connection === 'mobile';
@@ -59,8 +60,10 @@ export function useOutboxActions() {
         action: t('outbox.send'),
         harmless: true,
       };
-      if (!onMobileData || (await confirm(question)))
-        await outbox.retry(id, { onMobileData }).catch(showFailure);
+      if (onMobileData && !(await confirm(question))) return;
+      await outbox.retry(id, { onMobileData }).catch(showFailure);
+      const { outage } = device.reachability;
+      if (outage) showToast(t(`errors.${outage}`), 'waiting');
     }
 
     const sendFirst = (id: string) => offerToSendFirst(outbox, id);
