@@ -23,7 +23,7 @@ export function contentProblem(
 
 type Content = MessageContent<MediaChoice>;
 
-/** The content alone, with of each photo only what a request says. */
+/** The text and photos as a request gives them, without the photos' sizes. */
 export const contentOf = ({ text, media }: Content): Content => ({
   text,
   media: media.map(({ path, isCollage = false, covers }) => ({

@@ -16,7 +16,7 @@ export const LIMITS = {
   jsonBytes: 64 * 1024,
   pageSize: 20,
   searchCharacters: 200,
-  /** A message that says it was written longer than this before it arrived comes from a wrong clock. */
+  /** If a message claims to have waited longer than this on the phone, the phone's clock was wrong. */
   lateNewsDays: 90,
   passwordCharactersMin: 10,
   /** bcrypt ignores what comes after, so longer passwords are refused. */

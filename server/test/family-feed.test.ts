@@ -292,7 +292,7 @@ describe('after a resident has left', () => {
 });
 
 describe("a code's last use", () => {
-  async function useAfterReading(family?: HttpCaller) {
+  async function lastUseAfterReading(family?: HttpCaller) {
     if (family) expect((await family.get('/family/wall')).status).toBe(200);
     await home.standIn.app.get(BackgroundWork).finished();
     const { body } = await home.regular.get('/residents/anna');
@@ -305,23 +305,26 @@ describe("a code's last use", () => {
   const USED = [expect.any(String), false];
 
   test('is of the current code only', async () => {
-    expect(await useAfterReading(await familyOf(bert))).toEqual([null, true]);
-    expect(await useAfterReading(await familyOf(anna))).toEqual(USED);
+    expect(await lastUseAfterReading(await familyOf(bert))).toEqual([
+      null,
+      true,
+    ]);
+    expect(await lastUseAfterReading(await familyOf(anna))).toEqual(USED);
     const replaced = { familyCode: 'NEWCODE2' };
     await home.standIn.changeResident('anna', replaced);
-    expect(await useAfterReading()).toEqual([null, true]);
-    expect(await useAfterReading(await familyOf(replaced))).toEqual(USED);
+    expect(await lastUseAfterReading()).toEqual([null, true]);
+    expect(await lastUseAfterReading(await familyOf(replaced))).toEqual(USED);
   });
 
   test('is written at most once an hour, whatever a wrong clock has stored', async () => {
     const family = await familyOf(anna);
-    await useAfterReading(family);
+    await lastUseAfterReading(family);
     const recent = timestamp(-50 * MINUTE);
     await setUsedAt(recent);
-    expect(await useAfterReading(family)).toEqual([recent, false]);
+    expect(await lastUseAfterReading(family)).toEqual([recent, false]);
     for (const stale of [timestamp(-HOUR), timestamp(365 * DAY), null]) {
       await setUsedAt(stale);
-      const [usedAt] = await useAfterReading(family);
+      const [usedAt] = await lastUseAfterReading(family);
       expect(Math.abs(Date.parse(usedAt) - Date.now())).toBeLessThan(
         10 * MINUTE,
       );
@@ -332,9 +335,9 @@ describe("a code's last use", () => {
     const family = await familyOf(anna);
     const write = jest.spyOn(home.standIn.database, 'write');
     write.mockRejectedValueOnce(new Error('The disk is full'));
-    expect(await useAfterReading(family)).toEqual([null, true]);
+    expect(await lastUseAfterReading(family)).toEqual([null, true]);
     write.mockRestore();
-    expect(await useAfterReading(family)).toEqual(USED);
+    expect(await lastUseAfterReading(family)).toEqual(USED);
   });
 });
 

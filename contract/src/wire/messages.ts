@@ -4,7 +4,7 @@ import type { Recipient } from './residents';
 export const MESSAGE_KINDS = ['all', 'personal'] as const;
 export type MessageKind = (typeof MESSAGE_KINDS)[number];
 
-/** The statuses that the server stores. The ones before them live in the app's outbox. */
+/** The statuses that the server stores. A message that has not arrived has a status in the app's outbox. */
 export const MESSAGE_STATUSES = [
   'pending_review',
   'published',
@@ -69,7 +69,7 @@ export interface NewMessage extends MessageContent<MediaChoice> {
   createdAt: string;
   /** The id of the author's own message that this one corrects, whether or not that one has arrived. */
   replaces?: string | null;
-  /** Where that message was itself a correction that may not have arrived: the ids of those before it. */
+  /** If that message was itself a correction and may not have arrived, the ids of the versions before it. */
   alsoReplaces?: string[] | null;
   /** The id of the message that this one copies to another family, whether or not that one has arrived. */
   copyOf?: string | null;

@@ -11,7 +11,7 @@ import { communityWall, familyWall } from '../walls/wall-queries';
 import { CodeUseService } from './code-use.service';
 import { FEED_FIELDS, type FeedPostDto } from './dto/feed.dto';
 import {
-  endOfCommunityWall,
+  newestReadable,
   findScope,
   isFromTheirStay,
   type FamilyPass,
@@ -42,9 +42,9 @@ export class FamilyFeedService {
   async wall(pass: FamilyPass, before?: string): Promise<Page<FeedPostDto>> {
     const scope = await this.scopeOf(pass);
     const start = startAt(before, NEWEST);
-    const end = endOfCommunityWall(scope);
+    const newest = newestReadable(scope);
     const toAll = await communityWall(this.database.read, {
-      ...(start.time <= end.time ? start : end),
+      ...(start.time <= newest.time ? start : newest),
       settingId: pass.settingId,
     })
       .where(isFromTheirStay(scope))

@@ -54,8 +54,8 @@ export function isFromTheirStay({
   return sql`coalesce(${eb('departuresBefore', '<', departure)}, ${byTimes})`;
 }
 
-/** No post to all that the family may read lies beyond this. It spares reading past all that came after the resident left. */
-export function endOfCommunityWall({
+/** Where to start on the community wall, so that the query need not skip each post from after the resident left. */
+export function newestReadable({
   deactivatedAt,
   lastPostAt,
 }: FeedScope): Position {

@@ -30,8 +30,8 @@ async function showsAll(
 }
 
 /**
- * Checks that each photo is the member's own upload, with its file on disk, or already in the message, and gives its size.
- * It renews the photos' time in the same statement, so the sweep either came first or leaves them alone.
+ * Returns the photos with their sizes. Each must be in the message already, or be the member's own upload and on disk.
+ * The statement that finds them also renews their `touchedAt`, so the sweep cannot take one that was found.
  */
 export async function claimPhotos(
   tx: Queries,

@@ -117,7 +117,7 @@ export class PhotoFiles {
 
   /**
    * Synchronous, so that a transaction around it stays short.
-   * The full photo goes first: whoever saves a smaller size meanwhile looks for it afterwards.
+   * The full photo goes first. A request that saves a smaller size meanwhile checks for it, and removes that size again.
    */
   remove(path: string): void {
     this.removeSize(path, 'full');

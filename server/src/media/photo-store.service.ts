@@ -47,7 +47,7 @@ export class PhotoStoreService {
     return this.keep(await decoding(() => renderPicture(source)), owner);
   }
 
-  /** The row comes before the files: its fresh time keeps the sweep away, and a crash leaves no file that the sweep cannot find. */
+  /** The row is written before the files. The sweep then leaves the upload alone for now, and can find its files after a crash. */
   private async keep(
     rendered: RenderedPhoto,
     { settingId, userId }: PhotoOwner,

@@ -68,8 +68,8 @@ export class PhotoSweepService {
   }
 
   /**
-   * First no message may take the photo any more, so a crash later on leaves none that has lost its files.
-   * Then the files go while the row is locked, so a new upload of the same photo writes its files afterwards.
+   * The first write stops messages from attaching the photo, so a crash cannot leave a message whose files are gone.
+   * The second removes the files while the row is locked, so a new upload of the same photo writes its files afterwards.
    */
   private async removeIfAbandoned(path: string): Promise<boolean> {
     await this.database.write(tx =>

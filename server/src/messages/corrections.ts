@@ -15,7 +15,7 @@ export const earlierIdsOf = (sent: NewMessage): string[] => [
   ...new Set([sent.replaces ?? [], sent.alsoReplaces ?? []].flat()),
 ];
 
-/** Newest first. One that has not arrived gets a row that keeps its id, so that it never can. */
+/** The earlier messages, newest first. For one that has not arrived, an id-only row is stored, which keeps it from arriving later. */
 async function rowsOf(
   tx: Queries,
   author: SettingMember,
@@ -106,7 +106,7 @@ async function refusalIfUnseen(
   });
 }
 
-/** Makes way for a new correction, or refuses it. A refusal that it returns in place of throwing needs its transaction committed. */
+/** Makes way for a new correction, or throws a refusal. `original_removed` is returned instead, because what it wrote must be committed. */
 export async function replaceEarlier(
   tx: Queries,
   author: SettingMember,
@@ -138,7 +138,7 @@ export async function replaceEarlier(
   };
 }
 
-/** For a member that arrives after its correction, and may name earlier ones that the correction did not. */
+/** For a message that arrives after its own correction. It may name earlier versions that the correction did not know of. */
 export async function extendChain(
   tx: Queries,
   author: SettingMember,

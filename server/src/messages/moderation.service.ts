@@ -44,7 +44,7 @@ function conflictOf(
   const { action, version } = attempt;
   if (!allowedStatuses(attempt).includes(row.status)) return 'already_handled';
   if (typeof version === 'number') {
-    // Never `changed` across a change of status: a client may answer that by saving again.
+    // After a change of status the answer must not be `changed`, to which a client may react by saving again.
     if (version < row.statusVersion) return 'already_handled';
     return version === row.version ? null : 'changed';
   }

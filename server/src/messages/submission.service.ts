@@ -75,7 +75,7 @@ export class SubmissionService {
     private readonly files: PhotoFiles,
   ) {}
 
-  /** Whatever stands against a new message, one that this author has stored already is answered as it stands. */
+  /** A repeat gets the stored message, even where a new one would now be refused. */
   async submit(
     visitor: SettingVisitor,
     sent: NewMessage,
