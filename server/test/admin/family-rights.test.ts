@@ -13,8 +13,9 @@ import { bodyOf } from '../support/caller';
 import { PASSWORD } from '../support/fixtures';
 import { serveInProcess } from '../support/in-process-server';
 import { plainJpeg } from '../support/pictures';
-import { idsOf, refused } from '../support/suite';
+import { filesIn, idsOf, refused } from '../support/suite';
 import { photoFilesIn, runOnPostgres } from '../support/test-storage';
+import { eventually } from '../support/waiting';
 import { familyAt, signInWith, type Operator } from './operator';
 import {
   ADMIN,
@@ -61,6 +62,17 @@ async function maple({ ownProcess = false } = {}) {
     [ADMIN, RITA].map(({ email }) => signInWith(url, email, 'maple')),
   );
   return { operator, url, ada, rita };
+}
+
+/** Reads Anna's feed and waits until that is recorded. Returns the feed key. */
+async function useCode(operator: Operator, url: string) {
+  const key = await operator.run('feed-key create --setting maple');
+  bodyOf(await familyAt(url, key, ANNA.familyCode).get('/family/wall'));
+  const ada = await signInWith(url, ADMIN.email, 'maple');
+  await eventually(
+    async () => (await ada.get('/residents/anna')).body.codeLastUsedAt,
+  );
+  return key;
 }
 
 /** All the bytes in DATA_DIR, and on PostgreSQL every row of every table. */
@@ -157,6 +169,28 @@ describe('resident export', () => {
     expect(
       readFileSync(join(operator.folder, 'other', 'index.html'), 'utf8'),
     ).toContain('This photo is missing');
+  });
+
+  test("gives the photo consent and the code's last use, and no photos without consent", async () => {
+    const { operator, url, ada } = await maple();
+    await ada.send({
+      ...TO_ANNA,
+      text: 'Painting',
+      media: [await ada.upload()],
+    });
+    await useCode(operator, url);
+    await operator.run('resident set --id anna --photo-consent none');
+    expect(
+      await operator.attempt('resident export --id anna out'),
+    ).toMatchObject({
+      stdout: expect.stringContaining('1 message and 0 photos'),
+      stderr: expect.stringContaining('the page has no photos'),
+    });
+    const folder = join(operator.folder, 'out');
+    expect(filesIn(folder)).toEqual(['index.html']);
+    expect(readFileSync(join(folder, 'index.html'), 'utf8')).toMatch(
+      /No photos allowed.*, since .*\d{4}[^]*code last used: .*\d{4}[^]*Painting/,
+    );
   });
 });
 
@@ -256,6 +290,19 @@ describe('messages erase', () => {
     expect(await named(third.id, ' --yes')).toBeNull();
   });
 
+  test('names the copies to other families, and so does erasing a resident', async () => {
+    const { operator, ada } = await maple();
+    const first = await ada.send(TO_ANNA);
+    const copy = await ada.send({ familyId: BERT.familyId, copyOf: first.id });
+    await ada.send({ familyId: BERT.familyId });
+    const named = async (command: string) =>
+      (await operator.run(command)).match(/(?<=The copy )\S+/g);
+    expect(await named(`messages erase ${first.id}`)).toEqual([copy.id]);
+    expect(await named(`messages erase ${copy.id}`)).toEqual([first.id]);
+    expect(await named('resident erase --id anna --yes')).toEqual([copy.id]);
+    expect(await named(`messages erase ${copy.id}`)).toBeNull();
+  });
+
   test('an earlier version that arrives after its correction was erased is not stored', async () => {
     const { operator, rita } = await maple();
     const late = rita.draft({ text: 'late-wording' });
@@ -315,6 +362,8 @@ describe('resident erase', () => {
       ...(await tracesOf(ada, own)),
       'published-news',
       'waiting-news',
+      // As the search stores it.
+      'published news',
     );
     await ada.send({
       ...TO_ANNA,
@@ -324,7 +373,7 @@ describe('resident erase', () => {
     await rita.send({ ...TO_ANNA, text: 'waiting-news' });
     const toAll = await ada.send({ media: [shared] });
     const toBert = await ada.send({ familyId: BERT.familyId });
-    const key = await operator.run('feed-key create --setting maple');
+    const key = await useCode(operator, url);
 
     expect(await operator.run('resident erase --id anna')).toMatch(
       /Anna Müller[^]*2 messages[^]*3 photos[^]*Add --yes/,

@@ -1,12 +1,12 @@
 // Saves fictional data as this release stores it, for saved-release.test.ts. After `npm run build`, in server/:
 //
-//   npx tsx test/admin/save-sample.ts 1.1.0
+//   npx tsx test/admin/save-sample.ts 1.2.0
 //
-// It needs PostgreSQL's programs, and writes samples/1.1.0 and samples/1.1.0-postgres.
+// It needs PostgreSQL's programs, and writes samples/1.2.0 and samples/1.2.0-postgres.
 import { execFileSync } from 'node:child_process';
 import { cpSync, existsSync, mkdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { bodyOf, signInAt } from '../support/caller';
+import { bodyOf, HttpCaller, signInAt } from '../support/caller';
 import { PASSWORD } from '../support/fixtures';
 import {
   postgresPrograms,
@@ -18,11 +18,12 @@ import { freshStorage, type TestStorage } from '../support/test-storage';
 const [release] = process.argv.slice(2);
 
 function admin({ dataDir, databaseUrl }: TestStorage, ...args: string[]) {
-  execFileSync(
+  return execFileSync(
     process.execPath,
     [join(__dirname, '../../dist/admin.js'), ...args],
     {
       env: { DATA_DIR: dataDir, DATABASE_URL: databaseUrl ?? '' },
+      encoding: 'utf8',
     },
   );
 }
@@ -66,7 +67,8 @@ async function fillWithSampleData(storage: TestStorage) {
   const file = join(storage.dataDir, 'records.json');
   writeFileSync(file, JSON.stringify(RECORDS));
   admin(storage, 'import', file);
-  admin(storage, 'feed-key', 'create', '--setting', 'maple');
+  const run = (command: string) => admin(storage, ...command.split(' '));
+  const key = run('feed-key create --setting maple').trim();
   const server = await new ServerProcess(storage).ready();
   const [ada, rita] = [
     await signInAt(server.url, ADA),
@@ -78,40 +80,52 @@ async function fillWithSampleData(storage: TestStorage) {
   const personal = await rita.send({
     familyId: 'family-anna',
     text: 'First wording',
-    media: [await rita.upload()],
+    media: [await rita.upload(), await rita.upload()],
   });
   bodyOf(
     await ada.edit(personal.id, {
       text: 'Anna painted today 🎨',
-      media: personal.media,
+      media: personal.media.slice(0, 1),
     }),
   );
   bodyOf(await ada.approve(personal.id));
   const rejected = await rita.send({ text: 'Turned down' });
   bodyOf(await ada.reject(rejected.id, { reason: 'Too short' }));
-  await rita.send({ text: 'Still waiting' });
+  const waiting = await rita.send({ text: 'Still waiting' });
 
   // Since release 1.1.0.
-  admin(
-    storage,
-    ...'resident set --id anna --known-as Annie --unit Garden --photo-consent family-only'.split(
-      ' ',
-    ),
+  run(
+    'resident set --id anna --known-as Annie --unit Garden --photo-consent family-only',
   );
-  const original = await ada.send({ text: 'To the wrong family' });
+  const original = await ada.send({
+    text: 'To the wrong family',
+    familyId: 'family-anna',
+    copyOf: personal.id,
+  });
   bodyOf(await ada.remove(original.id, { reason: 'Wrong family' }));
   const correction = await ada.send({
     text: 'Corrected',
     replaces: original.id,
   });
   bodyOf(await ada.remove(correction.id));
-  admin(
-    storage,
-    ...'resident add --setting maple --id erased --first-name Gone --last-name Sample'.split(
-      ' ',
-    ),
+  run(
+    'resident add --setting maple --id erased --first-name Gone --last-name Sample',
   );
-  admin(storage, ...'resident erase --id erased --yes'.split(' '));
+  run('resident erase --id erased --yes');
+
+  // Since release 1.2.0, as is `copyOf` above.
+  run('setting set --id maple --lock-after 7');
+  run('resident set --id dora --status active --family-code DORA2345');
+  run('resident set --id dora --status deactivated --new-code');
+  bodyOf(await rita.post(`/messages/${waiting.id}/urgent`));
+  const family = new HttpCaller(server.url, {
+    Authorization: `Bearer ${key}`,
+    'X-Family-Code': 'ANNA2345',
+  });
+  bodyOf(await family.get('/family/wall'));
+  run('after-restore');
+  run('feed resume');
+  await signInAt(server.url, RITA);
 
   await server.end('SIGTERM');
 }
@@ -152,7 +166,7 @@ async function save(name: string, databaseUrl: string | null) {
 
 async function saveBoth() {
   if (!/^\d+\.\d+\.\d+$/.test(release))
-    throw new Error('Name the release, such as 1.1.0.');
+    throw new Error('Name the release, such as 1.2.0.');
   await save(release, null);
   const postgres = await startPostgresCluster();
   await save(`${release}-postgres`, postgres.url).finally(() =>

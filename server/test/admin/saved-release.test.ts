@@ -6,6 +6,7 @@ import { withSqlite } from '../../src/admin/sqlite-file';
 import { MINUTE, timestamp } from '../../src/common/time';
 import { dataPaths } from '../../src/config/data-dir';
 import { openDatabase } from '../../src/database/open-database';
+import type { StaffCaller } from '../support/caller';
 import { PASSWORD } from '../support/fixtures';
 import { serveInProcess } from '../support/in-process-server';
 import { photoFilesIn, runOnPostgres } from '../support/test-storage';
@@ -38,6 +39,32 @@ async function query({ storage }: Operator, text: string) {
     const statement = handle.prepare(text);
     return statement.reader ? statement.all() : [statement.run()];
   });
+}
+
+const isSince = (release: string, sample: string) =>
+  sample.localeCompare(release, 'en', { numeric: true }) >= 0;
+
+async function expectThirdReleaseFields(operator: Operator, ada: StaffCaller) {
+  expect((await ada.get('/me')).body.memberships).toMatchObject([
+    { lockAfterMinutes: 7 },
+  ]);
+  expect((await ada.get('/residents/anna')).body).toMatchObject({
+    photoConsent: 'family_only',
+    photoConsentSince: expect.any(String),
+    codeLastUsedAt: expect.any(String),
+  });
+  expect(await ada.readAll('/messages?view=review')).toMatchObject([
+    { urgent: true, beforeRestore: true },
+  ]);
+  const [, copy] = await ada.readAll('/messages?view=mine');
+  expect(
+    (await ada.get(`/messages/${copy.copyOf}/history`)).body.items,
+  ).toContainEqual(
+    expect.objectContaining({ action: 'edit', photosRemoved: 1 }),
+  );
+  expect(
+    await operator.refusal('resident set --id anna --family-code DORA2345'),
+  ).toContain('code');
 }
 
 async function expectWhole(operator: Operator, sample: string) {
@@ -87,7 +114,12 @@ async function expectWhole(operator: Operator, sample: string) {
     expect(await sharp(photo.body).raw().toBuffer()).toHaveLength(64 * 48 * 3);
   }
 
-  if (sample !== FIRST_SAMPLE) {
+  expect(await ada.readAll('/messages?view=handled&q=painted')).toMatchObject([
+    { id: personal.id },
+  ]);
+
+  if (isSince('1.2.0', sample)) await expectThirdReleaseFields(operator, ada);
+  if (isSince('1.1.0', sample)) {
     expect((await ada.get('/residents/anna')).body).toMatchObject({
       knownAs: 'Annie',
       unit: 'Garden',
@@ -117,7 +149,18 @@ async function expectWhole(operator: Operator, sample: string) {
 
 test.each(SAMPLES)(
   'the data of %s opens whole, and can be worked on',
-  async sample => expectWhole(await operatorOf(sample), sample),
+  async sample => {
+    const operator = await operatorOf(sample);
+    if (ON_POSTGRES && isSince('1.2.0', sample)) {
+      // Loading the dump was a restore, and the database knows it.
+      await (await openDatabase(operator.storage)).close();
+      expect(await query(operator, 'select * from installation')).toMatchObject(
+        [{ feedPaused: 1 }],
+      );
+      await operator.run('feed resume');
+    }
+    await expectWhole(operator, sample);
+  },
 );
 
 test.each(SAMPLES)('the data of %s can be restored', async sample => {

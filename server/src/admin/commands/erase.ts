@@ -53,7 +53,7 @@ function listOf(
 }
 
 function report(erasure: Erasure, isDone: boolean): void {
-  const { resident, messages, photos, otherUses, corrections } = erasure;
+  const { resident, messages, photos, otherUses, related } = erasure;
   const isEmpty = !resident && messages.length + photos.length === 0;
   // What is erased is not printed again, because the output may be kept.
   print(
@@ -65,9 +65,9 @@ function report(erasure: Erasure, isDone: boolean): void {
     print(
       `The photo ${path} stays, because ${SHOWN_BY[what]} ${id} shows it too.`,
     );
-  for (const id of corrections)
+  for (const { what, id } of related)
     print(
-      `The later correction ${id} stays, and may repeat the text. To erase it too, run "messages erase ${id}".`,
+      `The ${what} ${id} stays, and may repeat the text. To erase it too, run "messages erase ${id}".`,
     );
   if (isEmpty) return;
   print(

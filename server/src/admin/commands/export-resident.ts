@@ -1,21 +1,28 @@
-import { fullName, type MediaRef } from '@care/contract';
+import { fullName, isBlank, type MediaRef } from '@care/contract';
 import { mkdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { OWNER_ONLY } from '../../config/data-dir';
 import { SetupError } from '../../config/setup-error';
 import type { Queries } from '../../database/engine';
+import type { ResidentRow } from '../../database/tables';
 import { fillEmptyFolder } from '../empty-folder';
 import { exportPage, type PageLanguage } from '../family-rights/export-page';
 import { residentRowOf } from '../family-rights/stored-resident';
 import { withInstallation } from '../installation';
 import { quoted } from '../problems';
 import { describeMissing, readPhotos } from '../stored-photos';
-import { counted, print } from '../terminal';
+import { counted, print, warn } from '../terminal';
 
 const PHOTO_FOLDER = 'photos';
 
-/** Only messages to the resident's present family, because the page is for the people who can read that wall. */
-async function publishedPosts(db: Queries, familyId: string | null) {
+/**
+ * Only messages to the resident's present family, because the page is for the people who can read that wall.
+ * As in the feed, they get no photos while consent is `none`.
+ */
+async function publishedPosts(
+  db: Queries,
+  { familyId, photoConsent }: Pick<ResidentRow, 'familyId' | 'photoConsent'>,
+) {
   const rows = await db
     .selectFrom('messages')
     .select(['authorName', 'publishedAt', 'text', 'media'])
@@ -26,10 +33,23 @@ async function publishedPosts(db: Queries, familyId: string | null) {
     .orderBy('id')
     .$narrowType<{ publishedAt: string }>()
     .execute();
+  if (photoConsent === 'none')
+    return rows
+      .filter(row => !isBlank(row.text))
+      .map(row => ({ ...row, paths: [] }));
   return rows.map(({ media, ...post }) => ({
     ...post,
     paths: (JSON.parse(media) as MediaRef[]).map(({ path }) => path),
   }));
+}
+
+async function codeUsedAt(db: Queries, residentId: string) {
+  const use = await db
+    .selectFrom('codeUses')
+    .select('usedAt')
+    .where('residentId', '=', residentId)
+    .executeTakeFirst();
+  return use?.usedAt ?? null;
 }
 
 export function exportResident(
@@ -44,7 +64,16 @@ export function exportResident(
     if (resident.erasedAt !== null)
       throw new SetupError(`The resident ${quoted(id)} has been erased.`);
     const residentName = fullName(resident);
-    const posts = await publishedPosts(database.read, resident.familyId);
+    const posts = await publishedPosts(database.read, resident);
+    const details = {
+      residentName,
+      settingName,
+      consent: resident.photoConsentRecorded
+        ? resident.photoConsent
+        : 'notRecorded',
+      consentSince: resident.photoConsentSince,
+      codeUsedAt: await codeUsedAt(database.read, id),
+    } as const;
     const paths = [...new Set(posts.flatMap(post => post.paths))];
     const page = join(folder, 'index.html');
 
@@ -67,7 +96,7 @@ export function exportResident(
       }));
       await writeFile(
         page,
-        exportPage({ residentName, settingName, posts: shown }, language),
+        exportPage({ ...details, posts: shown }, language),
         { mode },
       );
       return [...lost];
@@ -76,6 +105,8 @@ export function exportResident(
       throw new SetupError(
         `${describeMissing(dataDir, missing)} ${page} has all the rest.`,
       );
+    if (resident.photoConsent === 'none')
+      warn('the photo consent is "none", so the page has no photos.');
     print(
       `Saved ${counted(posts.length, 'message')} and ${counted(paths.length, 'photo')} for the family of ${residentName}. Open ${page} in a browser.`,
     );

@@ -2,6 +2,7 @@
 import type { Queries } from '../../database/engine';
 import { isProfilePhoto, messagesShowingIt } from '../../media/photo-uses';
 import { selectByKeys } from '../records/batches';
+import { relatedMessages, type RelatedMessage } from './related-messages';
 
 /** Something outside the erasure that shows one of its photos. */
 export interface OtherUse {
@@ -15,8 +16,7 @@ export interface ErasurePlan {
   /** The photos that go. */
   photos: string[];
   otherUses: OtherUse[];
-  /** The ids of later corrections, which stay and may repeat what is erased. */
-  corrections: string[];
+  related: RelatedMessage[];
 }
 
 const summariesBy = (
@@ -45,28 +45,6 @@ async function withEarlierVersions(
     for (const message of earlier) found.set(message.id, message);
   }
   return [...found.values()];
-}
-
-/** Follows each chain of corrections to its end, also through messages that are erased already. */
-async function laterCorrections(db: Queries, ids: string[]): Promise<string[]> {
-  const seen = new Set(ids);
-  const remaining: string[] = [];
-  for (let latest = ids; latest.length > 0;) {
-    const later = await selectByKeys(latest, batch =>
-      db
-        .selectFrom('messages as earlier')
-        .innerJoin('messages', 'messages.id', 'earlier.replacedBy')
-        .select(['messages.id', 'messages.idOnly'])
-        .where('earlier.id', 'in', batch),
-    );
-    latest = [];
-    for (const { id, idOnly } of later.filter(({ id }) => !seen.has(id))) {
-      seen.add(id);
-      latest.push(id);
-      if (!idOnly) remaining.push(id);
-    }
-  }
-  return [...new Set(remaining)];
 }
 
 /** The photos that the messages show, and those that an edit took out of them. */
@@ -175,18 +153,20 @@ async function plan(
     messages,
     photos: paths.filter(path => !staying.has(path)),
     otherUses,
-    corrections: await laterCorrections(db, [...ids]),
+    related: await relatedMessages(db, [...ids]),
   };
 }
 
-/** Also for a message that is erased already, whose corrections may still be there. */
-export const planForMessage = async (
+export async function planForMessage(
   db: Queries,
   id: string,
-): Promise<ErasurePlan> => ({
-  ...(await plan(db, await summariesBy(db, 'id', [id]))),
-  corrections: await laterCorrections(db, [id]),
-});
+): Promise<ErasurePlan> {
+  const chosen = await summariesBy(db, 'id', [id]);
+  if (chosen.length > 0) return plan(db, chosen);
+  // It is erased already, but its corrections and copies may still be there.
+  const related = await relatedMessages(db, [id]);
+  return { messages: [], photos: [], otherUses: [], related };
+}
 
 /** Nothing records whose profile a replaced photo was on, so any of them may be this resident's. None can be shown again. */
 async function replacedProfilePhotos(

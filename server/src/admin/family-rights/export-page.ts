@@ -1,4 +1,5 @@
 // The page that a family gets. It needs no network and runs no script.
+import type { PhotoConsent } from '@care/contract';
 
 /** The German is model-translated. */
 const WORDS = {
@@ -6,11 +7,27 @@ const WORDS = {
     empty: 'No messages',
     photo: 'Photo',
     lostPhoto: 'This photo is missing.',
+    consent: {
+      all: 'Photos may be shown to all families',
+      family_only: 'Photos for their own family only',
+      none: 'No photos allowed, so this page has none',
+      notRecorded: 'Photo consent not recorded',
+    },
+    since: 'since',
+    codeUsed: 'Family code last used',
   },
   de: {
     empty: 'Keine Nachrichten',
     photo: 'Foto',
     lostPhoto: 'Dieses Foto fehlt.',
+    consent: {
+      all: 'Fotos dürfen alle Familien sehen',
+      family_only: 'Fotos nur für die eigene Familie',
+      none: 'Keine Fotos erlaubt, daher enthält diese Seite keine',
+      notRecorded: 'Foto-Einwilligung nicht erfasst',
+    },
+    since: 'seit',
+    codeUsed: 'Familiencode zuletzt verwendet',
   },
 };
 export type PageLanguage = keyof typeof WORDS;
@@ -27,6 +44,9 @@ export interface ExportedPost {
 export interface ExportedWall {
   residentName: string;
   settingName: string;
+  consent: PhotoConsent | 'notRecorded';
+  consentSince: string | null;
+  codeUsedAt: string | null;
   posts: ExportedPost[];
 }
 
@@ -47,12 +67,19 @@ export function exportPage(wall: ExportedWall, language: PageLanguage): string {
     dateStyle: 'long',
     timeStyle: 'short',
   });
+  const time = (stored: string) => times.format(new Date(stored));
+  const since = wall.consentSince
+    ? `, ${words.since} ${time(wall.consentSince)}`
+    : '';
+  const codeUse = wall.codeUsedAt
+    ? `<p>${words.codeUsed}: ${time(wall.codeUsedAt)}</p>`
+    : '';
   const picture = (address: string | null) =>
     address === null
       ? `<p><em>${words.lostPhoto}</em></p>`
       : `<a href="${escaped(address)}"><img src="${escaped(address)}" alt="${words.photo}"></a>`;
   const article = (post: ExportedPost) => `<article>
-<h2>${times.format(new Date(post.publishedAt))} · ${escaped(post.authorName)}</h2>
+<h2>${time(post.publishedAt)} · ${escaped(post.authorName)}</h2>
 <p dir="auto">${escaped(post.text)}</p>
 ${post.photos.map(picture).join('\n')}
 </article>`;
@@ -68,6 +95,8 @@ ${post.photos.map(picture).join('\n')}
 <main>
 <h1>${escaped(wall.residentName)}</h1>
 <p>${escaped(wall.settingName)}</p>
+<p>${words.consent[wall.consent]}${since}</p>
+${codeUse}
 ${wall.posts.map(article).join('\n') || `<p>${words.empty}</p>`}
 </main>
 </html>
