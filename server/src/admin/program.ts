@@ -212,17 +212,7 @@ function defineResident(program: Command): void {
     .description('list residents with their ids and family codes')
     .requiredOption(...SETTING)
     .option('--json', 'print an array of Residents')
-    .addOption(
-      new Option(
-        '--consent-sheet <file.xlsx>',
-        "save a workbook in which to review everyone's photo consent",
-      )
-        .argParser(typedPath)
-        .conflicts('json'),
-    )
-    .action(async flags =>
-      (await import('./commands/list-residents')).listResidents(flags),
-    );
+    .action(async flags => (await actions()).listResidents(flags));
 }
 
 function defineFeedKey(program: Command): void {

@@ -1,12 +1,15 @@
 import { randomUUID } from 'node:crypto';
+import { HttpCaller } from '../support/caller';
 import { PASSWORD } from '../support/fixtures';
 import { plainPicture } from '../support/pictures';
+import { eventually } from '../support/waiting';
+import { serveInProcess } from '../support/in-process-server';
 import { familyAt, newOperator, signInWith } from './operator';
 import { ADMIN, ANNA, operatorOfMaple } from './records';
 
 async function runningMaple() {
   const operator = await operatorOfMaple();
-  const url = await operator.serve();
+  const url = await serveInProcess(operator.storage);
   return { operator, url, ada: await signInWith(url, ADMIN.email, 'maple') };
 }
 
@@ -153,6 +156,22 @@ test('a sign-out and a new password each end the user’s sign-ins; a new name d
   expect(
     (await signInWith(url, 'adele@example.org', 'maple', password)).userId,
   ).toBe('ada');
+});
+
+test('a new address ends the reset links that went to the old one', async () => {
+  const operator = await operatorOfMaple();
+  const url = await serveInProcess(operator.storage);
+  await new HttpCaller(url).post('/auth/forgot-password', {
+    email: ADMIN.email,
+  });
+  const links = async () => (await operator.stored()).resetLinks;
+  await eventually(async () => (await links()).length > 0);
+  await operator.run('user set --email ada@example.org --name Adele');
+  expect(await links()).toHaveLength(1);
+  await operator.run(
+    'user set --email ada@example.org --new-email adele@example.org',
+  );
+  expect(await links()).toEqual([]);
 });
 
 test('member set leaves other memberships alone, and warns only when the last administrator goes', async () => {

@@ -1,6 +1,4 @@
 // Photo consent on the command line. Everyone here is fictional.
-import { readFileSync } from 'node:fs';
-import { join } from 'node:path';
 import { sql } from 'kysely';
 import { dataPaths } from '../../src/config/data-dir';
 import { firstRelease } from '../../src/database/migrations/001-first-release';
@@ -13,9 +11,9 @@ import {
 import { SqliteEngine } from '../../src/database/sqlite-engine';
 import { digestOf } from '../../src/common/secret-token';
 import { plainJpeg } from '../support/pictures';
+import { serveInProcess } from '../support/in-process-server';
 import { newOperator, signInWith, type Operator } from './operator';
 import { ADMIN, ANNA, operatorOfMaple } from './records';
-import { withPart } from './workbook';
 
 const NOT_RECORDED = {
   photoConsent: 'family_only',
@@ -104,7 +102,11 @@ test('a value beside photoConsentRecorded: false is neither dropped nor assumed'
 
 test('narrowing to none says what is withheld, once', async () => {
   const operator = await operatorOfMaple();
-  const ada = await signInWith(await operator.serve(), ADMIN.email, 'maple');
+  const ada = await signInWith(
+    await serveInProcess(operator.storage),
+    ADMIN.email,
+    'maple',
+  );
   const media = [await ada.upload(await plainJpeg())];
   await ada.send({ familyId: ANNA.familyId, media });
   await ada.send({ familyId: ANNA.familyId });
@@ -112,25 +114,6 @@ test('narrowing to none says what is withheld, once', async () => {
     'Anna Müller may be in no photo now. The photos of 1 personal post are withheld from the family; nothing is deleted. Check the posts to all by eye.',
   );
   expect(await WAYS_TO_SET.flag(operator, 'none')).not.toContain('withheld');
-});
-
-test('a home’s values are reviewed in one workbook, which overwrites no file', async () => {
-  const operator = await operatorOfMaple();
-  const save = 'residents list --setting maple --consent-sheet consent.xlsx';
-  const load = 'residents import consent.xlsx --setting maple';
-  await operator.run(save);
-  expect(await operator.run(load)).toContain('0 new, 0 changed, 1 unchanged');
-  operator.file(
-    'consent.xlsx',
-    withPart(
-      readFileSync(join(operator.folder, 'consent.xlsx')),
-      'xl/worksheets/sheet1.xml',
-      xml => xml.replace('not recorded', 'yes'),
-    ),
-  );
-  expect(await operator.refusal(save)).toMatch(/already exists/);
-  await operator.run(load);
-  expect(await annaOf(operator)).toMatchObject({ photoConsent: 'all' });
 });
 
 /** Each resident's id is their setting's with a digit. */

@@ -1,5 +1,6 @@
 // No import turns a stored person into another. Everyone here is fictional.
 import { randomUUID } from 'node:crypto';
+import { serveInProcess } from '../support/in-process-server';
 import { familyAt, type Operator } from './operator';
 import {
   ADMIN,
@@ -143,7 +144,11 @@ describe.each(Object.entries(FORMATS))('%s', (_, command) => {
     expect(await operator.run(command(operator, [STORED[3]]))).toMatch(
       /^Keep .*Ida Brandt.*: the family code/,
     );
-    const family = familyAt(await operator.serve(), key, 'BRAN2345');
+    const family = familyAt(
+      await serveInProcess(operator.storage),
+      key,
+      'BRAN2345',
+    );
     expect((await family.get('/family/wall')).status).toBe(404);
   });
 });

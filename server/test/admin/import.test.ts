@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import fs, { truncateSync } from 'node:fs';
 import { join } from 'node:path';
 import { PASSWORD } from '../support/fixtures';
+import { serveInProcess } from '../support/in-process-server';
 import { docBlocks, newOperator, signInWith } from './operator';
 import {
   ADMIN,
@@ -24,7 +25,7 @@ test('the documented example loads', async () => {
 
 test('records are replaced by id, and what the file leaves out stays', async () => {
   const operator = await operatorOfMaple();
-  const url = await operator.serve();
+  const url = await serveInProcess(operator.storage);
   await operator.import({
     users: [
       { ...ADMIN, memberships: [{ settingId: 'willow', role: 'regular' }] },
@@ -64,12 +65,12 @@ test('a dry run lists the same changes and stores none, and no code or password 
   const real = await operator.run(`import ${file}`);
   expect(dry).toBe(`${real}This was a dry run. Nothing was changed.\n`);
   expect(real.trim().split('\n')).toEqual([
+    'Keep    the stored password of 1 user. To replace one, use "user set --new-password"',
     'Change  the setting maple: name "Maple Example House" → "Maple Court"',
     'Change  the user Ada Example (id ada): role in willow "none" → "regular"',
     'Keep    the resident Anna Müller (id anna): the family code, which is not the one in residents[0]',
     'Change  the resident Anna Müller (id anna): room "2" → "7"',
     'Change  the family family-anna: members "Paul Müller" → "Eva"',
-    'Keep    the stored password of 1 user. To replace one, use "user set --new-password"',
     'Imported 1 setting, 1 user, 1 resident, 1 family, 1 message.',
     'Photo consent is not recorded for 1 active resident of maple.',
   ]);
@@ -85,7 +86,7 @@ test('what "residents list --json" prints can be imported, and changes nothing',
 
 test('a file gives a password only to a user who has none, and signs nobody out', async () => {
   const operator = await operatorOfMaple();
-  const url = await operator.serve();
+  const url = await serveInProcess(operator.storage);
   const ada = await signInWith(url, ADMIN.email, 'maple');
   const ben = { ...ADMIN, id: 'ben', email: 'ben@example.org' };
   await operator.import({ users: [ben] });
@@ -113,7 +114,11 @@ test('importing a deactivated resident again does not move the end of their feed
 
 test('history overwrites nothing, is kept in UTC, and brings no unseen rejections', async () => {
   const operator = await operatorOfMaple();
-  const ada = await signInWith(await operator.serve(), ADMIN.email, 'maple');
+  const ada = await signInWith(
+    await serveInProcess(operator.storage),
+    ADMIN.email,
+    'maple',
+  );
   await operator.import({ messages: [OLD_MESSAGE] });
   await ada.remove(OLD_MESSAGE.id);
   const printed = await operator.import({

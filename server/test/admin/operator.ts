@@ -91,6 +91,7 @@ const TABLES = [
   'photos',
   'feedKeys',
   'marks',
+  'resetLinks',
 ] as const;
 
 export class Operator {

@@ -417,7 +417,13 @@ describe('.xlsx', () => {
       ],
       [
         withPart(whole, 'xl/worksheets/sheet1.xml', xml =>
-          xml.padEnd(30_000_000),
+          xml.padEnd(32_000_000),
+        ),
+        /too large once unpacked/,
+      ],
+      [
+        await workbook({ Roster: ROSTER }, xml =>
+          xml.replace('</row>', `${'<c s="0"/>'.repeat(600_000)}</row>`),
         ),
         /too large once unpacked/,
       ],

@@ -1,6 +1,7 @@
 // Everyone here is fictional.
 import { version } from '../../package.json';
 import { PASSWORD } from '../support/fixtures';
+import { serveInProcess } from '../support/in-process-server';
 import { docBlocks, newOperator, signInWith, type Operator } from './operator';
 import { operatorOfMaple } from './records';
 import { workbook } from './workbook';
@@ -74,7 +75,7 @@ test('a German workbook gives a known user a second setting, and leaves their pa
     await operator.run(command(operator, list, '--setting willow')),
   ).toContain('Skip    Row 3, Otto Lange, who has left');
   const ada = await signInWith(
-    await operator.serve(),
+    await serveInProcess(operator.storage),
     'ada@example.org',
     'willow',
     PASSWORD,

@@ -1,10 +1,10 @@
-import { fullName } from '@care/contract';
+import { fullName, inRoomOrder } from '@care/contract';
 import { Option } from 'commander';
 import { SetupError } from '../../config/setup-error';
 import type { Queries, Work } from '../../database/engine';
 import { withInstallation } from '../installation';
 import { quoted } from '../problems';
-import { notRecordedNotes } from '../records/consent';
+import { consentFields, notRecordedNotes } from '../records/consent';
 import { randomFamilyCode } from '../records/family-code';
 import { sameName } from '../records/names';
 import {
@@ -24,7 +24,7 @@ import {
   storedSetting,
 } from '../records/stored';
 import { writeRecords } from '../records/write-records';
-import { print, warn } from '../terminal';
+import { print, printColumns, warn } from '../terminal';
 import { checkFlags, commitWithPhoto, type PhotoFlag } from './from-flags';
 
 /** Also has a flag for each of the resident's fields. */
@@ -118,3 +118,49 @@ export const changeResident = (
   flags: ResidentFlags & { id: string },
 ): Promise<void> =>
   saveResident('Changed', flags, tx => storedResident(tx, flags.id));
+
+export async function listResidents({
+  setting,
+  json,
+}: {
+  setting: string;
+  json?: true;
+}): Promise<void> {
+  const residents = await withInstallation(async ({ database: { read } }) => {
+    await storedSetting(read, setting);
+    return inRoomOrder(await storedResidents(read, 'settingId', [setting]));
+  });
+  if (json) {
+    const asInApi = residents.map(resident => ({
+      ...resident,
+      ...consentFields(resident.photoConsent),
+    }));
+    return print(JSON.stringify(asInApi, null, 2));
+  }
+  printColumns([
+    [
+      'Room',
+      'Name',
+      'Born',
+      'Status',
+      'Family code',
+      'Id',
+      'Family members',
+      'Known as',
+      'Unit',
+      'Photo consent',
+    ],
+    ...residents.map(resident => [
+      resident.room ?? '',
+      fullName(resident),
+      resident.birthDate ?? '',
+      resident.status,
+      resident.familyCode ?? '',
+      resident.id,
+      resident.familyId ? resident.memberNames.join('; ') : '(no family)',
+      resident.knownAs ?? '',
+      resident.unit ?? '',
+      resident.photoConsent.replace('not_', 'not '),
+    ]),
+  ]);
+}

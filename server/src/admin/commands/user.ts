@@ -82,6 +82,12 @@ export async function changeUser(flags: {
     async tx => {
       const user = await storedUser(tx, flags.email);
       const email = canonicalEmail(flags.newEmail ?? user.email);
+      // A reset link dies with the address that it was sent to.
+      if (email !== user.email)
+        await tx
+          .deleteFrom('resetLinks')
+          .where('userId', '=', user.id)
+          .execute();
       return { ...user, email, displayName: flags.name ?? user.displayName };
     },
     { askForPassword: flags.newPassword, signOut: flags.signOut },

@@ -7,7 +7,7 @@ import { markOf, storedMarks } from './marks';
 
 type Report = (
   kind: RecordKind,
-  index: number,
+  id: string,
   field: string,
   cause: string,
 ) => void;
@@ -21,15 +21,13 @@ async function checkSettingsExist(
   const known = new Set([...stored, ...records.settings].map(({ id }) => id));
   const unknown = (id: string): string => `there is no setting ${quoted(id)}.`;
   for (const kind of ['residents', 'messages'] as const)
-    records[kind].forEach(({ settingId }, index) => {
+    for (const { id, settingId } of records[kind])
       if (!known.has(settingId))
-        report(kind, index, 'settingId', unknown(settingId));
-    });
-  records.users.forEach(({ memberships }, index) => {
+        report(kind, id, 'settingId', unknown(settingId));
+  for (const { id, memberships } of records.users)
     for (const { settingId } of memberships)
       if (!known.has(settingId))
-        report('users', index, 'memberships', unknown(settingId));
-  });
+        report('users', id, 'memberships', unknown(settingId));
 }
 
 async function checkEmailsUnique(
@@ -46,17 +44,17 @@ async function checkEmailsUnique(
         .where('email', 'in', emails),
   );
   const owners = new Map(stored.map(({ id, email }) => [email, id]));
-  users.forEach(({ id, email }, index) => {
+  for (const { id, email } of users) {
     const owner = owners.get(email) ?? id;
     owners.set(email, owner);
     if (owner !== id)
       report(
         'users',
-        index,
+        id,
         'email',
         `${email} already belongs to the user ${quoted(owner)}.`,
       );
-  });
+  }
 }
 
 /** A code is given out once: whoever had it before would read the new owner's wall. */
@@ -77,13 +75,13 @@ async function checkCodesUnique(
     stored.map(row => [`${row.settingId} ${row.familyCode}`, row.id]),
   );
   const retired = await storedMarks(tx, ['replaced_code', 'erased']);
-  residents.forEach(({ id, settingId, familyCode }, index) => {
-    if (!familyCode) return;
+  for (const { id, settingId, familyCode } of residents) {
+    if (!familyCode) continue;
     const key = `${settingId} ${familyCode}`;
     if (!owners.has(key) && retired.has(markOf(settingId, familyCode)))
       report(
         'residents',
-        index,
+        id,
         'familyCode',
         'this code was replaced or erased, and is never given out again. Leave it out to get a new one.',
       );
@@ -92,11 +90,11 @@ async function checkCodesUnique(
     if (owner !== id)
       report(
         'residents',
-        index,
+        id,
         'familyCode',
         `the resident ${quoted(owner)} already has this code.`,
       );
-  });
+  }
 }
 
 /** Each family stays with its resident and each resident in their setting, so no wall ever changes readers. */
@@ -132,47 +130,47 @@ async function checkFamilies(
     [...residents, ...storedResidents].map(row => [row.id, row.settingId]),
   );
 
-  families.forEach(({ id, residentId }, index) => {
+  for (const { id, residentId } of families) {
     if (residentOf.get(id) !== residentId)
       report(
         'families',
-        index,
+        id,
         'residentId',
         `the family ${quoted(id)} belongs to another resident, and a family never changes its resident.`,
       );
     else if (!settingOf.has(residentId))
       report(
         'families',
-        index,
+        id,
         'residentId',
         `there is no resident ${quoted(residentId)}.`,
       );
-  });
-  residents.forEach(({ id, settingId, familyId }, index) => {
+  }
+  for (const { id, settingId, familyId } of residents) {
     if (settingOf.get(id) !== settingId)
       report(
         'residents',
-        index,
+        id,
         'id',
         `${quoted(id)} is a resident of another setting, and a resident never changes their setting. Use a new id.`,
       );
     if (familyId && residentOf.get(familyId) !== id)
       report(
         'residents',
-        index,
+        id,
         'familyId',
         `there is no family ${quoted(familyId)} whose residentId is ${quoted(id)}.`,
       );
-  });
-  messages.forEach(({ settingId, familyId }, index) => {
+  }
+  for (const { id, settingId, familyId } of messages) {
     if (familyId && settingOf.get(residentOf.get(familyId) ?? '') !== settingId)
       report(
         'messages',
-        index,
+        id,
         'familyId',
         `there is no family ${quoted(familyId)} in the setting ${quoted(settingId)}.`,
       );
-  });
+  }
 }
 
 export async function checkLinks(
@@ -180,8 +178,8 @@ export async function checkLinks(
   records: CheckedRecords,
 ): Promise<void> {
   const problems = new Problems();
-  const report: Report = (kind, index, field, cause) =>
-    problems.add(records.locate(kind, index, field), cause);
+  const report: Report = (kind, id, field, cause) =>
+    problems.add(records.placeOf(kind, id, field), cause);
   for (const check of [
     checkSettingsExist,
     checkEmailsUnique,

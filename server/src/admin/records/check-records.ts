@@ -169,7 +169,8 @@ export type Locator = (
 ) => string;
 
 export type CheckedRecords = { [Kind in RecordKind]: Checked<Kind>[] } & {
-  locate: Locator;
+  /** A `Locator` that goes by the id, so that it still works when records are left out. */
+  placeOf(kind: RecordKind, id: string, field?: string): string;
 };
 
 /** Returns the records in their stored spelling, or refuses with all that is wrong, `problems` included. */
@@ -178,11 +179,13 @@ export function checkRecords(
   locate: Locator,
   problems = new Problems(),
 ): CheckedRecords {
+  const indexes: Partial<Record<RecordKind, Map<string, number>>> = {};
   function checkAll<Kind extends RecordKind>(kind: Kind): Checked<Kind>[] {
     const list = drafts[kind] ?? [];
     const advance = progressOf(`Checking ${kind}`, list.length);
     const checked: Checked<Kind>[] = [];
     const firstWithId = new Map<string, number>();
+    indexes[kind] = firstWithId;
     for (const [index, draft] of list.entries()) {
       advance(1);
       const result = v.safeParse(SCHEMAS[kind], draft, {
@@ -217,5 +220,9 @@ export function checkRecords(
     messages: checkAll('messages'),
   };
   problems.refuseIfAny();
-  return { ...records, locate };
+  return {
+    ...records,
+    placeOf: (kind, id, field) =>
+      locate(kind, indexes[kind]?.get(id) ?? 0, field),
+  };
 }

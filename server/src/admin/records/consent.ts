@@ -18,23 +18,26 @@ export const consentOf = (
   row: Omit<ConsentColumns, 'photoConsentSince'>,
 ): Consent => (row.photoConsentRecorded ? row.photoConsent : 'not_recorded');
 
+/** As the API gives it. */
+export const consentFields = (consent: Consent) =>
+  ({
+    photoConsent: consent === 'not_recorded' ? 'family_only' : consent,
+    photoConsentRecorded: consent !== 'not_recorded',
+  }) as const;
+
 /** A value that does not change keeps its date. */
 export function consentColumns(
   consent: Consent,
   before: ConsentColumns | undefined,
   now: string,
 ): ConsentColumns {
-  if (consent === 'not_recorded')
-    return {
-      photoConsent: 'family_only',
-      photoConsentRecorded: 0,
-      photoConsentSince: null,
-    };
-  const isUnchanged = before && consentOf(before) === consent;
+  const { photoConsent, photoConsentRecorded } = consentFields(consent);
+  const since =
+    before && consentOf(before) === consent ? before.photoConsentSince : now;
   return {
-    photoConsent: consent,
-    photoConsentRecorded: 1,
-    photoConsentSince: isUnchanged ? before.photoConsentSince : now,
+    photoConsent,
+    photoConsentRecorded: photoConsentRecorded ? 1 : 0,
+    photoConsentSince: photoConsentRecorded ? since : null,
   };
 }
 

@@ -96,7 +96,7 @@ async function mergeUsers({
   report,
 }: Merge): Promise<UserRecord[]> {
   const earlier = byId(await storedUsers(tx, 'id', idsOf(records.users)));
-  return records.users.map((inFile, index) => {
+  return records.users.map(inFile => {
     const stored = earlier.get(inFile.id);
     if (!stored) {
       const roles = inFile.memberships.map(
@@ -108,7 +108,7 @@ async function mergeUsers({
       );
       return inFile;
     }
-    const place = records.locate('users', index);
+    const place = records.placeOf('users', inFile.id);
     checkSameUser(stored, inFile, place, report.problems);
     const user = {
       ...inFile,
@@ -140,9 +140,9 @@ async function mergeResidents({
   );
   const families = byId(records.families);
 
-  return records.residents.map((record, index) => {
-    const { id, settingId, familyId, addedAt } = record;
-    const place = records.locate('residents', index);
+  return records.residents.map(record => {
+    const { id, settingId, familyId } = record;
+    const place = records.placeOf('residents', id);
     const inFile = {
       ...record,
       photoConsent: record.photoConsent ?? undefined,
@@ -163,7 +163,6 @@ async function mergeResidents({
       id,
       settingId,
       familyId: familyId ?? stored.familyId,
-      addedAt,
     };
     report.listChange(name, [
       ...residentDifferences(stored, resident),

@@ -1,28 +1,10 @@
 import type { Queries, Work } from '../../database/engine';
-import { replacePassword } from '../../sign-in/account-access';
 import { passwordHashOf } from '../../sign-in/password-hash';
 import { inParallel } from '../in-parallel';
 import { counted, progressOf } from '../terminal';
 import { selectByKeys } from './batches';
 import type { Checked } from './check-records';
 import type { ImportReport } from './import-report';
-
-async function withoutStoredPassword<User extends { id: string }>(
-  db: Queries,
-  users: User[],
-): Promise<User[]> {
-  const rows = await selectByKeys(
-    users.map(({ id }) => id),
-    ids =>
-      db
-        .selectFrom('users')
-        .select('id')
-        .where('id', 'in', ids)
-        .where('passwordHash', 'is not', null),
-  );
-  const withPassword = new Set(rows.map(row => row.id));
-  return users.filter(({ id }) => !withPassword.has(id));
-}
 
 /** Does the slow hashing now, and returns the quick step that stores the hashes. Only a user who has no password gets the file's. */
 export async function preparePasswords(
@@ -33,7 +15,22 @@ export async function preparePasswords(
   const given = users.flatMap(({ id, password }) =>
     password ? [{ id, password }] : [],
   );
-  const wanted = await withoutStoredPassword(db, given);
+  const kept = await selectByKeys(
+    given.map(({ id }) => id),
+    ids =>
+      db
+        .selectFrom('users')
+        .select('id')
+        .where('id', 'in', ids)
+        .where('passwordHash', 'is not', null),
+  );
+  if (kept.length > 0)
+    report.list(
+      'Keep',
+      `the stored password of ${counted(kept.length, 'user')}. To replace one, use "user set --new-password"`,
+    );
+  const keptIds = new Set(kept.map(({ id }) => id));
+  const wanted = given.filter(({ id }) => !keptIds.has(id));
   const advance = progressOf('Hashing passwords', wanted.length);
   const hashed: { id: string; hash: string }[] = [];
   await inParallel(wanted, async ({ id, password }) => {
@@ -42,13 +39,13 @@ export async function preparePasswords(
   });
 
   return async tx => {
-    // Read again, since a user may have chosen a password during the hashing.
-    const first = await withoutStoredPassword(tx, hashed);
-    for (const { id, hash } of first) await replacePassword(tx, id, hash);
-    if (first.length < given.length)
-      report.list(
-        'Keep',
-        `the stored password of ${counted(given.length - first.length, 'user')}. To replace one, use "user set --new-password"`,
-      );
+    for (const { id, hash } of hashed)
+      await tx
+        .updateTable('users')
+        .set({ passwordHash: hash })
+        .where('id', '=', id)
+        // The user may have chosen one during the hashing.
+        .where('passwordHash', 'is', null)
+        .execute();
   };
 }

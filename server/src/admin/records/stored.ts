@@ -1,12 +1,11 @@
 // Finds the records that a command names, or says that there is none.
-import { canonicalEmail } from '@care/contract';
+import { canonicalEmail, photoUrlOf } from '@care/contract';
 import { SetupError } from '../../config/setup-error';
 import type { Queries } from '../../database/engine';
 import { quoted } from '../problems';
 import { selectByKeys } from './batches';
 import type { Checked } from './check-records';
 import { consentOf } from './consent';
-import type { ResidentRecord } from './resident-changes';
 import { RESIDENT_FIELD_NAMES } from './resident-fields';
 
 export async function storedSettings(db: Queries) {
@@ -100,7 +99,7 @@ export async function storedResidents(
   db: Queries,
   by: 'id' | 'settingId',
   values: string[],
-): Promise<ResidentRecord[]> {
+) {
   const rows = await selectByKeys(values, keys =>
     db
       .selectFrom('residents')
@@ -109,14 +108,17 @@ export async function storedResidents(
         'residents.id',
         'settingId',
         'familyId',
+        'photoPath',
         'photoConsentRecorded',
+        'photoConsentSince',
         ...RESIDENT_FIELD_NAMES,
       ])
       .where(`residents.${by}`, 'in', keys)
       .where('erasedAt', 'is', null),
   );
-  return rows.map(({ photoConsentRecorded, ...row }) => ({
+  return rows.map(({ photoPath, photoConsentRecorded, ...row }) => ({
     ...row,
+    photoUrl: photoPath && photoUrlOf(photoPath),
     photoConsent: consentOf({ ...row, photoConsentRecorded }),
     memberNames: JSON.parse(row.memberNames ?? '[]') as string[],
   }));

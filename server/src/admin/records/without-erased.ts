@@ -1,7 +1,7 @@
 // No import brings back an erased resident, their family or a message to it.
 import type { Queries } from '../../database/engine';
 import { selectByKeys } from './batches';
-import type { CheckedRecords, RecordKind } from './check-records';
+import type { CheckedRecords } from './check-records';
 import type { ImportReport } from './import-report';
 
 export async function erasedResidentIds(tx: Queries): Promise<Set<string>> {
@@ -37,36 +37,18 @@ export async function withoutErased(
   );
 
   const skipped = new Set<string>();
-  const placesInFile = new Map<RecordKind, number[]>();
-  function kept<Item>(
-    kind: RecordKind,
-    items: Item[],
-    residentIdOf: (item: Item) => string | undefined,
-  ): Item[] {
-    const places: number[] = [];
-    placesInFile.set(kind, places);
-    return items.filter((item, index) => {
-      const id = residentIdOf(item) ?? '';
-      if (erased.has(id)) skipped.add(id);
-      else places.push(index);
-      return !erased.has(id);
-    });
+  function stays(residentId = ''): boolean {
+    if (erased.has(residentId)) skipped.add(residentId);
+    return !erased.has(residentId);
   }
-
   const rest = {
-    residents: kept('residents', records.residents, ({ id }) => id),
-    families: kept('families', records.families, ({ id }) =>
-      residentOf.get(id),
-    ),
-    messages: kept('messages', records.messages, ({ familyId }) =>
-      residentOf.get(familyId ?? ''),
+    ...records,
+    residents: records.residents.filter(({ id }) => stays(id)),
+    families: records.families.filter(({ id }) => stays(residentOf.get(id))),
+    messages: records.messages.filter(({ familyId }) =>
+      stays(residentOf.get(familyId ?? '')),
     ),
   };
   for (const id of skipped) report.warnings.push(erasedWarning(id));
-  return {
-    ...records,
-    ...rest,
-    locate: (kind, index, field) =>
-      records.locate(kind, placesInFile.get(kind)?.[index] ?? index, field),
-  };
+  return rest;
 }

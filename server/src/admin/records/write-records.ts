@@ -56,20 +56,6 @@ async function writeUsers(
 ): Promise<void> {
   for (const batch of batchesOf(users)) {
     const ids = batch.map(({ id }) => id);
-    // A reset link dies with the address that it was sent to.
-    const readdressed = tx
-      .selectFrom('users')
-      .select('id')
-      .where('id', 'in', ids)
-      .where(
-        'email',
-        'not in',
-        batch.map(({ email }) => email),
-      );
-    await tx
-      .deleteFrom('resetLinks')
-      .where('userId', 'in', readdressed)
-      .execute();
     await tx.deleteFrom('memberships').where('userId', 'in', ids).execute();
   }
   await upsert(

@@ -1,5 +1,5 @@
 // A workbook's sheets as text, as a spreadsheet program shows them.
-import { read, type CellObject, type WorkSheet } from '@e965/xlsx';
+import { read, utils, type CellObject, type WorkSheet } from '@e965/xlsx';
 import { unzipSync, zipSync } from 'fflate';
 import { SetupError } from '../../config/setup-error';
 import { MEGABYTE, readBytes } from '../input-file';
@@ -11,14 +11,16 @@ export interface Worksheet {
   rows: string[][];
 }
 
-/** A small file can unpack to gigabytes. This much XML holds about 500,000 cells. */
-const UNPACKED_MEGABYTES = 25;
+// A small file can unpack to gigabytes. Within these limits, reading takes under 500 MB of memory.
+const UNPACKED_BYTES = 30 * MEGABYTE;
+const MOST_CELLS = 600_000;
+const CELL_TAG = /<(\w+:)?c[\s/>]/g;
 
 class TooLarge extends Error {}
 
 /** Returns a function to call with each amount, which throws once their sum passes the limit. */
-function allowanceOf(megabytes: number): (amount: number) => void {
-  let left = megabytes * MEGABYTE;
+function allowanceOf(limit: number): (amount: number) => void {
+  let left = limit;
   return amount => {
     left -= amount;
     if (left < 0) throw new TooLarge();
@@ -27,19 +29,21 @@ function allowanceOf(megabytes: number): (amount: number) => void {
 
 /** The reader unpacks without a limit, so it gets parts that are unpacked already. `fflate` keeps each to its declared size. */
 function unpacked(bytes: Buffer): Uint8Array {
-  const spend = allowanceOf(UNPACKED_MEGABYTES);
+  const spendBytes = allowanceOf(UNPACKED_BYTES);
   const parts = unzipSync(bytes, {
     filter: ({ name, originalSize }) => {
       const isNeeded = /\.(xml|rels)$/.test(name);
-      if (isNeeded) spend(originalSize);
+      if (isNeeded) spendBytes(originalSize);
       return isNeeded;
     },
   });
+  const spendCells = allowanceOf(MOST_CELLS);
+  for (const part of Object.values(parts))
+    spendCells(Buffer.from(part).toString().match(CELL_TAG)?.length ?? 0);
   return zipSync(parts, { level: 0 });
 }
 
-function textOf(cell: CellObject | undefined): string {
-  if (!cell) return '';
+function textOf(cell: CellObject): string {
   const { t: type, v: value, w: shown, f: formula, z: format } = cell;
   if (type === 'z') return formula ? `=${formula}` : '';
   // A date cell has no zone, and the reader gives it as UTC.
@@ -60,12 +64,11 @@ function rowsOf(sheet: WorkSheet, spend: (amount: number) => void): string[][] {
     cells[column] = text;
   }
 
-  sheet['!data']?.forEach((cells: CellObject[], row: number) =>
-    cells.forEach((cell, column) => {
-      const text = textOf(cell);
-      if (text) put(row, column, text);
-    }),
-  );
+  for (const address in sheet) {
+    const text = address.startsWith('!') ? '' : textOf(sheet[address]);
+    const { r: row, c: column } = utils.decode_cell(address);
+    if (text) put(row, column, text);
+  }
   // A cell that is merged downwards speaks for each of its rows. Merged sideways, it is a title, and stays one cell.
   for (const { s: start, e: end } of sheet['!merges'] ?? []) {
     const text = rows[start.r]?.[start.c];
@@ -77,14 +80,13 @@ function rowsOf(sheet: WorkSheet, spend: (amount: number) => void): string[][] {
 
 function worksheetsIn(bytes: Buffer): Worksheet[] {
   const workbook = read(unpacked(bytes), {
-    dense: true,
     cellDates: true,
     cellNF: true,
     cellHTML: false,
     // A formula without a stored value is a stub.
     sheetStubs: true,
   });
-  const spend = allowanceOf(SHEET_MEGABYTES);
+  const spend = allowanceOf(SHEET_MEGABYTES * MEGABYTE);
   return workbook.SheetNames.map((name, at) => {
     const sheet = workbook.Sheets[name];
     if (!sheet) throw new Error(`The sheet ${name} cannot be read.`);
