@@ -13,7 +13,7 @@ const mine = async home =>
 
 /** The server stores each message, and the phone gets only a proxy's error. So does the app's own asking whether the server is back. */
 const loseReplies = phone =>
-  phone.context.route(/\/(messages|me)$/, route =>
+  phone.context.route(/\/(messages|me|health)$/, route =>
     route.fetch().then(() => route.fulfill({ status: 504 })),
   );
 
@@ -48,8 +48,9 @@ test('after a lost reply, Delete warns, and once the server answers no second me
   const phone = await phoneOf(STAFF.regular);
   await loseReplies(phone);
   await phone.send('Once only');
+  await expect(phone.toast).toHaveText(/will send when the server answers/);
   await phone.go('1 unsent');
-  await expect(phone.card()).toContainText(/cannot be reached.*Next try at/);
+  await expect(phone.card()).toContainText(/cannot be reached.*goes by itself/);
   await phone.tap('Delete');
   await expect(phone.dialog).toContainText(
     'may already have reached the server',
@@ -96,7 +97,7 @@ test('a queued message is read whole and edited offline, and every draft is list
   await expect(phone.card('Bert')).toContainText('Unsent draft');
   await phone.setNetwork('wifi');
   await phone.reopen();
-  await phone.go('1 unsent');
+  await phone.go('1 to finish');
   expect(await mine(home)).toEqual([]);
 
   await phone.tap('Edit', phone.card('Bert'));
@@ -208,12 +209,36 @@ test('Publish returns from a slow server, and the answer is announced when it co
   const phone = await phoneOf(STAFF.admin);
   const release = await phone.holdBack('**/messages');
   await phone.send('Slow news');
-  await expect(phone.toast).toHaveText(/Saved — will send on Wi-Fi/);
+  await expect(phone.toast).toHaveText(/Saved — still sending/);
   await expect(phone.entry('1 unsent')).toBeVisible();
 
   release();
   await expect(phone.toast).toHaveText(/Published/);
   await expect(phone.entry('1 unsent')).toHaveCount(0);
+});
+
+test('photos are kept and sent although the browser closes its database without an event', async ({
+  home,
+  phoneOf,
+}) => {
+  const phone = await phoneOf(STAFF.regular);
+  await phone.page.evaluate(`{
+    const { transaction } = IDBDatabase.prototype;
+    const used = new Set();
+    IDBDatabase.prototype.transaction = function (...parts) {
+      used.add(this);
+      return transaction.apply(this, parts);
+    };
+    window.closeDatabases = () => used.forEach(database => database.close());
+  }; undefined`);
+  await phone.write('Two photos', { photos: await plainPhotos('red') });
+  await expect(phone.button('Photo 1')).toBeVisible();
+  await phone.page.evaluate('closeDatabases()');
+  await phone.pick('Gallery', await plainPhotos('blue'));
+  await expect(phone.button('Photo 2')).toBeVisible();
+  await phone.page.evaluate('closeDatabases()');
+  await phone.sendButton.click();
+  await expect.poll(() => mine(home)).toMatchObject([{ media: [{}, {}] }]);
 });
 
 test('a server restart signs nobody out and loses nothing', async ({

@@ -64,7 +64,8 @@ export function deletionWarning(item: OutboxItem): string | null {
     return t('outbox.deleteOriginalStays');
   if (item.mayHaveArrived) return t('outbox.deleteMayHaveArrived');
   if (item.originalMayHaveArrived) return t('outbox.deleteOriginalMayStay');
-  const replacesUnsent = item.position !== null || item.lastError !== null;
+  const replacesUnsent =
+    item.position !== null || item.attempts > 0 || item.lastError !== null;
   if (replacesUnsent) return t('outbox.deleteBody');
   return item.replaces.length > 0 ? t('outbox.deleteCorrection') : null;
 }

@@ -1,3 +1,4 @@
+import { storageFailure } from '../../src/services/failure';
 import { ROSTER_LIST } from '../../src/services/cache/lists';
 import { careHome } from '../support/care-home';
 import { StaffPhone } from '../support/staff-phone';
@@ -184,3 +185,22 @@ describe('an entry that cannot be read', () => {
     expect(phone.disk.pathsUnder('kept/')).toEqual([]);
   });
 });
+
+test.each([
+  [new DOMException('Full', 'QuotaExceededError'), 'device_storage'],
+  [
+    new Error('database or disk is full (code 13 SQLITE_FULL)'),
+    'device_storage',
+  ],
+  [
+    new Error('write failed: ENOSPC (No space left on device)'),
+    'device_storage',
+  ],
+  [
+    new DOMException('The connection is closing', 'InvalidStateError'),
+    'device_fault',
+  ],
+  [new Error('Permission denied'), 'device_fault'],
+])('only a full disk is called full: %s', (cause, code) =>
+  expect(storageFailure(cause).code).toBe(code),
+);

@@ -54,13 +54,3 @@ export function EarlierVersionNotices({ item }: ItemProps) {
     </>
   );
 }
-
-export function CorrectionNotices({ item }: ItemProps) {
-  if (!isDraft(item)) return null;
-  return (
-    <>
-      <LastErrorNotice item={item} />
-      <EarlierVersionNotices item={item} />
-    </>
-  );
-}

@@ -100,6 +100,7 @@ function toNewMessage(item: OutboxItem, media: MediaChoice[]): NewMessage {
     text: item.content.text,
     media,
     createdAt,
+    copyOf: item.copyOf?.id,
     replaces: replaces.at(-1),
     alsoReplaces: replaces.length > 1 ? replaces.slice(0, -1) : undefined,
   };

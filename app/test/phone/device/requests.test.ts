@@ -6,6 +6,7 @@ import {
   signIn,
 } from '../support/installed-app';
 import { File } from 'expo-file-system';
+import { readFileSync } from 'node:fs';
 import { sessions } from '../../../src/services/sessions';
 import { nativeHttp } from '../support/native-http';
 
@@ -68,6 +69,19 @@ test('the native side’s progress reaches the caller, and its own time limit is
   expect(nativeHttp.serve.mock.lastCall[0].timeout).toBeGreaterThan(
     60 * 60_000,
   );
+});
+
+test('React Native still counts each uploaded byte twice on Android, or else `uploadOvercount` must go', () => {
+  const source = readFileSync(
+    require
+      .resolve('react-native/package.json')
+      .replace(
+        'package.json',
+        'ReactAndroid/src/main/java/com/facebook/react/modules/network/ProgressRequestBody.kt',
+      ),
+    'utf8',
+  );
+  expect(source).toMatch(/super\.write\(data, offset, byteCount\)\s+count \+=/);
 });
 
 test.each([
