@@ -136,6 +136,7 @@ test('what could be misread stops the import', async () => {
       'name,Auszug,Todesfall am\nIda Brandt,,2025-01-01',
       /"Todesfall am" may hold/,
     ],
+    ['id,name,status\n7,,Vacant\n8,,Deceased', /^Row 3: .*but no name[^\n]*$/],
     ['name,room,DOB\nVacant,1,1930-01-01', /^Row 2: .*but no name/],
     ['name,room\n"Brandt, Ida, Otto",1', /^Row 2: .*several commas/],
     [

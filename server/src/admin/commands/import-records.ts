@@ -19,7 +19,7 @@ import { preparePasswords } from '../records/passwords';
 import { writeRecords } from '../records/write-records';
 import { counted } from '../terminal';
 
-// On SQLite the server's writes wait for an import, and these keep the wait within their patience.
+// On SQLite the server's writes wait for an import. These limits end the import before those writes time out.
 const FILE_MEGABYTES = 250;
 const RECORDS_A_FILE = 500_000;
 

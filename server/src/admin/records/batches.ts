@@ -1,4 +1,4 @@
-/** Rows a statement. Times the widest table's columns, it stays below both databases' limit on parameters. */
+/** Rows in one statement. Even for the widest table, this stays below both databases' limit on parameters. */
 const BATCH = 500;
 
 export function* batchesOf<Item>(items: readonly Item[]): Generator<Item[]> {

@@ -29,7 +29,7 @@ export function indexBy<Key, Item extends Key>(
 export const described = (resident: ResidentRecord): string =>
   `${fullName(resident)} (id ${resident.id}, born ${resident.birthDate ?? 'on an unknown date'})`;
 
-/** So that a command can be pasted into a shell, whatever the file holds. */
+/** Quotes a value so that the command can be pasted into a shell, whatever the file holds. */
 const shellWord = (value: string): string =>
   /^[\w.:@-]+$/.test(value) ? value : `'${value.replaceAll("'", "'\\''")}'`;
 

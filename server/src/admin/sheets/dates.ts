@@ -84,7 +84,7 @@ const isoDay = (
     ),
   ].join('-');
 
-/** Reads a sheet's dates. They have one order of day and month: the one chosen, or the one that they show. */
+/** Reads a sheet's dates. All have the same order of day and month: that of `--date-order`, or the one that some date proves. */
 export class SheetDates {
   private readonly order: DateOrder | undefined;
   private readonly orderSource: string;
@@ -140,7 +140,7 @@ export class SheetDates {
       return this.report(
         cell,
         what,
-        'is not a date. Write it like 1938-03-01.',
+        'is not a date. Write it like 1938-03-01 or, if it is a bare number, format the column as dates.',
       );
     if ((orderShownBy(spelling) ?? this.order) === this.order) return spelling;
     return this.report(

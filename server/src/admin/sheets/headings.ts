@@ -11,7 +11,7 @@ export interface Column {
   headings: string[];
   /** For a column that a sheet may have several of: what joins their cells. */
   joiner?: string;
-  /** Only a person has one, so a row with it is no vacant room. */
+  /** Only a person has such a value, so a row that has one is not a vacant room. */
   isPersonal?: true;
   /** Even "-" says something here, and is not read as an empty cell. */
   isLiteral?: true;

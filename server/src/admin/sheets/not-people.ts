@@ -20,13 +20,13 @@ const FILLERS = new Set(
   ),
 );
 
-/** No name begins so, whatever follows. */
+/** No name begins with one of these words. */
 const OPENS_A_TOTAL = /^((sub)?totals?|(ins)?gesamt)\b/i;
 const OPENS_A_VACANCY =
   /^(vacant|unoccupied|reserved|unbelegt|leerstand|reserviert)\b/i;
-/** No name has these. */
+/** No name has these characters. */
 const SIGN_OF_NOTE = /[\d:*#=]/;
-/** Those below such a heading have left, which their own rows may not say. */
+/** A heading with one of these words means that the people below it have left, even if their rows do not say so. */
 const LEAVERS =
   /former|discharg|deceas|leaver|\bleft\b|ehemalig|verstorb|ausgezog|entlass/i;
 const MARKED_AS_LEFT =
@@ -41,6 +41,8 @@ interface RowOutline {
   filled: string[];
   /** Whether it has something that only a person has, such as a birth date or an e-mail address. */
   isPersonal: boolean;
+  /** Whether it has an id, and gives a consent, a status or a date of leaving for it. */
+  speaksOfAnId: boolean;
   /** Whether the sheet has columns besides those of the name. */
   hasOtherColumns: boolean;
 }
@@ -67,6 +69,7 @@ function kindOfRow({
   name,
   filled,
   isPersonal,
+  speaksOfAnId,
   hasOtherColumns,
 }: RowOutline): RowKind {
   const [first = ''] = filled;
@@ -81,7 +84,8 @@ function kindOfRow({
       return 'total';
     if (isLone && (words.length === 0 || !words.some(word => VACANT.has(word))))
       return 'note';
-    return isPersonal ? 'nameless' : 'vacant';
+    const saysVacant = filled.flatMap(wordsOf).some(word => VACANT.has(word));
+    return isPersonal || (speaksOfAnId && !saysVacant) ? 'nameless' : 'vacant';
   }
   if (!isLone) return 'person';
   if (SIGN_OF_NOTE.test(first)) return 'note';

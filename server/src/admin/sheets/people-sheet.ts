@@ -78,6 +78,9 @@ export async function readPeople<Own extends string>(
       isPersonal: columns.some(
         ([name, { isPersonal }]) => isPersonal && cells[name],
       ),
+      speaksOfAnId:
+        columns.some(([name]) => name === 'id' && cells[name]) &&
+        columns.some(([name, { headingSign }]) => headingSign && cells[name]),
       hasOtherColumns,
     };
     if (!isPerson(outline, report)) return [];
