@@ -1,3 +1,5 @@
+import { readdirSync, rmSync } from 'node:fs';
+import { join } from 'node:path';
 import { canvas, plainPhotos } from './support/photos';
 import { expect, RESIDENTS, STAFF, test } from './support/test';
 
@@ -120,6 +122,8 @@ test('Approve waits for whole photos, names who must not be in them, and is off 
     'none',
   );
   const phone = await phoneOf(STAFF.admin);
+  await phone.page.clock.install();
+  await phone.page.reload();
   await phone.context.route('**/media/**', route =>
     route
       .fetch()
@@ -128,14 +132,17 @@ test('Approve waits for whole photos, names who must not be in them, and is off 
   await phone.openPending('Pending review');
 
   const group = phone.card('Group photo');
-  await expect(group).toContainText('Bert Sample');
+  await group.getByRole('button', { name: /must not be in photos/ }).click();
+  await expect(phone.text('Bert Sample')).toBeVisible();
+  await expect(group).toContainText('A photo has not loaded yet');
   await expect(group.getByRole('img', { name: /not available/ })).toHaveCount(
     2,
   );
   await expect(phone.button('Reject', group)).toBeEnabled();
   await expect(phone.button('Approve', group)).toBeDisabled();
   await phone.context.unroute('**/media/**');
-  await expect(phone.button('Approve', group)).toBeEnabled({ timeout: 40_000 });
+  await phone.page.clock.fastForward(31_000);
+  await expect(phone.button('Approve', group)).toBeEnabled();
   await expect(group.locator('[style*="background-image"]').last()).toHaveCSS(
     'background-size',
     'contain',
@@ -262,4 +269,64 @@ test('offline, the queue can be read but not moderated', async ({
   await phone.setNetwork('cellular');
   await phone.tap('Approve');
   await expect(phone.toast).toHaveText(/Published/);
+});
+
+test('a card says why it cannot be approved, and whom its text names', async ({
+  home,
+  phoneOf,
+}) => {
+  const author = await home.api(STAFF.regular);
+  const { familyId } = RESIDENTS.anna;
+  await author.send({ text: 'Bert slept well', familyId });
+  await author.send({ text: 'Lost photo', media: [await author.upload()] });
+  const { id, settingId, firstName, lastName, status } = RESIDENTS.anna;
+  await home.import({
+    residents: [
+      { id, settingId, firstName, lastName, status, familyId: 'another' },
+    ],
+    families: [{ id: 'another', residentId: id, memberNames: [] }],
+  });
+  const photos = join(home.storage.dataDir, 'photos');
+  for (const file of readdirSync(photos, { recursive: true, encoding: 'utf8' }))
+    if (file.endsWith('.jpg')) rmSync(join(photos, file));
+  const phone = await phoneOf(STAFF.admin);
+  await phone.go('Pending');
+
+  await expect(phone.card()).toHaveText([
+    /This text names Bert Sample, not Anna.*no longer linked.*Reject the/,
+    /A photo is missing on the server. Tap Edit/,
+  ]);
+  for (const approve of await phone.button('Approve').all()) {
+    await expect(approve).toBeDisabled();
+    await expect(approve).not.toHaveAttribute('aria-busy', 'true');
+  }
+});
+
+test('once consent is withdrawn, an open edit offers no photos and the post says that its own are withheld', async ({
+  home,
+  phoneOf,
+}) => {
+  const colleague = await home.api(STAFF.secondAdmin);
+  const { familyId } = RESIDENTS.anna;
+  await colleague.send({ familyId, media: [await colleague.upload()] });
+  const phone = await phoneOf(STAFF.admin);
+  await phone.page.clock.install();
+  await phone.page.reload();
+  await phone.go('Pending');
+  await phone.tap('Handled');
+  await phone.tap('Edit');
+  await expect(phone.button('Camera')).toBeVisible();
+
+  await home.admin(
+    'resident',
+    'set',
+    '--id',
+    'anna',
+    '--photo-consent',
+    'none',
+  );
+  await phone.page.clock.fastForward(31_000);
+  await expect(phone.button('Camera')).toBeHidden();
+  await phone.back();
+  await expect(phone.card()).toContainText('Photos withheld');
 });

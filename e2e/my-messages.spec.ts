@@ -22,7 +22,7 @@ test('a message that was turned down comes first however old it is, and is seen 
     (await author.readAll('/messages?view=unseen')).map(({ id }) => id);
 
   const phone = await phoneOf(STAFF.regular);
-  await phone.go('2 not delivered');
+  await phone.go('1 not delivered · 1 removed');
   await expect(phone.text('Reason: Too long')).toBeInViewport();
   await expect(phone.card().first()).toContainText('Rejected by Ada Example');
   const text = phone.text('Line 45.');
@@ -50,7 +50,7 @@ test('a message that was turned down comes first however old it is, and is seen 
   await expect.poll(unseen).toEqual([]);
   await expect(phone.tab('My messages')).toHaveAccessibleName('My messages');
   await phone.back();
-  await expect(phone.text('not delivered')).toBeHidden();
+  await expect(phone.text(/not delivered|removed/)).toBeHidden();
 });
 
 test('a waiting message names who can approve it, and is withdrawn unless it is live already', async ({
@@ -142,4 +142,25 @@ test('looking at a rejected message leaves no draft behind', async ({
   await phone.tap('Settings');
   await phone.go('Sign out');
   await expect(phone.dialog).toContainText('Your data is removed');
+});
+
+test('a rejection that arrives far down the open list has a way to it', async ({
+  home,
+  phoneOf,
+}) => {
+  const author = await home.api(STAFF.regular);
+  const { id } = await author.send({ text: 'The oldest' });
+  for (let number = 1; number <= 8; number++)
+    await author.send({ text: `Later ${number}.` });
+  const phone = await phoneOf(STAFF.regular);
+  await phone.page.clock.install();
+  await phone.page.reload();
+  await phone.go('Pending');
+  await expect(phone.card().first()).toContainText('Later 8.');
+
+  await (await home.api(STAFF.admin)).reject(id, { reason: 'Wrong day' });
+  await phone.page.clock.fastForward(31_000);
+  await phone.tap('Show 1 message that was turned down');
+  await expect(phone.text('Reason: Wrong day')).toBeInViewport();
+  await expect(phone.tab('My messages')).toHaveAccessibleName('My messages');
 });

@@ -24,7 +24,7 @@ interface Decision {
 const afterNextFrame = () =>
   new Promise(resolve => requestAnimationFrame(() => setTimeout(resolve)));
 
-/** Resolves to the typed reason, or to null if the user thinks better of it. */
+/** Resolves to the typed reason, or to null if the user cancels. */
 function askWhy(
   transition: 'reject' | 'remove',
   { authorName }: StaffMessage,

@@ -18,7 +18,7 @@ export function describeOutcome(message: StaffMessage): string {
     : t(`mine.${outcome}`);
 }
 
-/** Says why an action did not stand, and never blames a colleague for the user's own edit. */
+/** Says why an action did not go through, and never blames a colleague for the user's own edit. */
 export function describeConflict(
   conflict: 'already_handled' | 'changed',
   current: StaffMessage,

@@ -96,6 +96,17 @@ test.each([
   });
 });
 
+test('covering a face is found to be done when its reply is lost', async () => {
+  await ada.post({ text: 'For its photo', photos: [11] });
+  const [{ media }] = (await ada.session.api.messages.mine('maple')).items;
+  const covered = { path: media[0].path, covers: shown.media[0].path };
+  const mishaps = ['lost reply'];
+  ada.network.mishap = () => mishaps.pop();
+  expect(
+    await ada.session.moderation.edit(shown, { ...shown, media: [covered] }),
+  ).toMatchObject({ outcome: 'done', message: { media } });
+});
+
 test('an edit never overwrites a colleague’s', async () => {
   await edit(ben, 'By a colleague');
   expect(await edit(ada, 'Mine')).toMatchObject({

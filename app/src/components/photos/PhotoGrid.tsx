@@ -5,10 +5,9 @@ import { colors, radii } from '../../theme';
 import type { ShownPhoto } from '../../types/photos';
 import { Tappable } from '../basics/Tappable';
 import { PhotoViewer } from './PhotoViewer';
-import { Picture } from './Picture';
+import { Picture, type PictureOutcome } from './Picture';
 
-/** `missing`: at least one cannot be shown, and waiting will not help. */
-export type PhotosState = 'loading' | 'shown' | 'missing';
+export type PhotosState = 'loading' | PictureOutcome;
 
 interface PhotoGridProps {
   photos: readonly ShownPhoto[];
@@ -26,7 +25,7 @@ interface PhotoGridProps {
   trailing?: ReactNode[];
 }
 
-const WORST_FIRST = ['missing', 'loading'] as const;
+const WORST_FIRST = ['missing', 'failed', 'loading'] as const;
 
 /** A single photo keeps its shape between these, as width over height. */
 const NARROWEST = 2 / 3;

@@ -18,6 +18,9 @@ import type { PhotoSource } from '../../types/photos';
 import { AppIcon } from '../basics/AppIcon';
 import { drawingFor, type Drawing } from './sharpness';
 
+/** `shown`: at least as a thumbnail. `failed`: it is tried again. `missing`: the server says that it has none. */
+export type PictureOutcome = 'shown' | 'failed' | 'missing';
+
 interface PictureProps {
   source: PhotoSource;
   /** The photo's pixels. With them, the picture loads the smallest size that is sharp in its frame. */
@@ -30,8 +33,7 @@ interface PictureProps {
   label?: string;
   /** It lies over something that can stand in for it. */
   overlay?: boolean;
-  /** The photo is on the screen, at least as a thumbnail, or the server has said that it has none. */
-  onOutcome?(outcome: 'shown' | 'missing'): void;
+  onOutcome?(outcome: PictureOutcome): void;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -53,11 +55,13 @@ export function Picture({
   const { uris, error } = usePhoto(source, size ?? drawing.size);
   const [loadedUri, setLoadedUri] = useState<string>();
   const best = uris.at(-1);
-  const isMissing = !best && isRefusal(failureCode(error));
-  const reportMissing = useEffectEvent(() => onOutcome?.('missing'));
+  const failure = !best && error ? failureCode(error) : null;
+  const report = useEffectEvent((outcome: PictureOutcome) =>
+    onOutcome?.(outcome),
+  );
   useEffect(() => {
-    if (isMissing) reportMissing();
-  }, [isMissing]);
+    if (failure) report(isRefusal(failure) ? 'missing' : 'failed');
+  }, [failure]);
   if (overlay && !best) return null;
 
   function noteLoaded(uri: string) {

@@ -32,6 +32,7 @@ export const en = {
     earlierReason: 'Resent. Earlier reason: {{reason}}',
     beforeRestore:
       'From before a restore. {{name}} may have taken it back since, so please ask.',
+    photoFailed: 'A photo has not loaded yet. You can approve once it shows.',
     photoMissing:
       'A photo is missing on the server. Tap Edit and take it out, or reject the message.',
     familyUnlinked:
@@ -145,6 +146,8 @@ export const de: Translation<typeof en> = {
     earlierReason: 'Erneut gesendet. Früherer Grund: {{reason}}',
     beforeRestore:
       'Aus der Zeit vor einer Wiederherstellung. {{name}} hat sie vielleicht zurückgezogen, bitte nachfragen.',
+    photoFailed:
+      'Ein Foto ist noch nicht geladen. Freigeben geht, sobald es zu sehen ist.',
     photoMissing:
       'Ein Foto fehlt auf dem Server. Nehmen Sie es unter Bearbeiten heraus oder lehnen Sie die Nachricht ab.',
     familyUnlinked:

@@ -52,6 +52,7 @@ export function EditMessage({
       composition={composition}
       removal={removal}
       to={to}
+      authorName={base.authorName}
       recipientBlock={{
         settingId,
         settingName: membership?.settingName ?? '…',
@@ -62,15 +63,22 @@ export function EditMessage({
         busy,
         failure: error ?? lastSave,
         disabled: !online || !isChanged,
+        disabledReason: online ? undefined : t('review.connect'),
         obstacle: obstacle(),
         onPress: () => submit(save),
       }}
       hasUnsavedChanges={isChanged}
+      leaveQuestion={
+        unanswered === 'maybeSaved'
+          ? {
+              title: t('edit.leaveQuestion'),
+              body: t('edit.leaveBody'),
+              action: t('edit.leave'),
+            }
+          : undefined
+      }
       leave={lastSave?.outcome === 'done' ? navigation.goBack : null}
     >
-      {!online && (
-        <Notice tone="waiting" icon="wifi-off" text={t('review.connect')} />
-      )}
       {unanswered && <Notice tone="bad" text={t(`edit.${unanswered}`)} />}
       {!!error && online && !unanswered && isChanged && (
         <Notice tone="bad" text={describeFailure(error)} />

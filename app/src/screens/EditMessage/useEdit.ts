@@ -116,11 +116,15 @@ export function useEdit(params: StaffRoutes['EditMessage']) {
   }
 
   async function save(): Promise<void> {
-    setEdit(before => ({ ...before, unanswered: undefined }));
     const media: MediaChoice[] = [];
-    for (const { file, path, isCollage } of content.photos)
-      media.push({ path: path ?? (await upload(file)), isCollage });
+    for (const { file, path, isCollage, covered } of content.photos)
+      media.push({
+        path: path ?? (await upload(file)),
+        isCollage,
+        covers: covered?.original.path ?? undefined,
+      });
     const sent = { text: content.text, media };
+    setEdit(before => ({ ...before, unanswered: undefined }));
     try {
       const result = await moderation.edit(base, sent);
       await showCurrent(result.message);

@@ -22,7 +22,7 @@ export interface SavedList<Item> {
   savedAt: number;
 }
 
-/** The last lists that the server sent one user: rosters, and first pages of walls and queues. */
+/** The last lists that the server sent one user: rosters, the care setting's profile and the first pages of messages. */
 export class ListCache {
   private readonly queue = new SerialQueue();
   private readonly prefix: string;

@@ -1,5 +1,5 @@
-// What is done to a stored message. After a double tap or a lost reply an action fails although it stands,
-// so each such failure is checked against the message as it is now.
+// Verdicts, withdrawals and edits. After a double tap or a lost reply, a request can fail although its action
+// went through, so the message is then read to see what happened.
 import {
   contentChanges,
   TRANSITIONS,
@@ -21,12 +21,16 @@ export interface ModerationResult {
 const isEmpty = (changes: object): boolean => Object.keys(changes).length === 0;
 
 /** Whether the message is as this user's edit would have left it. */
-export const hasEditOf = (
+export function hasEditOf(
   current: StaffMessage,
   userId: string,
   content: MessageContent<MediaChoice>,
-): boolean =>
-  current.editedBy === userId && isEmpty(contentChanges(current, content));
+): boolean {
+  // The server does not say back which photo a covered one has replaced.
+  const media = content.media.map(photo => ({ ...photo, covers: undefined }));
+  const changes = contentChanges(current, { ...content, media });
+  return current.editedBy === userId && isEmpty(changes);
+}
 
 export function moderation({ messages }: StaffApi, userId: string) {
   async function settle(

@@ -138,6 +138,9 @@ describe('a live post', () => {
       };
       await tap('Save changes');
       await see(/may have been saved/);
+      await tap('Back');
+      await see('Leave before it is certain?');
+      await tap('Keep editing');
 
       nativeHttp.serve = realServer.serve;
       phoneSystem.connect('wifi');

@@ -25,7 +25,7 @@ export function AuthorActions({ message }: { message: StaffMessage }) {
 
   async function resend() {
     setOpening(true);
-    await composer.editAndResend(message, () => {});
+    await composer.editAndResend(message);
     setOpening(false);
   }
 
@@ -33,25 +33,14 @@ export function AuthorActions({ message }: { message: StaffMessage }) {
   const shared = { grow: true, paused };
   return (
     <>
-      {isWaiting &&
-        (message.urgent ? (
-          <Notice tone="waiting" icon="phone-outline" text={t('urgent.marked')}>
-            {marking.data && (
-              <AppText face="detail">{describeEmail(marking.data)}</AppText>
-            )}
-            <AppText face="detail">{t('urgent.telephone')}</AppText>
-          </Notice>
-        ) : (
-          <ActionButton
-            guarded
-            paused={paused}
-            look="soft"
-            icon="alert-outline"
-            label={t('urgent.mark')}
-            busy={marking.isPending}
-            onPress={() => marking.mutate()}
-          />
-        ))}
+      {isWaiting && message.urgent && (
+        <Notice tone="waiting" icon="phone-outline" text={t('urgent.marked')}>
+          {marking.data && (
+            <AppText face="detail">{describeEmail(marking.data)}</AppText>
+          )}
+          <AppText face="detail">{t('urgent.telephone')}</AppText>
+        </Notice>
+      )}
       <ButtonRow>
         {isWaiting && (
           <ActionButton
@@ -71,6 +60,16 @@ export function AuthorActions({ message }: { message: StaffMessage }) {
             label={t('outbox.resend')}
             busy={isOpening}
             onPress={resend}
+          />
+        )}
+        {isWaiting && !message.urgent && (
+          <ActionButton
+            {...shared}
+            guarded
+            look="soft"
+            label={t('urgent.mark')}
+            busy={marking.isPending}
+            onPress={marking.mutate}
           />
         )}
         {canCopy && (

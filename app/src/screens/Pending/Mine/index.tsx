@@ -2,10 +2,10 @@ import { isTurnedDown, type StaffMessage } from '@care/contract';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { FlatList } from 'react-native';
-import { ActionButton } from '../../../components/basics/ActionButton';
 import { useNow } from '../../../hooks/useNow';
 import { useMessageList } from '../../../queries/messages';
 import { useActiveMembership, useSession } from '../../../stores/signed-in';
+import { Shortcut } from '../SteadyList/Shortcut';
 import { SteadyCardList } from '../SteadyList/SteadyCardList';
 import { useSteadyList, type SteadyMessage } from '../SteadyList/useSteadyList';
 import { useBadgeAgreement } from '../useBadgeAgreement';
@@ -64,9 +64,7 @@ export function MyMessages() {
       shortcut={
         !!unseen?.length &&
         unseen.every(isOutOfView) && (
-          <ActionButton
-            look="danger"
-            icon="arrow-up"
+          <Shortcut
             label={t('mine.showUnseen', { count: unseen.length })}
             onPress={showUnseen}
           />

@@ -23,12 +23,15 @@ export function MessageHistory({ message }: { message: StaffMessage }) {
   const { t } = useTranslation();
   const { data, error, isPending, isFetching, refetch } =
     useMessageHistory(message);
+  const textAfter = (index: number) =>
+    data?.slice(index + 1).find(({ action }) => action === 'edit')
+      ?.textBefore ?? message.text;
 
   return (
     <View style={styles.box}>
       {isPending && <Spinner />}
       {data?.map((entry, index) => (
-        <Step key={index} {...entry} />
+        <Step key={index} {...entry} textAfter={textAfter(index)} />
       ))}
       {error && (
         <>
@@ -60,7 +63,8 @@ function Step({
   textBefore,
   photosRemoved,
   photosAdded,
-}: HistoryEntry) {
+  textAfter,
+}: HistoryEntry & { textAfter: string }) {
   const { t } = useTranslation();
   const changed = Math.min(photosRemoved, photosAdded);
   const photoChanges = [
@@ -78,7 +82,7 @@ function Step({
       <AppText face="detail">
         {[formatMoment(at), ...photoChanges].filter(Boolean).join(' · ')}
       </AppText>
-      {!!textBefore && (
+      {!!textBefore && textBefore !== textAfter && (
         <AppText face="detail" selectable>
           {t('history.textBefore', { text: textBefore })}
         </AppText>

@@ -5,7 +5,7 @@ import { Panel, panelStyles } from '../../../components/basics/Panel';
 interface SteadyPanelProps extends PropsWithChildren {
   /** It keeps the height that it had. If the footer needs more room, the content is cut short. */
   frozen: boolean;
-  /** It must take no room. */
+  /** Drawn over its edge, without taking room. */
   label: ReactNode;
   footer: ReactNode;
 }

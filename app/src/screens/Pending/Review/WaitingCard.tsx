@@ -38,7 +38,7 @@ interface WaitingCardProps extends SteadyMessage {
   now: number;
   /** The user has asked to see this version, or has made it. */
   onRead(message: StaffMessage): void;
-  /** The user's own verdict on it stands. */
+  /** The server has accepted the user's approval or rejection. */
   onDecided(card: DecidedCard): void;
 }
 
@@ -176,6 +176,9 @@ export const WaitingCard = memo(function WaitingCard({
           />
         )}
         <MessageBody whole message={message} onState={setPhotos} />
+        {photos === 'failed' && (
+          <Notice tone="waiting" text={t('review.photoFailed')} />
+        )}
         <NameCheckLine check={nameCheck} />
         {problem ? (
           <Notice tone="bad" text={problem} />

@@ -1,10 +1,12 @@
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionButton } from '../../../components/basics/ActionButton';
+import { StyleSheet, View } from 'react-native';
+import { CARD_GAP } from '../../../components/layout/CardList';
 import { useReviewCount } from '../../../hooks/useCounts';
 import { useNow } from '../../../hooks/useNow';
 import { useMessageList } from '../../../queries/messages';
 import { useActiveMembership, useSession } from '../../../stores/signed-in';
+import { Shortcut } from '../SteadyList/Shortcut';
 import { SteadyCardList } from '../SteadyList/SteadyCardList';
 import { useSteadyList, type SteadyMessage } from '../SteadyList/useSteadyList';
 import { useBadgeAgreement } from '../useBadgeAgreement';
@@ -41,7 +43,7 @@ export function WaitingList({ chips }: { chips: ReactNode }) {
     hasMore: queue.hasMore,
   });
   const steady = useSteadyList(settingId, queue);
-  const { listProps, dismiss, showFromTop } = useNextAtTop(steady);
+  const { listProps, decidedIds, dismiss, showFromTop } = useNextAtTop(steady);
   const now = useNow();
 
   const hasCards = !!steady.items?.length;
@@ -60,10 +62,7 @@ export function WaitingList({ chips }: { chips: ReactNode }) {
       {...listProps}
       shortcut={
         urgentBehind > 0 && (
-          <ActionButton
-            guarded
-            look="danger"
-            icon="arrow-up"
+          <Shortcut
             label={t('urgent.show', { count: urgentBehind })}
             onPress={showFromTop}
           />
@@ -74,15 +73,23 @@ export function WaitingList({ chips }: { chips: ReactNode }) {
         title: t('pending.nothing'),
         hint: t('pending.reviewHint'),
       }}
-      renderItem={({ item }) => (
-        <WaitingCard
-          {...item}
-          settingName={settingName}
-          now={now}
-          onRead={steady.markRead}
-          onDecided={dismiss}
-        />
-      )}
+      renderItem={({ item }) =>
+        decidedIds.includes(item.id) ? (
+          <View style={styles.hidden} />
+        ) : (
+          <WaitingCard
+            {...item}
+            settingName={settingName}
+            now={now}
+            onRead={steady.markRead}
+            onDecided={dismiss}
+          />
+        )
+      }
     />
   );
 }
+
+const styles = StyleSheet.create({
+  hidden: { marginBottom: -CARD_GAP },
+});

@@ -1,4 +1,10 @@
-import { useCallback, useLayoutEffect, useRef, useState } from 'react';
+import {
+  useCallback,
+  useDeferredValue,
+  useLayoutEffect,
+  useRef,
+  useState,
+} from 'react';
 import type { FlatList, View } from 'react-native';
 import { CARD_GAP } from '../../../components/layout/CardList';
 import { restartTapGuards } from '../../../hooks/tap-guard/tap-guard';
@@ -28,7 +34,9 @@ export function useNextAtTop(list: SteadyList) {
   const ref = useRef<FlatList<SteadyMessage>>(null);
   const frameRef = useRef<View>(null);
   const [decidedIds, setDecidedIds] = useState<string[]>([]);
-  const items = list.items?.filter(({ id }) => !decidedIds.includes(id));
+  // A shorter list draws a further card at its end, which is slow. So a decided card is first only hidden.
+  const removedIds = useDeferredValue(decidedIds);
+  const items = list.items?.filter(({ id }) => !removedIds.includes(id));
   const shown = useRef(items);
   useLayoutEffect(() => {
     shown.current = items;
@@ -69,6 +77,7 @@ export function useNextAtTop(list: SteadyList) {
 
   const reload = () => list.reload().then(() => setTarget(undefined));
   return {
+    decidedIds,
     dismiss,
     showFromTop,
     listProps: {

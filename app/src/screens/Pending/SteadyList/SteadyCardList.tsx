@@ -21,7 +21,6 @@ interface SteadyCardListProps extends ServerCardListProps<SteadyMessage> {
   frameRef?: Ref<View>;
   /** Stands beside Refresh, above `header`. */
   chips?: ReactNode;
-  /** A button that leads to a card which needs attention. */
   shortcut?: ReactNode;
   /** Its cards have an administrator's buttons. */
   moderated?: boolean;

@@ -1,4 +1,4 @@
-// A steady list keeps its cards where they are while someone reads it. It is the messages as they were first shown.
+// A steady list keeps its cards where they are while someone reads it. It remembers each message as it was first shown.
 import type { StaffMessage } from '@care/contract';
 
 /** The time by which a newest-first list orders a message. */
