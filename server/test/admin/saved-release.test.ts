@@ -5,6 +5,7 @@ import sharp from 'sharp';
 import { withSqlite } from '../../src/admin/sqlite-file';
 import { MINUTE, timestamp } from '../../src/common/time';
 import { dataPaths } from '../../src/config/data-dir';
+import { isFeedPaused } from '../../src/database/feed-pause';
 import { openDatabase } from '../../src/database/open-database';
 import type { StaffCaller } from '../support/caller';
 import { PASSWORD } from '../support/fixtures';
@@ -39,6 +40,12 @@ async function query({ storage }: Operator, text: string) {
     const statement = handle.prepare(text);
     return statement.reader ? statement.all() : [statement.run()];
   });
+}
+
+async function expectFeedPaused(operator: Operator) {
+  const database = await openDatabase(operator.storage);
+  expect(await isFeedPaused(database.read)).toBe(true);
+  await database.close();
 }
 
 const isSince = (release: string, sample: string) =>
@@ -153,10 +160,7 @@ test.each(SAMPLES)(
     const operator = await operatorOf(sample);
     if (ON_POSTGRES && isSince('1.2.0', sample)) {
       // Loading the dump was a restore, and the database knows it.
-      await (await openDatabase(operator.storage)).close();
-      expect(await query(operator, 'select * from installation')).toMatchObject(
-        [{ feedPaused: 1 }],
-      );
+      await expectFeedPaused(operator);
       await operator.run('feed resume');
     }
     await expectWhole(operator, sample);
@@ -190,6 +194,17 @@ test('no command but a restore upgrades a database', async () => {
     { version: 1 },
   ]);
 });
+
+if (!ON_POSTGRES)
+  test('a backup of a database that is not yet upgraded is marked too', async () => {
+    const operator = await operatorOf(FIRST_SAMPLE);
+    await operator.run('backup backup');
+    cpSync(
+      dataPaths(join(operator.folder, 'backup')).sqliteFile,
+      dataPaths(operator.storage.dataDir).sqliteFile,
+    );
+    await expectFeedPaused(operator);
+  });
 
 test.each(['resident erase --id anna', 'messages erase ID'])(
   '"%s" takes a photo that release 1.0.0 edited out, and no upload since',
