@@ -8,6 +8,8 @@ import {
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
 import { ErrorBoundary } from './src/components/layout/ErrorBoundary';
+import { PrivacyCover } from './src/components/layout/PrivacyCover';
+import { ActivityWatch } from './src/components/lock/ActivityWatch';
 import { QuestionDialog } from './src/components/overlays/QuestionDialog';
 import { DefaultToastSlot } from './src/components/overlays/ToastSlot';
 import { RootNavigator } from './src/navigation/RootNavigator';
@@ -16,11 +18,16 @@ import {
   localPushGateway,
   type PushGateway,
 } from './src/services/account/push-gateway';
+import { hideFromAppSwitcher } from './src/services/device/app-switcher';
+import { reloadIfPickerIsStuck } from './src/services/device/photo-picker';
+import { useAccountStore } from './src/stores/account';
 import { useOverlayStore } from './src/stores/overlays';
 import { startUp, wireStores } from './src/startup/wiring';
 import { colors, sizes } from './src/theme';
 
 const LOCAL_PUSH = localPushGateway(sessions);
+
+const noteActivity = () => sessions.noteActivity();
 
 interface CareAppProps {
   push?: PushGateway;
@@ -33,6 +40,12 @@ export function CareApp({ push = LOCAL_PUSH }: CareAppProps) {
     return unwire;
   }, [push]);
 
+  // Android mounts the app anew for each activity.
+  useEffect(() => {
+    void hideFromAppSwitcher();
+    void reloadIfPickerIsStuck();
+  }, []);
+
   return (
     <SafeAreaProvider
       initialMetrics={initialWindowMetrics}
@@ -40,19 +53,31 @@ export function CareApp({ push = LOCAL_PUSH }: CareAppProps) {
     >
       <StatusBar style="dark" />
       <View role="main" style={styles.column}>
-        <ErrorBoundary>
-          <RootNavigator />
-        </ErrorBoundary>
-        <DefaultToastSlot />
-        <OpenDialog />
+        <ActivityWatch onActivity={noteActivity}>
+          <ErrorBoundary>
+            <RootNavigator />
+          </ErrorBoundary>
+          <Overlays />
+        </ActivityWatch>
       </View>
+      <PrivacyCover />
     </SafeAreaProvider>
   );
 }
 
-function OpenDialog() {
+/** Work that outlasts the lock can still raise a toast or a question, so a locked phone shows neither. */
+function Overlays() {
   const dialog = useOverlayStore(state => state.dialog);
-  return dialog && <QuestionDialog key={dialog.question.title} {...dialog} />;
+  const isUnlocked = useAccountStore(
+    ({ sessionState }) => sessionState.phase === 'signed_in',
+  );
+  if (!isUnlocked) return null;
+  return (
+    <>
+      <DefaultToastSlot />
+      {dialog && <QuestionDialog key={dialog.question.title} {...dialog} />}
+    </>
+  );
 }
 
 const styles = StyleSheet.create({

@@ -42,9 +42,11 @@ const config: ExpoConfig = {
       backgroundColor: BRAND,
     },
     // The template or a library declares these. The system's photo picker needs no permission.
+    // DETECT_SCREEN_CAPTURE must stay: expo-screen-capture uses it at every start on Android 14 and later.
     blockedPermissions: [
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.READ_MEDIA_IMAGES',
       'android.permission.USE_BIOMETRIC',
       'android.permission.USE_FINGERPRINT',
       'android.permission.ACCESS_WIFI_STATE',

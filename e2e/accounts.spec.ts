@@ -22,10 +22,14 @@ test('a forgotten password, from the link to a new sign-in', async ({
   phoneOf,
 }) => {
   const phone = await phoneOf(null);
-  await phone.field('E-mail').fill(STAFF.regular.email);
+  await phone.signIn(STAFF.regular.email, 'not the password');
+  await expect(phone.page.getByRole('alert')).toBeVisible();
   await phone.tap('Forgot password?');
   await phone.tap('Send reset link');
   await expect(phone.text('a link is on its way')).toBeVisible();
+  await phone.tap('Back to sign-in');
+  await expect(phone.button('Sign in')).toBeVisible();
+  await expect(phone.page.getByRole('alert')).toHaveCount(0);
   let link;
   await expect(() => void (link = resetLinkIn(home.storage.dataDir))).toPass();
 
@@ -38,7 +42,9 @@ test('a forgotten password, from the link to a new sign-in', async ({
   await choose('short');
   await expect(phone.page.getByRole('alert')).toContainText('too short');
   expect(phone.page.url()).toBe(`${home.url}/app/`);
+  await phone.page.reload();
   await choose('a new and longer one');
+  await expect(phone.text('Password changed')).toBeVisible();
   await phone.signIn(STAFF.regular.email, 'a new and longer one');
   await expect(phone.entry('Message to all')).toBeVisible();
 
@@ -56,7 +62,9 @@ test('a forgotten password, from the link to a new sign-in', async ({
   await expect(phone.page.getByRole('alert')).toHaveCount(0);
 
   await phone.tap('Back to sign-in');
-  await expect(phone.button('Sign in')).toBeVisible();
+  await expect(phone.button('Someone else')).toBeVisible();
+  await phone.page.reload();
+  await expect(phone.button('Someone else')).toBeVisible();
 });
 
 test('a pause says how long it is', async ({ home, phoneOf }) => {
@@ -82,14 +90,12 @@ test('a message written in the garden goes out after the phone has changed hands
   await phone.setNetwork('none');
   await phone.send('Tulips are out');
   await phone.tap('Rita Example, Switch user');
-  await expect(phone.dialog).toContainText('still goes out');
-  await phone.tap('Switch user', phone.dialog);
+  await expect(phone.entry('Rita Example')).toContainText('1 unsent');
   await phone.reopen();
-  await expect(
-    phone.text('Rita Example has 1 message still to go'),
-  ).toBeVisible();
+  await expect(phone.entry('Rita Example')).toContainText(/1 unsent.*Wi-Fi/);
 
   await phone.setNetwork('cellular');
+  await phone.tap('Someone else');
   await phone.signIn(STAFF.contributor.email, PASSWORD);
   const count = phone.text('1 message to send for a colleague');
   await expect(count).toBeVisible();
@@ -138,6 +144,9 @@ test('the language follows the device until the user chooses, and the next perso
 }) => {
   const phone = await phoneOf(null, { locale: 'de-AT' });
   await expect(phone.button('Anmelden')).toBeVisible();
+  await phone.tap('English');
+  await phone.signIn(STAFF.regular.email, PASSWORD);
+  await expect(phone.entry('Residents')).toBeVisible();
 
   const chooser = await phoneOf(STAFF.admin);
   await chooser.tap('Settings');
@@ -151,8 +160,10 @@ test('the language follows the device until the user chooses, and the next perso
 
   await chooser.reopen();
   await chooser.tap('Ada Example, Benutzer wechseln');
+  await chooser.tap('Someone else');
   await chooser.signIn(STAFF.regular.email, PASSWORD);
   await chooser.tap('Rita Example, Switch user');
+  await chooser.tap('Someone else');
   await chooser.signIn(STAFF.admin.email, PASSWORD);
   await expect(chooser.entry('Bewohner')).toBeVisible();
 });

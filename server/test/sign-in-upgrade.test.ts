@@ -31,7 +31,11 @@ test('sign-ins of release 1.0.0 can refresh and switch user, and their send toke
         );
       await secondRelease(tx, engine.keyType);
     });
-    const signIns = new SignInService(database, { issue: id => id }, null);
+    const signIns = new SignInService(
+      database,
+      { issue: ({ sid }) => sid },
+      null,
+    );
     const sendToken = digestOf('tablet token');
 
     expect(await signIns.refresh('phone token')).toEqual({

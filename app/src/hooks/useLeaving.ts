@@ -1,34 +1,52 @@
 import { useTranslation } from 'react-i18next';
+import { describeFailure } from '../i18n';
 import { countItems } from '../services/outbox/counts';
-import { anyVersionMayHaveArrived } from '../services/outbox/item';
+import {
+  anyVersionMayHaveArrived,
+  isCorrection,
+} from '../services/outbox/item';
 import { sessions } from '../services/sessions';
+import { usePerson } from '../stores/account';
 import { useOutboxStore } from '../stores/outbox';
-import { confirm } from '../stores/overlays';
+import { confirm, showToast } from '../stores/overlays';
+import { useUserId } from '../stores/signed-in';
 import { useOnline } from '../stores/useOnline';
 
-/** The two ways to hand the phone on, each after the warning that it needs. */
+/** The two ways to hand the phone on, each after any warning that it needs. */
 export function useLeaving() {
   const { t } = useTranslation();
   const online = useOnline();
+  const person = usePerson(useUserId());
+
+  const leave = (how: 'switch_user' | 'sign_out') =>
+    sessions.leave(how).catch((error: unknown) => {
+      const reason = describeFailure(error);
+      showToast(t('preferences.notLeft', { reason }), 'bad');
+    });
 
   async function switchUser() {
-    const { queued } = countItems(useOutboxStore.getState().items);
+    const count = useOutboxStore.getState().items.filter(isCorrection).length;
+    const needsServer = !person?.hasPassword && !person?.hasPin;
+    const body = sentences(
+      count > 0 && t('preferences.staysBehind', { count }),
+      needsServer && !online && t('preferences.offlineWarning'),
+    );
     const question = {
       title: t('preferences.switchQuestion'),
-      body: sentences(
-        t('preferences.offlineWarning'),
-        queued > 0 && t('preferences.goOnSending', { count: queued }),
-      ),
+      body,
       action: t('preferences.switchUser'),
+      harmless: true,
     };
-    if (online || (await confirm(question)))
-      await sessions.leave('switch_user');
+    if (!body || (await confirm(question))) await leave('switch_user');
   }
 
   async function signOut() {
     const { items, unreadable } = useOutboxStore.getState();
-    const { unsent, refused, drafts } = countItems(items, unreadable.length);
-    const messages = unsent + refused;
+    const { queued, needsAuthor, drafts } = countItems(
+      items,
+      unreadable.length,
+    );
+    const messages = queued + needsAuthor;
     const uncertain = items.filter(anyVersionMayHaveArrived).length;
     const question = {
       title: t('preferences.signOutQuestion'),
@@ -45,7 +63,7 @@ export function useLeaving() {
       ),
       action: t('preferences.signOut'),
     };
-    if (await confirm(question)) await sessions.leave('sign_out');
+    if (await confirm(question)) await leave('sign_out');
   }
 
   return { switchUser, signOut };

@@ -5,10 +5,9 @@ import {
   type InitialState,
   type ParamListBase,
 } from '@react-navigation/native';
-import { useEffect, type PropsWithChildren } from 'react';
+import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { browserHistory } from '../services/device/page';
-import { reloadIfPickerIsStuck } from '../services/device/photo-picker';
 import { dismissDialogIf } from '../stores/overlays';
 import { colors } from '../theme';
 import { useNewRelease } from './useNewRelease';
@@ -31,24 +30,28 @@ const dismissScreensQuestion = () =>
 
 interface NavigatorContainerProps extends PropsWithChildren {
   initialState?: InitialState;
+  onStateChange?(state: InitialState | undefined): void;
 }
 
 /** Each navigator has its own container, so that Back never leads into another user's or setting's screens. */
 export function NavigatorContainer({
   initialState,
+  onStateChange,
   children,
 }: NavigatorContainerProps) {
   const { t } = useTranslation();
   const navigation = useNavigationContainerRef<ParamListBase>();
   useNewRelease(navigation);
-  useEffect(() => void reloadIfPickerIsStuck(), []);
   return (
     <NavigationContainer
       ref={navigation}
       theme={NAVIGATION_THEME}
       linking={browserHistory}
       initialState={initialState}
-      onStateChange={dismissScreensQuestion}
+      onStateChange={state => {
+        dismissScreensQuestion();
+        onStateChange?.(state);
+      }}
       documentTitle={{ formatter: () => t('appName') }}
     >
       {children}

@@ -6,12 +6,14 @@ import { ChoosePassword } from '../screens/ChoosePassword';
 import { takeNewReleasesWhen } from '../services/device/releases';
 import { useAccountStore } from '../stores/account';
 import { startUp } from '../startup/wiring';
-import { SignedOutNavigator } from './SignedOutNavigator';
+import { LockedNavigator } from './LockedNavigator';
 import { SignedInNavigator } from './SignedInNavigator';
 
 export function RootNavigator() {
   const { t } = useTranslation();
-  const { sessionState, halted, resetToken } = useAccountStore();
+  const sessionState = useAccountStore(state => state.sessionState);
+  const halted = useAccountStore(state => state.halted);
+  const resetToken = useAccountStore(state => state.resetToken);
 
   // No navigator is there to let a browser take the newer release.
   useEffect(
@@ -42,6 +44,7 @@ export function RootNavigator() {
   if (sessionState.phase === 'starting') return <ScreenBackground />;
   if (resetToken !== null)
     return <ChoosePassword key={resetToken} token={resetToken} />;
-  if (sessionState.phase === 'signed_out') return <SignedOutNavigator />;
+  if (sessionState.phase === 'locked') return <LockedNavigator />;
+  // The lock unmounts these screens, so that nothing of them is left to see, read out or go back to.
   return <SignedInNavigator key={sessionState.session.id} />;
 }

@@ -1,11 +1,11 @@
 import { can, type Membership } from '@care/contract';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useIconBadge } from '../hooks/useIconBadge';
 import { useChosenMembership, useSession } from '../stores/signed-in';
-import { useAutoSync } from '../hooks/useAutoSync';
 import { useMembershipChanges } from '../hooks/useMembershipChanges';
 import { QueryProvider } from '../queries/QueryProvider';
+import { Colleagues } from '../screens/Colleagues';
 import { CommunityProfile } from '../screens/CommunityProfile';
 import { Composer } from '../screens/Composer';
 import { EditMessage } from '../screens/EditMessage';
@@ -15,58 +15,60 @@ import { Preferences } from '../screens/Preferences';
 import { RecipientPicker } from '../screens/RecipientPicker';
 import { ResidentProfile } from '../screens/ResidentProfile';
 import { Residents } from '../screens/Residents';
+import { SetPin } from '../screens/SetPin';
 import { SettingPicker } from '../screens/SettingPicker';
 import { Wall } from '../screens/Wall';
 import { NavigatorContainer, NO_HEADER } from './NavigatorContainer';
+import { useOpenScreens, type OpenScreens } from './open-screens';
 import { PendingTabs } from './PendingTabs';
 import type { StaffRoutes } from './routes';
-import { interruptedPick, useWritingRoute } from './writing-route';
 
 const { Navigator, Screen, Group } = createNativeStackNavigator<StaffRoutes>();
 
 /** Since iOS 26 a swipe anywhere goes back, which would take the collage's drag. */
 const WRITING = { fullScreenGestureEnabled: false };
 
-/** The screens of a signed-in user. They begin anew when the setting or role changes, but for what is being written. */
+/** The screens of whoever is unlocked. They begin anew when the setting or role changes, except for what is being written. */
 export function SignedInNavigator() {
   const membership = useChosenMembership();
-  const key = JSON.stringify([membership?.settingId, membership?.role]);
-  const { writingRoute, listeners } = useWritingRoute();
+  const scope = JSON.stringify([membership?.settingId, membership?.role]);
+  const openScreens = useOpenScreens(useSession());
   useIconBadge();
   useMembershipChanges(membership);
   return (
     <QueryProvider>
       <StaffScreens
-        key={key}
+        key={scope}
+        scope={scope}
         membership={membership}
-        writingRoute={writingRoute}
-        listeners={listeners}
+        openScreens={openScreens}
       />
     </QueryProvider>
   );
 }
 
-interface StaffScreensProps extends ReturnType<typeof useWritingRoute> {
+interface StaffScreensProps {
+  scope: string;
   membership: Membership | undefined;
+  openScreens: OpenScreens;
 }
 
-function StaffScreens({
-  membership,
-  writingRoute,
-  listeners,
-}: StaffScreensProps) {
-  useAutoSync();
-  const session = useSession();
-  const [initialState] = useState(() => {
-    const resumed = writingRoute ?? interruptedPick(session);
-    const first = { name: membership ? 'Dashboard' : 'SettingPicker' };
-    return resumed && { index: 1, routes: [first, resumed] };
-  });
+function StaffScreens({ scope, membership, openScreens }: StaffScreensProps) {
+  const [initialState] = useState(() =>
+    openScreens.stateFor(scope, membership ? 'Dashboard' : 'SettingPicker'),
+  );
+  useEffect(
+    () => openScreens.note(scope, initialState),
+    [initialState, openScreens, scope],
+  );
 
   // With `getComponent`, a browser runs a screen's code only once it is opened.
   return (
-    <NavigatorContainer initialState={initialState}>
-      <Navigator screenOptions={NO_HEADER} screenListeners={listeners}>
+    <NavigatorContainer
+      initialState={initialState}
+      onStateChange={state => openScreens.note(scope, state)}
+    >
+      <Navigator screenOptions={NO_HEADER}>
         {membership && (
           <Group>
             <Screen name="Dashboard" component={Dashboard} />
@@ -76,6 +78,7 @@ function StaffScreens({
             />
             <Screen name="Wall" getComponent={() => Wall} />
             <Screen name="Residents" getComponent={() => Residents} />
+            <Screen name="Colleagues" getComponent={() => Colleagues} />
             <Screen name="NoNews" getComponent={() => NoNews} />
             <Screen
               name="ResidentProfile"
@@ -97,6 +100,7 @@ function StaffScreens({
           <Screen name="EditMessage" getComponent={() => EditMessage} />
         </Group>
         <Screen name="Preferences" getComponent={() => Preferences} />
+        <Screen name="SetPin" getComponent={() => SetPin} />
       </Navigator>
     </NavigatorContainer>
   );

@@ -3,8 +3,10 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ComposerRoutes } from '../types/composer-routes';
 
-export type SignedOutRoutes = {
-  SignIn: undefined;
+export type LockedRoutes = {
+  Lock: undefined;
+  Unlock: { userId: string };
+  SignIn: { email?: string; reason: 'expired' | 'new_password' } | undefined;
   AskForReset: { email: string };
 };
 
@@ -26,10 +28,12 @@ export type StaffRoutes = ComposerRoutes & {
   ResidentProfile: { residentId: string };
   CommunityProfile: undefined;
   Preferences: undefined;
+  SetPin: undefined;
+  Colleagues: undefined;
 };
 
-export type SignedOutScreenProps<Name extends keyof SignedOutRoutes> =
-  NativeStackScreenProps<SignedOutRoutes, Name>;
+export type LockedScreenProps<Name extends keyof LockedRoutes> =
+  NativeStackScreenProps<LockedRoutes, Name>;
 
 export type StaffScreenProps<Name extends keyof StaffRoutes> =
   NativeStackScreenProps<StaffRoutes, Name>;

@@ -2,18 +2,24 @@
 import { AppState } from 'react-native';
 import { showLanguage } from '../i18n';
 import { NewerRecordError } from '../services/account/newer-record';
-import type { SessionState } from '../services/account/session-manager';
+import type { PushGateway } from '../services/account/push-gateway';
 import type { Session } from '../services/account/session';
-import { sessions } from '../services/sessions';
+import type { SessionState } from '../services/account/shared-phone';
 import { onResetLink } from '../services/device/page';
 import { claimActiveTab } from '../services/device/single-tab';
-import type { PushGateway } from '../services/account/push-gateway';
-import { logProblem, tolerate } from '../utils/log';
+import { sessions } from '../services/sessions';
 import { useAccountStore } from '../stores/account';
 import { useActiveSettingStore } from '../stores/active-setting';
 import { useOutboxStore } from '../stores/outbox';
-import { mirrorOutbox } from './outbox-mirror';
 import { dismissDialog, hideToast } from '../stores/overlays';
+import { logProblem, tolerate } from '../utils/log';
+import { lockWhenIdle } from './idle-lock';
+import { mirrorOutbox } from './outbox-mirror';
+
+/** Opening everyone's outbox waits this long after the start, so that the first screen is drawn first. */
+const FIRST_SCREEN_TIME = 200;
+
+const wake = () => void tolerate('Sending', sessions.wake());
 
 /** Returns the function that undoes it. */
 export function wireStores(push: PushGateway): () => void {
@@ -21,51 +27,48 @@ export function wireStores(push: PushGateway): () => void {
   let stopMirroring = () => {};
 
   function follow(sessionState: SessionState, resumed = false) {
-    const session =
-      sessionState.phase === 'signed_in' ? sessionState.session : null;
+    const signedIn = sessionState.phase === 'signed_in' ? sessionState : null;
+    const session = signedIn?.session ?? null;
     if (session !== mirrored) {
       stopMirroring();
       forgetLastUser();
       mirrored = session;
       stopMirroring = session ? mirrorOutbox(session) : () => {};
       // After signing in, a user of several settings chooses one.
-      if (
-        sessionState.phase === 'signed_in' &&
-        (resumed || !sessionState.arrived)
-      )
-        useActiveSettingStore.setState({
-          settingId: sessionState.session.preferences.get().lastSettingId,
-        });
+      if (session) takeUp(session, resumed || !signedIn?.arrived);
     }
     if (sessionState.phase !== 'starting')
-      showLanguage(session?.preferences.get().language);
+      showLanguage(
+        session
+          ? session.preferences.get().language
+          : useAccountStore.getState().lockLanguage,
+      );
     useAccountStore.setState({ sessionState });
   }
 
-  // Android can mount the app anew while its sign-in lives on.
+  // Android can mount the app anew while its sessions live on.
+  useAccountStore.setState(sessions.peopleView);
   follow(sessions.sessionState, true);
   onResetLink(resetToken => useAccountStore.setState({ resetToken }));
-  const showLeftBehind = () =>
-    useAccountStore.setState({ leftBehind: sessions.leftBehind });
-  showLeftBehind();
   const foreground = AppState.addEventListener('change', state => {
-    if (state === 'active') void tolerate('Sending', sessions.sendLeftBehind());
+    if (state === 'active') wake();
   });
   const stops = [
     () => foreground.remove(),
-    sessions.leftBehindChanged.listen(showLeftBehind),
+    sessions.peopleChanged.listen(view => useAccountStore.setState(view)),
     sessions.changed.listen(follow),
     push.onNotification(({ settingId, reviewCount }) =>
       useAccountStore.setState(({ reviewCounts }) => ({
         reviewCounts: { ...reviewCounts, [settingId]: reviewCount },
       })),
     ),
+    lockWhenIdle(),
     () => stopMirroring(),
   ];
   return () => stops.forEach(stop => stop());
 }
 
-/** Opens the stored sign-in. Also the way back from a halt. */
+/** Opens what is stored. Also the way back from a halt. */
 export async function startUp(): Promise<void> {
   useAccountStore.setState({ halted: null });
   claimActiveTab(() => {
@@ -74,12 +77,24 @@ export async function startUp(): Promise<void> {
   });
   try {
     await sessions.restore();
+    setTimeout(wake, FIRST_SCREEN_TIME);
   } catch (cause) {
     logProblem('Starting', cause);
     useAccountStore.setState({
       halted: cause instanceof NewerRecordError ? 'outdated' : 'unreadable',
     });
   }
+}
+
+/** Applies the preferences of whoever has just unlocked. */
+function takeUp({ preferences }: Session, resumesSetting: boolean): void {
+  const { lastSettingId, language } = preferences.get();
+  const { lockLanguage } = useAccountStore.getState();
+  if (resumesSetting)
+    useActiveSettingStore.setState({ settingId: lastSettingId });
+  if (lockLanguage && !language)
+    void preferences.set({ language: lockLanguage });
+  useAccountStore.setState({ lockLanguage: undefined, hasNewPassword: false });
 }
 
 function forgetLastUser(): void {

@@ -1,23 +1,34 @@
 import { create } from 'zustand';
-import type { SessionState } from '../services/account/session-manager';
-import type { LeftBehind } from '../services/outbox/left-behind';
+import type { PersonSummary } from '../services/account/person-summary';
+import type {
+  PeopleView,
+  SessionState,
+} from '../services/account/shared-phone';
 import { sessions } from '../services/sessions';
 
-interface AccountState {
+interface AccountState extends PeopleView {
   sessionState: SessionState;
-  leftBehind: LeftBehind[];
   /** Why the app is not running: storage could not be read or is from a later release, or another tab has taken over. */
   halted: 'unreadable' | 'outdated' | 'displaced' | null;
   /** From a password-reset link that was opened. */
   resetToken: string | null;
+  /** A password was changed through that link, and nobody has unlocked since. */
+  hasNewPassword: boolean;
+  /** Chosen on the lock or sign-in screen since the last lock. */
+  lockLanguage: string | undefined;
   /** Messages awaiting review, by setting. */
   reviewCounts: Record<string, number>;
 }
 
 export const useAccountStore = create<AccountState>(() => ({
+  ...sessions.peopleView,
   sessionState: sessions.sessionState,
-  leftBehind: sessions.leftBehind,
   halted: null,
   resetToken: null,
+  hasNewPassword: false,
+  lockLanguage: undefined,
   reviewCounts: {},
 }));
+
+export const usePerson = (userId: string): PersonSummary | undefined =>
+  useAccountStore(({ people }) => people.find(({ id }) => id === userId));

@@ -1,5 +1,5 @@
 import type { Membership } from '@care/contract';
-import type { SessionState } from '../services/account/session-manager';
+import type { SessionState } from '../services/account/shared-phone';
 import type { Session } from '../services/account/session';
 import { useAccountStore } from './account';
 import { useActiveSettingStore } from './active-setting';

@@ -7,7 +7,7 @@ const home = careHome();
 const asNewer = (text: string) =>
   JSON.stringify({ ...JSON.parse(text), format: 99 });
 const everything = ({ disk, keychain }: StaffPhone) =>
-  JSON.stringify([...disk.values, keychain]);
+  JSON.stringify([...disk.values, keychain.text]);
 
 function makeNewer({ disk }: StaffPhone, name: string) {
   const [key] = disk.keysWith(name);
@@ -17,8 +17,9 @@ function makeNewer({ disk }: StaffPhone, name: string) {
 test.each([
   ['account', phone => makeNewer(phone, '/account')],
   [
-    'token record',
-    ({ keychain }) => (keychain.secret = asNewer(keychain.secret)),
+    'open key',
+    ({ keychain: { secrets } }) =>
+      secrets.set('open-key', asNewer(secrets.get('open-key'))),
   ],
 ])(
   'a later release’s %s stops the start, and nothing is changed',
@@ -59,15 +60,4 @@ test('release 1.0.0’s preferences open, also with the camera in use', async ()
   phone.disk.values.set(`${phone.session.owner}preferences`, stored);
   await phone.restart();
   expect(phone.session.preferences.get()).toEqual({ lastSettingId: 'maple' });
-});
-
-test('release 1.0.0’s language goes to whoever is signed in, and not to the next person', async () => {
-  const phone = await StaffPhone.of(home, 'bo');
-  phone.disk.values.set('care/language', 'de');
-  await phone.restart();
-  await phone.handTo('ada');
-  await phone.restart();
-  expect(phone.session.preferences.get().language).toBeUndefined();
-  await phone.handTo('bo');
-  expect(phone.session.preferences.get().language).toBe('de');
 });

@@ -3,24 +3,36 @@ import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { countItems } from '../../src/services/outbox/counts';
 import { careHome } from '../support/care-home';
-import { familyOf } from '../support/cast';
+import { familyOf, STAFF } from '../support/cast';
+import { DAY, MINUTE } from '../support/fake-clock';
 import { StaffPhone } from '../support/staff-phone';
 
 const home = careHome();
 
-async function offlinePhoneFrom(sample: string, change = _storage => {}) {
+const asText = value =>
+  typeof value === 'string' ? value : JSON.stringify(value);
+
+function installed(sample: string, change = _storage => {}) {
   const read = name =>
     readFileSync(join(__dirname, '../samples', sample, name));
   const { storage, keychain, files } = JSON.parse(String(read('phone.json')));
   change(storage);
   const phone = new StaffPhone(home.url);
   for (const [key, value] of Object.entries(storage))
-    phone.disk.values.set(key, JSON.stringify(value));
+    phone.disk.values.set(key, asText(value));
   for (const [path, name] of Object.entries(files))
     phone.disk.files.set(`kept/${path}`, { bytes: read(name), modified: 0 });
-  phone.keychain.secret = JSON.stringify(keychain);
+  // Until format 3 the keychain had one entry.
+  const secrets = keychain.format ? { tokens: keychain } : keychain;
+  for (const [name, value] of Object.entries(secrets))
+    phone.keychain.secrets.set(name, asText(value));
   phone.network.change('none');
-  await phone.restart();
+  return phone;
+}
+
+async function offlinePhoneFrom(...sample) {
+  const phone = installed(...sample);
+  await phone.reopen();
   return phone;
 }
 
@@ -58,8 +70,9 @@ test('format 2 opens, and its correction and a colleague’s message are sent', 
     lastSettingId: 'maple',
     language: 'de',
   });
-  expect(phone.sessions.leftBehind).toMatchObject([
-    { authorId: 'ada', sending: 1 },
+  expect(phone.sessions.peopleView.people).toMatchObject([
+    { id: 'bo' },
+    { name: 'Ada Example', maySend: true, counts: { queued: 1 } },
   ]);
   const [collage] = phone.draftFor('bert').item.content.photos;
   expect(collage.madeFrom.photos).toHaveLength(2);
@@ -86,6 +99,93 @@ test('format 2 opens, and its correction and a colleague’s message are sent', 
     { authorId: 'ada', text: 'Concert at 3' },
   ]);
   expect(phone.network.sent('POST /messages')[0].body.replaces).toBe(id);
+});
+
+test('release 1.0.0’s language goes to whoever is signed in, and not to the next person', async () => {
+  const phone = await offlinePhoneFrom('format-1', storage => {
+    storage['care/language'] = 'de';
+  });
+  await phone.join('mobile');
+  await phone.handTo('ada');
+  await phone.restart();
+  expect(phone.session.preferences.get().language).toBeUndefined();
+  await phone.handTo('bo');
+  expect(phone.session.preferences.get().language).toBe('de');
+});
+
+test('a kill at any step of the upgrade loses nobody’s sign-in, and leaves no token readable', async () => {
+  for (let halves = 0, finished = false; !finished; halves++) {
+    const phone = installed('format-2');
+    phone.boot();
+    phone.steps.holdIf = label => label !== 'read';
+    void phone.sessions.restore();
+    await phone.steps.quiet();
+    for (let n = 0; n < halves; n++) await phone.steps.advance();
+    finished = phone.steps.held.length === 0;
+    await phone.reopen();
+    expect([phone.holder, phone.person('ada').maySend]).toEqual(['bo', true]);
+    expect(phone.keychain.text).not.toMatch(/sample-\w+-token/);
+  }
+});
+
+describe('someone who was signed in under release 1.1.0', () => {
+  /** The sample, with tokens that this server has issued. */
+  async function updatedPhone() {
+    const phone = installed('format-2');
+    const { tokens } = await home.server.signIn(STAFF.bo, 'maple');
+    const { signedIn } = JSON.parse(phone.keychain.secrets.get('tokens'));
+    const { accessToken, refreshToken } = tokens;
+    phone.keychain.secrets.set(
+      'tokens',
+      JSON.stringify({
+        format: 2,
+        signedIn: { ...signedIn, accessToken, refreshToken },
+        former: [],
+      }),
+    );
+    await phone.reopen();
+    return phone;
+  }
+
+  test('is not locked out offline, and the idle lock begins at the first contact', async () => {
+    const phone = await updatedPhone();
+    await phone.wait(DAY);
+    await phone.reopen();
+    expect(phone.sessions.sessionState).toMatchObject({
+      phase: 'signed_in',
+      locksWhenIdle: false,
+    });
+
+    await phone.join('mobile');
+    await phone.sessions.refreshUser();
+    expect(phone.sessions.sessionState.locksWhenIdle).toBe(true);
+    expect(phone.person('bo').hasPassword).toBe(false);
+    await phone.wait(5 * MINUTE);
+    await phone.reopen();
+    expect(phone.holder).toBeNull();
+    await phone.unlock('bo');
+    expect(phone.holder).toBe('bo');
+  });
+
+  test('can unlock offline once they have given their password', async () => {
+    const phone = await updatedPhone();
+    const { session } = phone;
+    await phone.join('mobile');
+    await phone.signIn('bo');
+    expect(phone.session).toBe(session);
+    await phone.join('none');
+    await phone.lock();
+    await phone.unlock('bo');
+    expect(phone.holder).toBe('bo');
+  });
+
+  test('has their messages sent after Switch user', async () => {
+    const phone = await updatedPhone();
+    await phone.lock();
+    await phone.reopen();
+    await phone.join('wifi');
+    expect(await home.messages()).toMatchObject([{ authorId: 'bo' }]);
+  });
 });
 
 describe('format 1 with a resend beside the refused message', () => {

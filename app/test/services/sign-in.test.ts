@@ -28,11 +28,23 @@ const contentsOf = ({ disk, keychain }: StaffPhone) => ({
   outboxPhotos: disk.pathsUnder('kept/').length,
   cache: disk.keysWith('/cache/').length + disk.pathsUnder('cached/').length,
   account: disk.keysWith('/account').length,
-  tokens: JSON.parse(keychain.secret)?.signedIn ?? null,
+  tokens: keychain.text.includes('refreshToken'),
 });
-const CLEARED = { cache: 0, account: 0, tokens: null };
+const CLEARED = { cache: 0, account: 0, tokens: false };
 const KEPT = { ...CLEARED, outbox: 2, outboxPhotos: 2 };
+const LOCKED = { ...KEPT, cache: 6, account: 1, tokens: true };
 const ERASED = { ...CLEARED, outbox: 0, outboxPhotos: 0 };
+
+/** Another phone, on which the same sign-in is unlocked. */
+async function copyOf(phone: StaffPhone) {
+  const copy = new StaffPhone(home.url);
+  copy.keychain.secrets = new Map(phone.keychain.secrets);
+  for (const key of phone.disk.keysWith('/account'))
+    copy.disk.values.set(key, phone.disk.values.get(key));
+  await copy.restart();
+  await copy.sessions.refreshUser();
+  return copy;
+}
 
 test('a wrong password stores nothing', async () => {
   const phone = new StaffPhone(home.url);
@@ -59,17 +71,17 @@ describe('leaving', () => {
     await phone.join('wifi');
     expect(contentsOf(phone)).toEqual(KEPT);
     expect(phone.sessions.sessionState).toEqual({
-      phase: 'signed_out',
-      expired: true,
+      phase: 'locked',
+      expiredId: 'bo',
     });
-    expect(phone.keychain.secret).toBeNull();
-    expect(phone.sessions.leftBehind).toEqual([
+    await phone.reopen();
+    expect(phone.keychain.text).toBe('[]');
+    expect(phone.sessions.peopleView.people).toMatchObject([
       {
-        authorId: 'bo',
-        authorName: 'Bo Example',
-        sending: 0,
-        waiting: 1,
-        refused: 0,
+        name: 'Bo Example',
+        signIn: 'ended',
+        maySend: false,
+        counts: { queued: 1 },
       },
     ]);
 
@@ -80,8 +92,8 @@ describe('leaving', () => {
 
   test('Switch user keeps the outbox, and the next user reads none of it', async () => {
     const phone = await busyPhone();
-    await phone.sessions.leave('switch_user');
-    expect(contentsOf(phone)).toEqual(KEPT);
+    await phone.lock();
+    expect(contentsOf(phone)).toEqual(LOCKED);
 
     await phone.join('mobile');
     await phone.signIn('ada');
@@ -90,68 +102,62 @@ describe('leaving', () => {
 
   test('Sign out erases that user’s outbox and nobody else’s', async () => {
     const phone = await busyPhone();
-    await phone.sessions.leave('switch_user');
+    await phone.lock();
     await phone.join('mobile');
     await phone.signIn('ada');
     await phone.write({ photos: [12] });
     await phone.sessions.leave('sign_out');
-    expect(contentsOf(phone)).toEqual(KEPT);
+    expect(contentsOf(phone)).toMatchObject({
+      outbox: 2,
+      outboxPhotos: 2,
+      account: 1,
+    });
 
     await phone.signIn('bo');
     await phone.sessions.leave('sign_out');
     expect(contentsOf(phone)).toEqual(ERASED);
   });
 
-  test.each(['switch_user', 'sign_out'])(
-    '%s ends the sign-in on the server too',
-    async how => {
-      const phone = await StaffPhone.of(home, 'bo');
-      const copy = await StaffPhone.of(home, 'bo');
-      copy.keychain.secret = phone.keychain.secret;
-      await copy.restart();
-      await phone.sessions.leave(how);
-      await phone.steps.quiet();
-      await expect(copy.sessions.refreshUser()).rejects.toThrow('signed_out');
-    },
-  );
-
-  test('Sign out made offline leaves only the sign-in’s id, until the server is told', async () => {
-    const phone = await busyPhone();
-    const copy = await StaffPhone.of(home, 'bo');
-    copy.keychain.secret = phone.keychain.secret;
-    await copy.restart();
-    await phone.session.preferences.set({ language: 'de' });
-    await phone.sessions.leave('sign_out');
-    await phone.restart();
-    expect([phone.disk.values.size, phone.disk.files.size]).toEqual([0, 0]);
-    expect(JSON.parse(phone.keychain.secret).former).toEqual([
-      {
-        serverUrl: phone.serverUrl,
-        signInId: expect.any(String),
-        sendOnly: null,
-      },
-    ]);
-    await copy.sessions.refreshUser();
-
-    phone.network.spoilNext('POST /auth/end-sign-in', 'portal page');
-    await phone.join('mobile');
-    expect(phone.keychain.secret).not.toBeNull();
-    await phone.wait(60 * SECOND);
-    expect(phone.keychain.secret).toBeNull();
+  test.each([
+    ['Sign out', phone => phone.sessions.leave('sign_out')],
+    ['signing in anew', phone => phone.handTo('bo')],
+  ])('%s ends the sign-in on the server too', async (_, leave) => {
+    const phone = await StaffPhone.of(home, 'bo');
+    const copy = await copyOf(phone);
+    await leave(phone);
+    await phone.steps.quiet();
     await expect(copy.sessions.refreshUser()).rejects.toThrow('signed_out');
   });
 
-  test.each(['switch_user', 'sign_out', 'expired'])(
-    'once %s has begun, no message is taken',
-    async how => {
-      const phone = await StaffPhone.of(home, 'bo', 'none');
-      const { outbox } = phone;
-      const draft = await phone.write();
-      const leaving = phone.sessions.leave(how);
-      await expect(outbox.publish(draft)).rejects.toThrow('cancelled');
-      await leaving;
-    },
-  );
+  test('Sign out made offline leaves only the sign-in’s id, until the server is told', async () => {
+    const phone = await busyPhone();
+    const copy = await copyOf(phone);
+    await phone.session.preferences.set({ language: 'de' });
+    await phone.sessions.leave('sign_out');
+    await phone.restart();
+    expect([...phone.disk.values]).toEqual([
+      [expect.stringContaining('/ended-sign-ins/'), ''],
+    ]);
+    expect([phone.keychain.text, phone.disk.files.size]).toEqual(['[]', 0]);
+
+    phone.network.mishap = () => 'portal page';
+    await phone.join('mobile');
+    await phone.wait(60 * SECOND);
+    await copy.sessions.refreshUser();
+    phone.network.mishap = () => undefined;
+    await phone.wait(30 * SECOND);
+    expect(phone.disk.values.size).toBe(0);
+    await expect(copy.sessions.refreshUser()).rejects.toThrow('signed_out');
+  });
+
+  test('once Sign out has begun, no message is taken', async () => {
+    const phone = await StaffPhone.of(home, 'bo', 'none');
+    const { outbox } = phone;
+    const draft = await phone.write();
+    const leaving = phone.sessions.leave('sign_out');
+    await expect(outbox.publish(draft)).rejects.toThrow('cancelled');
+    await leaving;
+  });
 
   test('an ended membership clears that setting’s caches alone', async () => {
     const phone = await busyPhone();
@@ -178,49 +184,91 @@ describe('leaving', () => {
     expect(phone.disk.keysWith('/cache/maple/')).toEqual([]);
   });
 
-  test('a reply that is under way reaches nobody, and nothing is cached afterwards', async () => {
+  test('after Sign out, a reply that is under way reaches nobody, and nothing is cached afterwards', async () => {
     const phone = await StaffPhone.of(home, 'bo');
     const { api, lists } = phone.session;
     phone.hold('GET /residents');
     const reading = api.directory.residents('maple').catch(({ code }) => code);
     await phone.steps.quiet();
     await phone.steps.advance();
-    await phone.sessions.leave('switch_user');
+    await phone.sessions.leave('sign_out');
 
     expect(await reading).toBe('cancelled');
     expect(await lists.write('maple', ROSTER_LIST, [{}])).toBe(false);
     await expect(api.directory.me()).rejects.toThrow('cancelled');
   });
 
-  test.each([
-    ['switch_user', KEPT],
+  const LEAVINGS = [
+    ['switch_user', LOCKED],
     ['sign_out', ERASED],
-  ])('a crash during %s leaves the user in, or wholly out', async (...row) => {
-    const [how, wholly] = row;
-    const phases = new Set();
-    for (let halves = 0, finished = false; !finished; halves++) {
-      await home.server.reset();
-      const phone = await busyPhone();
-      phone.steps.holdIf = label => /^(remove|set secret)/.test(label);
-      void phone.sessions.leave(how);
-      await phone.steps.quiet();
-      for (let n = 0; n < halves; n++) await phone.steps.advance();
-      finished = phone.steps.held.length === 0;
-      await phone.restart();
+  ];
 
-      phases.add(phone.sessions.sessionState.phase);
-      if (phone.session) expect(contentsOf(phone).tokens).not.toBeNull();
-      else expect(contentsOf(phone)).toEqual(wholly);
-    }
-    expect([...phases]).toEqual(['signed_in', 'signed_out']);
-  });
+  /** Starts the app again, and expects Bo to be wholly in or wholly out. Returns which. */
+  async function expectInOrOut(phone: StaffPhone, out) {
+    await phone.reopen();
+    expect(contentsOf(phone)).toEqual(phone.session ? LOCKED : out);
+    expect(phone.keychain.hasOpenKey).toBe(phone.session !== null);
+    expect(phone.person('bo')?.maySend).toBe(
+      phone.session || out === LOCKED ? true : undefined,
+    );
+    return phone.sessions.sessionState.phase;
+  }
+
+  test.each(LEAVINGS)(
+    'a kill during %s leaves it done or not begun',
+    async (how, out) => {
+      const phases = new Set();
+      for (let halves = 0, finished = false; !finished; halves++) {
+        await home.server.reset();
+        const phone = await busyPhone();
+        phone.steps.holdIf = label => /^(remove|set)/.test(label);
+        void phone.sessions.leave(how);
+        await phone.steps.quiet();
+        for (let n = 0; n < halves; n++) await phone.steps.advance();
+        finished = phone.steps.held.length === 0;
+        phases.add(await expectInOrOut(phone, out));
+      }
+      expect([...phases]).toEqual(['signed_in', 'locked']);
+    },
+  );
+
+  test.each(LEAVINGS)(
+    'a failed write during %s is reported, or made up for',
+    async (how, out) => {
+      const phases = new Set();
+      for (let failing = 0, writes = 1; failing < writes; failing++) {
+        await home.server.reset();
+        const phone = await busyPhone();
+        phone.steps.holdIf = label => /^(remove|set)/.test(label);
+        const told = phone.sessions.leave(how).then(
+          () => 'locked',
+          () => 'signed_in',
+        );
+        await phone.steps.quiet();
+        for (writes = 0; phone.steps.held.length > 0; writes++) {
+          if (writes === failing)
+            phone.steps.held[0].effect = () =>
+              Promise.reject(new Error('Failed'));
+          await phone.steps.advance();
+          await phone.steps.advance();
+        }
+        expect(phone.sessions.sessionState.phase).toBe(await told);
+        if (phone.session) expect(phone.items).toHaveLength(2);
+        expect(await expectInOrOut(phone, out)).toBe(await told);
+        phases.add(await told);
+        // A write that is reported ends the run early, though more follow it.
+        if ((await told) === 'signed_in') writes++;
+      }
+      expect([...phases]).toEqual(['signed_in', 'locked']);
+    },
+  );
 });
 
 test('another server sees neither the account nor the outbox', async () => {
   const phone = await busyPhone();
   phone.serverUrl = 'https://other.example';
-  await phone.restart();
-  expect(phone.sessions.leftBehind).toEqual([]);
+  await phone.reopen();
+  expect(phone.sessions.peopleView.people).toEqual([]);
   await phone.join('wifi');
   await phone.signIn('bo');
   expect(phone.items).toEqual([]);
@@ -228,9 +276,10 @@ test('another server sees neither the account nor the outbox', async () => {
 
 test('tokens of another user are never used', async () => {
   const phone = await busyPhone();
-  phone.keychain.secret = (await StaffPhone.of(home, 'ada')).keychain.secret;
-  await phone.restart();
-  expect(contentsOf(phone)).toEqual(KEPT);
+  phone.keychain.secrets = (await StaffPhone.of(home, 'ada')).keychain.secrets;
+  await phone.reopen();
+  expect([phone.holder, phone.person('bo').maySend]).toEqual([null, false]);
+  expect(contentsOf(phone)).toMatchObject({ outbox: 2, tokens: false });
 });
 
 test('a slow reply about the account does not undo a newer one', async () => {

@@ -8,7 +8,7 @@ import { chosen } from './schedules';
 export class Carer {
   /** Set while their fingers are in the composer. */
   isBusy = false;
-  /** The way in which they will leave a composer that is still open. */
+  /** A composer that is still open, also behind the lock: its session, its draft, and how it will be left. */
   private lingering = null;
   /** The items that a dialog or a spinner is still busy with. */
   private occupied = new Set();
@@ -158,9 +158,22 @@ export class Carer {
 
   /** Leaves a composer that was lingered in, the way it was meant to be left. */
   stopLingering() {
-    const leave = this.lingering;
+    const { leave, session, wasLocked } = this.lingering ?? {};
+    if (session !== this.world.phone.session) return;
     this.lingering = null;
-    if (leave) this.busyWith(leave());
+    if (wasLocked) this.world.count('back in the composer');
+    this.busyWith(leave());
+  }
+
+  /** Someone has unlocked or, with null, the phone has locked. A composer waits behind the lock for the same person. */
+  sessionChanged(session) {
+    const { lingering } = this;
+    const stays =
+      lingering &&
+      !lingering.draft.frozen &&
+      (!session || session === lingering.session);
+    if (stays) lingering.wasLocked = true;
+    else this.interrupt();
   }
 
   /** The screens are gone, with whatever was open on them. */
@@ -230,16 +243,12 @@ export class Carer {
     const { world } = this;
     const { session } = world.phone;
     const work = async () => {
-      const visit = new ComposerVisit(
-        world,
-        session.outbox,
-        await open(),
-        manner,
-      );
+      const draft = await open();
+      const visit = new ComposerVisit(world, session.outbox, draft, manner);
       await visit.change();
       const leave = () => visit.leaveBy(ending);
       if (!linger || session !== world.phone.session) return leave();
-      this.lingering = leave;
+      this.lingering = { leave, session, draft };
     };
     this.busyWith(work());
   }

@@ -10,6 +10,7 @@ const FAIR_REASONS = [
   'not_member',
   'resident_deactivated',
   'media_missing',
+  'original_removed',
   'refused',
   ...OVERTAKEN,
 ];

@@ -85,7 +85,14 @@ const EVENTS = {
   retry: [4, { pick, onMobileData: fc.boolean(), leavesWifi: fc.boolean() }],
   reopen: [2, {}],
   crash: [2, {}],
-  leave: [4, { how: oneOf('switch_user', 'switch_user', 'sign_out'), user }],
+  leave: [
+    7,
+    {
+      how: oneOf('switch_user', 'switch_user', 'sleep', 'sleep', 'sign_out'),
+      user,
+    },
+  ],
+  guessPin: [1, {}],
   connect: [
     8,
     {
@@ -121,7 +128,7 @@ const EVENTS = {
   lockPhone: [1, { locked: fc.boolean() }],
   setDisk: [4, { condition: oneOf('sound', 'sound', 'full', 'failing') }],
   wait: [5, { time: oneOf(5 * SECOND, 30 * SECOND, 3 * MINUTE, 3 * MINUTE) }],
-  setClock: [1, { by: oneOf(-400 * DAY, -60 * MINUTE, DAY) }],
+  setClock: [1, { by: oneOf(-400 * DAY, -60 * MINUTE, DAY, 8 * DAY) }],
   setRole: [
     4,
     {

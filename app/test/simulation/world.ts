@@ -1,4 +1,8 @@
 import assert from 'node:assert/strict';
+import {
+  NeedsServerError,
+  WrongSecretError,
+} from '../../src/services/account/unlock-errors';
 import { Failure } from '../../src/services/failure';
 import { filesOf } from '../../src/services/outbox/content';
 import { recipientKey } from '../../src/services/outbox/item';
@@ -10,13 +14,15 @@ import { Ledger } from './ledger';
 import { OrderLedger } from './order-ledger';
 import { chosen, USERS } from './schedules';
 
+/** Only the first user sets one. */
+const PIN = '271828';
 const SENDING = ['POST /media', 'POST /messages'];
 const isWriteOrRequest = (label: string) => label !== 'read';
 /** A message may wait for room only while this many others are being sent. */
 const PARALLEL_TRIES = 3;
 
-const signInIdOf = (token: string) =>
-  JSON.parse(Buffer.from(token.split('.')[1], 'base64url').toString()).sid;
+const claimsOf = (token: string) =>
+  JSON.parse(Buffer.from(token.split('.')[1], 'base64url').toString());
 
 /** One shared phone, its users and the stand-in, living through a schedule. */
 export class World {
@@ -33,12 +39,11 @@ export class World {
   private readonly refused = new Set();
   private readonly surprises = [];
   private holder = USERS[0];
-  /** The users whose queued messages must go on sending while they are away. */
-  private readonly promised = new Set();
-  /** Switch user promises nothing for a sign-in that was ended on the server, or is being left already. */
-  private isSignInSpoiled = false;
-  /** How often a sign-in was ended or the phone locked. */
-  private troubles = 0;
+  /** Those whose messages may have to wait for them: their sign-in was ended, or the keychain has failed. */
+  private readonly excused = new Set();
+  /** From a lock until someone types a PIN or a password. */
+  private mustStayLocked = false;
+  private isLeaving = false;
   private needsReopening = false;
   private texts = 0;
   private photosTaken = 0;
@@ -56,7 +61,9 @@ export class World {
     const { phone } = this;
     await this.setRole({ user: 'ada', setting: 'willow', role: 'contributor' });
     await phone.restart();
-    await this.signIn();
+    await this.comeIn();
+    await phone.sessions.setPin(PIN);
+    await phone.steps.quiet();
     phone.steps.holdIf = isWriteOrRequest;
     for (const event of schedule) {
       await (event.kind in Carer.prototype ? this.carer : this)[event.kind](
@@ -78,32 +85,43 @@ export class World {
 
   // What people do, apart from writing.
 
-  reopen() {
+  async reopen() {
+    if (this.phone.sessions.timeUntilLock() <= 0) await this.finishTyping();
     this.meanwhile(this.phone.sessions.sendAll());
   }
 
-  /** The sign-in can also end under an open composer, as when it expires. */
+  /** The phone can also lock under an open composer. `user` takes it up next. */
   async leave({ how, user }) {
-    const { sessions, keychain } = this.phone;
+    const { sessions, clock } = this.phone;
     await this.finishTyping();
     const { userId } = this;
     this.holder = user;
-    if (!userId) return;
-    this.carer.interrupt();
+    if (!userId || this.isLeaving) return;
+    if (how === 'sleep') {
+      clock.setting += 6 * MINUTE;
+      this.mustStayLocked = sessions.timeUntilLock() <= 0;
+      this.meanwhile(sessions.wake());
+      return;
+    }
     if (how === 'sign_out') {
+      this.carer.interrupt();
       this.erased.add(this.phone.outbox);
       this.ledger.signingOut(userId);
       this.order.signingOut(userId);
     }
-    const promises =
-      how === 'switch_user' && !this.isSignInSpoiled && !keychain.locked;
-    const { troubles } = this;
-    this.isSignInSpoiled = true;
+    this.isLeaving = true;
     this.meanwhile(
-      sessions.leave(how).then(() => {
-        if (promises && troubles === this.troubles) this.promised.add(userId);
-      }),
+      sessions
+        .leave(how)
+        .then(() => (this.mustStayLocked = true))
+        .finally(() => (this.isLeaving = false)),
     );
+  }
+
+  guessPin() {
+    const guess = { kind: 'pin', text: '000001' };
+    if (!this.userId)
+      this.meanwhile(this.phone.sessions.unlock(USERS[0], guess));
   }
 
   async judge({ pick, status }) {
@@ -126,7 +144,15 @@ export class World {
     this.ledger.crashed();
     phone.boot();
     phone.steps.holdIf = isWriteOrRequest;
-    this.meanwhile(phone.sessions.restore());
+    this.isLeaving = false;
+    const { hasOpenKey } = phone.keychain;
+    const { sessions } = phone;
+    this.meanwhile(
+      sessions.restore().then(() => {
+        if (hasOpenKey && !sessions.session) this.count('locked at a start');
+        return sessions.wake();
+      }),
+    );
   }
 
   connect({ connection, silently }) {
@@ -154,14 +180,12 @@ export class World {
   }
 
   endSignIns() {
-    this.troubles++;
-    this.isSignInSpoiled = true;
-    this.promised.delete(this.holder);
+    this.excused.add(this.holder);
     return this.home.server.endSignIns(this.holder);
   }
 
   lockPhone({ locked }) {
-    if (locked) this.troubles++;
+    if (locked) for (const user of USERS) this.excused.add(user);
     this.needsReopening ||= locked;
     this.phone.keychain.locked = locked;
   }
@@ -191,6 +215,8 @@ export class World {
 
   setClock({ by }) {
     this.phone.clock.setting += by;
+    // A key that could not be deleted in time is judged by the clock alone.
+    if (this.phone.keychain.hasOpenKey) this.mustStayLocked = false;
   }
 
   setRole({ user, setting, role }) {
@@ -228,6 +254,8 @@ export class World {
   /** The app may fail, but only in ways that it can show. */
   readonly noteFailure = (error: unknown) => {
     if (error instanceof Failure) this.count(`failure: ${error.code}`);
+    else if (error instanceof WrongSecretError) this.count('wrong PIN');
+    else if (error instanceof NeedsServerError) this.count('needs the server');
     else this.surprises.push(error);
   };
 
@@ -238,15 +266,19 @@ export class World {
 
   /** Whether someone is signed in and free to write, after trying to bring that about. */
   async takeUpPhone() {
-    await this.leaveComposer();
     const { sessions, steps } = this.phone;
+    await this.finishTyping();
+    while (this.isLeaving) await this.tick();
+    sessions.noteActivity();
+    await steps.quiet();
+    this.watch();
     while (!sessions.session && steps.held.length > 0) await this.tick();
     if (!sessions.session) {
-      this.meanwhile(this.signIn());
+      this.meanwhile(this.comeIn());
       await steps.quiet();
       while (!sessions.session && steps.held.length > 0) await this.tick();
     }
-    this.watch();
+    await this.leaveComposer();
     return sessions.session !== null;
   }
 
@@ -262,10 +294,21 @@ export class World {
     await this.finishTyping();
   }
 
-  private signIn() {
-    this.promised.delete(this.holder);
-    this.isSignInSpoiled = false;
-    return this.phone.sessions.signIn(emailOf(this.holder), PASSWORD);
+  /** The holder takes the easiest way that the lock screen offers. */
+  private async comeIn() {
+    const { holder, phone } = this;
+    const { sessions } = phone;
+    this.mustStayLocked = false;
+    const person = sessions.peopleView.people.find(({ id }) => id === holder);
+    if (!person || person.signIn === 'ended')
+      return sessions.signIn(emailOf(holder), PASSWORD);
+    const secret =
+      person.hasPin && person.signIn === 'confirmed'
+        ? { kind: 'pin', text: PIN }
+        : { kind: 'password', text: PASSWORD };
+    await sessions.unlock(holder, secret);
+    this.count(`unlocked by ${secret.kind}`);
+    if (phone.network.connection === 'none') this.count('unlocked offline');
   }
 
   private async tick(turn = 0) {
@@ -279,7 +322,9 @@ export class World {
   private watch() {
     if (this.surprises.length > 0) throw this.surprises[0];
     const { phone, seen } = this;
-    if (seen.session !== phone.session) this.carer.interrupt();
+    if (this.mustStayLocked) assert(!phone.session, 'Unlocked by itself');
+    if (seen.session !== phone.session)
+      this.carer.sessionChanged(phone.session);
     seen.session = phone.session;
     for (const request of seen.unanswered)
       if (request.reply) {
@@ -297,13 +342,13 @@ export class World {
   }
 
   private checkDeparture(request) {
-    const sender = this.userOfSignIn.get(signInIdOf(request.authorization));
+    const sender = this.userOfSignIn.get(claimsOf(request.authorization).sid);
     this.ledger.checkDeparture(request, sender);
     if (request.body)
       this.order.checkDeparture(this.ledger.entryOfRequest(request).id);
     this.count(`request on ${request.connection}`);
     if (request.crawling) this.count(`request that is: ${request.crawling}`);
-    if (sender !== this.userId) this.count(`request for an absent author`);
+    if (sender !== this.userId) this.count('request for a locked author');
   }
 
   /** With nothing else to do, the app is sending the first message to each recipient, unless that one has failed. */
@@ -312,8 +357,14 @@ export class World {
     const isIdle =
       phone.session && phone.steps.held.length === 0 && !carer.isInComposer;
     if (!isIdle) return;
-    const { connection, tries, backoffIds } = phone.outbox.view();
-    if (connection !== 'wifi' || tries.size >= PARALLEL_TRIES) return;
+    const { connection, isInDoubt } = phone.reachability;
+    if (
+      connection !== 'wifi' ||
+      isInDoubt ||
+      phone.tries.count() >= PARALLEL_TRIES
+    )
+      return;
+    const { tries, backoffIds } = phone.outbox.view();
     const recipients = new Set();
     for (const item of this.itemsIn('queued')) {
       const isFirst = !recipients.has(recipientKey(item));
@@ -327,8 +378,13 @@ export class World {
     const { route, body, reply } = request;
     if (route === 'POST /auth/sign-in' && reply.status < 300) {
       const { accessToken, user } = JSON.parse(reply.data);
-      this.userOfSignIn.set(signInIdOf(accessToken), user.id);
+      this.userOfSignIn.set(claimsOf(accessToken).sid, user.id);
     }
+    if (request.authorization && claimsOf(request.authorization).sendOnly)
+      assert(
+        SENDING.includes(route) || reply.status === 401,
+        'Read while locked',
+      );
     if (!SENDING.includes(route)) return;
     const { status, code } = JSON.parse(reply.data);
     this.count(`${route}: ${code ?? reply.status}`);
@@ -353,7 +409,9 @@ export class World {
     this.lockPhone({ locked: false });
     this.setDisk({ condition: 'sound' });
     this.connect({ connection: 'wifi', silently: false });
-    if (this.needsReopening) this.reopen();
+    // A composer behind the lock keeps later messages to its family waiting.
+    if (this.carer.isInComposer) this.crash();
+    if (this.needsReopening) await this.reopen();
     await phone.steps.quiet();
     while (phone.steps.held.length > 0) await this.tick();
     await phone.steps.letGo();
@@ -363,17 +421,22 @@ export class World {
       this.watch();
     });
     assert.deepEqual(this.itemsIn('queued'), [], 'Not sent without a tap');
-    for (const user of this.promised)
+    for (const user of USERS.filter(one => !this.excused.has(one)))
       for (const key of phone.disk.keysWith(`/users/${user}/outbox/`)) {
         const { id, status } = JSON.parse(phone.disk.values.get(key));
         assert(
           status !== 'queued' || this.refused.has(id),
-          'Not sent after Switch user',
+          'Not sent while locked',
         );
       }
-    const { former = [] } = JSON.parse(phone.keychain.secret) ?? {};
-    assert.deepEqual(former, [], 'A token outlives its messages');
+    await phone.sessions.wake();
+    assert(!phone.session, 'Still unlocked after an hour');
+    assert(!phone.keychain.hasOpenKey, 'A key lies open while locked');
+    assert.equal(phone.keychain.sendTokens, 0, 'A token outlives its messages');
 
+    // Photos that a failing disk did not delete go at the next start.
+    phone.boot();
+    await phone.sessions.sendAll();
     const left = [];
     const hasOutbox = (user: string) =>
       [...phone.disk.values.keys(), ...phone.disk.files.keys()].some(name =>
@@ -382,7 +445,8 @@ export class World {
     for (const user of USERS.filter(hasOutbox)) {
       await phone.sessions.leave('switch_user');
       this.holder = user;
-      await this.signIn();
+      this.mustStayLocked = false;
+      await phone.sessions.signIn(emailOf(user), PASSWORD);
       await phone.steps.quiet();
       this.watch();
       left.push(...phone.items);

@@ -65,8 +65,9 @@ export class FakeDisk {
       perform('remove files', () => this.removeFrom(this.files, paths()));
 
     return {
-      put: (name, bytes) =>
+      put: (name, source) =>
         perform('put file', () => {
+          const bytes = this.files.get(source)?.bytes ?? source;
           this.needRoom(this.fileCapacity - this.fileBytes - bytes.length);
           this.files.set(path + name, { bytes, modified: ++this.filesWritten });
         }),

@@ -18,6 +18,42 @@ export class StaffPhone extends FakePhone {
     await this.steps.quiet();
   }
 
+  /** Like a carer, it unlocks again if the idle time has passed. */
+  async restart() {
+    const holder = this.sessions?.sessionState.user?.id;
+    await super.restart();
+    if (holder && !this.session) await this.unlock(holder);
+  }
+
+  /** Kills the app and starts it as the screens do, with nobody there to unlock. */
+  async reopen() {
+    this.boot();
+    await this.sessions.sendAll();
+    await this.steps.quiet();
+  }
+
+  async lock() {
+    await this.sessions.leave('switch_user');
+    await this.steps.quiet();
+  }
+
+  /** With a PIN if `text` is digits, else with a password. */
+  async unlock(userId: string, text = PASSWORD) {
+    const kind = /^\d+$/.test(text) ? 'pin' : 'password';
+    await this.sessions.unlock(userId, { kind, text });
+    await this.steps.quiet();
+  }
+
+  /** Who is unlocked, if anyone. */
+  get holder() {
+    return this.sessions.sessionState.user?.id ?? null;
+  }
+
+  /** What the lock screen knows of a person. */
+  person(userId: string) {
+    return this.sessions.peopleView.people.find(({ id }) => id === userId);
+  }
+
   async handTo(userId: string) {
     await this.sessions.leave('switch_user');
     await this.signIn(userId);

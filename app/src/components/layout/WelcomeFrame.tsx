@@ -1,6 +1,7 @@
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, shadows } from '../../theme';
+import type { IconName } from '../../theme/icons';
 import { AppIcon } from '../basics/AppIcon';
 import { AppText } from '../basics/AppText';
 import { ScreenBackground } from './ScreenBackground';
@@ -8,17 +9,31 @@ import { Scroller } from './Scroller';
 
 interface WelcomeFrameProps extends PropsWithChildren {
   title: string;
-  subtitle: string;
+  subtitle?: string;
+  /** In the mark. Null leaves the mark out, where the room is needed. */
+  icon?: IconName | null;
+  /** For content that can grow while it is being tapped. Centred, all of it would move. */
+  fromTop?: boolean;
 }
 
-/** The screens before sign-in: the mark, a title and a form. */
-export function WelcomeFrame({ title, subtitle, children }: WelcomeFrameProps) {
+/** The screens while nobody is unlocked: the mark, a title and a form. */
+export function WelcomeFrame({
+  title,
+  subtitle,
+  icon = 'home-heart',
+  fromTop,
+  children,
+}: WelcomeFrameProps) {
   return (
     <ScreenBackground tinted>
-      <Scroller contentContainerStyle={styles.page}>
-        <View style={styles.mark}>
-          <AppIcon name="home-heart" size={64} color={colors.onDark} />
-        </View>
+      <Scroller
+        contentContainerStyle={[styles.page, fromTop && styles.fromTop]}
+      >
+        {icon && (
+          <View style={styles.mark}>
+            <AppIcon name={icon} size={64} color={colors.onDark} />
+          </View>
+        )}
         <View style={styles.column}>
           <View style={styles.titles}>
             <AppText
@@ -30,9 +45,11 @@ export function WelcomeFrame({ title, subtitle, children }: WelcomeFrameProps) {
             >
               {title}
             </AppText>
-            <AppText color={colors.secondary} centered>
-              {subtitle}
-            </AppText>
+            {!!subtitle && (
+              <AppText color={colors.secondary} centered>
+                {subtitle}
+              </AppText>
+            )}
           </View>
           {children}
         </View>
@@ -50,6 +67,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 0,
     paddingTop: 24,
   },
+  fromTop: { justifyContent: 'flex-start', paddingTop: 40 },
   mark: {
     width: 96,
     height: 96,

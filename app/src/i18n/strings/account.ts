@@ -1,6 +1,8 @@
+import * as lock from './lock';
 import type { Translation } from './translation';
 
 export const en = {
+  ...lock.en,
   signIn: {
     subtitle: 'News and photos for residents’ families',
     email: 'E-mail',
@@ -11,23 +13,6 @@ export const en = {
     forgot: 'Forgot password?',
     emailNeeded: 'Enter your e-mail address.',
     passwordNeeded: 'Enter your password.',
-  },
-  leftBehind: {
-    sending_one:
-      '{{name}} has 1 message still to go. This device sends it on Wi-Fi.',
-    sending_other:
-      '{{name}} has {{count}} messages still to go. This device sends them on Wi-Fi.',
-    waiting_one:
-      '{{name}} has 1 unsent message on this device. It is sent when they sign in again.',
-    waiting_other:
-      '{{name}} has {{count}} unsent messages on this device. They are sent when they sign in again.',
-    refused_one:
-      '{{name}} has 1 message that will not be sent as it is. They can sign in here to deal with it.',
-    refused_other:
-      '{{name}} has {{count}} messages that will not be sent as they are. They can sign in here to deal with them.',
-    colleagues_one: 'This device also has 1 message to send for a colleague.',
-    colleagues_other:
-      'This device also has {{count}} messages to send for colleagues.',
   },
   outdated: {
     title: 'Please update the app',
@@ -55,15 +40,15 @@ export const en = {
     followDevice: 'Same as this device',
     account: 'Account',
     switchUser: 'Switch user',
-    switchUserHint: 'Keeps your drafts, and goes on sending',
+    switchUserHint: 'Locks the app, and goes on sending',
     signOut: 'Sign out',
     signOutHint: 'Removes your data from this device',
     about: 'About',
     version: 'App version',
+    licences: 'Licences',
     switchQuestion: 'Switch user?',
     signOutQuestion: 'Sign out?',
-    offlineWarning:
-      'Nobody can sign in on this device until the network is back.',
+    offlineWarning: 'You cannot get back in until the network is back.',
     signOutBody: 'Your data is removed from this device.',
     unsent_one: '1 unsent message will be deleted.',
     unsent_other: '{{count}} unsent messages will be deleted.',
@@ -73,15 +58,18 @@ export const en = {
       '1 message may have arrived already: look under My messages before you write it again.',
     mayHaveArrived_other:
       '{{count}} messages may have arrived already: look under My messages before you write them again.',
-    goOnSending_one: 'Your unsent message still goes out once there is Wi-Fi.',
-    goOnSending_other:
-      'Your {{count}} unsent messages still go out once there is Wi-Fi.',
+    staysBehind_one:
+      '1 message that you began to change stays on this device. It is not sent until you finish it under Pending.',
+    staysBehind_other:
+      '{{count}} messages that you began to change stay on this device. They are not sent until you finish them under Pending.',
+    notLeft: 'You are still signed in. {{reason}}',
     switchInstead: 'Switch user deletes nothing.',
   },
 } as const;
 
 /** Model-translated. */
 export const de: Translation<typeof en> = {
+  ...lock.de,
   signIn: {
     subtitle: 'Neuigkeiten und Fotos für Angehörige',
     email: 'E-Mail',
@@ -92,23 +80,6 @@ export const de: Translation<typeof en> = {
     forgot: 'Passwort vergessen?',
     emailNeeded: 'Geben Sie Ihre E-Mail-Adresse ein.',
     passwordNeeded: 'Geben Sie Ihr Passwort ein.',
-  },
-  leftBehind: {
-    sending_one:
-      'Von {{name}} steht noch 1 Nachricht aus. Dieses Gerät sendet sie im WLAN.',
-    sending_other:
-      'Von {{name}} stehen noch {{count}} Nachrichten aus. Dieses Gerät sendet sie im WLAN.',
-    waiting_one:
-      'Von {{name}} wartet 1 Nachricht auf diesem Gerät. Sie wird gesendet, sobald sich diese Person wieder anmeldet.',
-    waiting_other:
-      'Von {{name}} warten {{count}} Nachrichten auf diesem Gerät. Sie werden gesendet, sobald sich diese Person wieder anmeldet.',
-    refused_one:
-      '1 Nachricht von {{name}} wird so nicht gesendet. Diese Person kann sich hier anmelden und sie ändern.',
-    refused_other:
-      '{{count}} Nachrichten von {{name}} werden so nicht gesendet. Diese Person kann sich hier anmelden und sie ändern.',
-    colleagues_one: 'Dieses Gerät sendet noch 1 Nachricht für jemand anderen.',
-    colleagues_other:
-      'Dieses Gerät sendet noch {{count}} Nachrichten für andere.',
   },
   outdated: {
     title: 'Die App braucht ein Update',
@@ -138,14 +109,15 @@ export const de: Translation<typeof en> = {
     followDevice: 'Wie dieses Gerät',
     account: 'Konto',
     switchUser: 'Benutzer wechseln',
-    switchUserHint: 'Entwürfe bleiben, das Senden geht weiter',
+    switchUserHint: 'Sperrt die App, das Senden geht weiter',
     signOut: 'Abmelden',
     signOutHint: 'Entfernt Ihre Daten von diesem Gerät',
     about: 'Info',
     version: 'App-Version',
+    licences: 'Lizenzen',
     switchQuestion: 'Benutzer wechseln?',
     signOutQuestion: 'Abmelden?',
-    offlineWarning: 'Ohne Netz kann sich niemand auf diesem Gerät anmelden.',
+    offlineWarning: 'Ohne Netz können Sie sich nicht wieder anmelden.',
     signOutBody: 'Ihre Daten werden von diesem Gerät entfernt.',
     unsent_one: '1 ungesendete Nachricht wird gelöscht.',
     unsent_other: '{{count}} ungesendete Nachrichten werden gelöscht.',
@@ -155,10 +127,11 @@ export const de: Translation<typeof en> = {
       '1 Nachricht ist vielleicht schon angekommen: Sehen Sie unter „Meine Nachrichten“ nach, bevor Sie sie neu schreiben.',
     mayHaveArrived_other:
       '{{count}} Nachrichten sind vielleicht schon angekommen: Sehen Sie unter „Meine Nachrichten“ nach, bevor Sie sie neu schreiben.',
-    goOnSending_one:
-      'Ihre Nachricht wird trotzdem gesendet, sobald es WLAN gibt.',
-    goOnSending_other:
-      'Ihre {{count}} Nachrichten werden trotzdem gesendet, sobald es WLAN gibt.',
+    staysBehind_one:
+      '1 Nachricht, die Sie gerade ändern, bleibt auf diesem Gerät. Sie wird erst gesendet, wenn Sie sie unter „Ausstehend“ fertigstellen.',
+    staysBehind_other:
+      '{{count}} Nachrichten, die Sie gerade ändern, bleiben auf diesem Gerät. Sie werden erst gesendet, wenn Sie sie unter „Ausstehend“ fertigstellen.',
+    notLeft: 'Sie sind noch angemeldet. {{reason}}',
     switchInstead: '„Benutzer wechseln“ löscht nichts.',
   },
 };

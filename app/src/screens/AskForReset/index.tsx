@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../components/basics/ActionButton';
 import { WelcomeFrame } from '../../components/layout/WelcomeFrame';
-import type { SignedOutScreenProps } from '../../navigation/routes';
+import type { LockedScreenProps } from '../../navigation/routes';
 import { ResetLinkForm } from './ResetLinkForm';
 
 export function AskForReset({
   navigation,
   route,
-}: SignedOutScreenProps<'AskForReset'>) {
+}: LockedScreenProps<'AskForReset'>) {
   const { t } = useTranslation();
   return (
     <WelcomeFrame title={t('reset.askTitle')} subtitle={t('reset.askBody')}>

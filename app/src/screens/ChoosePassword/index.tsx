@@ -10,9 +10,10 @@ import { describeFailure } from '../../i18n';
 import { accessRoutes } from '../../services/api/access';
 import { sessions } from '../../services/sessions';
 import { device } from '../../services/device';
+import { forgetResetLink } from '../../services/device/page';
 import { Failure } from '../../services/failure';
 import { useAccountStore } from '../../stores/account';
-import { showToast } from '../../stores/overlays';
+import { tolerate } from '../../utils/log';
 import { ResetLinkForm } from '../AskForReset/ResetLinkForm';
 
 const RULE = { min: LIMITS.passwordCharactersMin };
@@ -21,9 +22,10 @@ const isBadLink = (error: unknown): boolean =>
   error instanceof Failure && error.field === 'token';
 
 /** Whoever followed the link must not land in a colleague's account. */
-async function goToSignIn(): Promise<void> {
+async function goToSignIn(hasNewPassword: boolean): Promise<void> {
   await sessions.leave('switch_user');
-  useAccountStore.setState({ resetToken: null });
+  forgetResetLink();
+  useAccountStore.setState({ resetToken: null, hasNewPassword });
 }
 
 interface ChoosePasswordProps {
@@ -48,8 +50,9 @@ export function ChoosePassword({ token }: ChoosePasswordProps) {
     if (problem) return;
     void submit(async () => {
       await accessRoutes(device).choosePassword(token, password);
-      await goToSignIn();
-      showToast(t('reset.done'));
+      await goToSignIn(true);
+      // The phone learns that the old password and PIN have ended.
+      void tolerate('Sending', sessions.wake());
     });
   }
 
@@ -57,7 +60,7 @@ export function ChoosePassword({ token }: ChoosePasswordProps) {
     <ActionButton
       look="link"
       label={t('reset.backToSignIn')}
-      onPress={goToSignIn}
+      onPress={() => submit(() => goToSignIn(false))}
     />
   );
 

@@ -2,7 +2,7 @@ import type { Membership } from '@care/contract';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppIcon } from '../../components/basics/AppIcon';
-import { panelStyles } from '../../components/basics/Panel';
+import { Panel, panelStyles } from '../../components/basics/Panel';
 import { RoundButton } from '../../components/basics/RoundButton';
 import { Tappable } from '../../components/basics/Tappable';
 import { AppText } from '../../components/basics/AppText';
@@ -10,13 +10,13 @@ import { ProfileAvatar } from '../../components/photos/ProfileAvatar';
 import { AvatarLine } from '../../components/layout/AvatarLine';
 import { NameRow } from '../../components/layout/NameRow';
 import { useLeaving } from '../../hooks/useLeaving';
-import { useAccountStore } from '../../stores/account';
 import { colors, sizes } from '../../theme';
 
 interface GreetingProps {
   name: string;
   membership: Membership;
-  onSwitchSetting(): void;
+  /** Absent for someone with only one setting. */
+  onSwitchSetting?(): void;
   onPreferences(): void;
 }
 
@@ -28,10 +28,16 @@ export function Greeting({
 }: GreetingProps) {
   const { t } = useTranslation();
   const { switchUser } = useLeaving();
-  const sendingForOthers = useAccountStore(({ leftBehind }) =>
-    leftBehind.reduce((sum, { sending }) => sum + sending, 0),
-  );
   const { settingName, role } = membership;
+  const setting = (
+    <AvatarLine
+      avatar={<AppIcon name="home-heart" size={28} />}
+      style={styles.text}
+    >
+      <AppText face="label">{settingName}</AppText>
+      <AppText face="detail">{t(`roles.${role}`)}</AppText>
+    </AvatarLine>
+  );
   return (
     <>
       <NameRow
@@ -58,24 +64,17 @@ export function Greeting({
           </Tappable>
         </AvatarLine>
       </NameRow>
-      <Tappable
-        aria-label={`${settingName}, ${t(`roles.${role}`)}, ${t('dashboard.switchSetting')}`}
-        onPress={onSwitchSetting}
-        style={[panelStyles.panel, styles.row]}
-      >
-        <AvatarLine
-          avatar={<AppIcon name="home-heart" size={28} />}
-          style={styles.text}
+      {onSwitchSetting ? (
+        <Tappable
+          aria-label={`${settingName}, ${t(`roles.${role}`)}, ${t('dashboard.switchSetting')}`}
+          onPress={onSwitchSetting}
+          style={[panelStyles.panel, styles.row]}
         >
-          <AppText face="label">{settingName}</AppText>
-          <AppText face="detail">{t(`roles.${role}`)}</AppText>
-        </AvatarLine>
-        <AppIcon name="chevron-down" color={colors.secondary} />
-      </Tappable>
-      {sendingForOthers > 0 && (
-        <AppText face="detail">
-          {t('leftBehind.colleagues', { count: sendingForOthers })}
-        </AppText>
+          {setting}
+          <AppIcon name="chevron-down" color={colors.secondary} />
+        </Tappable>
+      ) : (
+        <Panel style={styles.row}>{setting}</Panel>
       )}
     </>
   );

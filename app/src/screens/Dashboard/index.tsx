@@ -13,6 +13,7 @@ import { useCountsOnFocus } from '../../queries/account';
 import { ConnectionBanner } from './ConnectionBanner';
 import { Greeting } from './Greeting';
 import { NoNewsCard } from './NoNewsCard';
+import { PasswordCard, PhoneCards } from './PhoneCards';
 import { Tile } from './Tile';
 import { TileGroup } from './TileGroup';
 
@@ -35,10 +36,15 @@ export function Dashboard({ navigation }: StaffScreenProps<'Dashboard'>) {
         <Greeting
           name={user.displayName}
           membership={membership}
-          onSwitchSetting={() => navigation.navigate('SettingPicker')}
+          onSwitchSetting={
+            user.memberships.length > 1
+              ? () => navigation.navigate('SettingPicker')
+              : undefined
+          }
           onPreferences={() => navigation.navigate('Preferences')}
         />
         <ConnectionBanner />
+        <PasswordCard />
         {membership.feedPaused && can(role, 'moderate') && (
           <Notice tone="bad" text={t('dashboard.feedPaused')} />
         )}
@@ -87,6 +93,7 @@ export function Dashboard({ navigation }: StaffScreenProps<'Dashboard'>) {
             />
           )}
         </TileGroup>
+        <PhoneCards />
         <NoNewsCard
           settingId={settingId}
           onPress={() => navigation.navigate('NoNews')}

@@ -1,22 +1,30 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Linking } from 'react-native';
 import { GroupRow } from '../../components/layout/GroupRow';
 import { RowGroup } from '../../components/layout/RowGroup';
 import { ScreenFrame } from '../../components/layout/ScreenFrame';
 import { Scroller } from '../../components/layout/Scroller';
 import { APP_VERSION } from '../../config/version';
 import { useLeaving } from '../../hooks/useLeaving';
+import type { StaffScreenProps } from '../../navigation/routes';
+import { serverUrl } from '../../services/device/server-url';
+import { usePerson } from '../../stores/account';
 import { useSignedIn } from '../../stores/signed-in';
 import { LANGUAGE_NAMES, showLanguage, type Language } from '../../i18n';
+import { tolerate } from '../../utils/log';
+
+const NOTICES = `${serverUrl}/app/notices.txt`;
 
 const LANGUAGE_CHOICES = [
   undefined,
   ...(Object.keys(LANGUAGE_NAMES) as Language[]),
 ];
 
-export function Preferences() {
+export function Preferences({ navigation }: StaffScreenProps<'Preferences'>) {
   const { t } = useTranslation();
   const { user, session } = useSignedIn();
+  const hasPin = usePerson(user.id)?.hasPin;
   const { switchUser, signOut } = useLeaving();
   const [language, setLanguage] = useState(session.preferences.get().language);
 
@@ -28,8 +36,13 @@ export function Preferences() {
             icon="account-heart-outline"
             tone="good"
             label={user.displayName}
-            // A long address may break after the @.
-            detail={user.email.replace('@', '@\u200b')}
+            detail={user.email}
+          />
+          <GroupRow
+            icon="lock-outline"
+            label={t(hasPin ? 'pin.change' : 'pin.set')}
+            detail={t('pin.hint')}
+            onPress={() => navigation.navigate('SetPin')}
           />
           <GroupRow
             icon="account-switch-outline"
@@ -69,6 +82,14 @@ export function Preferences() {
             tone="quiet"
             label={t('preferences.version')}
             detail={APP_VERSION}
+          />
+          <GroupRow
+            icon="file-document-outline"
+            tone="quiet"
+            label={t('preferences.licences')}
+            onPress={() =>
+              tolerate('Opening the licences', Linking.openURL(NOTICES))
+            }
           />
         </RowGroup>
       </Scroller>

@@ -8,18 +8,14 @@ import { Notice } from '../../components/basics/Notice';
 import { WelcomeFrame } from '../../components/layout/WelcomeFrame';
 import { useSubmission } from '../../hooks/useSubmission';
 import { describeFailure } from '../../i18n';
-import type { SignedOutScreenProps } from '../../navigation/routes';
+import type { LockedScreenProps } from '../../navigation/routes';
 import { sessions } from '../../services/sessions';
-import { useAccountStore } from '../../stores/account';
-import { LeftBehindNotices } from './LeftBehindNotices';
+import { LanguageChoice } from '../Lock/LanguageChoice';
 
-export function SignIn({ navigation }: SignedOutScreenProps<'SignIn'>) {
+export function SignIn({ navigation, route }: LockedScreenProps<'SignIn'>) {
   const { t } = useTranslation();
-  const expired = useAccountStore(
-    ({ sessionState }) =>
-      sessionState.phase === 'signed_out' && sessionState.expired,
-  );
-  const [email, setEmail] = useState('');
+  const reason = route.params?.reason;
+  const [email, setEmail] = useState(route.params?.email ?? '');
   const [password, setPassword] = useState('');
   const [tried, setTried] = useState(false);
   const passwordField = useRef<TextInput>(null);
@@ -31,10 +27,20 @@ export function SignIn({ navigation }: SignedOutScreenProps<'SignIn'>) {
       void submit(() => sessions.signIn(email, password));
   }
 
+  function askForReset() {
+    // What went wrong with the old password no longer applies afterwards.
+    setTried(false);
+    navigation.navigate('AskForReset', { email });
+  }
+
   return (
     <WelcomeFrame title={t('appName')} subtitle={t('signIn.subtitle')}>
-      {expired && <Notice tone="info" text={t('errors.signed_out')} />}
-      <LeftBehindNotices />
+      {reason === 'expired' && (
+        <Notice tone="info" text={t('errors.signed_out')} />
+      )}
+      {reason === 'new_password' && (
+        <Notice tone="good" text={t('reset.done')} />
+      )}
       <EmailField
         value={email}
         onChangeText={setEmail}
@@ -58,12 +64,20 @@ export function SignIn({ navigation }: SignedOutScreenProps<'SignIn'>) {
           <ActionButton
             look="link"
             label={t('signIn.forgot')}
-            onPress={() => navigation.navigate('AskForReset', { email })}
+            onPress={askForReset}
           />
         </View>
       </View>
-      {!!error && <Notice tone="bad" text={describeFailure(error)} />}
+      {tried && !!error && <Notice tone="bad" text={describeFailure(error)} />}
       <ActionButton label={t('signIn.action')} busy={busy} onPress={signIn} />
+      {navigation.canGoBack() && (
+        <ActionButton
+          look="link"
+          label={t('common.back')}
+          onPress={navigation.goBack}
+        />
+      )}
+      <LanguageChoice />
     </WelcomeFrame>
   );
 }

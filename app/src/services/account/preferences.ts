@@ -51,22 +51,8 @@ export async function preferencesAt(store: KeyValueStore, owner: string) {
     },
 
     /** Nothing is written afterwards. */
-    async erase(): Promise<void> {
+    close(): void {
       mayWrite = false;
-      await store.multiRemove([key]);
     },
   };
-}
-
-const DEVICE_LANGUAGE_KEY = 'care/language';
-
-/** Release 1.0.0 stored one language for the whole device. It goes to whoever is signed in, and to nobody after them. */
-export async function adoptDeviceLanguage(
-  store: KeyValueStore,
-  preferences?: Awaited<ReturnType<typeof preferencesAt>>,
-): Promise<void> {
-  const language = await store.getItem(DEVICE_LANGUAGE_KEY);
-  if (language === null) return;
-  if (language) await preferences?.set({ language });
-  await store.multiRemove([DEVICE_LANGUAGE_KEY]);
 }

@@ -1,5 +1,5 @@
 import { can } from '@care/contract';
-import type { SessionManager, SessionState } from './session-manager';
+import type { SessionState, SharedPhone } from './shared-phone';
 
 export interface ReviewNotice {
   settingId: string;
@@ -14,7 +14,7 @@ export interface PushGateway {
 }
 
 /** There is no push vendor: this gateway passes on the counts that the app reads from our server. */
-export function localPushGateway(sessions: SessionManager): PushGateway {
+export function localPushGateway(sessions: SharedPhone): PushGateway {
   return {
     async register(token, platform) {
       await sessions.session?.preferences.set({

@@ -1,5 +1,5 @@
 // The routes that need no sign-in.
-import type { SignInReply } from '@care/contract';
+import type { LiveSignIn, SignInReply } from '@care/contract';
 import type { Device } from '../device/ports';
 import { carries, request, isEmptyReply, type ApiRequest } from './request';
 
@@ -32,13 +32,22 @@ export function accessRoutes(device: Device) {
         carries('accessToken'),
         signal,
       ),
-    switchUser: (sendToken: string, signal: AbortSignal) =>
+    sendAccess: (sendToken: string, signal: AbortSignal) =>
       post<{ accessToken: string }>(
-        'switch-user',
+        'send-access',
         { sendToken },
         carries('accessToken'),
         signal,
       ),
+    async checkSignIns(signInIds: string[], signal: AbortSignal) {
+      const reply = await post<{ signIns: LiveSignIn[] }>(
+        'check-sign-ins',
+        { signInIds },
+        carries('signIns'),
+        signal,
+      );
+      return reply.signIns;
+    },
     endSignIn: (signInId: string, signal: AbortSignal) =>
       post('end-sign-in', { signInId }, isEmptyReply, signal),
     askForResetLink: (email: string) =>

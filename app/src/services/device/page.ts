@@ -5,6 +5,8 @@ export function markPageLanguage(_language: string): void {}
 
 export function onResetLink(_listener: (token: string) => void): void {}
 
+export function forgetResetLink(): void {}
+
 export const storageMayExpire = false;
 
 export const browserHistory: LinkingOptions<object> | undefined = undefined;

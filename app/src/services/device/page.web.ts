@@ -5,17 +5,26 @@ export function markPageLanguage(language: string): void {
   document.documentElement.lang = language;
 }
 
-/** Reports the token of a password-reset link, and takes it out of the address bar and the history. */
+const RESET_KEY = 'care/reset-token';
+
+/** Reports the token of a password-reset link. It is moved out of the address bar and the history, to where it outlives a reload of this tab. */
 export function onResetLink(listener: (token: string) => void): void {
   const marker = RESET_LINK_PREFIX.slice(RESET_LINK_PREFIX.indexOf('#'));
   const look = () => {
     const { hash, pathname } = window.location;
-    if (!hash.startsWith(marker)) return;
-    window.history.replaceState(null, '', pathname);
-    listener(hash.slice(marker.length));
+    if (hash.startsWith(marker)) {
+      sessionStorage.setItem(RESET_KEY, hash.slice(marker.length));
+      window.history.replaceState(null, '', pathname);
+    }
+    const token = sessionStorage.getItem(RESET_KEY);
+    if (token !== null) listener(token);
   };
   look();
   window.addEventListener('hashchange', look);
+}
+
+export function forgetResetLink(): void {
+  sessionStorage.removeItem(RESET_KEY);
 }
 
 /** Safari, and every other browser on an iPhone, empties a site's storage after a week without use, unless it is on the home screen. */

@@ -1,6 +1,8 @@
-/** Each call may throw, as on a locked phone. */
+/** Small texts by name: letters, digits and hyphens. The names cannot be listed, and each call may throw. */
 export interface SecretStore {
-  read(): Promise<string | null>;
-  write(secret: string): Promise<void>;
-  clear(): Promise<void>;
+  read(name: string): Promise<string | null>;
+  write(name: string, secret: string): Promise<void>;
+  clear(name: string): Promise<void>;
+  /** Whether the secrets count towards the size limit of the key-value store. */
+  sharesSpace: boolean;
 }

@@ -4,14 +4,14 @@ import {
   getItemAsync,
   setItemAsync,
 } from 'expo-secure-store';
-import type { SecretStore } from './ports';
+import type { SecretStore } from './secret-store';
 
-const KEY = 'care.tokens';
-/** Readable by the background task while the phone is locked, and kept out of backups. */
+/** Readable by the background task while the phone's screen is locked, and kept out of backups. */
 const ACCESS = { keychainAccessible: AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
 export const secrets: SecretStore = {
-  read: () => getItemAsync(KEY, ACCESS),
-  write: secret => setItemAsync(KEY, secret, ACCESS),
-  clear: () => deleteItemAsync(KEY, ACCESS),
+  read: name => getItemAsync(`care.${name}`, ACCESS),
+  write: (name, secret) => setItemAsync(`care.${name}`, secret, ACCESS),
+  clear: name => deleteItemAsync(`care.${name}`, ACCESS),
+  sharesSpace: false,
 };

@@ -1,11 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import type { SecretStore } from './ports';
-
-const KEY = 'care/tokens';
+import type { SecretStore } from './secret-store';
 
 /** A browser has no keychain. */
 export const secrets: SecretStore = {
-  read: () => AsyncStorage.getItem(KEY),
-  write: secret => AsyncStorage.setItem(KEY, secret),
-  clear: () => AsyncStorage.removeItem(KEY),
+  read: name => AsyncStorage.getItem(`care/${name}`),
+  write: (name, secret) => AsyncStorage.setItem(`care/${name}`, secret),
+  clear: name => AsyncStorage.removeItem(`care/${name}`),
+  sharesSpace: true,
 };

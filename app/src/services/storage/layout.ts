@@ -8,10 +8,14 @@ export const safeName = (text: string): string =>
 export const serverPrefix = (serverUrl: string): string =>
   `care/${safeName(serverUrl)}/`;
 
-/** Begins every key, and is the photo folder, of one user of one server. */
-export const ownerPrefix = (serverUrl: string, userId: string): string =>
-  `${serverPrefix(serverUrl)}users/${safeName(userId)}/`;
+export const ownersPrefix = (serverUrl: string): string =>
+  `${serverPrefix(serverUrl)}users/`;
 
+/** The start of every key of one user of one server. It also names their photo folder. */
+export const ownerPrefix = (serverUrl: string, userId: string): string =>
+  `${ownersPrefix(serverUrl)}${safeName(userId)}/`;
+
+export const ACCOUNT_KEY = 'account';
 export const OUTBOX_AREA = 'outbox/';
 export const CACHE_AREA = 'cache/';
 

@@ -45,6 +45,14 @@ test('it has sent everything by the time it ends, with no view and the phone loc
   expect(sentIds()).toEqual(ids);
 });
 
+test('after the idle time it deletes the open key, and still sends', async () => {
+  const now = jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 3_600_000);
+  await runTask();
+  now.mockRestore();
+  expect(phoneSystem.keychain.has('care.open-key')).toBe(false);
+  expect(sentIds()).toEqual(ids);
+});
+
 test('it sends nothing when the system starts it on mobile data', async () => {
   phoneSystem.connect('cellular', { announced: false });
   await runTask();
@@ -80,14 +88,12 @@ test('if it overlaps the opening of the app, nothing is sent twice', async () =>
 test('if the tokens cannot be read, nobody is signed out and nothing is lost', async () => {
   phoneSystem.screen = 'never unlocked';
   await runTask();
-  const waiting = { status: 'queued', lastError: 'tokens_locked' };
-  expect(sessions.session.outbox.view().items).toMatchObject([
-    waiting,
-    waiting,
+  expect(sessions.peopleView.people).toMatchObject([
+    { signIn: 'confirmed', counts: { queued: 2 } },
   ]);
 
   phoneSystem.screen = 'unlocked';
-  await sessions.session.outbox.wake();
+  await runTask();
   expect(sentIds()).toEqual(ids);
 });
 

@@ -10,27 +10,26 @@ import { phoneSystem } from '../support/phone-system';
 installAppForEachTest();
 beforeEach(signIn);
 
-test('tokens are in the keychain and nowhere else', async () => {
+test('tokens are in the keychain, encrypted, and nowhere else', async () => {
   const stored = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
-  expect(JSON.stringify([...phoneSystem.keychain])).toContain('refresh');
+  const keychain = JSON.stringify([...phoneSystem.keychain]);
+  expect(keychain).toContain('refreshToken');
+  expect(keychain).not.toContain('"refresh\\"');
   expect(JSON.stringify(stored)).not.toContain('refresh');
 });
 
-test('tokens that outlived a reinstall are wiped, and sign-in is shown', async () => {
+test('tokens that outlived a reinstall are wiped, and nobody is listed', async () => {
   await AsyncStorage.clear();
   await restartApp();
   expect(phoneSystem.keychain.size).toBe(0);
-  expect(sessions.sessionState).toMatchObject({
-    phase: 'signed_out',
-    expired: false,
-  });
+  expect(sessions.sessionState.phase).toBe('locked');
+  expect(sessions.peopleView.people).toEqual([]);
 });
 
-test('storage that came to a new phone without its tokens asks for a sign-in', async () => {
+test('storage that came to a new phone without its tokens needs the server', async () => {
   phoneSystem.keychain.clear();
   await restartApp();
-  expect(sessions.sessionState).toMatchObject({
-    phase: 'signed_out',
-    expired: true,
-  });
+  await sessions.prepareUnlock('bo');
+  expect(sessions.sessionState.phase).toBe('locked');
+  expect(sessions.peopleView.people).toMatchObject([{ hasPassword: false }]);
 });

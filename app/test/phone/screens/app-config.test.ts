@@ -129,6 +129,7 @@ function checkAndroid({ manifest: { manifest }, strings }) {
       [
         'ACCESS_NETWORK_STATE',
         'CAMERA',
+        'DETECT_SCREEN_CAPTURE',
         'INTERNET',
         'POST_NOTIFICATIONS',
         'RECEIVE_BOOT_COMPLETED',

@@ -24,6 +24,15 @@ export const server = {
       const tokens = { accessToken: 'access', refreshToken: 'refresh' };
       return { status: 200, body: { ...tokens, user } };
     }
+    if (url.endsWith('/auth/check-sign-ins')) {
+      const signIns = body.signInIds.map(signInId => ({
+        signInId,
+        memberships: [],
+      }));
+      return { status: 200, body: { signIns } };
+    }
+    if (url.includes('/auth/'))
+      return { status: 200, body: { accessToken: 'access' } };
     if (url.endsWith('/media')) {
       const photo = { path: parts[0].content, width: 8, height: 8 };
       return { status: 201, body: photo };

@@ -28,6 +28,11 @@ jest.mock('expo-crypto', () => ({
   getRandomValues: bytes =>
     jest.requireActual('node:crypto').randomFillSync(bytes),
 }));
+jest.mock('expo-screen-capture', () => ({
+  allowScreenCaptureAsync: jest.fn(async () => {}),
+  preventScreenCaptureAsync: jest.fn(async () => {}),
+  enableAppSwitcherProtectionAsync: jest.fn(async () => {}),
+}));
 jest.mock('expo-task-manager', () => ({
   defineTask: (name, task) =>
     jest.requireActual('./phone-system').phoneSystem.tasks.set(name, task),

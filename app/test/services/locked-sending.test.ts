@@ -1,4 +1,5 @@
 import { careHome } from '../support/care-home';
+import { PASSWORD } from '../support/cast';
 import { MINUTE, SECOND } from '../support/fake-clock';
 import { StaffPhone } from '../support/staff-phone';
 
@@ -18,16 +19,6 @@ const TULIPS = {
   text: 'Tulips',
   widths: [10],
 };
-const left = counts => [
-  {
-    authorId: 'bo',
-    authorName: 'Bo Example',
-    sending: 0,
-    waiting: 0,
-    refused: 0,
-    ...counts,
-  },
-];
 const signInsOf = (userId: string) =>
   home.server.database.read
     .selectFrom('signIns')
@@ -35,43 +26,58 @@ const signInsOf = (userId: string) =>
     .where('userId', '=', userId)
     .execute();
 
-test('it sends from the sign-in screen, and the token is then revoked and dropped', async () => {
+test('it sends while locked, leaves the sign-in whole, and then drops the send token', async () => {
   const phone = await handedOnOffline();
-  expect(phone.sessions.leftBehind).toEqual(left({ sending: 1 }));
+  expect(phone.person('bo')).toMatchObject({
+    maySend: true,
+    counts: { queued: 1 },
+  });
+  expect(phone.keychain.sendTokens).toBe(1);
 
   await phone.join('wifi');
   expect(await home.messages()).toMatchObject([TULIPS]);
-  expect(phone.sessions.leftBehind).toEqual([]);
-  expect(await signInsOf('bo')).toEqual([]);
-  expect(phone.keychain.secret).toBeNull();
+  expect(phone.person('bo').counts.queued).toBe(0);
+  expect(await signInsOf('bo')).toEqual([{ sendOnly: 0 }]);
+  expect(phone.keychain.sendTokens).toBe(0);
   expect(phone.clock.timers).toEqual([]);
 });
 
-test('neither full token stays on the phone', async () => {
-  const phone = await StaffPhone.of(home, 'bo', 'none');
-  const { accessToken, refreshToken } = JSON.parse(
-    phone.keychain.secret,
-  ).signedIn;
+test('nothing that is stored, and nothing that the session still has, can read from the server', async () => {
+  const phone = await StaffPhone.of(home, 'ada', 'mobile');
+  const [{ reply }] = phone.network.sent('POST /auth/sign-in');
+  const { accessToken, refreshToken } = JSON.parse(reply.data);
+  const { key } = JSON.parse(phone.keychain.secrets.get('open-key'));
+  const { api } = phone.session;
   await phone.post();
-  await phone.sessions.leave('switch_user');
-  const stored = JSON.stringify([phone.keychain.secret, ...phone.disk.values]);
-  for (const token of [accessToken, refreshToken])
-    expect(stored).not.toContain(token);
+  await phone.lock();
+
+  const stored = JSON.stringify([phone.keychain.text, ...phone.disk.values]);
+  for (const secret of [accessToken, refreshToken, key, PASSWORD])
+    expect(stored).not.toContain(secret);
+  await expect(api.directory.residents('maple')).rejects.toThrow('signed_out');
+  expect(phone.person('ada').signIn).toBe('confirmed');
 });
 
-test('with nothing queued, no send token stays', async () => {
+test('with nothing queued, no send token is stored', async () => {
   const phone = await StaffPhone.of(home, 'bo', 'none');
   await phone.write();
-  await phone.sessions.leave('switch_user');
-  expect(phone.keychain.secret).not.toContain('sendToken');
-  expect(phone.sessions.leftBehind).toEqual([]);
+  await phone.lock();
+  expect(phone.keychain.sendTokens).toBe(0);
 });
 
-test('on mobile data the server is told, and the message waits for Wi-Fi', async () => {
+test('on mobile data the message waits for Wi-Fi', async () => {
   const phone = await handedOnOffline();
   await phone.join('mobile');
-  expect(await signInsOf('bo')).toEqual([{ sendOnly: 1 }]);
   expect(await home.messages()).toEqual([]);
+});
+
+test('a queued message that was open, and not changed, is sent', async () => {
+  const phone = await StaffPhone.of(home, 'bo', 'none');
+  const { id } = await phone.post({ to: 'anna', text: 'Tulips', photos: [10] });
+  await phone.outbox.drafts.edit(id);
+  await phone.lock();
+  await phone.join('wifi');
+  expect(await home.messages()).toMatchObject([TULIPS]);
 });
 
 test('it sends while an administrator is signed in, who hears nothing of it and lends it no rights', async () => {
@@ -80,7 +86,10 @@ test('it sends while an administrator is signed in, who hears nothing of it and 
   await phone.signIn('ada');
   const heard = jest.fn();
   phone.outbox.onTried(heard);
-  expect(phone.sessions.leftBehind).toEqual(left({ sending: 1 }));
+  expect(phone.person('bo')).toMatchObject({
+    maySend: true,
+    counts: { queued: 1 },
+  });
 
   await phone.join('wifi');
   expect(await home.messages()).toMatchObject([TULIPS]);
@@ -101,36 +110,19 @@ test('the background task has sent for several authors by the time it ends', asy
   await phone.sessions.sendAll();
   const authors = (await home.messages()).map(message => message.authorId);
   expect(authors.sort()).toEqual(['ada', 'bo']);
-  expect(phone.keychain.secret).toBeNull();
+  expect(phone.keychain.sendTokens).toBe(0);
 });
 
-test('an upload that was running starts again at once', async () => {
+test('an upload goes on through a lock and an unlock', async () => {
   const phone = await StaffPhone.of(home, 'bo');
   phone.hold('POST /media');
   void phone.post({ to: 'anna', text: 'Tulips', photos: [10] });
   while (phone.steps.held.length === 0) await phone.steps.quiet();
-  await phone.sessions.leave('switch_user');
-  expect(phone.sessions.leftBehind).toEqual(left({ sending: 1 }));
+  await phone.lock();
+  await phone.unlock('bo');
   await phone.steps.letGo();
   expect(await home.messages()).toMatchObject([TULIPS]);
-});
-
-test('an author who comes back takes over, and the send token ends', async () => {
-  const phone = await handedOnOffline();
-  phone.hold('POST /messages');
-  await phone.join('wifi');
-  let stillRunning: number;
-  phone.sessions.changed.listen(
-    () => (stillRunning ??= phone.steps.held.length),
-  );
-  await phone.signIn('bo');
-  expect(stillRunning).toBe(0);
-  expect(phone.sessions.leftBehind).toEqual([]);
-  expect(phone.steps.held).toHaveLength(1);
-
-  await phone.steps.letGo();
-  expect(await home.messages()).toMatchObject([TULIPS]);
-  expect(await signInsOf('bo')).toEqual([{ sendOnly: 0 }]);
+  expect(phone.network.sent('POST /media')).toHaveLength(1);
 });
 
 test.each(['mobile', 'wifi'])(
@@ -139,8 +131,11 @@ test.each(['mobile', 'wifi'])(
     const phone = await handedOnOffline();
     await home.server.endSignIns('bo');
     await phone.join(connection);
-    expect(phone.sessions.leftBehind).toEqual(left({ waiting: 1 }));
-    expect(phone.keychain.secret).toBeNull();
+    expect(phone.person('bo')).toMatchObject({
+      maySend: false,
+      counts: { queued: 1 },
+    });
+    expect(phone.keychain.sendTokens).toBe(0);
 
     await phone.join('wifi');
     await phone.signIn('bo');
@@ -152,8 +147,11 @@ test('a refused message is kept and counted as refused, without a token', async 
   const phone = await handedOnOffline();
   await home.server.setRole('bo', 'maple', null);
   await phone.join('wifi');
-  expect(phone.sessions.leftBehind).toEqual(left({ refused: 1 }));
-  expect(phone.keychain.secret).toBeNull();
+  expect(phone.person('bo').counts).toMatchObject({
+    queued: 0,
+    needsAuthor: 1,
+  });
+  expect(phone.keychain.sendTokens).toBe(0);
 });
 
 test('a login page ends nothing, and a colleague’s sign-in ends the wait', async () => {
@@ -161,7 +159,10 @@ test('a login page ends nothing, and a colleague’s sign-in ends the wait', asy
   phone.network.mishap = () => 'portal JSON 401';
   await phone.join('wifi');
   await phone.wait(20 * MINUTE + SECOND);
-  expect(phone.sessions.leftBehind).toEqual(left({ sending: 1 }));
+  expect(phone.person('bo')).toMatchObject({
+    maySend: true,
+    counts: { queued: 1 },
+  });
 
   phone.network.mishap = () => undefined;
   await phone.signIn('ada');
@@ -182,19 +183,8 @@ test('a tab that another has displaced sends nothing', async () => {
 test('another server is shown no token', async () => {
   const phone = await handedOnOffline();
   phone.serverUrl = 'https://other.example';
-  await phone.restart();
+  await phone.reopen();
   const requests = phone.network.requests.length;
   await phone.join('wifi');
   expect(phone.network.requests).toHaveLength(requests);
-});
-
-test('it works offline for a sign-in that release 1.0.0 stored', async () => {
-  const phone = await StaffPhone.of(home, 'bo', 'none');
-  const { signedIn } = JSON.parse(phone.keychain.secret);
-  phone.keychain.secret = JSON.stringify({ format: 1, ...signedIn });
-  await phone.restart();
-  await phone.post({ to: 'anna', text: 'Tulips', photos: [10] });
-  await phone.sessions.leave('switch_user');
-  await phone.join('wifi');
-  expect(await home.messages()).toMatchObject([TULIPS]);
 });

@@ -1,0 +1,49 @@
+import { useTranslation } from 'react-i18next';
+import { useOpenComposer } from '../../hooks/useOpenComposer';
+import { describeFailure } from '../../i18n';
+import type { Colleague } from '../../services/account/colleagues';
+import {
+  anyVersionMayHaveArrived,
+  type OutboxItem,
+} from '../../services/outbox/item';
+import { sessions } from '../../services/sessions';
+import { confirm, showToast } from '../../stores/overlays';
+
+const sayWhy = (error: unknown) => showToast(describeFailure(error), 'bad');
+
+export function useColleagueActions() {
+  const { t } = useTranslation();
+  const composer = useOpenComposer();
+
+  async function move({ id }: Colleague, item: OutboxItem) {
+    const warning = {
+      title: t('colleagues.mayHaveArrived'),
+      body: t('colleagues.lookFirst'),
+      action: t('colleagues.move'),
+      harmless: true,
+    };
+    if (anyVersionMayHaveArrived(item) && !(await confirm(warning))) return;
+    await sessions
+      .moveToOwnDraft(id, item.id)
+      .then(draft => composer.edit(draft.item.id), sayWhy);
+  }
+
+  async function remove({ id, name, counts }: Colleague) {
+    const { messages, drafts } = counts;
+    const question = {
+      title: t('colleagues.removeQuestion', { name }),
+      body: [
+        messages > 0 && t('preferences.unsent', { count: messages }),
+        drafts > 0 && t('preferences.drafts', { count: drafts }),
+        t('colleagues.removeBody'),
+      ]
+        .filter(Boolean)
+        .join(' '),
+      action: t('colleagues.removeAction'),
+    };
+    if (await confirm(question))
+      await sessions.removeColleague(id).catch(sayWhy);
+  }
+
+  return { move, remove };
+}

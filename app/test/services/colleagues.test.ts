@@ -1,0 +1,113 @@
+import { careHome } from '../support/care-home';
+import { familyOf } from '../support/cast';
+import { StaffPhone } from '../support/staff-phone';
+
+const home = careHome();
+
+/** Bo has left a message and a draft in each of two settings. Ada, who administers Maple, has the phone on mobile data. */
+async function leftByBo() {
+  const phone = await StaffPhone.of(home, 'bo', 'mobile');
+  await phone.post({ to: 'anna', text: 'Tulips', photos: [10] });
+  await phone.write({ to: 'bert', text: 'Private thoughts' });
+  await phone.post({ to: 'willow', text: 'Concert' });
+  await phone.write({ to: 'wilma' });
+  await phone.handTo('ada');
+  return phone;
+}
+
+async function endSignIn(phone: StaffPhone) {
+  await home.server.endSignIns('bo');
+  await phone.sessions.wake();
+}
+
+const colleaguesOn = (phone: StaffPhone) =>
+  phone.sessions.peopleView.colleagues;
+
+test('a message that will go by itself is not shown, and cannot be moved or removed', async () => {
+  const phone = await leftByBo();
+  expect(colleaguesOn(phone)).toEqual([]);
+  const [key] = phone.disk.keysWith('/bo/outbox/');
+  await expect(
+    phone.sessions.moveToOwnDraft('bo', key.split('/').at(-1)),
+  ).rejects.toThrow('not_found');
+  await expect(phone.sessions.removeColleague('bo')).rejects.toThrow(
+    'not_found',
+  );
+});
+
+test('an administrator sees only the messages of their own settings, and of drafts only the count', async () => {
+  const phone = await leftByBo();
+  await endSignIn(phone);
+  await phone.reopen();
+  expect(colleaguesOn(phone)).toMatchObject([
+    {
+      name: 'Bo Example',
+      stuck: [{ content: { text: 'Tulips' } }],
+      counts: { messages: 1, drafts: 1 },
+    },
+  ]);
+
+  await phone.handTo('rita');
+  expect(colleaguesOn(phone)).toEqual([]);
+  await expect(phone.sessions.removeColleague('bo')).rejects.toThrow(
+    'not_found',
+  );
+});
+
+test('a refused message moves into their own draft, and arrives once under their name', async () => {
+  const phone = await leftByBo();
+  await home.server.setRole('bo', 'maple', null);
+  await phone.join('wifi');
+  const [
+    {
+      stuck: [item],
+    },
+  ] = colleaguesOn(phone);
+  const draft = await phone.sessions.moveToOwnDraft('bo', item.id);
+  expect(colleaguesOn(phone)).toMatchObject([
+    { stuck: [], counts: { drafts: 1 } },
+  ]);
+
+  await phone.outbox.publish(draft);
+  expect(await home.messages()).toMatchObject([
+    { text: 'Concert' },
+    {
+      authorId: 'ada',
+      familyId: familyOf('anna'),
+      text: 'Tulips',
+      widths: [10],
+    },
+  ]);
+});
+
+test('a move that cannot be stored leaves the message where it was', async () => {
+  const phone = await leftByBo();
+  await endSignIn(phone);
+  const [
+    {
+      stuck: [item],
+    },
+  ] = colleaguesOn(phone);
+  phone.disk.condition = 'full';
+  await expect(phone.sessions.moveToOwnDraft('bo', item.id)).rejects.toThrow(
+    'device_storage',
+  );
+  expect([colleaguesOn(phone)[0].stuck.length, phone.items.length]).toEqual([
+    1, 0,
+  ]);
+});
+
+test('removing spares other settings, and the last removal takes the person off the phone', async () => {
+  const phone = await leftByBo();
+  await endSignIn(phone);
+  await phone.sessions.removeColleague('bo');
+  expect(phone.person('bo').counts).toMatchObject({ queued: 1, drafts: 1 });
+
+  await phone.handTo('wanda');
+  await phone.sessions.removeColleague('bo');
+  expect(phone.person('bo')).toBeUndefined();
+  expect([
+    ...phone.disk.keysWith('/bo/'),
+    ...phone.disk.pathsUnder('kept/'),
+  ]).toEqual([]);
+});
