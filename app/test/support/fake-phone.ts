@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { SessionManager } from '../../src/services/account/session-manager';
+import { SharedPhone } from '../../src/services/account/shared-phone';
 import { Reachability } from '../../src/services/api/reachability';
 import { TriesUnderWay } from '../../src/services/outbox/try';
 import { FakeClock } from './fake-clock';
@@ -19,7 +19,7 @@ export class FakePhone {
   readonly network: FakeNetwork;
   serverUrl = 'https://care.example';
   steps = new Steps();
-  sessions: SessionManager;
+  sessions: SharedPhone;
   reachability: Reachability;
   tries: TriesUnderWay;
 
@@ -48,7 +48,7 @@ export class FakePhone {
     this.clock.timers = [];
     this.network.listeners = new Set();
     this.steps = new Steps();
-    this.sessions = new SessionManager(this.device());
+    this.sessions = new SharedPhone(this.device());
   }
 
   async restart() {

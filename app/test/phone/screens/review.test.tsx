@@ -195,7 +195,7 @@ describe('the review badge', () => {
     await iconShows(4);
     await tap('Settings');
     await tap(/^Switch user/);
-    expect(await control('Sign in')).toBeVisible();
+    expect(await control('Someone else')).toBeVisible();
     await iconShows(0);
   });
 });
