@@ -87,8 +87,7 @@ export const isConnectionFailure = (code: FailureCode | null): boolean =>
 /** Whether this failure may mean that every request fails just now. */
 export const suggestsOutage = (code: FailureCode): boolean =>
   isConnectionFailure(code) ||
-  code === 'slow_down' ||
-  (isErrorCode(code) && ERROR_STATUS[code] >= 500);
+  ['slow_down', 'internal', 'unavailable'].includes(code);
 
 /** Whether this failure is something that our server answered. */
 export const isServerAnswer = (code: FailureCode): boolean =>

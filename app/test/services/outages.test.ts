@@ -86,6 +86,33 @@ test('a message that is written during an outage is not tried, so it cannot have
   expect(phone.items.map(item => item.mayHaveArrived)).toEqual([false, false]);
 });
 
+test('a server without its database does not count as back because it notices an expired token', async () => {
+  const phone = await StaffPhone.of(home, 'ada');
+  home.server.expireAccessTokens();
+  phone.network.mishap = ({ authorization }) => !authorization && 'server 500';
+  const regained = jest.fn();
+  phone.reachability.regained.listen(regained);
+  for (let poll = 0; poll < 2; poll++) {
+    await readAccount(phone);
+    await phone.steps.quiet();
+  }
+  expect(phone.reachability.outage).toBe('internal');
+  expect(regained).not.toHaveBeenCalled();
+});
+
+test('a try that fails only after the outage has ended is repeated at once', async () => {
+  const phone = await StaffPhone.of(home, 'ada');
+  phone.network.pace = ({ body }) => body?.text && 'stalls';
+  void phone.post();
+  await phone.steps.quiet();
+  const mend = phone.network.breakDown('proxy 502');
+  await readAccount(phone);
+  await phone.steps.quiet();
+  mend();
+  await phone.wait(15 * SECOND);
+  expect(await texts()).toHaveLength(1);
+});
+
 test('one lost request is no outage', async () => {
   const phone = await StaffPhone.of(home, 'ada');
   const outages = [];

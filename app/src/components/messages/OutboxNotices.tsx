@@ -40,6 +40,10 @@ export function LastErrorNotice({ item, children }: ItemProps) {
 export function EarlierVersionNotices({ item }: ItemProps) {
   const { t } = useTranslation();
   if (item.status === 'queued') return null;
+  const mayReplaceEarlier =
+    isDraft(item) &&
+    anyVersionMayHaveArrived(item) &&
+    item.lastError !== 'original_removed';
   return (
     <>
       {!!item.earlierReason && (
@@ -48,7 +52,7 @@ export function EarlierVersionNotices({ item }: ItemProps) {
           text={t('outbox.earlierReason', { reason: item.earlierReason })}
         />
       )}
-      {isDraft(item) && anyVersionMayHaveArrived(item) && (
+      {mayReplaceEarlier && (
         <Notice tone="waiting" text={t('outbox.originalMayHaveArrived')} />
       )}
     </>

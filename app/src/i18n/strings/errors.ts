@@ -31,7 +31,7 @@ export const en = {
       'This Wi-Fi wants you to log in first. Open a web page in the browser to do so.',
     unreachable: 'The server cannot be reached.',
     too_large_for_network:
-      'The network refuses a photo of this size. Tell whoever runs your server, or send the message without it.',
+      'The network refuses a photo of this size. Tell whoever runs your server, or send the message without the photo.',
     cancelled: 'This was interrupted.',
     tokens_locked: 'Unlock this device to go on.',
     device_storage:

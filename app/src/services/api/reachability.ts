@@ -3,7 +3,7 @@ import type { Connection, NetworkWatch } from '../device/ports';
 import {
   Failure,
   failureCode,
-  isServerAnswer,
+  isRefusal,
   suggestsOutage,
   type FailureCode,
 } from '../failure';
@@ -80,11 +80,12 @@ export class Reachability {
       this.noteAnswer();
       return reply;
     } catch (error) {
+      // An expired token shows nothing either way: a server without its database still notices one.
       const code = failureCode(error);
       if (suggestsOutage(code)) {
         if (!outage) this.count();
         if (!this.isInDoubt) this.startProbe();
-      } else if (isServerAnswer(code)) this.noteAnswer();
+      } else if (isRefusal(code)) this.noteAnswer();
       throw error;
     }
   }
