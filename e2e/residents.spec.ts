@@ -133,6 +133,39 @@ test('with the list already open, a profile shows no code that was replaced or h
   await expect.poll(stored(phone)).not.toContain(newCode);
 });
 
+test('an open profile says whether the code was used, and Copy gives none that was replaced or hidden meanwhile', async ({
+  home,
+  phoneOf,
+}) => {
+  const phone = await phoneOf(STAFF.contributor, {
+    permissions: ['clipboard-read', 'clipboard-write'],
+  });
+  const clipboard = () => phone.page.evaluate('navigator.clipboard.readText()');
+  await phone.page.route(
+    '**/residents/anna',
+    async route => {
+      const anna = await (await route.fetch()).json();
+      const codeLastUsedAt = '2020-01-03T12:00:00.000Z';
+      await route.fulfill({ json: { ...anna, codeLastUsedAt } });
+    },
+    { times: 1 },
+  );
+  await phone.go('Residents', 'Anna Sample');
+  await expect(phone.text('Code last used: 3 January 2020')).toBeVisible();
+
+  await setResident(home, 'anna', '--family-code', 'NEWC0DE7');
+  await phone.tap('Copy');
+  await expect.poll(clipboard).toBe('NEWC0DE7');
+  await expect(phone.text('Code not used yet')).toBeVisible();
+
+  await phone.page.evaluate('navigator.clipboard.writeText("empty")');
+  await hideCodes(home);
+  await phone.tap('Copy');
+  await expect(phone.text('You can no longer see this code.')).toBeVisible();
+  await expect(phone.text('Family code')).toHaveCount(0);
+  expect(await clipboard()).toBe('empty');
+});
+
 test('hidden codes leave the cache within one poll, on any screen, even if the roster cannot be read', async ({
   home,
   phoneOf,
@@ -204,8 +237,10 @@ test('photo consent shows in the profile and the picker, and the composer says w
   await setResident(home, 'anna', '--photo-consent', 'family-only');
   await setResident(home, 'bert', '--photo-consent', 'none');
   const phone = await phoneOf(STAFF.regular);
-  await phone.go('Residents', 'Bert Sample');
-  await expect(phone.text('No photos')).toBeVisible();
+  await phone.go('Residents');
+  await expect(phone.entry('Bert Sample')).toContainText('No photos');
+  await phone.go('Bert Sample');
+  await expect(phone.text(/^No photos, since \d+ \w+$/)).toBeVisible();
   await phone.back(2);
 
   await phone.go('Personal message');
@@ -214,7 +249,7 @@ test('photo consent shows in the profile and the picker, and the composer says w
   );
   await phone.go('Anna Sample');
   await phone.pick('Gallery', await plainPhotos('red'));
-  await phone.tap(/must not be in photos/);
+  await phone.tap('1 resident must not be in photos');
   await expect(phone.text('Room 10 · No photos')).toBeVisible();
 });
 
@@ -266,6 +301,22 @@ test('the dashboard leads to the families without news, until there are none', a
   await phone.back();
   await expect(phone.entry('Message to all')).toBeVisible();
   await expect(card).toHaveCount(0);
+});
+
+test('an open dashboard follows a colleague’s message within one poll', async ({
+  home,
+  phoneOf,
+}) => {
+  const phone = await phoneOf(STAFF.regular);
+  await phone.installed();
+  await phone.context.clock.install();
+  await phone.reopen();
+  await expect(phone.text(/^2 families have had/)).toBeVisible();
+  await (
+    await home.api(STAFF.admin)
+  ).send({ familyId: RESIDENTS.bert.familyId });
+  await phone.context.clock.fastForward(30_000);
+  await expect(phone.text(/^1 family has had/)).toBeVisible();
 });
 
 test('the roster of a setting that was never opened is there offline', async ({
