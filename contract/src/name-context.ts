@@ -31,7 +31,7 @@ const PAST_TENSE = /..[^e]ed$|^agreed$/;
 const GERMAN_VERB = /^(?!ge)...+te?$/;
 const PARTICIPLE = /...ing$/;
 const GERMAN_ADJECTIVE = /..e[mnrs]?$/;
-const NOT_A_LAST_NAME = /day$/;
+const WEEKDAY = /.day$/;
 
 export const keysOf = (name: string): string[] =>
   spellings(name).map(words => words.join(' '));
@@ -88,16 +88,21 @@ export function isOtherThanResident(
 ): boolean {
   const { before } = first;
   const { after, next } = last;
-  // In "after the nurse Edith slept", Edith is not the nurse.
+  // Edith is no other person in "after the nurse Edith slept" or "your sister Edith".
   const hasRoleBefore =
-    isIn(WORDS.OTHER_PEOPLE, before) && !isIn(WORDS.ARTICLES, before?.before);
+    isIn(WORDS.OTHER_PEOPLE, before) &&
+    !isIn(WORDS.ARTICLES, before?.before) &&
+    !(isIn(WORDS.OLDER_RELATIVES, before) && isIn(WORDS.YOUR, before?.before));
   const hasRoleAfter =
-    !german &&
-    ['our', 'the'].includes(next?.plain ?? '') &&
-    isIn(WORDS.OTHER_PEOPLE, next?.after);
+    next?.plain === 'our' &&
+    !next.startsSentence &&
+    isIn(WORDS.OTHER_PEOPLE, next.after);
+  // Any German noun has a capital, so there only "von" shows a last name: "ein Film von Heinz Erhardt".
   const hasOtherLastName =
     !!after?.isCapitalised &&
-    (german ? before?.plain === 'von' : !NOT_A_LAST_NAME.test(after.plain));
+    (german
+      ? before?.plain === 'von'
+      : !WEEKDAY.test(after.plain) && !isIn(WORDS.VERBS, after));
   const signs = !next && isIn(WORDS.CLOSINGS, first.previous);
   return (
     hasRoleBefore ||
@@ -157,12 +162,17 @@ export function isOrdinaryWord(
     return !isCapitalised && !german && isIn(WORDS.ARTICLES, before);
 
   if (hasDeterminer(word, german) || isDate(word)) return true;
-  if (name === 'carol' && after?.plain === 'singing') return true;
+  if (
+    WORDS.PHRASES.has(`${name} ${after?.plain}`) ||
+    WORDS.PHRASES.has(`${word.previous?.plain} ${name}`)
+  )
+    return true;
   if (word.isPossessive) return false;
   if (isCapitalised && !word.startsSentence) return false;
   // Without its apostrophe, "roses" is a plural, unless a German noun follows it.
   if (!word.keys.includes(name)) return !(german && after?.isCapitalised);
 
+  // Capitals do not tell here, so the word must stand where a person would: before a verb, after "with", or in a caption.
   const startsClause = !before || isIn(WORDS.BEFORE_A_CLAUSE, before);
   if (startsClause && hasVerb(word, german)) return false;
   if (isIn(WORDS.FEELINGS_AND_VERBS, word) && !isCapitalised) return true;

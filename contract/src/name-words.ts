@@ -82,9 +82,23 @@ export const OTHER_PEOPLE = wordSet(`
   therapeut therapeutin physiotherapeut physiotherapeutin betreuer betreuerin betreuungskraft hausmeister doktor pfarrer pfarrerin pater
   sohn tochter enkel enkelin urenkel urenkelin nichte neffe bruder hund hundin therapiehund katze kater`);
 
+/** With "your" before them, these can be the resident after all: "your father George". */
+export const OLDER_RELATIVES = wordSet(
+  'father sister brother cousin schwester bruder',
+);
+export const YOUR = wordSet('your ihr ihre ihrem ihren ihrer');
+
+/** Pairs of words in which a name is no person's, whatever their capitals. */
+export const PHRASES = new Set([
+  'carol singing',
+  'christmas eve',
+  'year eve',
+  'years eve',
+]);
+
 /** With one of these before it, a name belongs to a place, a feast or somebody famous. */
 export const BEFORE_A_PLACE = wordSet(`
-  st saint king queen prince princess christmas years storm
+  st saint king queen prince princess
   sankt heilige heiligen konig konigin haus wohnbereich station`);
 
 /** With one of these after it, a name belongs to a place, a feast or a dish. */

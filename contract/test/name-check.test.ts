@@ -38,6 +38,11 @@ test.each(
     Your mum Edith had a fall > Edith Hale
     A lovely walk with Edith. Tell your mum! > Edith Hale
     After seeing the nurse Edith slept > Edith Hale
+    Your father George had a fall > George Hale
+    At Christmas Edith sang > Edith Hale
+    Edith Had A Fall > Edith Hale
+    A big day for Edith. Our hairdresser came > Edith Hale
+    She sang to Vera Day and Edith joined in > Edith Hale
     On Monday Edith sees the dentist > Edith Hale
     We are taking Edith Tuesday > Edith Hale
     Happy Birthday Edith! > Edith Hale
@@ -124,6 +129,7 @@ test.each(
     To be frank, she did not like art class
     Art class was fun
     Carol singing is on Christmas Eve
+    She stayed up on New Year’s Eve
     We hung holly and ivy
     Her jeans are back and the lens is mended
     She sang along to Vera Lynn
