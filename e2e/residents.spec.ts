@@ -141,18 +141,16 @@ test('an open profile says whether the code was used, and Copy gives none that w
     permissions: ['clipboard-read', 'clipboard-write'],
   });
   const clipboard = () => phone.page.evaluate('navigator.clipboard.readText()');
-  await phone.page.route(
-    '**/residents/anna',
-    async route => {
-      const anna = await (await route.fetch()).json();
-      const codeLastUsedAt = '2020-01-03T12:00:00.000Z';
-      await route.fulfill({ json: { ...anna, codeLastUsedAt } });
-    },
-    { times: 1 },
-  );
+  await phone.context.route('**/residents/anna', async route => {
+    const response = await route.fetch();
+    const codeLastUsedAt = '2020-01-03T12:00:00.000Z';
+    const json = { ...(await response.json()), codeLastUsedAt };
+    await route.fulfill({ response, json });
+  });
   await phone.go('Residents', 'Anna Sample');
   await expect(phone.text('Code last used: 3 January 2020')).toBeVisible();
 
+  await phone.context.unrouteAll();
   await setResident(home, 'anna', '--family-code', 'NEWC0DE7');
   await phone.tap('Copy');
   await expect.poll(clipboard).toBe('NEWC0DE7');

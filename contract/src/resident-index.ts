@@ -11,7 +11,7 @@ export type Searchable = Pick<
 /** A word to compare, typed or stored. */
 export interface Term {
   text: string;
-  /** A bit for each letter in it, by which most comparisons end before they read the text. Rare letters share bits. */
+  /** A bit is set for each letter in it, so that most terms can be ruled out without reading their text. Rare letters share bits. */
   letters: number;
 }
 
@@ -20,13 +20,6 @@ export function toTerm(text: string): Term {
   for (let at = 0; at < text.length; at++)
     letters |= 1 << (text.charCodeAt(at) % 32);
   return { text, letters };
-}
-
-/** How many different letters of `word` are surely not in `term`. */
-export function lettersMissing(word: Term, term: Term): number {
-  let count = 0;
-  for (let bits = word.letters & ~term.letters; bits; bits &= bits - 1) count++;
-  return count;
 }
 
 /** Terms, each with the numbers of the descriptions that have it. */
@@ -98,7 +91,7 @@ function inBothOrders(first: Texts, last: Texts): Texts {
 }
 
 export class RosterIndex<Item extends Searchable> {
-  /** In the roster's order. Each resident's name and room come first, so another is the reason for a match only where they are not enough. */
+  /** In the roster's order. A resident's description by name and room comes before their others, and so wins a tie. */
   readonly descriptions: Description<Item>[] = [];
   /** Each name, room or unit without its spaces, and full names in both orders. */
   readonly wholes = new Vocabulary();

@@ -1,6 +1,5 @@
 import {
   indexOf,
-  lettersMissing,
   textsOfPlace,
   toTerm,
   type RosterIndex,
@@ -56,7 +55,7 @@ type Ranks = Float64Array;
 const [AS_TYPED, WHOLE, STARTS, INSIDE] = [0, 1, 2, 3];
 /** A unit or a relative ranks behind every true match on a resident's own name or room. */
 const NOT_OWN_NAME = INSIDE + 1;
-/** Among near matches, behind an own name with as many slips, and before one with more. */
+/** Added to the slips of a unit or relative: it ranks behind a name with as many slips, and before a name with one more. */
 const NOT_OWN_NAME_SLIPS = 0.75;
 /** Scripts such as Chinese put no space between two names. */
 const NOT_LATIN = /[^a-z\d]/;
@@ -65,6 +64,10 @@ const isOwnName = ({ field }: Pick<SearchMatch, 'field'>) =>
   field === 'name' || field === 'knownAs';
 
 const byOwnName = ({ match }: Found<unknown>) => !!match && isOwnName(match);
+
+/** A quick test that rules out most terms. */
+const mayContain = (term: Term, word: Term) =>
+  (word.letters & ~term.letters) === 0;
 
 const ranksOf = (index: Index, rank: number): Ranks =>
   new Float64Array(index.descriptions.length).fill(rank);
@@ -95,7 +98,7 @@ function rankWord(
 ): Ranks {
   const ranks = ranksOf(index, Infinity);
   const starts = (term: Term) =>
-    lettersMissing(word, term) === 0 && term.text.startsWith(word.text);
+    mayContain(term, word) && term.text.startsWith(word.text);
   rankTerms(ranks, index.words, term =>
     starts(term) ? ifStarts : otherwise(term),
   );
@@ -113,9 +116,7 @@ function trueRanks(index: Index, { typed, words }: Query): Ranks {
     // Room 4 is not room 14.
     const mayBeInside = !HAS_DIGIT.test(word.text);
     const its = rankWord(index, word, STARTS, term =>
-      mayBeInside &&
-      lettersMissing(word, term) === 0 &&
-      term.text.includes(word.text)
+      mayBeInside && mayContain(term, word) && term.text.includes(word.text)
         ? INSIDE + 1 - word.text.length / term.text.length
         : Infinity,
     );
@@ -184,8 +185,8 @@ const isInRoom = (resident: Searchable, room?: string) =>
  * Searches names, known-as names, rooms, units and relatives, with words in any order. Better matches come first,
  * and equal ones keep the roster's order.
  *
- * Near matches follow those by unit or relative, and are left out when someone's own name or room truly matches. So pass the whole roster and narrow the result:
- * a search for a deactivated Mary Smyth must not offer the active Mary Smith.
+ * Near matches are left out when someone's own name or room truly matches. So pass the whole roster and narrow
+ * the result: a search for a deactivated Mary Smyth must not offer the active Mary Smith.
  */
 export function searchResidents<Item extends Searchable>(
   residents: readonly Item[],
@@ -220,7 +221,7 @@ export function searchResidents<Item extends Searchable>(
   return found.length > 0 ? found : everyone();
 }
 
-/** Does for `count` more residents what the roster's first search would have to do, and says whether any are left. */
+/** Indexes `count` more residents ahead of the first search, and says whether any are left. */
 export const prepareSearch = (
   residents: readonly Searchable[],
   count: number,

@@ -1,11 +1,11 @@
 // How far a typed word is from a name.
 import { distance } from 'fastest-levenshtein';
-import { lettersMissing, type Term } from './resident-index';
+import type { Term } from './resident-index';
 
 export const HAS_DIGIT = /\d/;
 /** A name that is not typed to its end ranks behind a whole one with as many slips. */
 const UNFINISHED = 0.5;
-/** A letter is dropped, doubled or swapped more readily than it becomes one certain other letter. */
+/** Added for a letter that the name does not have, which is a less likely slip than a dropped, doubled or swapped one. */
 const OTHER_LETTER = 0.1;
 const UNFINISHED_MIN_LETTERS = 4;
 /** Finds the Dot in Dottie, and the Len in Lenny. */
@@ -16,6 +16,17 @@ const AS_PET_NAME = 0.5;
 /** With more than this, a short name would be near every other. */
 const slipsAllowed = (letters: number): number =>
   letters < 3 ? 0 : letters < 6 ? 1 : 2;
+
+/** How many different letters of `word` are surely not in `term`. */
+function lettersMissing(word: Term, term: Term): number {
+  let count = 0;
+  for (let bits = word.letters & ~term.letters; bits; bits &= bits - 1) count++;
+  return count;
+}
+
+/** One slip leaves one of a word's first two letters among its first two. */
+const startsAlike = (a: string, b: string): boolean =>
+  a[0] === b[0] || a[1] === b[1] || a[0] === b[1] || a[1] === b[0];
 
 /** Each way to swap two neighbouring letters: the two as they then stand, and the whole word. */
 const swapsOf = (word: string) =>
@@ -66,8 +77,10 @@ export function slipCounter(
     const allowed = slipsAllowed(Math.max(word.length, text.length));
     const missing = lettersMissing(typed, term);
     if (missing > allowed) return Infinity;
-    let slips = slipsTo(text, allowed);
-    if (slips > 1 && missing <= 1) slips = Math.min(slips, slipsToStart(text));
+    let slips =
+      lettersMissing(term, typed) > allowed ? Infinity : slipsTo(text, allowed);
+    if (slips > 1 && missing <= 1 && startsAlike(word, text))
+      slips = Math.min(slips, slipsToStart(text));
     if (slips === Infinity || HAS_DIGIT.test(text)) return Infinity;
     return missing > 0 ? slips + OTHER_LETTER : slips;
   };

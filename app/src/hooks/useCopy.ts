@@ -10,6 +10,3 @@ export async function copyAndSay(
   if (await copyText(text)) showToast(confirmation);
   else showToast(i18next.t('errors.unexpected'), 'bad');
 }
-
-export const useCopy = (text: string, confirmation: string) => () =>
-  copyAndSay(text, confirmation);

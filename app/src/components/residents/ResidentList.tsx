@@ -14,7 +14,7 @@ export type ListedResident = Found<RosterEntry> & { id: string };
 
 interface ResidentListProps extends Pick<
   ServerCardListProps<ListedResident>,
-  'ref' | 'header' | 'footer' | 'empty' | 'windowSize'
+  'ref' | 'header' | 'footer' | 'empty' | 'windowSize' | 'onScroll'
 > {
   settingId: string;
   roster: ServerData<RosterEntry[]>;

@@ -41,7 +41,7 @@ export function ResidentSearch(props: ResidentSearchProps) {
   return <Matches {...props} roster={useRoster(props.settingId)} />;
 }
 
-/** It holds the query, so that a key redraws nothing that depends on the roster alone. */
+/** Keeps the typed text in a component of its own, so that a key does not run the roster's query hooks again. */
 function Matches({
   settingId,
   roster,
@@ -57,6 +57,7 @@ function Matches({
   const { t } = useTranslation();
   const [typed, setTyped] = useState({ text: '', searchKey });
   const query = typed.searchKey === searchKey ? typed.text : '';
+  const [isTyping, setIsTyping] = useState(false);
   const [isArranging, setIsArranging] = useState(false);
   const [arrangement, setArrangement] = useState<Arrangement>({
     order: 'byRoom',
@@ -137,7 +138,11 @@ function Matches({
       <View style={styles.controls}>
         <SearchBox
           value={query}
-          onChange={text => setTyped({ text, searchKey })}
+          onFocus={() => setIsTyping(true)}
+          onChange={text => {
+            setTyped({ text, searchKey });
+            setIsTyping(true);
+          }}
         />
         <RoundButton
           icon="sort"
@@ -157,8 +162,11 @@ function Matches({
         onPress={onPress}
         header={header}
         footer={footer}
-        // Each key redraws every mounted row, so a search keeps few mounted.
-        windowSize={query ? 1.4 : 3}
+        // A key can replace every mounted row, so until the list is scrolled it mounts only those in view.
+        windowSize={isTyping ? 1 : 3}
+        onScroll={({ nativeEvent }) => {
+          if (nativeEvent.contentOffset.y > 0) setIsTyping(false);
+        }}
         empty={
           otherStatus + otherUnits > 0
             ? null

@@ -12,9 +12,10 @@ interface SearchBoxProps {
   label?: string;
   value: string;
   onChange(value: string): void;
+  onFocus?(): void;
 }
 
-export function SearchBox({ label, value, onChange }: SearchBoxProps) {
+export function SearchBox({ label, value, onChange, onFocus }: SearchBoxProps) {
   const { t } = useTranslation();
   return (
     <View style={styles.box}>
@@ -24,6 +25,7 @@ export function SearchBox({ label, value, onChange }: SearchBoxProps) {
         placeholderTextColor={colors.secondary}
         value={value}
         onChangeText={onChange}
+        onFocus={onFocus}
         maxLength={MOST_CHARACTERS}
         autoCapitalize="none"
         autoCorrect={false}

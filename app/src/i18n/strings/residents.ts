@@ -124,7 +124,7 @@ export const de: Translation<typeof en> = {
   },
   news: {
     last: 'Letzte Nachricht {{ago}}',
-    arrived: 'Eingezogen {{ago}}, noch keine Nachricht',
+    arrived: 'Einzug {{ago}}, noch keine Nachricht',
     never: 'Noch keine persönliche Nachricht',
     queued: 'Eine Nachricht wartet auf Versand',
     awaitsReview: 'Eine Nachricht wartet auf Freigabe',
