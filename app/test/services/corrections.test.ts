@@ -211,6 +211,7 @@ describe('editing a message whose request may have left', () => {
       const draft = await phone.outbox.drafts.edit(id);
       expect(draft.item).toMatchObject({
         lastError: 'original_removed',
+        earlierReason: 'Wrong resident',
       });
       await phone.outbox.publish(draft);
       expect(await waitingOrLive()).toMatchObject([{ text: 'B' }]);

@@ -21,7 +21,7 @@ import { confirm } from '../../stores/overlays';
 import { ChangeRecipient } from './ChangeRecipient';
 import { ComposerForm } from './Form/ComposerForm';
 import { DraftNotices } from './DraftNotices';
-import { StatusRow } from './Form/StatusRow';
+import { OtherDraftRow } from './OtherDraftRow';
 import { useDraft } from './useDraft';
 import { usePhotoRemoval } from './Photos/usePhotoRemoval';
 
@@ -54,7 +54,7 @@ function DraftComposer({
   const [pickStartedAt] = useState(() =>
     route.params.recovering ? preferences.get().picking?.startedAt : undefined,
   );
-  const { item, unsaved, composition } = useDraft(draft);
+  const { item, unsaved, wouldBeOvertaken, composition } = useDraft(draft);
   const { settingId, content } = item;
   const membership = useMembershipOf(settingId);
   const to = useCurrentRecipient(settingId, item.recipient);
@@ -110,7 +110,7 @@ function DraftComposer({
   const publishesAtOnce =
     membership && can(membership.role, 'publish_without_review');
   const leaveQuestion =
-    !unsaved && draft.wouldBeOvertaken
+    !unsaved && wouldBeOvertaken
       ? {
           title: t('composer.overtakenQuestion'),
           body: t('composer.overtakenBody'),
@@ -119,7 +119,6 @@ function DraftComposer({
         }
       : undefined;
 
-  const otherDraft = !isInRound && outbox.drafts.nextBeside(draft);
   function openDraft(draftId: string) {
     composition.close();
     navigation.setParams({ draftId, recovering: false });
@@ -172,12 +171,12 @@ function DraftComposer({
       {!!error && <Notice tone="bad" text={describeFailure(error)} />}
       {unsaved && !error && <Notice tone="bad" text={t('composer.unsaved')} />}
       <DraftNotices item={item} />
-      {otherDraft && (
-        <StatusRow
-          text={t('composer.otherDraft')}
-          action={t('composer.openOtherDraft')}
+      {!isInRound && (
+        <OtherDraftRow
+          draft={draft}
+          intake={composition.intake}
           paused={busy || unsaved}
-          onPress={() => openDraft(otherDraft.id)}
+          onOpen={openDraft}
         />
       )}
     </ComposerForm>

@@ -13,7 +13,7 @@ const intakes = new WeakMap<Draft, PhotoIntake>();
 function compositionOf(
   draft: Draft,
   { preferences }: Session,
-): Omit<Composition, 'content'> {
+): Required<Omit<Composition, 'content'>> {
   const keepPhoto: Composition['keepPhoto'] = ({ uri }) =>
     draft.keepPhoto(uri).finally(() => releaseImage(uri));
 
@@ -51,10 +51,14 @@ export function useDraft(draft: Draft) {
     draft.changed.listen,
     draft.state,
   );
+  const wouldBeOvertaken = useSyncExternalStore(
+    draft.changed.listen,
+    () => draft.wouldBeOvertaken,
+  );
   const methods = useMemo(
     () => compositionOf(draft, session),
     [draft, session],
   );
-  const composition: Composition = { ...methods, content: item.content };
-  return { item, unsaved, composition };
+  const composition = { ...methods, content: item.content };
+  return { item, unsaved, wouldBeOvertaken, composition };
 }

@@ -30,6 +30,7 @@ export function CopyPicker(props: { message: StaffMessage }) {
   // The server's answer and the photos take a while on a weak link. Of the choices made meanwhile, the last one counts.
   const lastChoice = useRef('');
   const [underWay, setUnderWay] = useState(0);
+  const [copiesOpened, setCopiesOpened] = useState(0);
 
   async function choose(to: Recipient): Promise<void> {
     lastChoice.current = to.id;
@@ -68,12 +69,13 @@ export function CopyPicker(props: { message: StaffMessage }) {
       sentFamilyIds={[...sent]}
       draftFamilyIds={copies.draftFamilyIds}
       // Each next family is looked for afresh, in the same unit.
-      searchKey={sent.size}
+      searchKey={copiesOpened}
       guarded
       onChoose={async resident => {
         setUnderWay(count => count + 1);
         await choose(familyOf(resident));
         setUnderWay(count => count - 1);
+        if (!navigation.isFocused()) setCopiesOpened(count => count + 1);
       }}
     />
   );

@@ -53,7 +53,7 @@ export function FooterLine({ text, tone }: { text: string; tone: Tone }) {
 
 const styles = StyleSheet.create({
   upper: {
-    maxHeight: '42%',
+    maxHeight: '37%',
     flexShrink: 1,
     paddingHorizontal: sizes.edge,
     paddingTop: 12,
