@@ -64,8 +64,8 @@ test('taps, drags, pinches and buttons place covers, and only the covered photo 
   await gesture('tap', { x: 150, y: 100 });
   await tap('Move left');
   await tap('Larger');
-  await tap('Add cover');
-  await tap('Remove cover');
+  await tap('Add');
+  await tap('Remove');
   await drawAfter('Done');
   expect(await published()).toEqual([
     [WHITE, 'group', [120, 110, 40], [284, 200, 48]],

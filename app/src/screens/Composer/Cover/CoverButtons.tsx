@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '../../../components/basics/ActionButton';
+import { ButtonRow } from '../../../components/basics/ButtonRow';
 import { RoundButton } from '../../../components/basics/RoundButton';
 import type { Extent } from '../../../services/photos/geometry';
 import type { CoversState } from './useCovers';
@@ -22,7 +23,7 @@ interface CoverButtonsProps {
   locked: boolean;
 }
 
-/** All that the gestures on the photo can do. */
+/** All that the gestures on the photo can do. Every button is always there, so that the photo never moves under a finger. */
 export function CoverButtons({ photo, placed, locked }: CoverButtonsProps) {
   const { t } = useTranslation();
   const { covers } = placed;
@@ -53,34 +54,32 @@ export function CoverButtons({ photo, placed, locked }: CoverButtonsProps) {
           onPress={() => placed.resize(GROWTH)}
         />
       </View>
-      <View style={styles.row}>
+      <ButtonRow>
         <ActionButton
-          look="link"
+          grow
+          look="soft"
           label={t('cover.add')}
-          paused={locked}
+          disabled={locked}
           onPress={() =>
             placed.add({ x: photo.width / 2, y: photo.height / 2 })
           }
         />
-        {covers.length > 1 && (
-          <ActionButton
-            look="link"
-            label={t('cover.next')}
-            paused={locked}
-            onPress={() => placed.choose(0)}
-          />
-        )}
-        {covers.length > 0 && (
-          <ActionButton
-            guarded
-            actsOn={String(covers.length)}
-            look="link"
-            label={t('cover.remove')}
-            paused={locked}
-            onPress={placed.remove}
-          />
-        )}
-      </View>
+        <ActionButton
+          grow
+          look="soft"
+          label={t('cover.next')}
+          disabled={locked || covers.length < 2}
+          onPress={() => placed.choose(0)}
+        />
+        <ActionButton
+          grow
+          guarded
+          look="soft"
+          label={t('cover.remove')}
+          disabled={disabled}
+          onPress={placed.remove}
+        />
+      </ButtonRow>
     </>
   );
 }
@@ -90,5 +89,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',
+    paddingBottom: 8,
   },
 });

@@ -196,6 +196,6 @@ export function ComposerForm(props: ComposerFormProps) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  // Above a keyboard, a line of the text stays in view before the recipient does.
-  page: { flex: 1, minHeight: sizes.target },
+  // Where room is short, the page and the recipient both shrink, but a line of the text stays in view.
+  page: { flexGrow: 1, flexShrink: 1, flexBasis: 100, minHeight: sizes.target },
 });
