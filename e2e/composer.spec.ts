@@ -85,7 +85,10 @@ test('emoji, right-to-left text, line breaks and markup come back as typed', asy
   const phone = await phoneOf(STAFF.admin);
   await phone.send(text);
   await phone.go('Community wall');
-  expect(await phone.text('<b>bold</b>').innerText()).toBe(text);
+  // The lines of each direction are a passage of their own.
+  const passages = phone.text('<b>bold</b>').locator('../*');
+  await expect(passages).toHaveCount(2);
+  expect((await passages.allTextContents()).join('\n')).toBe(text);
   expect(
     await (await home.api(STAFF.admin)).readAll('/walls/community'),
   ).toMatchObject([{ text }]);

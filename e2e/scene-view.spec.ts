@@ -1,5 +1,5 @@
 // The browser app draws its collages on a canvas, so the view that phones capture is shown on a page of its own.
-import { test } from '@playwright/test';
+import { expect, test } from '@playwright/test';
 import { build } from 'esbuild';
 import { join } from 'node:path';
 import sharp from 'sharp';
@@ -8,21 +8,25 @@ import {
   chartPhotos,
   expectChartCollage,
 } from './support/chart';
+import { coloursAt } from './support/photos';
 
 const PAGE_SCRIPT = `
   import { createRoot } from 'react-dom/client';
-  import { SceneView } from './src/screens/Composer/SceneView';
+  import { SceneView } from './src/screens/Composer/Scene/SceneView';
   import { arrange } from './src/services/photos/collage-layouts';
+  import { discsOf } from './src/services/photos/covers';
+
+  const discs = discsOf({ x: 512, y: 768, radius: 128 });
 
   window.showCollage = photos =>
     new Promise((resolve, onError) =>
       createRoot(document.querySelector('main')).render(
-        <SceneView scene={arrange(photos, 'grid', 2048)} onReady={() => resolve()} onError={onError} />,
+        <SceneView scene={{ ...arrange(photos, 'grid', 2048), discs }} onReady={() => resolve()} onError={onError} />,
       ),
     );`;
 
 for (const deviceScaleFactor of [1, 2.75, 3])
-  test(`at screen density ${deviceScaleFactor} the view that phones capture has the collage's pixels`, async ({
+  test(`at screen density ${deviceScaleFactor} the view that phones capture has the pixels of a collage and a cover`, async ({
     browser,
   }) => {
     const { outputFiles } = await build({
@@ -58,9 +62,15 @@ for (const deviceScaleFactor of [1, 2.75, 3])
     const screen = await page.screenshot();
     await page.close();
 
-    await expectChartCollage(
-      await sharp(screen)
-        .extract({ left: 0, top: 0, ...CHART_COLLAGE })
-        .toBuffer(),
-    );
+    const capture = await sharp(screen)
+      .extract({ left: 0, top: 0, ...CHART_COLLAGE })
+      .toBuffer();
+    await expectChartCollage(capture);
+    const acrossCover = (...offsets: number[]) =>
+      coloursAt(
+        capture,
+        offsets.map(x => [(512 + x) / 2048, 0.75]),
+      );
+    expect(await acrossCover(-122, -60, 0, 60, 122)).not.toContain('blue');
+    expect(await acrossCover(-134, 134)).toEqual(['blue', 'blue']);
   });

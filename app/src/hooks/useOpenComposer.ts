@@ -49,14 +49,10 @@ export function useOpenComposer() {
       }
     }
 
-    async function correct(
-      shown: StaffMessage,
-      onChange?: (current: StaffMessage) => void,
-    ): Promise<void> {
+    async function correct(shown: StaffMessage): Promise<void> {
       if (shown.status !== 'pending_review')
         return show(await drafts.correctSent(shown, settingName));
       const { outcome, message } = await moderation.withdraw(shown);
-      onChange?.(message);
       void showCurrent(message);
       if (message.status === 'published')
         return showToast(t('composer.alreadyPublished'), 'bad');
@@ -81,9 +77,8 @@ export function useOpenComposer() {
         show(drafts.open(targetFor(setting, resident))),
       /** A draft, or a queued or refused message, by its id in the outbox. */
       edit,
-      /** A message that awaits review is withdrawn first. `onChange` gets what became of it. */
-      editAndResend: (...call: Parameters<typeof correct>) =>
-        correct(...call).catch(sayWhy),
+      /** A message that awaits review is withdrawn first. */
+      editAndResend: (message: StaffMessage) => correct(message).catch(sayWhy),
       sendToAnotherFamily: (message: StaffMessage) =>
         navigation.navigate('RecipientPicker', { message }),
 

@@ -1,14 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/basics/Notice';
-import { LastErrorNotice } from '../../components/messages/OutboxNotices';
+import {
+  EarlierVersionNotices,
+  LastErrorNotice,
+} from '../../components/messages/OutboxNotices';
 import { useRoster } from '../../queries/residents';
 import type { FailureCode } from '../../services/failure';
-import {
-  anyVersionMayHaveArrived,
-  isEditOfQueued,
-  type OutboxItem,
-} from '../../services/outbox/item';
+import { isEditOfQueued, type OutboxItem } from '../../services/outbox/item';
 
 /** The roster and the memberships decide these, and the footer says them for as long as they hold. */
 const DECIDED_BY_ROSTER: (FailureCode | null)[] = [
@@ -28,7 +27,7 @@ function RosterRefusal({ item }: { item: OutboxItem }) {
 /** What the author must know of where a draft came from. */
 export function DraftNotices({ item }: { item: OutboxItem }) {
   const { t } = useTranslation();
-  const { lastError, earlierReason: reason, copyOf } = item;
+  const { lastError, copyOf } = item;
   return (
     <>
       {DECIDED_BY_ROSTER.includes(lastError) ? (
@@ -36,12 +35,7 @@ export function DraftNotices({ item }: { item: OutboxItem }) {
       ) : (
         <LastErrorNotice item={item} />
       )}
-      {!!reason && (
-        <Notice tone="info" text={t('outbox.earlierReason', { reason })} />
-      )}
-      {anyVersionMayHaveArrived(item) && lastError !== 'original_removed' && (
-        <Notice tone="waiting" text={t('outbox.originalMayHaveArrived')} />
-      )}
+      <EarlierVersionNotices item={item} />
       {isEditOfQueued(item) && (
         <Notice tone="quiet" text={t('composer.notSentWhileEditing')} />
       )}
