@@ -402,3 +402,31 @@ test('a second tab takes over, so that two never work on one outbox', async ({
   await expect(phone.field('Message')).toHaveValue('');
   expect(await mine(home)).toMatchObject([{ text: 'Begun in the first tab' }]);
 });
+
+test('a new release waits for the upload of a colleague who has switched user', async ({
+  home,
+  phoneOf,
+}) => {
+  const phone = await phoneOf(STAFF.regular);
+  const { page } = phone;
+  await phone.installed();
+  await phone.setNetwork('cellular');
+  await phone.send('The concert', { photos: await plainPhotos('red') });
+  await phone.tap('Settings');
+  await phone.go('Switch user');
+  await expect(phone.entry('Someone else')).toBeVisible();
+  const finishUpload = await phone.holdBack('**/media');
+  await Promise.all([
+    page.waitForRequest('**/media'),
+    phone.setNetwork('wifi'),
+  ]);
+
+  // As when another tab has let the next release's service worker take over.
+  await page.evaluate(`window.oldRelease = true;
+    navigator.serviceWorker.dispatchEvent(new Event('controllerchange'))`);
+  await page.waitForTimeout(4000);
+  expect(await page.evaluate('window.oldRelease')).toBe(true);
+
+  await Promise.all([page.waitForEvent('load'), finishUpload()]);
+  expect(await mine(home)).toMatchObject([{ text: 'The concert' }]);
+});

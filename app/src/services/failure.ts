@@ -80,15 +80,14 @@ export const isRefusal = (code: FailureCode): boolean =>
   code === 'refused' ||
   (isErrorCode(code) && !isTemporaryStatus(ERROR_STATUS[code]));
 
-/** Whether the request did not get through to our server, or its reply did not get back. */
-export const isConnectionFailure = (code: FailureCode | null): boolean =>
-  code === 'unreachable' || code === 'login_page';
+const OUTAGE_CODES: FailureCode[] = [
+  'unreachable',
+  'login_page',
+  'slow_down',
+  'internal',
+  'unavailable',
+];
 
 /** Whether this failure may mean that every request fails just now. */
 export const suggestsOutage = (code: FailureCode): boolean =>
-  isConnectionFailure(code) ||
-  ['slow_down', 'internal', 'unavailable'].includes(code);
-
-/** Whether this failure is something that our server answered. */
-export const isServerAnswer = (code: FailureCode): boolean =>
-  code === 'refused' || isErrorCode(code);
+  OUTAGE_CODES.includes(code);

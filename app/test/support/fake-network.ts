@@ -133,17 +133,13 @@ export class FakeNetwork {
     return this.requests.filter(request => request.route === route);
   }
 
+  /** Like netinfo, it tells a new listener at once, and every listener at each refresh. */
   watch(perform) {
     return {
-      current: () =>
-        perform('read', () => {
-          [...this.listeners][0](this.connection);
-          return this.connection;
-        }),
+      refresh: () => perform('read', () => this.change(this.connection)),
       listen: listener => {
         this.listeners.add(listener);
         listener(this.connection);
-        return () => this.listeners.delete(listener);
       },
     };
   }

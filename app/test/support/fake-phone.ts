@@ -74,10 +74,9 @@ export class FakePhone {
       serverUrl: this.serverUrl,
       transport: network.transport(perform),
       uploadOvercount: 1,
-      network: network.watch(perform),
       clock: this.clock,
     };
-    this.reachability = new Reachability(link);
+    this.reachability = new Reachability(link, network.watch(perform));
     this.tries = new TriesUnderWay();
     return {
       ...link,

@@ -40,8 +40,11 @@ export class Reachability {
   /** When each request that counts towards the minute's limit left or failed. */
   private counted: number[] = [];
 
-  constructor(private readonly link: Link & { network: NetworkWatch }) {
-    link.network.listen(connection => this.observe(connection));
+  constructor(
+    private readonly link: Link,
+    private readonly network: NetworkWatch,
+  ) {
+    network.listen(connection => this.observe(connection));
   }
 
   /** True from a failure until the next answer. Work that can wait should not start meanwhile. */
@@ -51,8 +54,7 @@ export class Reachability {
 
   /** Asks the system, since its events can be missed. */
   async checkConnection(): Promise<Connection | null> {
-    // The answer comes through the listener, in order with the system's other reports.
-    await this.link.network.current();
+    await this.network.refresh();
     return this.connection;
   }
 

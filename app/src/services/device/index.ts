@@ -17,7 +17,6 @@ const link = {
   transport: 'xhr',
   // React Native's ProgressRequestBody.kt counts each byte alone, and again with its block.
   uploadOvercount: Platform.OS === 'android' ? 2 : 1,
-  network,
   clock,
 } as const;
 
@@ -25,7 +24,7 @@ const randomBytes = (length: number) => getRandomValues(new Uint8Array(length));
 
 export const device: Device = {
   ...link,
-  reachability: new Reachability(link),
+  reachability: new Reachability(link, network),
   tries: new TriesUnderWay(),
   store: AsyncStorage,
   secrets,

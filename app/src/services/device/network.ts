@@ -12,6 +12,7 @@ function connectionOf({
 }: NetInfoState): Connection {
   if (!isConnected) return 'none';
   if (type === 'wifi' || type === 'ethernet') return 'wifi';
+  // Safari and Firefox report every connection as 'other' and not expensive, so there mobile data counts as Wi-Fi.
   const isMetered = type === 'cellular' || details?.isConnectionExpensive;
   return isMetered ? 'mobile' : 'wifi';
 }
@@ -31,10 +32,10 @@ AppState.addEventListener('change', state => {
 });
 
 export const network: NetworkWatch = {
-  async current() {
+  async refresh() {
     await reported;
-    // `refresh` reads the native side's last state, which can be newer than the last event that reached JavaScript.
-    return connectionOf(await NetInfo.refresh());
+    // This reads the native side's last state, which can be newer than the last event that reached JavaScript.
+    await NetInfo.refresh();
   },
   listen: listener =>
     NetInfo.addEventListener(state => listener(connectionOf(state))),

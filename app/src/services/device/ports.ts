@@ -34,15 +34,14 @@ export interface PhotoFolder {
   clear(): Promise<void>;
 }
 
-export type { SecretStore };
-
 export type Connection = 'wifi' | 'mobile' | 'none';
 
+/** Only `Reachability` uses this. Everything else follows that. */
 export interface NetworkWatch {
-  /** The latest that the system has reported, also while the app was suspended. */
-  current(): Promise<Connection>;
-  /** Repeats the value at each call of `current`, and misses changes while the app is suspended. */
-  listen(listener: (connection: Connection) => void): () => void;
+  /** Tells the listener the system's latest report, changed or not, and then resolves. */
+  refresh(): Promise<void>;
+  /** The listener misses changes while the app is suspended. */
+  listen(listener: (connection: Connection) => void): void;
 }
 
 export interface Clock {
@@ -66,7 +65,6 @@ export interface Device {
   keptPhotos(folder: string): PhotoFolder;
   /** The system may empty it. */
   cachedPhotos(folder: string): PhotoFolder;
-  network: NetworkWatch;
   reachability: Reachability;
   tries: TriesUnderWay;
   clock: Clock;

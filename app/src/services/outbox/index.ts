@@ -33,14 +33,14 @@ export interface OutboxParts {
   api: StaffApi;
   cacheEvictors: CacheEvictors;
   /** Nothing is tried while this is false. Call `wake` once it is true again. */
-  maySend?(): boolean;
+  maySend(): boolean;
 }
 
 /** Every message goes through these steps: draft, disk, photo uploads, `POST /messages`. */
 export class Outbox {
   readonly drafts: Drafts;
   private readonly sender: OutboxSender;
-  private closing: { erase: boolean } | null = null;
+  private isClosing = false;
 
   private constructor(
     private readonly storage: OutboxStorage,
@@ -89,7 +89,7 @@ export class Outbox {
    * moment for the server's answer; sending goes on after that wait.
    */
   async publish(draft: Draft): Promise<PublishResult> {
-    if (this.closing) throw new Failure('cancelled');
+    if (this.isClosing) throw new Failure('cancelled');
     const { id } = draft.item;
     const { clock, reachability } = this.parts.device;
     let settle: (result: PublishResult) => void;
@@ -118,7 +118,7 @@ export class Outbox {
       );
       void this.sender.runUpTo(id).then(giveUp);
       const result = await answer;
-      if (this.isErased() && result.outcome !== 'delivered')
+      if (this.isClosing && result.outcome !== 'delivered')
         throw new Failure('cancelled');
       return result;
     } finally {
@@ -130,11 +130,6 @@ export class Outbox {
   async wake(): Promise<void> {
     await this.storage.rereadUnreadable();
     await this.sender.runAll();
-  }
-
-  /** For when any request gets through again. */
-  serverAnswered(): Promise<void> {
-    return Promise.resolve();
   }
 
   /** Mobile data carries this one message alone, so there it passes earlier ones. */
@@ -157,17 +152,12 @@ export class Outbox {
     await this.storage.remove(id).finally(resume);
   }
 
-  /** Takes no new message, stops sending and awaits every write. With `erase`, the drafts and messages go too. */
-  async close({ erase }: { erase?: boolean } = {}): Promise<void> {
-    this.closing = { erase: erase !== false || this.isErased() };
+  /** Takes no new message, stops sending and awaits every write. */
+  async close(): Promise<void> {
+    this.isClosing = true;
     await this.sender.stop();
     await this.drafts.settled();
     await this.storage.close();
-    if (erase) await this.storage.erase();
-  }
-
-  private isErased(): boolean {
-    return this.closing?.erase === true;
   }
 
   private async moveToFront(id: string): Promise<void> {

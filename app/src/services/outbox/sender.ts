@@ -37,10 +37,10 @@ export interface SenderView {
   heldBackIds: ReadonlySet<string>;
 }
 
-export interface SenderParts {
+interface SenderParts {
   device: Device;
   api: DeliveryParts['api'];
-  maySend?(): boolean;
+  maySend(): boolean;
 }
 
 /** Sends queued items while there is Wi-Fi and the server answers: in order to each recipient, side by side to different ones. */
@@ -187,7 +187,7 @@ export class OutboxSender {
 
   private startDue(): void {
     const { reachability, tries } = this.parts.device;
-    const maySend = !reachability.isInDoubt && this.parts.maySend?.() !== false;
+    const maySend = !reachability.isInDoubt && this.parts.maySend();
     const queue = maySend ? this.queue() : [];
     const ahead = firstAheadOf(queue);
     const paused = this.pausedItems();

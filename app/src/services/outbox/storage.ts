@@ -171,12 +171,6 @@ export class OutboxStorage {
     return this.queue.run(async () => void (this.closed = true));
   }
 
-  async erase(): Promise<void> {
-    const { store } = this.device;
-    await removeKeys(store, await keysUnder(store, this.prefix));
-    await this.photos.clear();
-  }
-
   private change<Result>(job: () => Promise<Result>): Promise<Result> {
     return this.queue.run(async () => {
       if (this.closed) throw new Failure('cancelled');

@@ -19,7 +19,7 @@ export interface TryState {
 /** One try at sending an item, while it is under way. */
 export class Try {
   state: TryState = { upload: null, isStalled: false };
-  /** An outage has ended since it began, so its failure says nothing about the next try. */
+  /** An outage has ended or the connection has changed since it began, so its failure says nothing about the next try. */
   hasOutlivedOutage = false;
 
   private readonly controller = new AbortController();

@@ -5,7 +5,7 @@ import {
   signIn,
 } from '../support/installed-app';
 import { device } from '../../../src/services/device';
-import { network, noteResumed } from '../../../src/services/device/network';
+import { noteResumed } from '../../../src/services/device/network';
 import { sessions } from '../../../src/services/sessions';
 import { phoneSystem } from '../support/phone-system';
 
@@ -45,7 +45,7 @@ test('Wi-Fi that was left with no event is noticed before anything is sent', asy
 
 test('just after the app resumes, the last report of Wi-Fi is not trusted until the system has had a moment', async () => {
   noteResumed();
-  const connection = network.current();
+  const connection = device.reachability.checkConnection();
   setTimeout(() => phoneSystem.connect('cellular'), 50);
   expect(await connection).toBe('mobile');
 });
