@@ -52,6 +52,7 @@ test('in WebKit, a contributor’s collage goes through approval to the wall', a
 
   await phone.tap('Settings');
   await phone.tap('Switch user');
+  await phone.tap('Someone else');
   await phone.signIn(STAFF.admin.email, PASSWORD);
   await phone.tap('Pending');
   await phone.tap('Approve');

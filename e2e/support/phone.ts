@@ -15,6 +15,8 @@ export const PHONE_SCREEN: BrowserContextOptions = {
   locale: 'en-GB',
 };
 
+export const PIN = '271828';
+
 export type Network = 'wifi' | 'cellular' | 'none';
 
 export interface PhotoFile {
@@ -174,9 +176,16 @@ export class Phone {
   }
 
   async signIn(email: string, password: string): Promise<void> {
+    const other = this.button('Someone else');
+    await other.or(this.field('E-mail')).waitFor();
+    if (await other.isVisible()) await other.click();
     await this.field('E-mail').fill(email);
     await this.field('Password').fill(password);
     await this.tap('Sign in');
+  }
+
+  async typePin(digits: string): Promise<void> {
+    for (const digit of digits) await this.tap(digit);
   }
 
   async pick(button: string, files: PhotoFile[]): Promise<void> {

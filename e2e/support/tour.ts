@@ -1,7 +1,7 @@
 // A way through every screen, in a home with long names and a large family.
 import type { Strings } from '../../app/src/i18n/strings';
 import type { Home } from './home';
-import type { Phone } from './phone';
+import { PIN, type Phone } from './phone';
 import { plainPhotos } from './photos';
 import { expect, PASSWORD, RESIDENTS, SETTINGS, STAFF } from './test';
 
@@ -51,6 +51,16 @@ async function fillHome(home: Home) {
     STAFF.admin.email,
     '--name',
     'Adelheid Example-Winterberg',
+  );
+  await home.admin(
+    'member',
+    'set',
+    '--email',
+    STAFF.admin.email,
+    '--setting',
+    SETTINGS.willow.id,
+    '--role',
+    'regular',
   );
 
   await home.admin(
@@ -103,6 +113,8 @@ export async function tour(
   await phone.field(words.signIn.password).fill(PASSWORD);
   await look('sign-in');
   await phone.tap(words.signIn.action);
+  await show('setting-picker', phone.text(words.settingPicker.title));
+  await phone.go('Seniorenresidenz');
   const noNews = phone.page.getByRole('button', { name: /14/ });
   await show('dashboard', noNews);
   await noNews.click();
@@ -161,7 +173,10 @@ export async function tour(
   await phone.pick(words.composer.gallery, await plainPhotos('red', 'blue'));
   await phone.tap(numbered(words.message.photo, 2));
   await look('photo');
-  await phone.tap(words.common.close);
+  await phone.tap(words.cover.action);
+  await phone.tap(words.cover.add);
+  await look('cover');
+  await phone.tap(words.composer.done);
   await look('composer');
   await expect(phone.text(words.residents.namesake)).toBeInViewport({
     ratio: 1,
@@ -182,17 +197,18 @@ export async function tour(
   await show('my-messages-offline', phone.card());
   await back();
 
-  await phone.page
-    .getByRole('button', { name: words.dashboard.switchSetting })
-    .click();
-  await show('setting-picker', phone.text(words.settingPicker.title));
-  await back();
+  await phone.go(words.pin.set);
+  await show('set-pin', phone.button('0'));
+  await phone.typePin(PIN + PIN);
   await phone.tap(words.preferences.title);
   await look('settings');
   await phone.go(words.preferences.signOut);
   await show('sign-out', phone.dialog);
   await phone.tap(words.common.cancel, phone.dialog);
   await phone.go(words.preferences.switchUser);
-  await phone.tap(words.preferences.switchUser, phone.dialog);
-  await show('left-behind', phone.field(words.signIn.email));
+  await show('lock', phone.button(words.lock.someoneElse));
+  await phone.go('Adelheid');
+  await show('pin', phone.button('0'));
+  await phone.tap(words.lock.usePassword);
+  await show('password', phone.field(words.signIn.password));
 }

@@ -1,9 +1,9 @@
 // Each screen and dialog, and the way there. Their controls are found by the test.
 import type { TestUser } from '../../../server/test/support/fixtures';
 import type { Home } from '../home';
-import type { Phone } from '../phone';
+import { PIN, type Phone } from '../phone';
 import { plainPhotos } from '../photos';
-import { RESIDENTS, STAFF } from '../test';
+import { PASSWORD, RESIDENTS, STAFF } from '../test';
 
 export interface Scene {
   /** An administrator, if not given. */
@@ -13,7 +13,7 @@ export interface Scene {
   /** Controls whose single tap must be seen to publish or delete. */
   effective?: string[];
   /** Leaves on the phone what the scene needs. */
-  arrange?(phone: Phone): Promise<unknown>;
+  arrange?(phone: Phone, home: Home): Promise<unknown>;
   /** From the dashboard to the screen. */
   open(phone: Phone): Promise<unknown>;
 }
@@ -48,6 +48,14 @@ async function draftWithPhotos(phone: Phone) {
 
 async function queueTwo(phone: Phone) {
   for (const text of ['First queued', 'Second queued']) await phone.send(text);
+}
+
+async function leaveMessageBehind(phone: Phone, home: Home) {
+  await phone.send('Left behind');
+  await phone.tap('Rita Example, Switch user');
+  await home.admin('user', 'set', '--email', STAFF.regular.email, '--sign-out');
+  await phone.signIn(STAFF.admin.email, PASSWORD);
+  await phone.entry('Left by colleagues').waitFor();
 }
 
 /** Opens a tile or row, and then presses the first button of each label. */
@@ -86,6 +94,21 @@ export const SCENES: Record<string, Scene> = {
   'change of recipient': {
     arrange: draftTo(),
     open: via('Message to all', 'Change recipient'),
+  },
+  'cover a face': {
+    arrange: draftWithPhotos,
+    open: via('Message to all', 'Photo 2', 'Cover', 'Add'),
+  },
+  'question about a name': {
+    effective: ['Send anyway'],
+    async arrange(phone) {
+      await phone.write('Anna had a fall', { to: 'Bert Sample' });
+      await phone.back(2);
+    },
+    async open(phone) {
+      await phone.go('Personal message', 'Bert Sample');
+      await phone.tap('Publish');
+    },
   },
   collage: { arrange: draftWithPhotos, open: via('Message to all', 'Collage') },
   waiting: { effective: ['Approve'], open: via('Pending') },
@@ -136,8 +159,33 @@ export const SCENES: Record<string, Scene> = {
   },
   'community profile': { open: via('Community profile') },
   'setting picker': {
+    user: STAFF.inBoth,
+    arrange: phone => phone.go('Maple'),
     open: phone =>
       phone.page.getByRole('button', { name: 'Switch care setting' }).click(),
+  },
+  'last digit of a PIN': {
+    async arrange(phone) {
+      await draftTo()(phone);
+      await phone.go('Set a PIN');
+      await phone.typePin(PIN + PIN);
+      await phone.tap('Ada Example, Switch user');
+    },
+    async open(phone) {
+      await phone.go('Ada Example');
+      await phone.typePin(PIN.slice(0, -1));
+    },
+  },
+  'left by colleagues': {
+    user: STAFF.regular,
+    arrange: leaveMessageBehind,
+    open: via('Left by colleagues'),
+  },
+  'question before removing a colleague': {
+    effective: ['Remove'],
+    user: STAFF.regular,
+    arrange: leaveMessageBehind,
+    open: phone => phone.go('Left by colleagues', 'Remove the data'),
   },
   settings: { arrange: draftTo(), open: via('Settings') },
   'question before signing out': {

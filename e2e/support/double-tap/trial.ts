@@ -56,7 +56,10 @@ export class Trials {
     if (!this.isArranged) await this.arrange();
     else if ((await this.screenText()) === this.openedAs) return;
     await this.phone.page.goto(`${this.home.url}/app/`);
-    await this.phone.button('Settings').waitFor();
+    await this.phone
+      .button('Settings')
+      .or(this.phone.button('Someone else'))
+      .waitFor();
     await this.scene.open(this.phone);
   }
 
@@ -77,7 +80,7 @@ export class Trials {
     await this.phone.button('Settings').waitFor();
     // What is published stays in the outbox, to be found there.
     await this.phone.setNetwork('cellular');
-    await scene.arrange?.(this.phone);
+    await scene.arrange?.(this.phone, home);
     if (scene.height)
       await this.phone.page.setViewportSize({
         width: 390,
@@ -95,6 +98,8 @@ export class Trials {
       await this.phone.page.evaluate(() => Object.entries(localStorage))
     )
       .filter(([key]) => !key.includes('/cache/'))
+      // The open key's record notes the time of the last touch.
+      .map(([key, value]) => [key, key.endsWith('open-key') ? '' : value])
       .sort();
     const items = entries
       .filter(([key]) => key.includes('/outbox/'))

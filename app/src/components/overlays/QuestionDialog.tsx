@@ -1,10 +1,9 @@
 import { countCharacters } from '@care/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { noticeMovedControls } from '../../hooks/tap-guard/tap-guard';
-import { useOverlay } from '../../hooks/useOverlay';
 import { colors, sizes } from '../../theme';
 import type { Answer, Question } from '../../types/overlays';
 import { ActionButton } from '../basics/ActionButton';
@@ -13,6 +12,7 @@ import { LabelledField } from '../basics/LabelledField';
 import { Panel } from '../basics/Panel';
 import { AppText } from '../basics/AppText';
 import { Scroller } from '../layout/Scroller';
+import { Overlay } from './Overlay';
 
 interface QuestionDialogProps {
   question: Question;
@@ -25,11 +25,9 @@ export function QuestionDialog({ question, answer }: QuestionDialogProps) {
   const [typed, setTyped] = useState(field?.initial ?? '');
   const excess = field ? countCharacters(typed) - field.maxCharacters : 0;
   const { top, bottom } = useSafeAreaInsets();
-  const dismiss = () => answer('dismissed');
-  useOverlay(dismiss);
 
   return (
-    <Modal transparent aria-label={title} onRequestClose={dismiss}>
+    <Overlay transparent label={title} onClose={() => answer('dismissed')}>
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <Scroller
           tabIndex={-1}
@@ -76,7 +74,7 @@ export function QuestionDialog({ question, answer }: QuestionDialogProps) {
           </Panel>
         </Scroller>
       </KeyboardAvoidingView>
-    </Modal>
+    </Overlay>
   );
 }
 

@@ -1,15 +1,15 @@
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePhoto } from '../../queries/photos';
-import { useOverlay } from '../../hooks/useOverlay';
 import { describeFailure } from '../../i18n';
 import { colors, sizes } from '../../theme';
 import type { ShownPhoto } from '../../types/photos';
 import { RoundButton } from '../basics/RoundButton';
 import { AppText } from '../basics/AppText';
+import { Overlay } from '../overlays/Overlay';
 import { Picture } from './Picture';
 
 interface PhotoViewerProps {
@@ -30,7 +30,6 @@ export function PhotoViewer({
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
   const close = () => onIndex(null);
-  useOverlay(close);
   const photo = photos[index];
   if (!photo) return null;
 
@@ -38,7 +37,7 @@ export function PhotoViewer({
   const label = t('message.photoOf', { number: index + 1, total });
   const step = (by: number) => onIndex((index + by + total) % total);
   return (
-    <Modal aria-label={label} onRequestClose={close}>
+    <Overlay label={label} onClose={close}>
       <StatusBar style="light" />
       <View style={[styles.viewer, { paddingTop: top, paddingBottom: bottom }]}>
         <View style={styles.bar}>
@@ -72,7 +71,7 @@ export function PhotoViewer({
           </View>
         )}
       </View>
-    </Modal>
+    </Overlay>
   );
 }
 
