@@ -177,7 +177,7 @@ export async function tour(
   await phone.tap(words.cover.add);
   await look('cover');
   await phone.tap(words.composer.done);
-  await look('composer');
+  await show('composer', phone.field(words.composer.field));
   await expect(phone.text(words.residents.namesake)).toBeInViewport({
     ratio: 1,
   });
