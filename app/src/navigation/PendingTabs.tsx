@@ -20,7 +20,7 @@ const { Navigator, Screen } = createBottomTabNavigator<PendingRoutes>();
 export function PendingTabs() {
   const { t } = useTranslation();
   const membership = useChosenMembership();
-  const { unsent, refused } = useUnsentCounts();
+  const { queued, needsAuthor } = useUnsentCounts();
   const reviewCount = useReviewCount(membership?.settingId);
   const moderates = !!membership && can(membership.role, 'moderate');
   useCountsOnFocus();
@@ -29,7 +29,7 @@ export function PendingTabs() {
     Outbox: {
       label: t('pending.outbox'),
       icon: 'cloud-upload-outline',
-      count: unsent + refused,
+      count: queued + needsAuthor,
     },
     Review: {
       label: t('pending.review'),

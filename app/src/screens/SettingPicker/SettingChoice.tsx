@@ -26,8 +26,8 @@ export function SettingChoice({
   const { t } = useTranslation();
   const { settingId, settingName, role, pendingCount, unseenRejections } =
     membership;
-  const { unsent, refused } = useUnsentCounts(settingId);
-  const count = pendingCount + unsent + refused;
+  const { queued, needsAuthor } = useUnsentCounts(settingId);
+  const count = pendingCount + queued + needsAuthor;
   return (
     <Tappable onPress={onPress} style={[panelStyles.panel, styles.choice]}>
       <AvatarLine
