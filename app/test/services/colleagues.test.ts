@@ -1,3 +1,7 @@
+import {
+  moveToOwnDraft,
+  removeDataOf,
+} from '../../src/services/account/colleagues';
 import { careHome } from '../support/care-home';
 import { familyOf } from '../support/cast';
 import { StaffPhone } from '../support/staff-phone';
@@ -20,6 +24,12 @@ async function endSignIn(phone: StaffPhone) {
   await phone.sessions.wake();
 }
 
+const move = (phone: StaffPhone, id: string) =>
+  phone.sessions.withColleague('bo', (bo, admin) =>
+    moveToOwnDraft(bo, admin, id),
+  );
+const remove = (phone: StaffPhone) =>
+  phone.sessions.withColleague('bo', removeDataOf);
 const colleaguesOn = (phone: StaffPhone) =>
   phone.sessions.peopleView.colleagues;
 
@@ -27,12 +37,8 @@ test('a message that will go by itself is not shown, and cannot be moved or remo
   const phone = await leftByBo();
   expect(colleaguesOn(phone)).toEqual([]);
   const [key] = phone.disk.keysWith('/bo/outbox/');
-  await expect(
-    phone.sessions.moveToOwnDraft('bo', key.split('/').at(-1)),
-  ).rejects.toThrow('not_found');
-  await expect(phone.sessions.removeColleague('bo')).rejects.toThrow(
-    'not_found',
-  );
+  await expect(move(phone, key.split('/').at(-1))).rejects.toThrow('not_found');
+  await expect(remove(phone)).rejects.toThrow('not_found');
 });
 
 test('an administrator sees only the messages of their own settings, and of drafts only the count', async () => {
@@ -49,9 +55,7 @@ test('an administrator sees only the messages of their own settings, and of draf
 
   await phone.handTo('rita');
   expect(colleaguesOn(phone)).toEqual([]);
-  await expect(phone.sessions.removeColleague('bo')).rejects.toThrow(
-    'not_found',
-  );
+  await expect(remove(phone)).rejects.toThrow('not_found');
 });
 
 test('a refused message moves into their own draft, and arrives once under their name', async () => {
@@ -63,7 +67,7 @@ test('a refused message moves into their own draft, and arrives once under their
       stuck: [item],
     },
   ] = colleaguesOn(phone);
-  const draft = await phone.sessions.moveToOwnDraft('bo', item.id);
+  const draft = await move(phone, item.id);
   expect(colleaguesOn(phone)).toMatchObject([
     { stuck: [], counts: { drafts: 1 } },
   ]);
@@ -89,9 +93,7 @@ test('a move that cannot be stored leaves the message where it was', async () =>
     },
   ] = colleaguesOn(phone);
   phone.disk.condition = 'full';
-  await expect(phone.sessions.moveToOwnDraft('bo', item.id)).rejects.toThrow(
-    'device_storage',
-  );
+  await expect(move(phone, item.id)).rejects.toThrow('device_storage');
   expect([colleaguesOn(phone)[0].stuck.length, phone.items.length]).toEqual([
     1, 0,
   ]);
@@ -100,11 +102,11 @@ test('a move that cannot be stored leaves the message where it was', async () =>
 test('removing spares other settings, and the last removal takes the person off the phone', async () => {
   const phone = await leftByBo();
   await endSignIn(phone);
-  await phone.sessions.removeColleague('bo');
+  await remove(phone);
   expect(phone.person('bo').counts).toMatchObject({ queued: 1, drafts: 1 });
 
   await phone.handTo('wanda');
-  await phone.sessions.removeColleague('bo');
+  await remove(phone);
   expect(phone.person('bo')).toBeUndefined();
   expect([
     ...phone.disk.keysWith('/bo/'),

@@ -101,6 +101,37 @@ test('format 2 opens, and its correction and a colleague’s message are sent', 
   expect(phone.network.sent('POST /messages')[0].body.replaces).toBe(id);
 });
 
+test('format 3 opens, with each person’s PIN, a copy and a covered photo', async () => {
+  const phone = await offlinePhoneFrom('format-3');
+  expect(phone.holder).toBe('bo');
+  expect(phone.session.preferences.get().language).toBe('de');
+  const [{ covered }] = phone.draftFor('anna').item.content.photos;
+  expect(covered.covers).toHaveLength(1);
+  expect(await phone.outbox.photoUri(covered.original.file)).not.toBeNull();
+  expect(phone.items).toMatchObject([
+    { status: 'draft_local' },
+    { status: 'queued', copyOf: { id: expect.any(String) } },
+  ]);
+  expect(phone.person('ada')).toMatchObject({
+    maySend: true,
+    counts: { queued: 1 },
+  });
+
+  for (const [userId, secret] of [
+    ['ada', '314159'],
+    ['bo', '271828'],
+  ]) {
+    await phone.lock();
+    await phone.unlock(userId, secret);
+    expect(phone.holder).toBe(userId);
+  }
+
+  // This server has never issued the sample's tokens.
+  await phone.join('wifi');
+  await phone.signIn('ada');
+  expect(await home.texts()).toEqual(['Concert at 3']);
+});
+
 test('release 1.0.0’s language goes to whoever is signed in, and not to the next person', async () => {
   const phone = await offlinePhoneFrom('format-1', storage => {
     storage['care/language'] = 'de';

@@ -47,7 +47,6 @@ export class FakeKeychain {
         }),
       clear: name =>
         call(`remove secret ${name}`, () => void this.secrets.delete(name)),
-      sharesSpace: false,
     };
   }
 }

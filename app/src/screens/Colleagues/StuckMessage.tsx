@@ -11,6 +11,7 @@ import { PhotoGrid } from '../../components/photos/PhotoGrid';
 import { outboxPhotos } from '../../components/photos/shown-photos';
 import { useNow } from '../../hooks/useNow';
 import { formatAgo } from '../../i18n/dates';
+import { photoUrisOf } from '../../services/account/colleagues';
 import type { OutboxItem } from '../../services/outbox/item';
 import { sessions } from '../../services/sessions';
 
@@ -20,12 +21,14 @@ interface StuckMessageProps {
 }
 
 /** The files are in the author's folder, which the administrator's own outbox cannot reach. */
-async function photosOf({ authorId, content }: OutboxItem) {
-  const photos = outboxPhotos(content.photos).map(async photo => {
-    const uri = await sessions.colleaguesPhoto(authorId, photo.key);
+async function photosOf({ id, authorId, content }: OutboxItem) {
+  const uris = await sessions.withColleague(authorId, (colleague, admin) =>
+    photoUrisOf(colleague, admin, id),
+  );
+  return outboxPhotos(content.photos).map((photo, index) => {
+    const uri = uris[index];
     return uri ? { ...photo, source: { uri } } : photo;
   });
-  return Promise.all(photos);
 }
 
 export function StuckMessage({ item, onMove }: StuckMessageProps) {

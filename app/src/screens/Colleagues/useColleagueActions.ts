@@ -1,7 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { useOpenComposer } from '../../hooks/useOpenComposer';
 import { describeFailure } from '../../i18n';
-import type { Colleague } from '../../services/account/colleagues';
+import {
+  moveToOwnDraft,
+  removeDataOf,
+  type Colleague,
+} from '../../services/account/colleagues';
 import {
   anyVersionMayHaveArrived,
   type OutboxItem,
@@ -24,7 +28,9 @@ export function useColleagueActions() {
     };
     if (anyVersionMayHaveArrived(item) && !(await confirm(warning))) return;
     await sessions
-      .moveToOwnDraft(id, item.id)
+      .withColleague(id, (colleague, admin) =>
+        moveToOwnDraft(colleague, admin, item.id),
+      )
       .then(draft => composer.edit(draft.item.id), sayWhy);
   }
 
@@ -42,7 +48,7 @@ export function useColleagueActions() {
       action: t('colleagues.removeAction'),
     };
     if (await confirm(question))
-      await sessions.removeColleague(id).catch(sayWhy);
+      await sessions.withColleague(id, removeDataOf).catch(sayWhy);
   }
 
   return { move, remove };

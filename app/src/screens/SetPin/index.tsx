@@ -42,7 +42,7 @@ export function SetPin({ navigation }: StaffScreenProps<'SetPin'>) {
       <Scroller>
         {isProved ? (
           <>
-            <AppText centered role="status">
+            <AppText centered aria-live="polite">
               {t(first === null ? 'pin.choose' : 'pin.repeat')}
             </AppText>
             <PinPad problem={problem} onPin={take} />

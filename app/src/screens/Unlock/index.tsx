@@ -37,14 +37,14 @@ export function Unlock({ navigation, route }: LockedScreenProps<'Unlock'>) {
           text={t('lock.unconfirmed', { days: OFFLINE_DAYS })}
         />
       )}
-      {(isPrepared || person.isOpen) && (
+      {isPrepared && (
         <SecretForm
           hasPin={person.hasPin}
           action={t('lock.unlock')}
           onSecret={secret => sessions.unlock(userId, secret)}
         />
       )}
-      {person.isOpen && !person.hasPin && (
+      {isPrepared && !person.hasPin && (
         <ActionButton
           look="link"
           label={t('signIn.forgot')}

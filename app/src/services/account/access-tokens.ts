@@ -5,12 +5,12 @@ import type { Device } from '../device/ports';
 import { Failure, failureCode } from '../failure';
 import type { Credentials } from './credentials';
 
-/** The id of the sign-in that an access token belongs to. */
-export function signInIdOf(accessToken: string): string | undefined {
+/** The id of an access token's sign-in. A damaged token gets one that the server does not know. */
+export function signInIdOf(accessToken: string, device: Device): string {
   try {
-    return jwtDecode<{ sid?: string }>(accessToken).sid;
+    return jwtDecode<{ sid: string }>(accessToken).sid;
   } catch {
-    return undefined;
+    return device.newUuid();
   }
 }
 

@@ -4,7 +4,7 @@ import { Failure } from '../failure';
 import type { Draft } from '../outbox/draft';
 import { isDraft, type OutboxItem } from '../outbox/item';
 import type { Person } from './person';
-import type { Session } from './session';
+import type { Turn } from './turn';
 
 /** A colleague who has left something that will not be sent, in the settings that the unlocked person administers. */
 export interface Colleague {
@@ -44,21 +44,33 @@ export function asColleague(
   return { id, name: user.displayName, stuck, counts };
 }
 
-/** Makes a colleague's stuck message a draft of the administrator's. The message is deleted only once the draft is stored. */
+function stuckMessage(colleague: Person, admin: Turn, id: string): OutboxItem {
+  const { stuck } = asColleague(colleague, admin.person.account.user) ?? {};
+  const item = stuck?.find(one => one.id === id);
+  if (!item) throw new Failure('not_found');
+  return item;
+}
+
+/** Addresses for a stuck message's photos, in their order. Null stands for one that is gone. */
+export async function photoUrisOf(colleague: Person, admin: Turn, id: string) {
+  const { photos } = stuckMessage(colleague, admin, id).content;
+  const { outbox } = await colleague.open();
+  return Promise.all(photos.map(({ file }) => outbox.photoUri(file)));
+}
+
+/** Makes a stuck message a draft of the administrator's. The message is deleted only once the draft is stored. */
 export async function moveToOwnDraft(
   colleague: Person,
-  itemId: string,
-  admin: { user: StaffUser; session: Session },
+  admin: Turn,
+  id: string,
 ): Promise<Draft> {
-  const { stuck = [] } = asColleague(colleague, admin.user) ?? {};
-  const item = stuck.find(({ id }) => id === itemId);
-  if (!item) throw new Failure('not_found');
+  const item = stuckMessage(colleague, admin, id);
   const { outbox } = await colleague.open();
   const draft = await admin.session.outbox.drafts.takeOver(item, file =>
     outbox.photoUri(file),
   );
   try {
-    await outbox.delete(itemId);
+    await outbox.delete(id);
   } catch (error) {
     await draft.discard();
     throw error;
@@ -66,15 +78,16 @@ export async function moveToOwnDraft(
   return draft;
 }
 
-/** Deletes a colleague's data for the administrator's settings. Returns whether they have any for other settings. */
+/** Deletes a colleague's data for the administrator's settings. One who has nothing to do with another setting is signed out too. */
 export async function removeDataOf(
   colleague: Person,
-  admin: StaffUser,
-): Promise<boolean> {
-  if (!asColleague(colleague, admin)) throw new Failure('not_found');
+  admin: Turn,
+): Promise<void> {
+  const { user: adminUser } = admin.person.account;
+  if (!asColleague(colleague, adminUser)) throw new Failure('not_found');
   const session = await colleague.open();
   const { outbox } = session;
-  const isHere = administers(admin);
+  const isHere = administers(adminUser);
   const { signInId, user } = colleague.account;
   const memberships = signInId ? user.memberships : [];
   await Promise.all([
@@ -82,5 +95,6 @@ export async function removeDataOf(
     ...memberships.filter(isHere).map(m => session.forgetSetting(m.settingId)),
   ]);
   const { items, unreadable } = outbox.view();
-  return items.length + unreadable.length > 0 || !memberships.every(isHere);
+  if (items.length + unreadable.length === 0 && memberships.every(isHere))
+    await colleague.signOut();
 }

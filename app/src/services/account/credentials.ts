@@ -1,4 +1,3 @@
-import type { SignInReply } from '@care/contract';
 import * as v from 'valibot';
 import { tolerate } from '../../utils/log';
 import { SerialQueue } from '../../utils/serial-queue';
@@ -74,11 +73,8 @@ export class Credentials {
     await this.queue.run(() => this.read());
   }
 
-  /** Stores the token of a new sign-in. The PIN stays if the key that it wraps can still be had. */
-  async signIn(
-    { refreshToken }: Pick<SignInReply, 'refreshToken'>,
-    password: string | null,
-  ): Promise<string> {
+  /** Stores the token of a new sign-in. The PIN stays if the person is unlocked or their password is the same. */
+  async signIn(refreshToken: string, password: string | null): Promise<string> {
     await listSecret(this.device, this.name);
     return this.queue.run(async () => {
       const old = await this.read().catch(() => EMPTY);

@@ -86,8 +86,11 @@ export async function upgradeEarlierRelease(device: Device): Promise<void> {
   const owner = user && ownerPrefix(serverUrl, user.id);
   const signedIn = tokens?.signedIn;
   if (user && signedIn && signedIn.owner === owner && !isUsedSince) {
-    const key = await new Credentials(device, owner).signIn(signedIn, null);
-    const signInId = signInIdOf(signedIn.accessToken) ?? device.newUuid();
+    const key = await new Credentials(device, owner).signIn(
+      signedIn.refreshToken,
+      null,
+    );
+    const signInId = signInIdOf(signedIn.accessToken, device);
     const confirmedAt = clock.now();
     await writeAccount(device, { user, signInId, confirmedAt, turn: 0 });
     await openKeyStore(device).write({ owner, key, activeAt: null });

@@ -1,8 +1,9 @@
 import type { Device } from '../device/ports';
+import { storageFailure } from '../failure';
 import { CACHE_AREA, keysUnder, removeKeys } from '../storage/layout';
 
 /**
- * The same device, but a write that fails is repeated after deleting other people's cached lists, one person at a time.
+ * The same device, but a write that finds no room is repeated after deleting other people's cached lists, one person at a time.
  * Android and browsers give an app 5 or 6 MB, which many copies of a long roster can fill.
  */
 export function makingRoom(
@@ -17,6 +18,7 @@ export function makingRoom(
       try {
         return await write();
       } catch (error) {
+        if (storageFailure(error).code !== 'device_storage') throw error;
         const keys = await keysUnder(store, '');
         const cached = others
           .map(owner => keys.filter(one => one.startsWith(owner + CACHE_AREA)))
@@ -33,12 +35,10 @@ export function makingRoom(
       ...store,
       setItem: (key, value) => withRoom(key, () => store.setItem(key, value)),
     },
-    secrets: secrets.sharesSpace
-      ? {
-          ...secrets,
-          write: (name, text) =>
-            withRoom(name, () => secrets.write(name, text)),
-        }
-      : secrets,
+    // A browser keeps the secrets in the same store.
+    secrets: {
+      ...secrets,
+      write: (name, text) => withRoom(name, () => secrets.write(name, text)),
+    },
   };
 }

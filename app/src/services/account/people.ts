@@ -1,11 +1,16 @@
-import { SIGN_INS_PER_CHECK } from '@care/contract';
+import { SIGN_INS_PER_CHECK, type StaffUser } from '@care/contract';
 import { logProblem, tolerate } from '../../utils/log';
 import { SerialQueue } from '../../utils/serial-queue';
 import { accessRoutes } from '../api/access';
 import type { Device } from '../device/ports';
 import { storageFailure } from '../failure';
-import { readAccounts, type Account } from './account-record';
+import {
+  accountWithoutSignIn,
+  readAccounts,
+  type Account,
+} from './account-record';
 import { reportEndedSignIns } from './ended-sign-ins';
+import { openKeyStore } from './open-key';
 import { Person, type PersonEvents } from './person';
 import { clearSecretsExcept } from './secret-names';
 
@@ -51,8 +56,12 @@ export class People {
   }
 
   /** For someone who is signing in. What an interrupted sign-out left of them is deleted first. */
-  async findOrAdd(account: Account): Promise<Person> {
-    const known = this.byId.get(account.user.id);
+  async findOrAdd(user: StaffUser): Promise<Person> {
+    const account = {
+      ...accountWithoutSignIn(user.id, user.displayName),
+      user,
+    };
+    const known = this.byId.get(user.id);
     if (!known?.account.isSignedOut) return known ?? this.add(account);
     await this.erase(known).catch(cause => {
       throw storageFailure(cause);
@@ -72,6 +81,17 @@ export class People {
       'Clearing tokens',
       clearSecretsExcept(this.parts.device, owners),
     );
+  }
+
+  /** For when nobody is unlocked. Before a key that was left open goes, it yields the send token for its owner's messages. */
+  async deleteOpenKey(): Promise<void> {
+    const store = openKeyStore(this.parts.device);
+    const openKey = await store.read();
+    if (!openKey) return;
+    const person = this.all.find(({ owner }) => owner === openKey.owner);
+    if (person)
+      await tolerate('Storing the send token', person.lockWith(openKey.key));
+    await store.clear();
   }
 
   /** Opens everyone's session and tries every message. Resolves once nothing more can be done now. */

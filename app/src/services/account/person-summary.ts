@@ -9,8 +9,7 @@ export interface PersonSummary {
   email: string;
   /** `unconfirmed`: the server has not been asked about it for too long. */
   signIn: 'confirmed' | 'unconfirmed' | 'ended';
-  /** The fields below are known only once their session is open. */
-  isOpen: boolean;
+  /** This and the fields below are known only once their session is open. */
   hasPin: boolean;
   /** Whether their password unlocks without the server. */
   hasPassword: boolean;
@@ -27,7 +26,6 @@ export function summaryOf(person: Person): PersonSummary {
     name: user.displayName,
     email: user.email,
     signIn: !signInId ? 'ended' : confirmedAt ? 'confirmed' : 'unconfirmed',
-    isOpen: session !== null,
     hasPin: credentials.has('pin'),
     hasPassword: credentials.has('password'),
     maySend,

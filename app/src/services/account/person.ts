@@ -1,4 +1,4 @@
-import type { MembershipTerms, StaffUser } from '@care/contract';
+import type { MembershipTerms, SignInReply, StaffUser } from '@care/contract';
 import { tolerate } from '../../utils/log';
 import type { Device } from '../device/ports';
 import { storageFailure } from '../failure';
@@ -10,7 +10,7 @@ import {
   ownerPrefix,
   removeKeys,
 } from '../storage/layout';
-import { AccessTokens } from './access-tokens';
+import { AccessTokens, signInIdOf } from './access-tokens';
 import { writeAccount, type Account } from './account-record';
 import { Credentials } from './credentials';
 import { noteEndedSignIn } from './ended-sign-ins';
@@ -69,6 +69,18 @@ export class Person {
     this.session = this.opening = null;
     await session?.stop();
     await this.credentials.settled();
+  }
+
+  /** Stores a new sign-in in place of any earlier one, and returns the key that unlocks it. */
+  async signIn(reply: SignInReply, password: string): Promise<string> {
+    const { user, accessToken, refreshToken } = reply;
+    const replaced = this.account.signInId;
+    const key = await this.credentials.signIn(refreshToken, password);
+    await this.save({ signInId: signInIdOf(accessToken, this.device) });
+    await this.confirm(user);
+    await tolerate('Noting a sign-in', noteEndedSignIn(this.device, replaced));
+    this.accessTokens.keep(accessToken, refreshToken);
+    return key;
   }
 
   lock(): void {

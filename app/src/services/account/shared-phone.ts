@@ -1,28 +1,20 @@
-import type { SignInReply, StaffUser } from '@care/contract';
+import type { StaffUser } from '@care/contract';
 import { Emitter } from '../../utils/emitter';
 import { tolerate } from '../../utils/log';
 import { SerialQueue } from '../../utils/serial-queue';
 import { accessRoutes } from '../api/access';
 import type { Device } from '../device/ports';
 import { Failure, failureCode, suggestsOutage } from '../failure';
-import { signInIdOf } from './access-tokens';
-import { accountWithoutSignIn } from './account-record';
-import {
-  asColleague,
-  moveToOwnDraft,
-  removeDataOf,
-  type Colleague,
-} from './colleagues';
+import { asColleague, type Colleague } from './colleagues';
 import { upgradeEarlierRelease } from './earlier-releases';
 import type { TypedSecret } from './encryption';
-import { noteEndedSignIn } from './ended-sign-ins';
 import { makingRoom } from './making-room';
+import { openKeyStore } from './open-key';
 import { People } from './people';
 import type { Person } from './person';
 import { summaryOf, type PersonSummary } from './person-summary';
 import type { Session } from './session';
 import { Turn } from './turn';
-import { openKeyStore } from './open-key';
 import { NeedsServerError } from './unlock-errors';
 
 export type SessionState =
@@ -129,17 +121,16 @@ export class SharedPhone {
   async signIn(email: string, password: string): Promise<void> {
     const { handOvers } = this;
     const reply = await accessRoutes(this.device).signIn(email, password);
-    const signInId = signInIdOf(reply.accessToken) ?? this.device.newUuid();
-    try {
-      await this.queue.run(() => {
-        const isOthers = this.turn && this.turn.person.id !== reply.user.id;
-        if (handOvers !== this.handOvers || isOthers)
-          throw new Failure('cancelled');
-        return this.storeSignIn({ ...reply, signInId }, password);
-      });
-    } finally {
-      void this.people?.checkSignIns();
-    }
+    await this.queue.run(async () => {
+      const { people, turn } = this;
+      const isOthers = turn && turn.person.id !== reply.user.id;
+      if (!people || handOvers !== this.handOvers || isOthers)
+        throw new Failure('cancelled');
+      const person = await people.findOrAdd(reply.user);
+      const key = await person.signIn(reply, password);
+      await this.admit(person, key, { isProved: true, arrived: true });
+      void people.checkSignIns();
+    });
   }
 
   /** Gets ready for this person's PIN or password, and asks the server whether their sign-in still holds. */
@@ -242,37 +233,22 @@ export class SharedPhone {
     });
   }
 
-  /** An address for a photo of a colleague's stuck message. */
-  async colleaguesPhoto(colleagueId: string, file: string) {
-    const outbox = this.people?.get(colleagueId)?.session?.outbox;
-    return (await outbox?.photoUri(file)) ?? null;
-  }
-
-  moveToOwnDraft(colleagueId: string, itemId: string) {
-    return this.withColleague(colleagueId, (colleague, { person, session }) =>
-      moveToOwnDraft(colleague, itemId, { user: person.account.user, session }),
-    );
-  }
-
-  /** Someone who has nothing to do with any other setting is signed out too. */
-  removeColleague(colleagueId: string): Promise<void> {
-    return this.withColleague(colleagueId, async (colleague, { person }) => {
-      if (await removeDataOf(colleague, person.account.user)) return;
-      await colleague.signOut();
-      await this.eraseSignedOut();
-    });
-  }
-
-  private withColleague<Result>(
-    id: string,
-    job: (colleague: Person, turn: Turn) => Promise<Result>,
+  /** Runs one of the jobs of colleagues.ts, unless the phone has locked by then. */
+  withColleague<Result>(
+    colleagueId: string,
+    job: (colleague: Person, admin: Turn) => Promise<Result>,
   ): Promise<Result> {
     const { turn } = this;
-    return this.queue.run(() => {
-      const colleague = this.people?.get(id);
+    return this.queue.run(async () => {
+      const colleague = this.people?.get(colleagueId);
       if (!turn || turn !== this.turn || !colleague)
         throw new Failure('cancelled');
-      return job(colleague, turn).finally(() => this.showPeople());
+      try {
+        return await job(colleague, turn);
+      } finally {
+        if (colleague.account.isSignedOut) await this.eraseSignedOut();
+        this.showPeople();
+      }
     });
   }
 
@@ -297,25 +273,6 @@ export class SharedPhone {
         });
       },
     });
-  }
-
-  private async storeSignIn(
-    reply: SignInReply & { signInId: string },
-    password: string,
-  ): Promise<void> {
-    const { user, signInId, accessToken, refreshToken } = reply;
-    if (!this.people) throw new Failure('cancelled');
-    const person = await this.people.findOrAdd({
-      ...accountWithoutSignIn(user.id, user.displayName),
-      user,
-    });
-    const replaced = person.account.signInId;
-    const key = await person.credentials.signIn(reply, password);
-    await person.save({ signInId });
-    await person.confirm(user);
-    await tolerate('Noting a sign-in', noteEndedSignIn(this.device, replaced));
-    person.accessTokens.keep(accessToken, refreshToken);
-    await this.admit(person, key, { isProved: true, arrived: true });
   }
 
   private async unlockHere(person: Person, secret: TypedSecret): Promise<void> {
@@ -378,19 +335,9 @@ export class SharedPhone {
     await this.finishLocking();
   }
 
-  /** Deletes the open key if nobody is unlocked, after getting from it the send token for its owner's messages. */
   private async finishLocking(): Promise<void> {
-    if (this.turn || !this.people) return;
-    const store = openKeyStore(this.device);
-    const finish = async () => {
-      const openKey = await store.read();
-      if (!openKey) return;
-      const person = this.people?.all.find(p => p.owner === openKey.owner);
-      if (person)
-        await tolerate('Storing the send token', person.lockWith(openKey.key));
-      await store.clear();
-    };
-    await tolerate('Deleting the key', finish());
+    if (this.people && !this.turn)
+      await tolerate('Deleting the key', this.people.deleteOpenKey());
   }
 
   private showLocked(expiredId?: string): void {

@@ -3,6 +3,4 @@ export interface SecretStore {
   read(name: string): Promise<string | null>;
   write(name: string, secret: string): Promise<void>;
   clear(name: string): Promise<void>;
-  /** Whether the secrets count towards the size limit of the key-value store. */
-  sharesSpace: boolean;
 }

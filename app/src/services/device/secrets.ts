@@ -13,5 +13,4 @@ export const secrets: SecretStore = {
   read: name => getItemAsync(`care.${name}`, ACCESS),
   write: (name, secret) => setItemAsync(`care.${name}`, secret, ACCESS),
   clear: name => deleteItemAsync(`care.${name}`, ACCESS),
-  sharesSpace: false,
 };

@@ -6,5 +6,4 @@ export const secrets: SecretStore = {
   read: name => AsyncStorage.getItem(`care/${name}`),
   write: (name, secret) => AsyncStorage.setItem(`care/${name}`, secret),
   clear: name => AsyncStorage.removeItem(`care/${name}`),
-  sharesSpace: true,
 };
