@@ -58,3 +58,35 @@ test('after its first request has failed, Handled is in order and has no gap', a
     Array.from({ length: 50 }, (_, age) => `Post ${50 - age}.`),
   );
 });
+
+test('a demoted administrator’s device keeps nothing of the review queue', async ({
+  home,
+  phoneOf,
+}) => {
+  await (await home.api(STAFF.regular)).send({ text: 'Not yet approved' });
+  const phone = await phoneOf(STAFF.admin);
+  await phone.page.clock.install();
+  await phone.page.reload();
+  const stored = () => phone.page.evaluate(() => JSON.stringify(localStorage));
+  await phone.go('Pending');
+  await expect.poll(stored).toContain('Not yet approved');
+  await phone.tab('My messages').click();
+
+  const { email } = STAFF.admin;
+  await home.admin(
+    'member',
+    'set',
+    '--email',
+    email,
+    '--setting',
+    'maple',
+    '--role',
+    'regular',
+  );
+  await phone.page.clock.fastForward(31_000);
+  await expect(phone.tab('Pending review')).toBeHidden();
+  await (await home.api(STAFF.admin)).send({ text: 'Her own' });
+  await phone.go('Pending');
+  await expect.poll(stored).toContain('Her own');
+  expect(await stored()).not.toContain('Not yet approved');
+});

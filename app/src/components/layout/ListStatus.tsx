@@ -45,31 +45,24 @@ export function ListStatus({ list }: ListStatusProps) {
       {!!error && (
         <Notice tone="waiting" icon="wifi-off" text={describeFailure(error)} />
       )}
-      <View style={styles.line}>
-        <View style={styles.age}>
-          <LastUpdated list={list} />
-        </View>
-        <RefreshButton list={list} />
-      </View>
+      <LastUpdated list={list} />
     </View>
   );
 }
 
 /** Nothing while the list is fresh and online. */
-export function LastUpdated({
-  list,
-  inBar,
-}: ListStatusProps & { inBar?: boolean }) {
+export function LastUpdated({ list }: ListStatusProps) {
   const { t } = useTranslation();
   const { updatedAt } = list;
   if (useIsFresh(list) || updatedAt === undefined) return null;
   return (
-    <AppText face="detail" inBar={inBar}>
+    <AppText face="detail" inBar style={styles.age}>
       {t('common.lastUpdated', { time: formatMoment(updatedAt) })}
     </AppText>
   );
 }
 
+/** A browser's list cannot be pulled to refresh it. */
 export function RefreshButton({ list }: ListStatusProps) {
   const { t } = useTranslation();
   return (
@@ -78,6 +71,7 @@ export function RefreshButton({ list }: ListStatusProps) {
       icon="refresh"
       label={t('common.refresh')}
       onPress={list.reload}
+      style={styles.refresh}
     />
   );
 }
@@ -85,11 +79,6 @@ export function RefreshButton({ list }: ListStatusProps) {
 const styles = StyleSheet.create({
   loading: { padding: 48 },
   status: { gap: 4 },
-  line: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    marginTop: -4,
-    paddingLeft: 4,
-  },
-  age: { flex: 1 },
+  age: { paddingHorizontal: 4, paddingBottom: 4 },
+  refresh: { alignSelf: 'center' },
 });

@@ -7,7 +7,7 @@ import type { ServerStatus } from '../../queries/server-data';
 import { ActionButton } from '../basics/ActionButton';
 import { AppText } from '../basics/AppText';
 import { CardList, type CardListProps } from './CardList';
-import { ListStatus } from './ListStatus';
+import { ListStatus, RefreshButton } from './ListStatus';
 import { Placeholder, type PlaceholderProps } from './Placeholder';
 
 type WholeList<Item> = ServerStatus & Pick<ServerList<Item>, 'items'>;
@@ -68,6 +68,8 @@ export function ServerCardList<Item extends { id: string }>({
         <>
           {unfinished && <ShowMore list={unfinished} />}
           {footer}
+          {/* The foot of a list with pages is far away, so its screen places Refresh. */}
+          {list.items && !('hasMore' in list) && <RefreshButton list={list} />}
         </>
       }
       {...rest}

@@ -35,8 +35,6 @@ export const en = {
     photoFailed: 'A photo has not loaded yet. You can approve once it shows.',
     photoMissing:
       'A photo is missing on the server. Tap Edit and take it out, or reject the message.',
-    familyUnlinked:
-      'This family is no longer linked to the resident, so it cannot get this message. Please reject it.',
     photosWithheld:
       'Photos withheld: there is no consent. The family sees only the text.',
     postWithheld:
@@ -150,8 +148,6 @@ export const de: Translation<typeof en> = {
       'Ein Foto ist noch nicht geladen. Freigeben geht, sobald es zu sehen ist.',
     photoMissing:
       'Ein Foto fehlt auf dem Server. Nehmen Sie es unter Bearbeiten heraus oder lehnen Sie die Nachricht ab.',
-    familyUnlinked:
-      'Diese Familie ist der Person nicht mehr zugeordnet und kann die Nachricht nicht erhalten. Bitte ablehnen.',
     photosWithheld:
       'Fotos gesperrt: keine Einwilligung. Die Familie sieht nur den Text.',
     postWithheld:

@@ -1,5 +1,6 @@
 import { can } from '@care/contract';
 import { useTranslation } from 'react-i18next';
+import { RefreshButton } from '../../components/layout/ListStatus';
 import { ScreenFrame } from '../../components/layout/ScreenFrame';
 import { ServerCardList } from '../../components/layout/ServerCardList';
 import { RecipientLine } from '../../components/messages/RecipientLine';
@@ -21,7 +22,10 @@ export function Wall({ route }: StaffScreenProps<'Wall'>) {
   });
 
   return (
-    <ScreenFrame title={t(family ? 'wall.family' : 'wall.community')}>
+    <ScreenFrame
+      title={t(family ? 'wall.family' : 'wall.community')}
+      actions={<RefreshButton list={posts} />}
+    >
       <ServerCardList
         list={posts}
         // The family scrolls with the posts: in large text its names can fill a small screen.

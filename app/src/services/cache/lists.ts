@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { Emitter } from '../../utils/emitter';
 import { parseJson } from '../../utils/json';
 import { logProblem, tolerate } from '../../utils/log';
 import { SerialQueue } from '../../utils/serial-queue';
@@ -24,6 +25,9 @@ export interface SavedList<Item> {
 
 /** The last lists that the server sent one user: rosters, the care setting's profile and the first pages of messages. */
 export class ListCache {
+  /** Names a setting whose lists are being forgotten, so that no copy in memory is written back. */
+  readonly forgotten = new Emitter<string>();
+
   private readonly queue = new SerialQueue();
   private readonly prefix: string;
   private closed = false;
@@ -66,6 +70,7 @@ export class ListCache {
   }
 
   forget(settingId: string): Promise<void> {
+    this.forgotten.emit(settingId);
     return this.queue.run(() => this.remove(`${safeName(settingId)}/`));
   }
 

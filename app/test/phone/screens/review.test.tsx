@@ -97,6 +97,47 @@ describe('a message that awaits review', () => {
   });
 });
 
+/** Changes the server's replies to these requests, for a state that takes a restore or a mail server to reach. */
+function changeReplies(url: RegExp, change) {
+  nativeHttp.serve = async request => {
+    const reply = await realServer.serve(request);
+    if (!url.test(request.url)) return reply;
+    const body = JSON.stringify(change(JSON.parse(String(reply.body))));
+    return { ...reply, body };
+  };
+}
+
+test('a card from before a restore says so', async () => {
+  await realServer.send('cody', 'Bingo on Friday');
+  changeReplies(/view=review/, ({ items: [message], next }) => ({
+    items: [{ ...message, beforeRestore: true }],
+    next,
+  }));
+  await openAppAs('ada');
+  await tap('Pending, 1 to review');
+  await see(/From before a restore. Cody Example may have taken it back/);
+});
+
+test.each([
+  [0, 'An e-mail goes to Ada Example.'],
+  [7, 'An e-mail goes to Ada Example within 7 minutes.'],
+])(
+  'Mark urgent says whom the e-mail goes to, in %i minutes',
+  async (emailInMinutes, told) => {
+    await realServer.send('cody', 'Outbreak');
+    changeReplies(/urgent$/, reply => ({
+      ...reply,
+      emailTo: ['Ada Example'],
+      emailInMinutes,
+    }));
+    await openAppAs('cody');
+    await tap(/^Pending/);
+    await tap('Mark urgent');
+    await see(told);
+    await see('If it cannot wait, please telephone.');
+  },
+);
+
 describe('a live post', () => {
   beforeEach(async () => {
     await realServer.send('ada', 'Concert at 3');

@@ -19,7 +19,7 @@ import type { SteadyMessage } from './useSteadyList';
 interface SteadyCardListProps extends ServerCardListProps<SteadyMessage> {
   /** The view that the list fills. */
   frameRef?: Ref<View>;
-  /** Stands beside Refresh, above `header`. */
+  /** They stand above `header`, with Refresh beside them. Without them, Refresh is at the foot. */
   chips?: ReactNode;
   shortcut?: ReactNode;
   /** Its cards have an administrator's buttons. */
@@ -50,22 +50,25 @@ export function SteadyCardList({
         <ServerCardList
           list={list}
           ListHeaderComponent={
-            <View style={styles.header}>
-              <View style={styles.line}>
-                <View style={styles.fill}>{chips}</View>
-                <RefreshButton list={list} />
-              </View>
+            <View style={!!chips && styles.header}>
+              {chips && (
+                <View style={styles.line}>
+                  <View style={styles.fill}>{chips}</View>
+                  <RefreshButton list={list} />
+                </View>
+              )}
               {header}
               {!items && <ListStatus list={list} />}
             </View>
           }
+          footer={!chips && items && <RefreshButton list={list} />}
           {...rest}
         />
       </View>
       <View style={styles.beneath}>
         {shortcut}
         {trouble && <Notice tone="waiting" icon="wifi-off" text={trouble} />}
-        <LastUpdated list={list} inBar />
+        <LastUpdated list={list} />
       </View>
     </>
   );
