@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { isDeepStrictEqual } from 'node:util';
 import { countItems } from '../../src/services/outbox/counts';
 import { anyVersionMayHaveArrived } from '../../src/services/outbox/item';
 
@@ -92,6 +93,7 @@ export class Ledger {
 
   queued(item, version) {
     this.entryFor(item).known = version.content;
+    version.isStored = true;
   }
 
   publishFailed(item) {
@@ -130,9 +132,20 @@ export class Ledger {
     this.allowedOnMobile.add(item.id);
   }
 
-  crashed() {
+  /** `onDisk` holds every outbox record. A tap on Publish that did not reach the disk has not happened. */
+  crashed(onDisk) {
     this.allowedOnMobile.clear();
-    for (const entry of this.entries.values()) entry.isEditTapped = false;
+    for (const entry of this.entries.values()) {
+      entry.isEditTapped = false;
+      const version = entry.versions.at(-1);
+      if (!version || version.isStored) continue;
+      const item = onDisk.find(({ id }) => id === entry.id);
+      version.isStored =
+        item?.status === 'queued' &&
+        item.messageId === version.id &&
+        isDeepStrictEqual(contentOf(item), version.content);
+      if (!version.isStored) entry.versions.pop();
+    }
   }
 
   /** For each upload and each `POST /messages`, as it leaves the phone with this user's token. */

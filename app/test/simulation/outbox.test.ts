@@ -40,6 +40,7 @@ const SITUATIONS = [
   'back in the composer',
   'locked at a start',
   'wrong PIN',
+  'last outage',
   'told: held_back',
   'request on mobile',
   'failure: device_storage',

@@ -12,6 +12,7 @@ import { FakePhone } from '../support/fake-phone';
 import { Carer } from './carer';
 import { Ledger } from './ledger';
 import { OrderLedger } from './order-ledger';
+import { LastOutage } from './outage-rules';
 import { chosen, USERS } from './schedules';
 
 /** Only the first user sets one. */
@@ -141,7 +142,11 @@ export class World {
       this.count(`crash ${outcome ? 'after' : 'before'} a ${what}`);
     }
     this.carer.crashed();
-    this.ledger.crashed();
+    this.ledger.crashed(
+      phone.disk
+        .keysWith('/outbox/')
+        .map(key => JSON.parse(phone.disk.values.get(key))),
+    );
     phone.boot();
     phone.steps.holdIf = isWriteOrRequest;
     this.isLeaving = false;
@@ -406,6 +411,7 @@ export class World {
     await this.leaveComposer();
     phone.network.mishap = () => undefined;
     phone.network.pace = () => undefined;
+    const outage = new LastOutage(phone);
     this.lockPhone({ locked: false });
     this.setDisk({ condition: 'sound' });
     this.connect({ connection: 'wifi', silently: false });
@@ -416,10 +422,13 @@ export class World {
     while (phone.steps.held.length > 0) await this.tick();
     await phone.steps.letGo();
 
-    await phone.clock.pass(60 * MINUTE, async () => {
+    const react = async () => {
       await phone.steps.quiet();
       this.watch();
-    });
+    };
+    if (await outage.liveThrough(react)) this.count('last outage');
+    await phone.clock.pass(60 * MINUTE, react);
+    outage.checkSendingResumed();
     assert.deepEqual(this.itemsIn('queued'), [], 'Not sent without a tap');
     for (const user of USERS.filter(one => !this.excused.has(one)))
       for (const key of phone.disk.keysWith(`/users/${user}/outbox/`)) {
