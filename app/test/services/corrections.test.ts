@@ -56,7 +56,10 @@ describe('editing a queued message', () => {
       await end(draft);
       await phone.join('wifi');
       expect(await home.messages()).toEqual([]);
-      expect(countItems(phone.items)).toMatchObject({ unsent: 1, queued: 0 });
+      expect(countItems(phone.items)).toMatchObject({
+        unfinished: 1,
+        queued: 0,
+      });
     },
   );
 
@@ -241,14 +244,17 @@ describe('a refused message', () => {
     await draft.changeRecipient(targetFor('bert').recipient);
     await phone.restart();
     expect(phone.items).toMatchObject([{ lastError: null }]);
-    expect(countItems(phone.items)).toMatchObject({ unsent: 1, drafts: 0 });
+    expect(countItems(phone.items)).toMatchObject({ unfinished: 1, drafts: 0 });
   });
 
   test('is taken over by an administrator as a message of their own', async () => {
     const [item] = phone.items;
     const uri = await phone.outbox.photoUri(item.content.photos[0].file);
     await phone.handTo('ada');
-    const draft = await phone.outbox.drafts.takeOver(item, async () => phone.disk.files.get(uri).bytes);
+    const draft = await phone.outbox.drafts.takeOver(
+      item,
+      async () => phone.disk.files.get(uri).bytes,
+    );
     await draft.leave();
     await phone.restart();
     await home.server.setResidentStatus('anna', 'active');
@@ -339,6 +345,6 @@ describe('correcting a message that the server has', () => {
       await phone.read(id),
     );
     await (await correct(withdrawn, { justWithdrawn: true })).leave();
-    expect(countItems(phone.items)).toMatchObject({ unsent: 1 });
+    expect(countItems(phone.items)).toMatchObject({ unfinished: 1 });
   });
 });

@@ -115,7 +115,11 @@ describe('a copy for another family', () => {
     const adapted = await copy();
     await adapted.change(typing('Bert sang along'));
     await adapted.leave();
-    expect(countItems(phone.items)).toMatchObject({ drafts: 1, unsent: 0 });
+    expect(countItems(phone.items)).toMatchObject({
+      drafts: 1,
+      unfinished: 0,
+      queued: 0,
+    });
   });
 
   test('is found again after a crash, and says whom it was about', async () => {

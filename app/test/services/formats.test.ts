@@ -246,7 +246,10 @@ describe('format 1 with a resend beside the refused message', () => {
     async status => {
       const phone = await withResend(status);
       expect(phone.items).toMatchObject([{ id: RESEND_ID, status }]);
-      expect(countItems(phone.items)).toMatchObject({ unsent: 1, refused: 0 });
+      expect(countItems(phone.items)).toMatchObject({
+        [status === 'queued' ? 'queued' : 'unfinished']: 1,
+        refused: 0,
+      });
 
       await phone.join('wifi');
       await phone.handTo('bo');

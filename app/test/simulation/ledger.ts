@@ -236,7 +236,7 @@ export class Ledger {
     } else if (entry.versions.some(version => version.isTold)) {
       assert(entry.wasEdited, `${id} became a draft by itself`);
       assert.equal(
-        countItems([item]).unsent,
+        countItems([item]).queued + countItems([item]).unfinished,
         1,
         `${id} is not counted as unsent`,
       );
