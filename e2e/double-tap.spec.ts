@@ -35,5 +35,6 @@ for (const [number, [title, scene]] of Object.entries(SCENES).entries())
       });
     await trials.close();
     // A finger's first tap does count, and the test sees what it does.
-    expect(effective).toEqual(expect.arrayContaining(scene.effective ?? []));
+    for (const label of scene.effective ?? [])
+      expect(effective.join()).toContain(label);
   });

@@ -15,14 +15,12 @@ import { failureCode, isRefusal } from '../services/failure';
 import type { ModerationResult } from '../services/messages/moderation';
 import { ask, hideToast, showToast } from '../stores/overlays';
 import { useSession, useUserId } from '../stores/signed-in';
+import { afterNextPaint } from '../utils/after-next-paint';
 
 interface Decision {
   message: StaffMessage;
   transition: Transition;
 }
-
-const afterNextFrame = () =>
-  new Promise(resolve => requestAnimationFrame(() => setTimeout(resolve)));
 
 /** Resolves to the typed reason, or to null if the user cancels. */
 function askWhy(
@@ -89,7 +87,7 @@ export function useModeration(
       onResult?.(result, transition);
       announce(result, transition);
       // The card and the toast are drawn before the other lists and the counts are brought up to date.
-      await afterNextFrame();
+      await afterNextPaint();
       await showCurrent(result.message);
     },
     async onError(failure, { message }) {

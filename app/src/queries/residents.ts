@@ -19,6 +19,7 @@ import { ROSTER_LIST } from '../services/cache/lists';
 import { changeCachedCodes, readRoster } from '../services/cache/roster';
 import { Failure } from '../services/failure';
 import { useAccountStore } from '../stores/account';
+import { afterNextPaint } from '../utils/after-next-paint';
 import { POLL_INTERVAL } from './client';
 import { useRefetchOnFocus } from './screen-focus';
 import { fetchWithCache, serverData, type ServerData } from './server-data';
@@ -48,10 +49,6 @@ export const residentKeys = {
     [...residentKeys.profiles(settingId), id] as const,
 };
 
-/** Reading a large roster from the device would delay the app's first screen, which does not need it. */
-const afterNextPaint = () =>
-  new Promise(resolve => requestAnimationFrame(() => setTimeout(resolve)));
-
 function rosterOptions(
   { api, lists }: Session,
   settingId: string,
@@ -64,6 +61,7 @@ function rosterOptions(
       return fetchWithCache<RosterEntry[], RosterEntry>(context, {
         fetch: () => api.directory.residents(settingId),
         async readCache() {
+          // Reading a large roster would delay the app's first screen, which does not need it.
           await afterNextPaint();
           // A change of access always leads here, so this alone removes withheld codes from the device.
           if (!access.seesFamilyCodes)
