@@ -331,7 +331,7 @@ test('the next person on a shared phone reads none of it, and the draft waits fo
   await phone.write('Rita’s draft');
   await phone.back();
   await phone.tap('Settings');
-  await phone.go('Switch user');
+  await phone.go('Switch user', 'Someone else');
   await phone.signIn(STAFF.contributor.email, PASSWORD);
   await phone.go('Message to all');
   await expect(phone.field('Message')).toHaveValue('');
@@ -342,7 +342,7 @@ test('the next person on a shared phone reads none of it, and the draft waits fo
 
   await phone.back();
   await phone.tap('Settings');
-  await phone.go('Switch user');
+  await phone.go('Switch user', 'Someone else');
   await phone.signIn(STAFF.regular.email, PASSWORD);
   await phone.openPending('Awaiting connection');
   await expect(phone.card()).toHaveText([/Rita’s note/, /Rita’s draft/]);
@@ -372,7 +372,7 @@ test('Sign out counts what it will delete, and then leaves nothing of it', async
   await phone.tap('Settings');
   await phone.go('Sign out');
   await expect(phone.dialog).toContainText(
-    /Nobody can sign in.*1 unsent message.*1 draft/,
+    /until the network is back.*1 unsent message.*1 draft/,
   );
   await phone.tap('Sign out', phone.dialog);
 

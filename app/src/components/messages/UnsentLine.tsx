@@ -33,7 +33,7 @@ export function UnsentLine({ onOpen }: UnsentLineProps) {
           onPress={() => open(counts)}
         />
       ))}
-      {lines.some(({ unsent, refused }) => unsent + refused > 0) && (
+      {lines.some(({ queued, needsAuthor }) => queued + needsAuthor > 0) && (
         <StorageWarning />
       )}
     </>

@@ -22,7 +22,7 @@ export function mediaRoutes(send: Send) {
       settingId: string,
       photoUrl: string,
       size: PhotoSize,
-      control?: RequestControl,
+      signal?: AbortSignal,
     ) {
       const bytes = await send<ArrayBuffer>({
         method: 'GET',
@@ -30,7 +30,7 @@ export function mediaRoutes(send: Send) {
         query: size === 'full' ? undefined : { size },
         settingId,
         binary: true,
-        ...control,
+        signal,
         isOurs: ({ headers }) => headers['content-type'] === 'image/jpeg',
       });
       return new Uint8Array(bytes);

@@ -82,7 +82,7 @@ export class Reachability {
       this.noteAnswer();
       return reply;
     } catch (error) {
-      // An expired token shows nothing either way: a server without its database still notices one.
+      // `signed_out` is neither kind, since a server without its database still notices an expired token.
       const code = failureCode(error);
       if (suggestsOutage(code)) {
         if (!outage) this.count();

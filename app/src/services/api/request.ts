@@ -11,7 +11,7 @@ export interface RequestControl {
   signal?: AbortSignal;
   /** Awaited just before the request leaves, and again if a renewed token repeats it. It may throw. */
   beforeSending?(): Promise<void>;
-  /** From 0 to 1, of the photo that is uploaded or else of the reply. An upload can reach 1 well before it has arrived. */
+  /** How much of an upload the system has taken, from 0 to 1. It can reach 1 well before the photo has arrived. */
   onProgress?(fraction: number): void;
   /** An upload waits for as long as its bytes may need to leave the system's buffer on a very slow link. */
   isPatient?: boolean;
@@ -76,10 +76,6 @@ export async function exchange<Reply>(
     stall.restart(call.isPatient ? sent : 0);
     if (total) call.onProgress?.(Math.min(sent / total, 1));
   }
-  function onDownloadProgress({ progress }: AxiosProgressEvent) {
-    stall.restart();
-    if (progress !== undefined && !isUpload) call.onProgress?.(progress);
-  }
 
   const reply = await axios
     .request({
@@ -98,7 +94,7 @@ export async function exchange<Reply>(
       timeout: NATIVE_TIMEOUT,
       signal: either.signal,
       onUploadProgress: isUpload ? onUploadProgress : undefined,
-      onDownloadProgress,
+      onDownloadProgress: () => stall.restart(),
       validateStatus: null,
     })
     .catch(() => {

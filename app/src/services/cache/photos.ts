@@ -119,9 +119,7 @@ export class PhotoCache {
     if (signal?.aborted) throw new Failure('cancelled');
     const folder = this.folderOf(settingId);
     const name = fileName(photoUrl, size);
-    const bytes = await this.media.download(settingId, photoUrl, size, {
-      signal,
-    });
+    const bytes = await this.media.download(settingId, photoUrl, size, signal);
     await this.writes.run(async () => {
       if (this.closed) throw new Failure('cancelled');
       const grown =

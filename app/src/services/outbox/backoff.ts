@@ -2,7 +2,7 @@ import type { Clock } from '../device/ports';
 import type { OutboxItem } from './item';
 
 /** 30 s after the first failure, doubling up to 30 min. */
-export const retryDelay = (earlierFailures: number): number =>
+const retryDelay = (earlierFailures: number): number =>
   Math.min(30_000 * 2 ** earlierFailures, 30 * 60_000);
 
 interface Wait {

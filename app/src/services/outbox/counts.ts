@@ -67,5 +67,5 @@ export function unsentBySetting(
         removed: membership?.unseenRemovals ?? 0,
       };
     })
-    .filter(line => line.unsent + line.refused + line.unseenRejections > 0);
+    .filter(line => line.queued + line.needsAuthor + line.unseenRejections > 0);
 }

@@ -26,7 +26,7 @@ export interface OutboxView extends SenderView {
 /** `held_back`: it could go, but is behind an earlier message to the same recipient. */
 export type PublishResult = TryResult | { outcome: 'held_back' };
 
-export interface OutboxParts {
+interface OutboxParts {
   device: Device;
   owner: string;
   author: Pick<StaffUser, 'id' | 'displayName'>;
