@@ -12,8 +12,6 @@ export interface OutboxCounts {
   refused: number;
   /** The unfinished and the refused ones, which will not go by themselves. */
   needsAuthor: number;
-  /** The queued and the unfinished ones. */
-  unsent: number;
 }
 
 export function countItems(
@@ -26,7 +24,6 @@ export function countItems(
   return {
     drafts: counts.draft_local,
     queued: counts.queued,
-    unsent: counts.queued + counts.correction,
     unfinished: counts.correction,
     refused: counts.rejected + unreadable,
     needsAuthor: counts.correction + counts.rejected + unreadable,
