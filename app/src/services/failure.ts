@@ -30,8 +30,6 @@ interface FailureDetails {
   /** With `original_removed`: the administrator's reason. */
   reason?: string;
   retryAfterSeconds?: number;
-  /** With `unreachable`: the request was given up because no bytes moved. */
-  wasSilent?: boolean;
 }
 
 /** Anything that went wrong, by a code that the app translates. */
@@ -40,7 +38,6 @@ export class Failure extends Error implements FailureDetails {
   readonly serverMessage?: string;
   readonly reason?: string;
   readonly retryAfterSeconds?: number;
-  readonly wasSilent?: boolean;
 
   constructor(
     readonly code: FailureCode,
@@ -51,7 +48,6 @@ export class Failure extends Error implements FailureDetails {
     this.serverMessage = details.serverMessage;
     this.reason = details.reason;
     this.retryAfterSeconds = details.retryAfterSeconds;
-    this.wasSilent = details.wasSilent;
   }
 }
 

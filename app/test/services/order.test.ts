@@ -162,8 +162,11 @@ describe('behind uploads that hang', () => {
     await retry();
     expect(phone.network.sent('POST /media')).toHaveLength(1);
 
-    await phone.wait(5 * SECOND);
+    phone.hold('GET /health');
+    await phone.wait(10 * SECOND);
     await retry();
+    await phone.steps.letGo();
+    expect(phone.network.sent('POST /media')[0].signal.aborted).toBe(true);
     expect(arrived()).toEqual(['anna']);
   });
 });
@@ -175,7 +178,7 @@ test('a slow upload shows its progress, and arrives at the first try', async () 
   await phone.steps.advance();
   await phone.steps.advance();
   for (let tenth = 1; tenth <= 5; tenth++) {
-    await phone.wait(25 * SECOND);
+    await phone.wait(24 * SECOND);
     phone.network.sent('POST /media')[1].report(tenth / 10);
   }
   expect(phone.outbox.view().tries.get(id).upload).toEqual({

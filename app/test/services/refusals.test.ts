@@ -102,7 +102,10 @@ describe('editing a refused message', () => {
     await draft.leave();
     await phone.restart();
 
-    expect(countItems(phone.items)).toMatchObject({ unsent: 1, refused: 0 });
+    expect(countItems(phone.items)).toMatchObject({
+      unfinished: 1,
+      refused: 0,
+    });
     expect(phone.items).toMatchObject([{ lastError: 'resident_deactivated' }]);
     expect(phone.draftFor('anna').item.content.text).toBe('');
   });

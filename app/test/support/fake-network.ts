@@ -80,6 +80,7 @@ export class FakeNetwork {
 
   /** The size of each photo, as the link and the progress events take it. */
   photoBytes = 1000;
+  buffersInUse = 0;
 
   /**
    * Says of a request that it is `slow`, or that it `stalls` for good. An upload can also go into the
@@ -207,12 +208,21 @@ export class FakeNetwork {
       request.hasFailed = pace === 'stalls' || pace === 'swallowed';
       if (pace === 'slow') move(0);
       if (pace === 'buffered' || pace === 'swallowed') request.report(1);
-      if (pace === 'buffered')
-        cancel = this.clock.after(
-          (this.photoBytes / BYTES_AT_28_KBIT) * SECOND,
-          () => move(parts),
-        );
+      if (pace === 'buffered') this.emptyBuffer(() => move(parts));
     });
+  }
+
+  /** Uploads share the link. As with a real socket, the bytes of an aborted one still go. */
+  private emptyBuffer(onEmpty: () => void) {
+    let left = this.photoBytes;
+    const carry = () => {
+      left -= BYTES_AT_28_KBIT / this.buffersInUse;
+      if (left > 0) return void this.clock.after(SECOND, carry);
+      this.buffersInUse--;
+      onEmpty();
+    };
+    this.buffersInUse++;
+    this.clock.after(SECOND, carry);
   }
 
   private async forward(request, config) {

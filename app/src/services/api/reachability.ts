@@ -72,6 +72,22 @@ export class Reachability {
     await this.probe?.ended;
   }
 
+  /** Probes, and resolves once the server has answered or the signal has aborted. */
+  async untilServerAnswers(signal: AbortSignal): Promise<void> {
+    if (signal.aborted) return;
+    if (!this.isInDoubt) this.startProbe();
+    await new Promise<void>(resolve => {
+      const check = () => {
+        if (this.isInDoubt && !signal.aborted) return;
+        stopListening();
+        resolve();
+      };
+      const stopListening = this.changed.listen(check);
+      signal.addEventListener('abort', check);
+      check();
+    });
+  }
+
   /** Runs a request and learns from it. Past the minute's limit of an outage, it fails without leaving. */
   async watch<Reply>(send: () => Promise<Reply>): Promise<Reply> {
     const { outage } = this;

@@ -13,8 +13,6 @@ export interface RequestControl {
   beforeSending?(): Promise<void>;
   /** How much of an upload the system has taken, from 0 to 1. It can reach 1 well before the photo has arrived. */
   onProgress?(fraction: number): void;
-  /** An upload waits for as long as its bytes may need to leave the system's buffer on a very slow link. */
-  isPatient?: boolean;
 }
 
 export interface ApiRequest extends RequestControl {
@@ -73,7 +71,7 @@ export async function exchange<Reply>(
   // axios caps its own `loaded` at the total, so this reads the system's event.
   function onUploadProgress({ event, total }: AxiosProgressEvent) {
     const sent = (event as ProgressEvent).loaded / device.uploadOvercount;
-    stall.restart(call.isPatient ? sent : 0);
+    stall.restart(sent);
     if (total) call.onProgress?.(Math.min(sent / total, 1));
   }
 
@@ -98,8 +96,7 @@ export async function exchange<Reply>(
       validateStatus: null,
     })
     .catch(() => {
-      if (call.signal?.aborted) throw new Failure('cancelled');
-      throw new Failure('unreachable', { wasSilent: stall.signal.aborted });
+      throw new Failure(call.signal?.aborted ? 'cancelled' : 'unreachable');
     })
     .finally(() => {
       stall.stop();

@@ -5,10 +5,10 @@ const PHOTO_SILENCE = 30_000;
 
 /**
  * The system reports bytes as sent once they are in the socket's buffer, which can hold a whole
- * photo, and says nothing while the link empties it. So for a patient upload each reported byte
- * adds the time that it needs at 8 kbit/s, which leaves room for three uploads on a link of 28 kbit/s.
+ * photo, and says nothing while the link empties it. So each reported byte adds the time that it
+ * needs at this rate, which leaves room for four uploads on a link of 28 kbit/s.
  */
-const SLOWEST_BYTES_PER_MILLISECOND = 1;
+const SLOWEST_BYTES_PER_MILLISECOND = 0.8;
 
 /** Aborts its signal once a request has gone too long without any sign of moving bytes. */
 export function stallTimer(clock: Clock, movesPhoto: boolean) {

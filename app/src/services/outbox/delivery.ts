@@ -1,5 +1,10 @@
 // The requests that hand one item to the server. Repeating them is safe at any point.
-import type { MediaChoice, MessageReceipt, NewMessage } from '@care/contract';
+import type {
+  MediaChoice,
+  MessageReceipt,
+  NewMessage,
+  UploadedPhoto,
+} from '@care/contract';
 import type { StaffApi } from '../api';
 import type { RequestControl } from '../api/request';
 import { Failure, failureCode } from '../failure';
@@ -20,8 +25,10 @@ export interface DeliveryParts {
   api: Pick<StaffApi, 'media' | 'messages'>;
   /** Its signal ends the try, which then requests and stores nothing more. */
   control: RequestControl;
-  /** The photo, from 1, whose upload went silent in an earlier try. It now gets the long time-out. */
-  patientPhoto: number | undefined;
+  /** Runs one photo's upload, and a second one beside it if that stalls. */
+  runUpload(
+    upload: (signal: AbortSignal) => Promise<UploadedPhoto>,
+  ): Promise<UploadedPhoto>;
   onProgress(progress: UploadProgress): void;
 }
 
@@ -48,11 +55,13 @@ export async function uploadPhotos(
       onProgress(0);
       const part = await storage.photos.uploadPart(photo.file);
       if (!part) throw new Failure('photo_lost');
-      const { path } = await api.media.upload(item.settingId, part, {
-        ...control,
-        isPatient: parts.patientPhoto === index + 1,
-        onProgress,
-      });
+      const { path } = await parts.runUpload(signal =>
+        api.media.upload(item.settingId, part, {
+          ...control,
+          signal,
+          onProgress,
+        }),
+      );
       await store(item, parts, ({ content }) => ({
         content: withUpload(content, photo.file, path),
       }));

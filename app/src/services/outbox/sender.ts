@@ -12,6 +12,7 @@ import {
 } from './delivery';
 import type { OutboxItem } from './item';
 import { byPosition, firstAheadOf, upTo } from './order';
+import { withSecondUpload } from './second-upload';
 import type { OutboxStorage } from './storage';
 import { Try, type Stage, type TryState } from './try';
 
@@ -58,8 +59,6 @@ export class OutboxSender {
   private readonly requested = new Map<string, { onMobileData: boolean }>();
   /** Items that are being edited or deleted, as they were queued. */
   private readonly paused = new Set<{ item: OutboxItem }>();
-  /** For each item, the last photo whose upload went silent. */
-  private readonly silentPhotos = new Map<string, number>();
   private stopped = false;
   private readonly unwatch: (() => void)[];
 
@@ -229,16 +228,17 @@ export class OutboxSender {
   /** Null when the photos are uploaded, or the try was called off: the item then goes on as soon as it can. */
   private async try(item: OutboxItem, started: Try): Promise<TryResult | null> {
     const { signal } = started;
-    const { reachability } = this.parts.device;
+    const { device, api } = this.parts;
     const parts: DeliveryParts = {
       storage: this.storage,
-      api: this.parts.api,
+      api,
       control: {
         signal,
         // A connection that may not carry the item aborts the signal.
-        beforeSending: async () => void (await reachability.checkConnection()),
+        beforeSending: async () =>
+          void (await device.reachability.checkConnection()),
       },
-      patientPhoto: this.silentPhotos.get(item.id),
+      runUpload: upload => withSecondUpload(device, started, upload),
       onProgress: started.noteProgress,
     };
     try {
@@ -283,27 +283,19 @@ export class OutboxSender {
 
   private async recordFailure(
     item: OutboxItem,
-    { code, wasSilent }: Failure,
-    { state, hasOutlivedOutage }: Try,
+    { code }: Failure,
+    { hasOutlivedOutage }: Try,
   ): Promise<TryResult> {
     const { id } = item;
     this.requested.delete(id);
     const nextTry = this.backoff.start(item);
-
-    // A slow upload in the system's buffer looks like a dead one. So it starts over once, with the long time-out.
-    const photo = state.upload?.photo;
-    const startsOver =
-      wasSilent && photo !== undefined && photo !== this.silentPhotos.get(id);
-    if (startsOver) this.silentPhotos.set(id, photo);
-    if (startsOver || hasOutlivedOutage) this.backoff.cutShort(id);
-
+    if (hasOutlivedOutage) this.backoff.cutShort(id);
     await this.storage.noteFailure(id, { ...nextTry, lastError: code });
     return { outcome: 'waiting' };
   }
 
   private forget(id: string): void {
     this.requested.delete(id);
-    this.silentPhotos.delete(id);
     this.backoff.cancel(id);
   }
 }

@@ -1,9 +1,10 @@
 import { Emitter } from '../../utils/emitter';
+import { SerialQueue } from '../../utils/serial-queue';
 import type { Clock } from '../device/ports';
 import type { UploadProgress } from './delivery';
 
-/** After this long without progress the user is told so, and Retry starts the try over. */
-const STALL_TIME = 20_000;
+/** After this long without progress a try has stalled. The user is told so, and Retry starts it over. */
+const STALL_TIME = 25_000;
 /** Smaller steps of an upload are not reported. */
 const PROGRESS_STEP = 0.01;
 
@@ -21,6 +22,7 @@ export class Try {
   state: TryState = { upload: null, isStalled: false };
   /** An outage has ended or the connection has changed since it began, so its failure says nothing about the next try. */
   hasOutlivedOutage = false;
+  readonly stalled = new Emitter();
 
   private readonly controller = new AbortController();
   private cancelStallTimer = () => {};
@@ -56,9 +58,10 @@ export class Try {
 
   private watchForStall(): void {
     this.cancelStallTimer();
-    this.cancelStallTimer = this.clock.after(STALL_TIME, () =>
-      this.show({ ...this.state, isStalled: true }),
-    );
+    this.cancelStallTimer = this.clock.after(STALL_TIME, () => {
+      this.show({ ...this.state, isStalled: true });
+      this.stalled.emit();
+    });
   }
 
   private show(state: TryState): void {
@@ -71,6 +74,8 @@ export class Try {
 export class TriesUnderWay {
   /** Tells of each try that ends, which leaves room for another. */
   readonly ended = new Emitter<Try>();
+  /** One photo at a time is sent a second time, so that a link that is only slow is not swamped. */
+  readonly secondUploads = new SerialQueue();
 
   private readonly endings = new Map<Try, Promise<void>>();
 
