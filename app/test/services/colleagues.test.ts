@@ -99,6 +99,28 @@ test('a move that cannot be stored leaves the message where it was', async () =>
   ]);
 });
 
+test('a kill during a move loses nothing, and never leaves a draft beside a message that will go', async () => {
+  for (let halves = 0, finished = false; !finished; halves++) {
+    await home.server.reset();
+    const phone = await leftByBo();
+    await endSignIn(phone);
+    phone.steps.holdIf = label => /^(set|put|remove)/.test(label);
+    void move(phone, colleaguesOn(phone)[0].stuck[0].id);
+    await phone.steps.quiet();
+    for (let n = 0; n < halves; n++) await phone.steps.advance();
+    finished = phone.steps.held.length === 0;
+    await phone.reopen();
+
+    const left = [...phone.items, ...colleaguesOn(phone)[0].stuck];
+    expect([
+      'queued',
+      'rejected',
+      'draft_local,rejected',
+      'draft_local',
+    ]).toContain(left.map(item => item.status).join());
+  }
+});
+
 test('removing spares other settings, and the last removal takes the person off the phone', async () => {
   const phone = await leftByBo();
   await endSignIn(phone);

@@ -46,7 +46,7 @@ export function StuckMessage({ item, onMove }: StuckMessageProps) {
       </RecipientLine>
       <MessageText content={item.content} />
       <PhotoGrid small photos={photos} />
-      {item.status === 'rejected' ? (
+      {item.status === 'rejected' && item.lastError !== 'signed_out' ? (
         <LastErrorNotice item={item} />
       ) : (
         <Notice tone="waiting" text={t('colleagues.signInEnded')} />

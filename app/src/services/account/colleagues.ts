@@ -65,6 +65,8 @@ export async function moveToOwnDraft(
   id: string,
 ): Promise<Draft> {
   const item = stuckMessage(colleague, admin, id);
+  // A crash can leave both the draft and the message, and only one of them may be sent.
+  if (item.status === 'queued') await colleague.keepFromSending(item);
   const { outbox } = await colleague.open();
   const draft = await admin.session.outbox.drafts.takeOver(item, file =>
     outbox.photoUri(file),

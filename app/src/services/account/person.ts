@@ -2,7 +2,7 @@ import type { MembershipTerms, SignInReply, StaffUser } from '@care/contract';
 import { tolerate } from '../../utils/log';
 import type { Device } from '../device/ports';
 import { storageFailure } from '../failure';
-import type { OutboxItem } from '../outbox/item';
+import { itemFormat, type OutboxItem } from '../outbox/item';
 import {
   ACCOUNT_KEY,
   keysUnder,
@@ -179,6 +179,24 @@ export class Person {
       await removeKeys(this.device.store, [this.owner + ACCOUNT_KEY]);
     };
     await tolerate('Ending a sign-in', clearAll());
+  }
+
+  /** Marks a queued message as refused, so that it does not go by itself when they sign in again. */
+  async keepFromSending(item: OutboxItem): Promise<void> {
+    const key = this.owner + OUTBOX_AREA + item.id;
+    const refused = itemFormat.stringify({
+      ...item,
+      status: 'rejected',
+      lastError: 'signed_out',
+    });
+    await this.stop();
+    try {
+      await this.device.store.setItem(key, refused);
+    } catch (cause) {
+      throw storageFailure(cause);
+    } finally {
+      await this.open();
+    }
   }
 
   /** Stops their session, and makes the one write that signs them out. `erase` must follow. */
