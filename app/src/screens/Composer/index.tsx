@@ -28,7 +28,7 @@ import { usePhotoRemoval } from './Photos/usePhotoRemoval';
 type ComposerProps = StaffScreenProps<'Composer'>;
 
 export function Composer(props: ComposerProps) {
-  // Another draft means another form, never the same text under a new recipient.
+  // Each draft gets a new form, so that nothing of one shows under another's recipient.
   return <DraftLookup key={props.route.params.draftId} {...props} />;
 }
 

@@ -10,7 +10,7 @@ interface RecipientListProps extends Pick<
 > {
   title: string;
   titleActions?: ReactNode;
-  /** For a choice that puts a finished text under a family's name, where the second tap of a double tap must not choose. */
+  /** Set where a choice gives a finished text to a family, so that a row ignores a tap just after it has appeared. */
   guarded?: boolean;
   onChoose(resident: Resident): unknown;
 }

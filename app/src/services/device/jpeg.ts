@@ -39,14 +39,14 @@ async function shrink(
 ): Promise<LocalImage> {
   const context = ImageManipulator.manipulate(uri);
   // A decoded photo can hold 200 MB, which the garbage collector does not see.
-  const held: { release(): void }[] = [context];
+  const toRelease: { release(): void }[] = [context];
   try {
     let image = await context.renderAsync();
-    held.push(image);
+    toRelease.push(image);
     const size = fitWithinLimit(exactly ?? image);
     if (size.width !== image.width || size.height !== image.height) {
       image = await context.resize(size).renderAsync();
-      held.push(image);
+      toRelease.push(image);
     }
     const saved = await image.saveAsync({
       format,
@@ -54,7 +54,7 @@ async function shrink(
     });
     return { uri: saved.uri, width: saved.width, height: saved.height };
   } finally {
-    for (const object of held) object.release();
+    for (const object of toRelease) object.release();
   }
 }
 

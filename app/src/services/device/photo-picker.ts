@@ -63,7 +63,7 @@ async function openPicker(
 }
 
 /**
- * Opens the camera or the gallery. The system's gallery needs no permission, though a device's policy can refuse it.
+ * Opens the camera or the gallery. The system's gallery needs no permission, though a device's policy can forbid it.
  * `startedAt` names the pick for `recoverPickedPhotos`.
  */
 export async function pickPhotos(

@@ -12,7 +12,7 @@ export const editableContent = ({ text, media }: MessageContent): Content => ({
   photos: media.map(photo => ({ ...photo, file: photo.path })),
 });
 
-/** Carries the changes made to `before` over to `after`, which a colleague has saved meanwhile. What both changed stays as it was typed. */
+/** Carries the changes made to `before` over to `after`, which a colleague has saved meanwhile. If both changed the text, the user's stays. */
 export function rebased(
   edited: Content,
   before: MessageContent,

@@ -44,7 +44,7 @@ export class Draft {
   readonly changed = new Emitter();
   /** It has been published, discarded or put back into the queue. */
   readonly finished = new Emitter();
-  /** Finished, or on the way there: it takes no more changes. */
+  /** It is finished or being finished, and takes no more changes. */
   frozen = false;
 
   private current: DraftState;
@@ -172,7 +172,7 @@ export class Draft {
             ...item,
             ...NO_FAILURE,
             status: 'queued',
-            // An upload belongs to the first message that names it.
+            // The version that it corrects may have used these uploads, so they are made again.
             content:
               item.replaces.length > 0 ? withoutUploads(content) : content,
             position: item.position ?? storage.nextPosition(),
@@ -211,7 +211,7 @@ export class Draft {
     await this.storage.releasePhotos(files);
   }
 
-  /** Changes made during one save share the next. */
+  /** All changes that are made while a save is running are stored together by the next one. */
   private async edit(patch: Partial<OutboxItem>): Promise<void> {
     if (this.frozen) return;
     const edited = { ...this.item, ...patch, createdAt: this.writtenAt() };

@@ -50,9 +50,9 @@ const byRelevance = (one: OutboxItem, other: OutboxItem): number =>
 
 /** One user's drafts, and the ways to begin one. */
 export class Drafts {
-  /** By id. Two objects for one record could write a draft over the message it became. */
+  /** By id. Each record has one object, or a second could write a draft over the message that it has become. */
   private readonly inUse = new Map<string, Draft>();
-  /** The drafts being made, by what from, so that a second tap gets the same one. */
+  /** The drafts that are being made, by their source, so that a second tap gets the same one. */
   private readonly inTheMaking = new Map<string, Promise<Draft>>();
 
   constructor(private readonly parts: DraftsParts) {}
@@ -105,9 +105,7 @@ export class Drafts {
       );
       if (begun) return this.edit(begun.id);
       if (kind === 'personal' && !recipient) throw new Failure('not_found');
-      const photos = await photosOf(message, url =>
-        this.parts.media.download(settingId, url, 'full'),
-      );
+      const photos = await this.photosOf(message);
       const item = await this.storeCopy(message.text, photos, {
         ...this.blank({ settingId, settingName, recipient }),
         copyOf: message.copyOf ? { id: message.copyOf, about: null } : null,
@@ -136,13 +134,12 @@ export class Drafts {
   copyTo(
     message: StaffMessage,
     target: DraftTarget,
-    fetchPhoto: FetchPhoto = url =>
-      this.parts.media.download(message.settingId, url, 'full'),
+    fetchPhoto?: FetchPhoto,
   ): Promise<Draft> {
     const { id, text, media, recipient } = message;
     const key = `copy of ${id} with ${media.length} photos to ${recipientKey(target)}`;
     return this.once(key, async () => {
-      const photos = await photosOf(message, fetchPhoto);
+      const photos = await this.photosOf(message, fetchPhoto);
       const item = await this.storeCopy(text, photos, {
         ...this.blank(target),
         copyOf: {
@@ -233,6 +230,20 @@ export class Drafts {
     return this.use(asDraft(item, device), { kind: 'reopened', item, resume });
   }
 
+  /** Each keeps its path, so that a cover which an administrator puts on it later reaches the copies too. */
+  private photosOf(
+    { settingId, media }: StaffMessage,
+    fetchPhoto: FetchPhoto = url =>
+      this.parts.media.download(settingId, url, 'full'),
+  ): Promise<PhotoToCopy[]> {
+    return Promise.all(
+      media.map(async photo => ({
+        ...photo,
+        data: await fetchPhoto(photoUrlOf(photo.path)),
+      })),
+    );
+  }
+
   /** Stores a draft with this text and copies of these photos: all of them, or nothing. */
   private async storeCopy(
     text: string,
@@ -298,15 +309,3 @@ export class Drafts {
     };
   }
 }
-
-/** Each keeps its path, so that a cover which an administrator puts on it later reaches the copies too. */
-const photosOf = (
-  { media }: StaffMessage,
-  fetchPhoto: FetchPhoto,
-): Promise<PhotoToCopy[]> =>
-  Promise.all(
-    media.map(async photo => ({
-      ...photo,
-      data: await fetchPhoto(photoUrlOf(photo.path)),
-    })),
-  );

@@ -21,7 +21,7 @@ const RecipientSchema = v.object({
 }) satisfies v.GenericSchema<Recipient>;
 
 const ItemSchema = v.object({
-  /** Names the record, from the first key typed until delivery. */
+  /** The record's own id, which never changes. */
   id: v.string(),
   /** The id on the server. It equals `id` until a message that may have left is changed. */
   messageId: v.string(),
@@ -35,7 +35,7 @@ const ItemSchema = v.object({
   content: ContentSchema,
   /** When it was queued or, for a draft that never was, last changed. */
   createdAt: v.string(),
-  /** The place in the queue, which an edited message keeps. The clock can be changed, so it orders nothing. */
+  /** The place in the queue, which an edited message keeps. Times cannot give the order, since the clock can be changed. */
   position: v.nullable(v.number()),
   attempts: v.number(),
   lastError: v.nullable(v.fallback(v.picklist(FAILURE_CODES), 'unexpected')),

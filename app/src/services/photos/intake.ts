@@ -30,8 +30,8 @@ export interface IntakeState {
 export interface PhotoTarget {
   /** How many more it takes. */
   room: number;
-  /** Why it takes no more, if that is not the limit. */
-  refusal?: 'no_consent';
+  /** Why it takes none, whatever its room. */
+  blockedBy?: 'no_consent';
   change(change: ContentChange): void;
 }
 
@@ -131,7 +131,7 @@ export class PhotoIntake {
       const skipped: SkippedFile[] = [];
       for (const file of files) {
         const fault =
-          target.refusal ??
+          target.blockedBy ??
           (room > 0 ? await this.attach(file, target) : 'too_many');
         if (fault) skipped.push({ name: file.name, fault });
         else room--;

@@ -112,7 +112,7 @@ function DragCell({ source, index, box, onDrop }: DragCellProps) {
 }
 
 const styles = StyleSheet.create({
-  // Square whatever the layout, so that the controls below stay in place, and narrower than the screen, which leaves an edge to scroll by.
+  // Always square, so that the controls below stay in place. It leaves a margin in which a finger can scroll.
   board: {
     width: '88%',
     aspectRatio: 1,

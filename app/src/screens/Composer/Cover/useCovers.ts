@@ -49,8 +49,9 @@ export function useCovers(photo: Extent, initial: Cover[]) {
     },
 
     dragTo({ x, y }: Point) {
-      const held = offset.current;
-      if (held) changeChosen(() => ({ x: x + held.x, y: y + held.y }));
+      const toCentre = offset.current;
+      if (toCentre)
+        changeChosen(() => ({ x: x + toCentre.x, y: y + toCentre.y }));
     },
   };
 }

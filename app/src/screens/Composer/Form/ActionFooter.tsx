@@ -12,7 +12,7 @@ import {
 } from '../../../theme';
 
 interface ActionFooterProps extends PropsWithChildren {
-  /** Stands above the children, and scrolls if large text leaves no room. They never scroll. */
+  /** Stands above the children, and scrolls if large text leaves no room. The children are always in view. */
   above?: ReactNode;
 }
 

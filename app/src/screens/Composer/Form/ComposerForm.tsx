@@ -69,16 +69,17 @@ export function ComposerForm(props: ComposerFormProps) {
   const isLocked = action.busy || !!props.leave;
   const withoutConsent = editProblem(1, to.recipient) && to.recipient;
   const [intake, intakeState] = useIntake(composition, {
-    refusal: withoutConsent ? 'no_consent' : undefined,
+    blockedBy: withoutConsent ? 'no_consent' : undefined,
     locked: isLocked || !!props.replacement,
     pickStartedAt: props.pickStartedAt,
   });
   const { preparing, problem } = intakeState;
   const [editor, setEditor] = useState<OpenEditor | null>(null);
+  const [hasEditedPhotos, setEditedPhotos] = useState(false);
   const [space, setSpace] = useState(Infinity);
   const scroller = useScrollToNotice({
     top: problem ?? action.failure,
-    end: removal.latest,
+    end: !editor && (removal.latest ?? hasEditedPhotos),
   });
 
   const isWaitingToLeave = useLeaveGuard({
@@ -184,7 +185,10 @@ export function ComposerForm(props: ComposerFormProps) {
             composition={composition}
             intake={intake}
             removal={removal}
-            onClose={() => setEditor(null)}
+            onClose={() => {
+              setEditor(null);
+              setEditedPhotos(true);
+            }}
           />
         </Suspense>
       ) : (

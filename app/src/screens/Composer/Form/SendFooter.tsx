@@ -24,7 +24,7 @@ export interface SendAction {
   disabled?: boolean;
   /** Why it is disabled, where that is not plain. */
   disabledReason?: string;
-  /** Why no change to the content would let it go. Its text can then be copied. */
+  /** Why it cannot be sent, whatever is changed in it. Its text can then be copied. */
   obstacle: string | null;
   onPress(): unknown;
 }

@@ -11,7 +11,7 @@ import type { PickedFile } from '../../../services/photos/picked';
 import type { Composition } from '../Form/types';
 
 interface IntakeOptions {
-  refusal: PhotoTarget['refusal'];
+  blockedBy: PhotoTarget['blockedBy'];
   locked: boolean;
   /** When the camera or gallery was opened, if the system ended the app meanwhile. */
   pickStartedAt?: number;
@@ -20,7 +20,7 @@ interface IntakeOptions {
 /** The form's intake and its state. It also takes in the photos that come without a button: pasted, dropped or recovered. */
 export function useIntake(
   composition: Composition,
-  { refusal, locked, pickStartedAt }: IntakeOptions,
+  { blockedBy, locked, pickStartedAt }: IntakeOptions,
 ) {
   const [intake] = useState(
     () => composition.intake ?? new PhotoIntake(composition),
@@ -30,7 +30,7 @@ export function useIntake(
   const room = LIMITS.photosPerMessage - content.photos.length;
 
   const add = useEffectEvent((files: PickedFile[]) => {
-    if (!locked) intake.add(files, { room, refusal, change });
+    if (!locked) intake.add(files, { room, blockedBy, change });
   });
   useEffect(() => onPastedPhotos(files => add(files)), []);
 
