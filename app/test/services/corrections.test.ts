@@ -114,6 +114,18 @@ describe('editing a queued message', () => {
     expect(await home.texts()).toEqual(['Tea']);
   });
 
+  test('on a full disk goes as changed, if it is published once there is room', async () => {
+    const draft = await phone.outbox.drafts.edit(id);
+    phone.disk.condition = 'full';
+    await draft.change(typing('Coffee'));
+    await phone.join('wifi');
+    await expect(phone.outbox.publish(draft)).rejects.toThrow('device_storage');
+    expect(await home.messages()).toEqual([]);
+    phone.disk.condition = 'sound';
+    await phone.outbox.publish(draft);
+    expect(await home.texts()).toEqual(['Coffee']);
+  });
+
   test('that has just been sent says so', async () => {
     await phone.join('wifi');
     await expect(phone.outbox.drafts.edit(id)).rejects.toThrow('not_found');

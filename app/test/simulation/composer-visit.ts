@@ -78,7 +78,9 @@ export class ComposerVisit {
         meanwhile.every(one => ledger.entryOfRequest(one) !== this.entry),
         'Sent while it was being edited',
       );
-    if (ending === 'back') return this.goBack();
+    // A crash during Publish could then leave either version queued, and the ledger follows only one.
+    const isChangeUnsaved = this.isChanged && this.isStoredAsOpened;
+    if (ending === 'back' || isChangeUnsaved) return this.goBack();
     const left =
       ending === 'discard'
         ? this.discard()

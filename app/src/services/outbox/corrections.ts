@@ -31,26 +31,19 @@ const FINAL_REFUSALS: (FailureCode | null)[] = [
 export const canOnlyGoAsNew = ({ lastError }: OutboxItem): boolean =>
   FINAL_REFUSALS.includes(lastError);
 
-/** A refused item with only those links that the next version should name. */
-function linksAfterRefusal(item: OutboxItem): OutboxItem {
-  // By not naming the refused version, the next one tells the server that its author has read the reason.
-  if (item.lastError === 'original_removed')
-    return { ...item, mayHaveArrived: false };
-  if (!canOnlyGoAsNew(item)) return item;
-  return {
-    ...item,
-    replaces: [],
-    mayHaveArrived: false,
-    originalMayHaveArrived: false,
-  };
-}
-
 /** A queued item as a draft that keeps its place, or a refused one as a draft that keeps the reason. */
 export function asDraft(item: OutboxItem, device: Ids): OutboxItem {
   const status = 'draft_local';
   if (item.status !== 'rejected') return { ...item, ...NO_FAILURE, status };
-  const next = asNewVersion(linksAfterRefusal(item), device);
-  return { ...next, status, position: null };
+  const linked = canOnlyGoAsNew(item)
+    ? {
+        ...item,
+        replaces: [],
+        mayHaveArrived: false,
+        originalMayHaveArrived: false,
+      }
+    : item;
+  return { ...asNewVersion(linked, device), status, position: null };
 }
 
 /** Whether a change to a refused message has put right what it was refused for. */
