@@ -5,7 +5,7 @@ import {
   anyVersionMayHaveArrived,
   isCorrection,
 } from '../services/outbox/item';
-import { sessions } from '../services/sessions';
+import { thisPhone } from '../services/account/this-phone';
 import { usePerson } from '../stores/account';
 import { useOutboxStore } from '../stores/outbox';
 import { confirm, showToast } from '../stores/overlays';
@@ -19,7 +19,7 @@ export function useLeaving() {
   const person = usePerson(useUserId());
 
   const leave = (how: 'switch_user' | 'sign_out') =>
-    sessions.leave(how).catch((error: unknown) => {
+    thisPhone.leave(how).catch((error: unknown) => {
       const reason = describeFailure(error);
       showToast(t('preferences.notLeft', { reason }), 'bad');
     });

@@ -3,7 +3,7 @@ import type { InitialState } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import type { Session } from '../services/account/session';
 import { useAccountStore } from '../stores/account';
-import { interruptedPick } from './writing-route';
+import { interruptedPick } from './interrupted-pick';
 
 const WRITING_SCREENS = ['Composer', 'EditMessage'];
 

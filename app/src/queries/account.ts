@@ -1,7 +1,7 @@
-// The user's memberships and counts. The session manager holds them, since the background task needs them too.
+// The user's memberships and counts. `thisPhone` keeps them, since the background task needs them too.
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useCallback } from 'react';
-import { sessions } from '../services/sessions';
+import { thisPhone } from '../services/account/this-phone';
 import { POLL_INTERVAL } from './client';
 import { useRefetchOnFocus } from './screen-focus';
 
@@ -12,7 +12,7 @@ export function useAccountPoll(onAnswer: () => void): void {
   useQuery({
     queryKey: accountKeys.all,
     async queryFn() {
-      await sessions.refreshUser();
+      await thisPhone.refreshUser();
       onAnswer();
       return null;
     },

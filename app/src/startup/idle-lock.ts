@@ -1,6 +1,6 @@
 import { AppState } from 'react-native';
 import { device } from '../services/device';
-import { sessions } from '../services/sessions';
+import { thisPhone } from '../services/account/this-phone';
 
 /** Locks the phone when its idle time is up. Returns the function that stops watching. */
 export function lockWhenIdle(): () => void {
@@ -9,8 +9,8 @@ export function lockWhenIdle(): () => void {
   // Touches do not restart the timer. When it fires early, it is set anew for the time that is left.
   function check() {
     cancel();
-    if (sessions.lockIfIdle()) return;
-    const timeLeft = sessions.timeUntilLock();
+    if (thisPhone.lockIfIdle()) return;
+    const timeLeft = thisPhone.timeUntilLock();
     if (timeLeft !== Infinity) cancel = device.clock.after(timeLeft, check);
   }
 
@@ -18,7 +18,7 @@ export function lockWhenIdle(): () => void {
   // Timers stand still while the phone sleeps.
   const appState = AppState.addEventListener('change', check);
   // Outside the change itself, which the other listeners must hear of first.
-  const unwatch = sessions.changed.listen(() => queueMicrotask(check));
+  const unwatch = thisPhone.changed.listen(() => queueMicrotask(check));
   return () => {
     unwatch();
     appState.remove();

@@ -7,7 +7,7 @@ import type { Session } from '../services/account/session';
 import type { SessionState } from '../services/account/shared-phone';
 import { onResetLink } from '../services/device/page';
 import { claimActiveTab } from '../services/device/single-tab';
-import { sessions } from '../services/sessions';
+import { thisPhone } from '../services/account/this-phone';
 import { useAccountStore } from '../stores/account';
 import { useActiveSettingStore } from '../stores/active-setting';
 import { useOutboxStore } from '../stores/outbox';
@@ -19,7 +19,7 @@ import { mirrorOutbox } from './outbox-mirror';
 /** Opening everyone's outbox waits this long after the start, so that the first screen is drawn first. */
 const FIRST_SCREEN_TIME = 200;
 
-const wake = () => void tolerate('Sending', sessions.wake());
+const wake = () => void tolerate('Sending', thisPhone.wake());
 
 /** Returns the function that undoes it. */
 export function wireStores(push: PushGateway): () => void {
@@ -47,16 +47,16 @@ export function wireStores(push: PushGateway): () => void {
   }
 
   // Android can mount the app anew while its sessions live on.
-  useAccountStore.setState(sessions.peopleView);
-  follow(sessions.sessionState, true);
+  useAccountStore.setState(thisPhone.peopleView);
+  follow(thisPhone.sessionState, true);
   onResetLink(resetToken => useAccountStore.setState({ resetToken }));
   const foreground = AppState.addEventListener('change', state => {
     if (state === 'active') wake();
   });
   const stops = [
     () => foreground.remove(),
-    sessions.peopleChanged.listen(view => useAccountStore.setState(view)),
-    sessions.changed.listen(follow),
+    thisPhone.peopleChanged.listen(view => useAccountStore.setState(view)),
+    thisPhone.changed.listen(follow),
     push.onNotification(({ settingId, reviewCount }) =>
       useAccountStore.setState(({ reviewCounts }) => ({
         reviewCounts: { ...reviewCounts, [settingId]: reviewCount },
@@ -73,10 +73,10 @@ export async function startUp(): Promise<void> {
   useAccountStore.setState({ halted: null });
   claimActiveTab(() => {
     useAccountStore.setState({ halted: 'displaced' });
-    void sessions.suspend();
+    void thisPhone.suspend();
   });
   try {
-    await sessions.restore();
+    await thisPhone.restore();
     setTimeout(wake, FIRST_SCREEN_TIME);
   } catch (cause) {
     logProblem('Starting', cause);

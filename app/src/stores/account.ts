@@ -4,7 +4,7 @@ import type {
   PeopleView,
   SessionState,
 } from '../services/account/shared-phone';
-import { sessions } from '../services/sessions';
+import { thisPhone } from '../services/account/this-phone';
 
 interface AccountState extends PeopleView {
   sessionState: SessionState;
@@ -21,8 +21,8 @@ interface AccountState extends PeopleView {
 }
 
 export const useAccountStore = create<AccountState>(() => ({
-  ...sessions.peopleView,
-  sessionState: sessions.sessionState,
+  ...thisPhone.peopleView,
+  sessionState: thisPhone.sessionState,
   halted: null,
   resetToken: null,
   hasNewPassword: false,

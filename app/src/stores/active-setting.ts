@@ -1,9 +1,9 @@
 import { create } from 'zustand';
-import { sessions } from '../services/sessions';
+import { thisPhone } from '../services/account/this-phone';
 
 export const useActiveSettingStore = create<{ settingId?: string }>(() => ({}));
 
 export function activateSetting(settingId: string): void {
   useActiveSettingStore.setState({ settingId });
-  void sessions.session?.preferences.set({ lastSettingId: settingId });
+  void thisPhone.session?.preferences.set({ lastSettingId: settingId });
 }

@@ -3,7 +3,7 @@ import type { Answer, Question, ToastNote } from '../types/overlays';
 import type { Tone } from '../theme';
 
 interface OverlayState {
-  /** At most two: bad news, and the latest of what came after it. */
+  /** At most two: one about a problem, and the latest of any other kind. */
   toasts: ToastNote[];
   /** The slots that screens offer for toasts. The last one shows them. */
   toastSlots: string[];
@@ -18,7 +18,7 @@ export const useOverlayStore = create<OverlayState>(() => ({
 
 let lastToastId = 0;
 
-/** Replaces the toast on show, except that only bad news replaces bad news. */
+/** Replaces the toast on show. One about a problem is replaced only by another such. */
 export function showToast(text: string, tone: Tone = 'good'): void {
   const stays = (old: ToastNote) => old.tone === 'bad' && tone !== 'bad';
   useOverlayStore.setState(({ toasts }) => ({

@@ -5,7 +5,6 @@ export const ICON_NAMES = [
   'account-switch-outline',
   'account-plus-outline',
   'alert-circle-outline',
-  'alert-outline',
   'arrow-down',
   'arrow-left',
   'arrow-right',

@@ -68,11 +68,16 @@ test('a photo that is covered twice keeps its original, inside a collage too', (
   expect(uncovered(twice.photos[0])).toEqual(photo('a'));
   const content = collaged(twice);
   expect(filesOf(content)).toEqual(['collage', 'covered covered a', 'a', 'b']);
-  expect(withCollageTakenApart(content, 'collage').photos).toEqual(twice.photos);
+  expect(withCollageTakenApart(content, 'collage').photos).toEqual(
+    twice.photos,
+  );
 });
 
 test('a covered collage does not come apart', () => {
-  const content = covered(collaged({ text: '', photos: ['a', 'b'].map(photo) }), 'collage');
+  const content = covered(
+    collaged({ text: '', photos: ['a', 'b'].map(photo) }),
+    'collage',
+  );
   expect(withCollageTakenApart(content, 'covered collage')).toBe(content);
 });
 
@@ -110,7 +115,8 @@ describe('an edit carried over to a colleague’s version', () => {
 
   test('drops a newly covered photo if they removed its original', () => {
     const edited = covered(opened, 'b');
-    const after = (...paths) => files(rebased(edited, before, message('Hi', ...paths)));
+    const after = (...paths) =>
+      files(rebased(edited, before, message('Hi', ...paths)));
     expect(after('a', 'b', 'c')).toEqual(['a', 'covered b', 'c']);
     expect(after('a', 'c')).toEqual(['a', 'c']);
   });

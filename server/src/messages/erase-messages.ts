@@ -1,7 +1,6 @@
+import { batchesOf } from '../database/batches';
 import type { Queries } from '../database/engine';
 import { ID_ONLY } from './message-row';
-
-const BATCH_SIZE = 500;
 
 /** A correction repeats the reason that was given against the messages before it. */
 const withLaterCorrections = (tx: Queries, ids: string[]) =>
@@ -20,8 +19,7 @@ const withLaterCorrections = (tx: Queries, ids: string[]) =>
 
 /** Leaves of each message only its id, so that neither a replay nor an import brings it back. Its photos are the caller's to erase. */
 export async function eraseMessages(tx: Queries, ids: string[]): Promise<void> {
-  for (let start = 0; start < ids.length; start += BATCH_SIZE) {
-    const batch = ids.slice(start, start + BATCH_SIZE);
+  for (const batch of batchesOf(ids)) {
     await tx
       .deleteFrom('messageEvents')
       .where('messageId', 'in', batch)

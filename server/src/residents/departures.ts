@@ -2,9 +2,8 @@
 // departures are counted, and each post notes the count at which it was written.
 
 import { sql } from 'kysely';
+import { batchesOf } from '../database/batches';
 import type { Queries } from '../database/engine';
-
-const BATCH_SIZE = 5000;
 
 /** The value for a message's `departuresBefore`, in a write that shares the operator's lock. */
 export const DEPARTURES_SO_FAR = sql<number>`(select count from "departureCount")`;
@@ -35,8 +34,7 @@ export async function recordDepartures(
         .limit(1)
         .as('lastPostAt'),
     ]);
-  for (let start = 0; start < residentIds.length; start += BATCH_SIZE) {
-    const batch = residentIds.slice(start, start + BATCH_SIZE);
+  for (const batch of batchesOf(residentIds)) {
     await tx
       .deleteFrom('departures')
       .where('residentId', 'in', batch)

@@ -97,7 +97,7 @@ export function Picture({
         ))}
       {(best && loadedUri === best ? [best] : uris).map(uri => (
         <Image
-          // A reused row must never show the face of the resident that it held before.
+          // A reused row must never show the face of the resident that it showed before.
           key={uri}
           source={{ uri }}
           accessible={!!label && uri === best}

@@ -8,7 +8,7 @@ import { WelcomeFrame } from '../../components/layout/WelcomeFrame';
 import { useSubmission } from '../../hooks/useSubmission';
 import { describeFailure } from '../../i18n';
 import { accessRoutes } from '../../services/api/access';
-import { sessions } from '../../services/sessions';
+import { thisPhone } from '../../services/account/this-phone';
 import { device } from '../../services/device';
 import { forgetResetLink } from '../../services/device/page';
 import { Failure } from '../../services/failure';
@@ -23,7 +23,7 @@ const isBadLink = (error: unknown): boolean =>
 
 /** Whoever followed the link must not land in a colleague's account. */
 async function goToSignIn(hasNewPassword: boolean): Promise<void> {
-  await sessions.leave('switch_user');
+  await thisPhone.leave('switch_user');
   forgetResetLink();
   useAccountStore.setState({ resetToken: null, hasNewPassword });
 }
@@ -52,7 +52,7 @@ export function ChoosePassword({ token }: ChoosePasswordProps) {
       await accessRoutes(device).choosePassword(token, password);
       await goToSignIn(true);
       // The phone learns that the old password and PIN have ended.
-      void tolerate('Sending', sessions.wake());
+      void tolerate('Sending', thisPhone.wake());
     });
   }
 

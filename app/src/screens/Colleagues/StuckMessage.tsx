@@ -13,7 +13,7 @@ import { useNow } from '../../hooks/useNow';
 import { formatAgo } from '../../i18n/dates';
 import { photoUrisOf } from '../../services/account/colleagues';
 import type { OutboxItem } from '../../services/outbox/item';
-import { sessions } from '../../services/sessions';
+import { thisPhone } from '../../services/account/this-phone';
 
 interface StuckMessageProps {
   item: OutboxItem;
@@ -22,7 +22,7 @@ interface StuckMessageProps {
 
 /** The files are in the author's folder, which the administrator's own outbox cannot reach. */
 async function photosOf({ id, authorId, content }: OutboxItem) {
-  const uris = await sessions.withColleague(authorId, (colleague, admin) =>
+  const uris = await thisPhone.withColleague(authorId, (colleague, admin) =>
     photoUrisOf(colleague, admin, id),
   );
   return outboxPhotos(content.photos).map((photo, index) => {

@@ -10,7 +10,7 @@ import {
   anyVersionMayHaveArrived,
   type OutboxItem,
 } from '../../services/outbox/item';
-import { sessions } from '../../services/sessions';
+import { thisPhone } from '../../services/account/this-phone';
 import { confirm, showToast } from '../../stores/overlays';
 
 const sayWhy = (error: unknown) => showToast(describeFailure(error), 'bad');
@@ -27,7 +27,7 @@ export function useColleagueActions() {
       harmless: true,
     };
     if (anyVersionMayHaveArrived(item) && !(await confirm(warning))) return;
-    await sessions
+    await thisPhone
       .withColleague(id, (colleague, admin) =>
         moveToOwnDraft(colleague, admin, item.id),
       )
@@ -48,7 +48,7 @@ export function useColleagueActions() {
       action: t('colleagues.removeAction'),
     };
     if (await confirm(question))
-      await sessions.withColleague(id, removeDataOf).catch(sayWhy);
+      await thisPhone.withColleague(id, removeDataOf).catch(sayWhy);
   }
 
   return { move, remove };

@@ -7,7 +7,7 @@ import { Panel } from '../../components/basics/Panel';
 import { GroupRow } from '../../components/layout/GroupRow';
 import { SecretForm } from '../../components/lock/SecretForm';
 import type { StaffNavigation } from '../../navigation/routes';
-import { sessions } from '../../services/sessions';
+import { thisPhone } from '../../services/account/this-phone';
 import { useAccountStore, usePerson } from '../../stores/account';
 import { useSignedIn, useUserId } from '../../stores/signed-in';
 
@@ -24,7 +24,7 @@ export function PasswordCard() {
       <SecretForm
         hasPin={false}
         action={t('lock.continue')}
-        onSecret={({ text }) => sessions.signIn(user.email, text)}
+        onSecret={({ text }) => thisPhone.signIn(user.email, text)}
       />
     </Panel>
   );

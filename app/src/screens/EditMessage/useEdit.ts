@@ -5,9 +5,10 @@ import {
   type StaffMessage,
 } from '@care/contract';
 import i18next from 'i18next';
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useEffect } from 'react';
 import { useSession, useUserId } from '../../stores/signed-in';
 import type { StaffRoutes } from '../../navigation/routes';
+import { useKeptState } from '../../hooks/useKeptState';
 import { useCurrentMessage } from '../../queries/message';
 import { useShowCurrent } from '../../queries/messages';
 import { releaseImage, uploadPartOf } from '../../services/device/jpeg';
@@ -54,7 +55,6 @@ const afterSave = (
   unanswered: undefined,
 });
 
-/** By route, since a change of role mounts every screen anew. */
 const openEdits = new WeakMap<StaffRoutes['EditMessage'], Edit>();
 
 /** An administrator's changes to a message. They live here alone, apart from every draft. */
@@ -62,19 +62,15 @@ export function useEdit(params: StaffRoutes['EditMessage']) {
   const { api, moderation } = useSession();
   const userId = useUserId();
   const showCurrent = useShowCurrent();
-  const [edit, setEdit] = useState<Edit>(
-    () =>
-      openEdits.get(params) ?? {
-        base: params.message,
-        content: editableContent(params.message),
-        temporaryImages: [],
-      },
-  );
   useEffect(() => {
     // The last message's "Published" would seem to be about this one.
     if (!openEdits.has(params)) hideToast();
   }, [params]);
-  useEffect(() => void openEdits.set(params, edit), [edit, params]);
+  const [edit, setEdit] = useKeptState(openEdits, params, () => ({
+    base: params.message,
+    content: editableContent(params.message),
+    temporaryImages: [],
+  }));
   const { base, content, lastSave, unanswered } = edit;
   const { settingId } = base;
   const current = useCurrentMessage(base);

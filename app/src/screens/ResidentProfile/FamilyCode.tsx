@@ -7,7 +7,7 @@ import { ButtonRow } from '../../components/basics/ButtonRow';
 import { AppText } from '../../components/basics/AppText';
 import { Notice } from '../../components/basics/Notice';
 import { Spinner } from '../../components/basics/Spinner';
-import { copyAndSay } from '../../hooks/useCopy';
+import { copyAndSay } from '../../hooks/copy-and-say';
 import { formatDayOf, formatMoment } from '../../i18n/dates';
 import type { CodeState } from '../../queries/resident-profile';
 import { shareText } from '../../services/device/share';

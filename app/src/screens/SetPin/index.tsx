@@ -8,7 +8,7 @@ import { SecretForm } from '../../components/lock/SecretForm';
 import { describeFailure } from '../../i18n';
 import type { StaffScreenProps } from '../../navigation/routes';
 import { isObviousPin } from '../../services/account/pin';
-import { sessions } from '../../services/sessions';
+import { thisPhone } from '../../services/account/this-phone';
 import { usePerson } from '../../stores/account';
 import { showToast } from '../../stores/overlays';
 import { useUserId } from '../../stores/signed-in';
@@ -18,7 +18,7 @@ export function SetPin({ navigation }: StaffScreenProps<'SetPin'>) {
   const { t } = useTranslation();
   const userId = useUserId();
   const hasPin = usePerson(userId)?.hasPin ?? false;
-  const [isProved, setIsProved] = useState(() => sessions.maySetPin);
+  const [isProved, setIsProved] = useState(() => thisPhone.maySetPin);
   const [first, setFirst] = useState<string | null>(null);
   const [problem, setProblem] = useState<string | null>(null);
 
@@ -27,9 +27,9 @@ export function SetPin({ navigation }: StaffScreenProps<'SetPin'>) {
     setFirst(first === null && !isObvious ? pin : null);
     if (first === null) return setProblem(isObvious ? t('pin.obvious') : null);
     if (pin !== first) return setProblem(t('pin.differs'));
-    if (!sessions.maySetPin) return setIsProved(false);
+    if (!thisPhone.maySetPin) return setIsProved(false);
     try {
-      await sessions.setPin(pin);
+      await thisPhone.setPin(pin);
       showToast(t('pin.saved'));
       if (navigation.isFocused()) navigation.goBack();
     } catch (error) {
@@ -54,7 +54,7 @@ export function SetPin({ navigation }: StaffScreenProps<'SetPin'>) {
               hasPin={hasPin}
               action={t('lock.continue')}
               onSecret={secret =>
-                sessions.unlock(userId, secret).then(() => setIsProved(true))
+                thisPhone.unlock(userId, secret).then(() => setIsProved(true))
               }
             />
           </>

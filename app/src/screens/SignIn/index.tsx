@@ -9,7 +9,7 @@ import { WelcomeFrame } from '../../components/layout/WelcomeFrame';
 import { useSubmission } from '../../hooks/useSubmission';
 import { describeFailure } from '../../i18n';
 import type { LockedScreenProps } from '../../navigation/routes';
-import { sessions } from '../../services/sessions';
+import { thisPhone } from '../../services/account/this-phone';
 import { LanguageChoice } from '../Lock/LanguageChoice';
 
 export function SignIn({ navigation, route }: LockedScreenProps<'SignIn'>) {
@@ -24,7 +24,7 @@ export function SignIn({ navigation, route }: LockedScreenProps<'SignIn'>) {
   function signIn() {
     setTried(true);
     if (email.trim() && password)
-      void submit(() => sessions.signIn(email, password));
+      void submit(() => thisPhone.signIn(email, password));
   }
 
   function askForReset() {

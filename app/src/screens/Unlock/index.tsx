@@ -6,7 +6,7 @@ import { WelcomeFrame } from '../../components/layout/WelcomeFrame';
 import { SecretForm } from '../../components/lock/SecretForm';
 import type { LockedScreenProps } from '../../navigation/routes';
 import { OFFLINE_DAYS } from '../../services/account/person';
-import { sessions } from '../../services/sessions';
+import { thisPhone } from '../../services/account/this-phone';
 import { usePerson } from '../../stores/account';
 import { tolerate } from '../../utils/log';
 
@@ -19,7 +19,7 @@ export function Unlock({ navigation, route }: LockedScreenProps<'Unlock'>) {
   const mustSignIn = !email || person.signIn === 'ended';
 
   useEffect(() => {
-    void tolerate('Opening a session', sessions.prepareUnlock(userId)).then(
+    void tolerate('Opening a session', thisPhone.prepareUnlock(userId)).then(
       () => setIsPrepared(true),
     );
   }, [userId]);
@@ -41,7 +41,7 @@ export function Unlock({ navigation, route }: LockedScreenProps<'Unlock'>) {
         <SecretForm
           hasPin={person.hasPin}
           action={t('lock.unlock')}
-          onSecret={secret => sessions.unlock(userId, secret)}
+          onSecret={secret => thisPhone.unlock(userId, secret)}
         />
       )}
       {isPrepared && !person.hasPin && (

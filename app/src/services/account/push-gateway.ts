@@ -14,10 +14,10 @@ export interface PushGateway {
 }
 
 /** There is no push vendor: this gateway passes on the counts that the app reads from our server. */
-export function localPushGateway(sessions: SharedPhone): PushGateway {
+export function localPushGateway(thisPhone: SharedPhone): PushGateway {
   return {
     async register(token, platform) {
-      await sessions.session?.preferences.set({
+      await thisPhone.session?.preferences.set({
         deviceToken: { token, platform },
       });
     },
@@ -31,8 +31,8 @@ export function localPushGateway(sessions: SharedPhone): PushGateway {
             reviewCount: can(role, 'moderate') ? pendingCount : 0,
           });
       };
-      announce(sessions.sessionState);
-      return sessions.changed.listen(announce);
+      announce(thisPhone.sessionState);
+      return thisPhone.changed.listen(announce);
     },
   };
 }

@@ -7,7 +7,10 @@ import {
 } from '../support/installed-app';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { BackgroundTaskResult, registerTaskAsync } from 'expo-background-task';
-import { sessions, sendInBackground } from '../../../src/services/sessions';
+import {
+  thisPhone,
+  sendInBackground,
+} from '../../../src/services/account/this-phone';
 import { keepWorkingInBackground } from '../../../src/services/device/background';
 import { nativeHttp } from '../support/native-http';
 import { phoneSystem } from '../support/phone-system';
@@ -21,7 +24,7 @@ const sentIds = () => server.messages.map(({ id }) => id);
 
 async function openApp() {
   await restartApp();
-  await sessions.session.outbox.wake();
+  await thisPhone.session.outbox.wake();
 }
 
 /** Two messages are queued, the app is closed, and the phone finds Wi-Fi. */
@@ -29,7 +32,7 @@ beforeEach(async () => {
   await signIn();
   phoneSystem.connect('none');
   ids = [(await postPhoto()).id, (await postPhoto()).id];
-  await sessions.suspend();
+  await thisPhone.suspend();
   phoneSystem.connect('wifi');
 });
 
@@ -80,7 +83,9 @@ test('if it is cut off, the next opening sends the rest', async () => {
 });
 
 test('if it overlaps the opening of the app, nothing is sent twice', async () => {
-  const opening = sessions.restore().then(() => sessions.session.outbox.wake());
+  const opening = thisPhone
+    .restore()
+    .then(() => thisPhone.session.outbox.wake());
   await Promise.all([runTask(), opening, runTask()]);
   expect(sentIds()).toEqual(ids);
 });
@@ -88,7 +93,7 @@ test('if it overlaps the opening of the app, nothing is sent twice', async () =>
 test('if the tokens cannot be read, nobody is signed out and nothing is lost', async () => {
   phoneSystem.screen = 'never unlocked';
   await runTask();
-  expect(sessions.peopleView.people).toMatchObject([
+  expect(thisPhone.peopleView.people).toMatchObject([
     { signIn: 'confirmed', counts: { queued: 2 } },
   ]);
 

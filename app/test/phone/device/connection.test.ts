@@ -6,7 +6,7 @@ import {
 } from '../support/installed-app';
 import { device } from '../../../src/services/device';
 import { noteResumed } from '../../../src/services/device/network';
-import { sessions } from '../../../src/services/sessions';
+import { thisPhone } from '../../../src/services/account/this-phone';
 import { phoneSystem } from '../support/phone-system';
 
 installAppForEachTest();
@@ -33,7 +33,7 @@ test('Wi-Fi that was joined with no event is found on return to the app', async 
   phoneSystem.connect('none');
   await postPhoto();
   phoneSystem.connect('wifi', { announced: false });
-  await sessions.session.outbox.wake();
+  await thisPhone.session.outbox.wake();
   expect(server.messages).toHaveLength(1);
 });
 
@@ -53,6 +53,6 @@ test('just after the app resumes, the last report of Wi-Fi is not trusted until 
 test('no other host is asked whether there is a network', async () => {
   const probe = jest.spyOn(globalThis, 'fetch').mockRejectedValue(new Error());
   phoneSystem.connect('cellular');
-  await sessions.session.outbox.wake();
+  await thisPhone.session.outbox.wake();
   expect(probe).not.toHaveBeenCalled();
 });

@@ -4,7 +4,7 @@ import {
   signIn,
 } from '../support/installed-app';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { sessions } from '../../../src/services/sessions';
+import { thisPhone } from '../../../src/services/account/this-phone';
 import { phoneSystem } from '../support/phone-system';
 
 installAppForEachTest();
@@ -22,14 +22,14 @@ test('tokens that outlived a reinstall are wiped, and nobody is listed', async (
   await AsyncStorage.clear();
   await restartApp();
   expect(phoneSystem.keychain.size).toBe(0);
-  expect(sessions.sessionState.phase).toBe('locked');
-  expect(sessions.peopleView.people).toEqual([]);
+  expect(thisPhone.sessionState.phase).toBe('locked');
+  expect(thisPhone.peopleView.people).toEqual([]);
 });
 
 test('storage that came to a new phone without its tokens needs the server', async () => {
   phoneSystem.keychain.clear();
   await restartApp();
-  await sessions.prepareUnlock('bo');
-  expect(sessions.sessionState.phase).toBe('locked');
-  expect(sessions.peopleView.people).toMatchObject([{ hasPassword: false }]);
+  await thisPhone.prepareUnlock('bo');
+  expect(thisPhone.sessionState.phase).toBe('locked');
+  expect(thisPhone.peopleView.people).toMatchObject([{ hasPassword: false }]);
 });

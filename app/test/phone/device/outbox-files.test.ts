@@ -8,7 +8,7 @@ import {
   signIn,
 } from '../support/installed-app';
 import { Directory, File, Paths } from 'expo-file-system';
-import { sessions } from '../../../src/services/sessions';
+import { thisPhone } from '../../../src/services/account/this-phone';
 import { keptPhotos } from '../../../src/services/device/photo-folders';
 import { phoneSystem } from '../support/phone-system';
 
@@ -31,14 +31,14 @@ describe('a queued photo', () => {
     emptyFolder(Paths.cache);
     await joinWifi();
     expect(server.messages).toMatchObject([{ media: [{ path: 'tulips' }] }]);
-    expect(await sessions.session.outbox.photoUri(file)).toBeNull();
+    expect(await thisPhone.session.outbox.photoUri(file)).toBeNull();
   });
 
   test('that is gone altogether is a visible error, never a post without it', async () => {
     [Paths.cache, Paths.document].forEach(emptyFolder);
     await joinWifi();
     expect(server.messages).toEqual([]);
-    expect(sessions.session.outbox.view().items).toMatchObject([
+    expect(thisPhone.session.outbox.view().items).toMatchObject([
       { status: 'rejected', lastError: 'photo_lost' },
     ]);
   });
@@ -50,7 +50,7 @@ describe('a queued photo', () => {
     const lookUp = jest.spyOn(Paths, 'document', 'get').mockReturnValue(moved);
     await restartApp();
 
-    expect(await sessions.session.outbox.photoUri(file)).toContain(
+    expect(await thisPhone.session.outbox.photoUri(file)).toContain(
       '/after-update/',
     );
     await joinWifi();

@@ -7,14 +7,14 @@ import {
 } from '../support/installed-app';
 import { File } from 'expo-file-system';
 import { readFileSync } from 'node:fs';
-import { sessions } from '../../../src/services/sessions';
+import { thisPhone } from '../../../src/services/account/this-phone';
 import { nativeHttp } from '../support/native-http';
 
 installAppForEachTest();
 beforeEach(signIn);
 
 const download = (photoUrl = '/media/a.jpg') =>
-  sessions.session.photos.uri('maple', photoUrl, 'thumb');
+  thisPhone.session.photos.uri('maple', photoUrl, 'thumb');
 
 test('a photo goes as a file part, and the native side is left to set the multipart type', async () => {
   const [{ file }] = (await postPhoto('tulips')).content.photos;
@@ -45,7 +45,7 @@ test('a fetched photo is stored byte for byte', async () => {
 });
 
 test('the native side’s progress reaches the caller, and its own time limit is out of the way', async () => {
-  const { media } = sessions.session.api;
+  const { media } = thisPhone.session.api;
   const sent = jest.fn();
   nativeHttp.serve = jest.fn(async ({ method, reportSent }) => {
     await settle();

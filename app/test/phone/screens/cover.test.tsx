@@ -5,11 +5,12 @@ import {
   fireGestureHandler,
   getByGestureTestId,
 } from 'react-native-gesture-handler/jest-utils';
+import { thisPhone } from '../../../src/services/account/this-phone';
 import { settle } from '../support/installed-app';
 import { temporaryFiles } from './support/image-files';
 import { photo } from './support/photo-modules';
 import { realServer } from './support/real-server';
-import { control, imagesOnStage, pick, see, tap } from './support/user';
+import { control, fill, imagesOnStage, pick, see, tap } from './support/user';
 
 runAppForEachTest();
 
@@ -97,4 +98,13 @@ test('if the covers cannot be drawn, leaving asks first', async () => {
   await see('Something went wrong.');
   await tap('Back');
   expect(await see(/^Discard these covers/)).toBeVisible();
+});
+
+test('covers that are being placed are still there after a lock', async () => {
+  await act(() => thisPhone.leave('switch_user'));
+  await tap(/^Ada Example/);
+  await fill('Password', realServer.password);
+  await tap('Unlock');
+  await drawAfter('Done');
+  expect(await published()).toEqual([[WHITE, 'group', [100, 100, 32]]]);
 });

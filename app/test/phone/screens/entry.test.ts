@@ -7,7 +7,7 @@ import {
 import { BackgroundTaskResult } from 'expo-background-task';
 import { AppRegistry } from 'react-native';
 import '../../../index';
-import { sessions } from '../../../src/services/sessions';
+import { thisPhone } from '../../../src/services/account/this-phone';
 import { phoneSystem } from '../support/phone-system';
 
 installAppForEachTest();
@@ -20,7 +20,7 @@ test('loading it is enough to define the task that sends the outbox', async () =
   await signIn();
   phoneSystem.connect('none');
   const { id } = await postPhoto();
-  await sessions.suspend();
+  await thisPhone.suspend();
   phoneSystem.connect('wifi');
 
   const [runTask] = phoneSystem.tasks.values();

@@ -48,7 +48,7 @@ function touch(meanwhile = () => {}, { name = 'Approve', pageX = 0 } = {}) {
     }),
     nativeEvent: { ...point, touches: [point], changedTouches: [point] },
   };
-  handlers().onStartShouldSetResponderCapture(event);
+  handlers().onStartShouldSetResponderCapture?.(event);
   act(() => void handlers().onResponderGrant(event));
   meanwhile();
   act(() => handlers().onResponderRelease(event));

@@ -2,7 +2,7 @@ import { nativeHttp } from './native-http';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { File, Paths } from 'expo-file-system';
 import { setImmediate } from 'node:timers/promises';
-import { sessions } from '../../../src/services/sessions';
+import { thisPhone } from '../../../src/services/account/this-phone';
 import { phoneSystem } from './phone-system';
 
 jest.mock('../../../src/services/device/server-url', () => ({
@@ -46,21 +46,21 @@ export const server = {
 export const settle = () => setImmediate();
 
 export async function restartApp() {
-  await sessions.suspend();
-  await sessions.restore();
+  await thisPhone.suspend();
+  await thisPhone.restore();
   await settle();
 }
 
 export async function signIn() {
-  await sessions.restore();
-  await sessions.signIn('bo@example.org', 'any password');
+  await thisPhone.restore();
+  await thisPhone.signIn('bo@example.org', 'any password');
 }
 
 /** Publishes a photo from the cache folder, where the picker leaves them. */
 export async function postPhoto(content = 'a photo') {
   const picked = new File(Paths.cache, 'picked.jpg');
   picked.write(content);
-  const { outbox } = sessions.session;
+  const { outbox } = thisPhone.session;
   const draft = outbox.drafts.open({
     settingId: 'maple',
     settingName: 'Maple Example House',
@@ -89,5 +89,5 @@ export function installAppForEachTest() {
     Object.assign(server, { requests: [], messages: [] });
     nativeHttp.serve = server.serve;
   });
-  afterEach(() => sessions.suspend());
+  afterEach(() => thisPhone.suspend());
 }

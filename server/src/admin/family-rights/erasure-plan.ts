@@ -1,7 +1,7 @@
 // Works out what an erasure takes, and what it has to leave.
 import type { Queries } from '../../database/engine';
 import { isProfilePhoto, messagesShowingIt } from '../../media/photo-uses';
-import { selectByKeys } from '../records/batches';
+import { selectByKeys } from '../../database/batches';
 import { relatedMessages, type RelatedMessage } from './related-messages';
 
 /** Something outside the erasure that shows one of its photos. */

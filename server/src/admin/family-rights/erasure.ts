@@ -12,7 +12,7 @@ import {
 } from '../../media/photo-sweep.service';
 import { eraseMessages } from '../../messages/erase-messages';
 import type { Installation } from '../installation';
-import { batchesOf } from '../records/batches';
+import { batchesOf } from '../../database/batches';
 import { rememberErased } from '../roster/erased-rows';
 import { dropDeletedBytes } from '../sqlite-file';
 import type { ErasurePlan } from './erasure-plan';

@@ -1,6 +1,6 @@
 // Finds the messages that an erasure leaves although they may repeat the erased text.
 import type { Queries } from '../../database/engine';
-import { selectByKeys } from '../records/batches';
+import { selectByKeys } from '../../database/batches';
 
 export interface RelatedMessage {
   what: 'later correction' | 'copy';

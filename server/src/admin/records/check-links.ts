@@ -1,7 +1,7 @@
 // What records must be in relation to each other and to those already stored.
 import type { Queries } from '../../database/engine';
 import { Problems, quoted } from '../problems';
-import { selectByKeys } from './batches';
+import { selectByKeys } from '../../database/batches';
 import type { CheckedRecords, RecordKind } from './check-records';
 import { markOf, storedMarks } from './marks';
 

@@ -3,7 +3,7 @@ import { fullName, type PhotoConsent } from '@care/contract';
 import type { Queries } from '../../database/engine';
 import type { ResidentRow } from '../../database/tables';
 import { counted } from '../terminal';
-import { selectByKeys } from './batches';
+import { selectByKeys } from '../../database/batches';
 
 /** From the value that allows least. `not_recorded` allows what `family_only` allows. */
 export const CONSENTS = ['none', 'not_recorded', 'family_only', 'all'] as const;

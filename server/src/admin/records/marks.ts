@@ -2,7 +2,7 @@
 import { digestOf } from '../../common/secret-token';
 import type { Queries } from '../../database/engine';
 import type { MarkRow } from '../../database/tables';
-import { batchesOf } from './batches';
+import { batchesOf } from '../../database/batches';
 
 export const markOf = (settingId: string, key: string): string =>
   digestOf(`${settingId} ${key}`);

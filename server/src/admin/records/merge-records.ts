@@ -1,7 +1,7 @@
 // Sets a JSON file's records against those stored: what stops the import, what stays, and what changes.
 import { fullName } from '@care/contract';
 import type { Queries } from '../../database/engine';
-import { selectByKeys } from './batches';
+import { selectByKeys } from '../../database/batches';
 import type { Checked, CheckedRecords } from './check-records';
 import { checkSameUser, indexByTraits, mayBeResident } from './identity';
 import { difference, shown, type ImportReport } from './import-report';

@@ -2,7 +2,7 @@ import type { Queries, Work } from '../../database/engine';
 import { passwordHashOf } from '../../sign-in/password-hash';
 import { inParallel } from '../in-parallel';
 import { counted, progressOf } from '../terminal';
-import { selectByKeys } from './batches';
+import { selectByKeys } from '../../database/batches';
 import type { Checked } from './check-records';
 import type { ImportReport } from './import-report';
 

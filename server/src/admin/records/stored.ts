@@ -3,7 +3,7 @@ import { canonicalEmail, photoUrlOf } from '@care/contract';
 import { SetupError } from '../../config/setup-error';
 import type { Queries } from '../../database/engine';
 import { quoted } from '../problems';
-import { selectByKeys } from './batches';
+import { selectByKeys } from '../../database/batches';
 import type { Checked } from './check-records';
 import { consentOf } from './consent';
 import { RESIDENT_FIELD_NAMES } from './resident-fields';

@@ -1,6 +1,6 @@
 // No import brings back an erased resident, their family or a message to it.
 import type { Queries } from '../../database/engine';
-import { selectByKeys } from './batches';
+import { selectByKeys } from '../../database/batches';
 import type { CheckedRecords } from './check-records';
 import type { ImportReport } from './import-report';
 

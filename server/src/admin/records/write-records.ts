@@ -6,7 +6,7 @@ import type { Flag, MessageRow, Tables } from '../../database/tables';
 import { newMessageRow } from '../../messages/message-row';
 import { recordDepartures } from '../../residents/departures';
 import { progressOf } from '../terminal';
-import { batchesOf, selectByKeys } from './batches';
+import { batchesOf, selectByKeys } from '../../database/batches';
 import { checkLinks } from './check-links';
 import type { Checked, CheckedRecords } from './check-records';
 import { consentColumns, narrowingNotes, narrowsConsent } from './consent';

@@ -18,7 +18,7 @@ import { sceneOf } from '../../../services/photos/geometry';
 import { confirm } from '../../../stores/overlays';
 import { useSession } from '../../../stores/signed-in';
 import { ActionFooter, FooterLine } from '../Form/ActionFooter';
-import type { Composition } from '../Form/types';
+import type { Composition, CoverEditing } from '../Form/types';
 import { useOwnBack } from '../Form/useLeaveGuard';
 import { fullImage } from '../Scene/full-image';
 import { CoverBoard } from './CoverBoard';
@@ -27,18 +27,23 @@ import { useCovers } from './useCovers';
 
 interface CoverEditorProps {
   composition: Composition;
-  photo: ContentPhoto;
+  editor: CoverEditing;
   onClose(): void;
 }
 
 /** Places covers on one attached photo, and draws them into its pixels. */
-export function CoverEditor({ composition, photo, onClose }: CoverEditorProps) {
+export function CoverEditor({
+  composition,
+  editor,
+  onClose,
+}: CoverEditorProps) {
+  const { photo } = editor;
   const { t } = useTranslation();
   const session = useSession();
   const { busy, error, submit } = useSubmission();
   const original = uncovered(photo);
   const before = photo.covered?.covers ?? [];
-  const placed = useCovers(photo, before);
+  const placed = useCovers(editor);
   const { covers } = placed;
   const isUnchanged =
     covers.length === before.length &&

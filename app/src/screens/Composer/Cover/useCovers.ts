@@ -1,17 +1,26 @@
-import { useRef, useState } from 'react';
+import { useRef } from 'react';
+import { useKeptState } from '../../../hooks/useKeptState';
 import {
   coverAt,
   keptOn,
   newCover,
   type Cover,
 } from '../../../services/photos/covers';
-import type { Extent, Point } from '../../../services/photos/geometry';
+import type { Point } from '../../../services/photos/geometry';
+import type { CoverEditing } from '../Form/types';
+
+const placedCovers = new WeakMap<CoverEditing, Cover[]>();
 
 export type CoversState = ReturnType<typeof useCovers>;
 
 /** The covers on a photo while they are being placed. The last one is on top, and is the one that changes. */
-export function useCovers(photo: Extent, initial: Cover[]) {
-  const [covers, setCovers] = useState(initial);
+export function useCovers(editor: CoverEditing) {
+  const { photo } = editor;
+  const [covers, setCovers] = useKeptState(
+    placedCovers,
+    editor,
+    () => photo.covered?.covers ?? [],
+  );
   /** From the finger to the centre of the cover that it holds. */
   const offset = useRef<Point | null>(null);
 

@@ -1,4 +1,5 @@
 import { editProblem, shownName } from '@care/contract';
+import { useRoute, type RouteProp } from '@react-navigation/native';
 import {
   lazy,
   Suspense,
@@ -13,9 +14,10 @@ import { ScreenBackground } from '../../../components/layout/ScreenBackground';
 import { ScreenFrame } from '../../../components/layout/ScreenFrame';
 import { Scroller } from '../../../components/layout/Scroller';
 import { PhotoConsentLine } from '../../../components/residents/PhotoConsentLine';
-import { copyAndSay } from '../../../hooks/useCopy';
+import { copyAndSay } from '../../../hooks/copy-and-say';
 import type { CurrentRecipient } from '../../../hooks/useCurrentRecipient';
 import { withText } from '../../../services/outbox/content';
+import { useKeptState } from '../../../hooks/useKeptState';
 import { useSignedIn } from '../../../stores/signed-in';
 import { sizes } from '../../../theme';
 import type { Question } from '../../../types/overlays';
@@ -35,6 +37,8 @@ import { useScrollToNotice } from './useScrollToNotice';
 
 // The gesture and animation libraries are a third of the app, and only the photo editors need them.
 const PhotoEditor = lazy(() => import('../Photos/PhotoEditor'));
+
+const openEditors = new WeakMap<object, OpenEditor | null>();
 
 interface ComposerFormProps extends PropsWithChildren {
   title: string;
@@ -74,7 +78,8 @@ export function ComposerForm(props: ComposerFormProps) {
     pickStartedAt: props.pickStartedAt,
   });
   const { preparing, problem } = intakeState;
-  const [editor, setEditor] = useState<OpenEditor | null>(null);
+  const { params } = useRoute<RouteProp<Record<string, object>>>();
+  const [editor, setEditor] = useKeptState(openEditors, params, () => null);
   const [hasEditedPhotos, setEditedPhotos] = useState(false);
   const [space, setSpace] = useState(Infinity);
   const scroller = useScrollToNotice({

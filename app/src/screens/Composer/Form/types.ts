@@ -20,5 +20,9 @@ export interface Composition extends Pick<IntakeParts, 'keepPhoto'> {
 /** The view that has taken the form's place. */
 export type OpenEditor =
   /** `reopened` is the file of a finished collage. */
-  | { kind: 'collage'; reopened?: string }
-  | { kind: 'cover'; photo: ContentPhoto };
+  { kind: 'collage'; reopened?: string } | CoverEditing;
+
+export interface CoverEditing {
+  kind: 'cover';
+  photo: ContentPhoto;
+}

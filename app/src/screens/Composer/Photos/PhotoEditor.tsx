@@ -10,7 +10,7 @@ interface PhotoEditorProps extends Omit<CollageEditorProps, 'reopened'> {
 /** Both editors load as one file. With a file each, the bundler would load the libraries that they share when the app starts. */
 export default function PhotoEditor({ editor, ...props }: PhotoEditorProps) {
   return editor.kind === 'cover' ? (
-    <CoverEditor {...props} photo={editor.photo} />
+    <CoverEditor {...props} editor={editor} />
   ) : (
     <CollageEditor {...props} reopened={editor.reopened} />
   );

@@ -4,7 +4,7 @@ import { installAppForEachTest } from '../../support/installed-app';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, render, screen } from '@testing-library/react-native';
 import { CareApp } from '../../../../App';
-import { sessions } from '../../../../src/services/sessions';
+import { thisPhone } from '../../../../src/services/account/this-phone';
 import { useAccountStore } from '../../../../src/stores/account';
 import { nativeHttp } from '../../support/native-http';
 import { photoSystem } from './photo-modules';
@@ -74,7 +74,7 @@ export async function killAndReopenApp(
   const stored = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
   screen.unmount();
   endNativeSide();
-  await act(() => sessions.suspend());
+  await act(() => thisPhone.suspend());
   await AsyncStorage.clear();
   await AsyncStorage.multiSet(stored);
   openApp(props);
