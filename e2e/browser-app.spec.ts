@@ -32,7 +32,11 @@ test('its icon font is loaded', async ({ phoneOf }) => {
   const { page } = await phoneOf(null);
   await expect
     .poll(() =>
-      page.evaluate(() => [...document.fonts].map(({ status }) => status)),
+      page.evaluate(() =>
+        [...document.fonts]
+          .filter(({ family }) => family.includes('Icons'))
+          .map(({ status }) => status),
+      ),
     )
     .toEqual(['loaded']);
 });

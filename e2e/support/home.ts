@@ -17,6 +17,9 @@ const ADMIN = join(__dirname, '../../server/dist/admin.js');
 
 /** The built server on a data folder of its own, holding the fictional people of the server's tests. */
 export class Home {
+  /** Its server has been stopped, so the next test cannot take it over. */
+  wasStopped = false;
+
   private constructor(
     readonly storage: TestStorage,
     private server: ServerProcess,
@@ -51,6 +54,7 @@ export class Home {
   }
 
   async stop(): Promise<void> {
+    this.wasStopped = true;
     await this.server.end('SIGTERM');
   }
 

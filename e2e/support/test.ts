@@ -4,6 +4,7 @@ import {
   type BrowserContextOptions,
 } from '@playwright/test';
 import { PASSWORD, type TestUser } from '../../server/test/support/fixtures';
+import { addFixtures } from '../../server/test/support/server-process';
 import { FIXED_FONT } from './font';
 import { Home } from './home';
 import { Phone, PHONE_SCREEN } from './phone';
@@ -26,10 +27,23 @@ interface Fixtures {
 }
 
 /** Every test also fails if the app throws, or asks any host but ours for anything. */
-export const test = base.extend<Fixtures>({
-  home: async ({ browser: _ }, provide) => {
-    const home = await Home.open();
+export const test = base.extend<Fixtures, { spare: { home?: Home } }>({
+  // Starting a server takes as long as a short test, so each worker keeps one.
+  spare: [
+    async ({ browser: _ }, provide) => {
+      const spare: { home?: Home } = {};
+      await provide(spare);
+      await spare.home?.close();
+    },
+    { scope: 'worker' },
+  ],
+
+  home: async ({ spare }, provide) => {
+    if (spare.home) await addFixtures(spare.home.storage);
+    const home = (spare.home ??= await Home.open());
     await provide(home);
+    if (!home.wasStopped) return;
+    spare.home = undefined;
     await home.close();
   },
 
