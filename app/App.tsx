@@ -13,7 +13,7 @@ import { ActivityWatch } from './src/components/lock/ActivityWatch';
 import { QuestionDialog } from './src/components/overlays/QuestionDialog';
 import { DefaultToastSlot } from './src/components/overlays/ToastSlot';
 import { RootNavigator } from './src/navigation/RootNavigator';
-import { sessions } from './src/services/sessions';
+import { thisPhone } from './src/services/account/this-phone';
 import {
   localPushGateway,
   type PushGateway,
@@ -25,9 +25,9 @@ import { useOverlayStore } from './src/stores/overlays';
 import { startUp, wireStores } from './src/startup/wiring';
 import { colors, sizes } from './src/theme';
 
-const LOCAL_PUSH = localPushGateway(sessions);
+const LOCAL_PUSH = localPushGateway(thisPhone);
 
-const noteActivity = () => sessions.noteActivity();
+const noteActivity = () => thisPhone.noteActivity();
 
 interface CareAppProps {
   push?: PushGateway;

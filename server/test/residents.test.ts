@@ -1,7 +1,7 @@
 import { inRoomOrder, searchResidents } from '@care/contract';
 import fc from 'fast-check';
 import { sql } from 'kysely';
-import { batchesOf } from '../src/admin/records/batches';
+import { batchesOf } from '../src/database/batches';
 import { rosterQuery } from '../src/residents/residents.service';
 import { messageRow, RESIDENTS, residentRow } from './support/fixtures';
 import { homeForEachTest, idsOf } from './support/suite';
