@@ -1,15 +1,24 @@
 import { defineConfig } from '@playwright/test';
 import { LAUNCH_OPTIONS } from './support/phone';
 
+const SWEEP = 'double-tap.spec.ts';
+
 export default defineConfig({
   testDir: '.',
-  outputDir: '../test-results',
   fullyParallel: true,
   forbidOnly: true,
-  workers: '50%',
+  workers: '100%',
   timeout: 90_000,
   expect: { timeout: 10_000 },
   reporter: 'list',
+  projects: [
+    {
+      name: 'screens',
+      testIgnore: SWEEP,
+      outputDir: '../test-results/screens',
+    },
+    { name: 'sweep', testMatch: SWEEP, outputDir: '../test-results/sweep' },
+  ],
   use: {
     launchOptions: LAUNCH_OPTIONS,
     actionTimeout: 15_000,

@@ -62,17 +62,20 @@ async function inTurn(...steps: Step[]): Promise<void> {
 
 export default async function test(): Promise<void> {
   const postgres = process.env.TEST_DATABASE_URL;
-  const browser: Step = {
-    title: 'Browser',
-    args: tool('playwright', 'test', '-c', 'e2e/playwright.config.ts'),
-    env: { CHROMIUM_PATH: findChromium() },
-  };
+  const env = { CHROMIUM_PATH: findChromium() };
+  const browser = (title: string, ...args: string[]): Step => ({
+    title,
+    args: tool('playwright', 'test', '-c', 'e2e/playwright.config.ts', ...args),
+    env,
+  });
   buildServer();
   console.log('Running the checks side by side. Each reports when it ends.');
   await Promise.all([
     inTurn(
       { title: 'Build', args: ['scripts/bootstrap.js', 'build'] },
-      browser,
+      // The sweep mostly waits between taps, so more of its tests run at once.
+      browser('Double-tap sweep', '--project=sweep', '--workers=150%'),
+      browser('Browser', '--project=screens'),
     ),
     inTurn(
       { title: 'Format', args: tool('prettier', '--check', '.') },

@@ -3,6 +3,8 @@ import { delimiter, join } from 'node:path';
 import { giveUp, requireFromRoot, runTool } from './run';
 
 const NAMES_ON_PATH = [
+  // It draws no browser window, which saves a quarter of the tests' work.
+  'chromium-headless-shell',
   'chromium',
   'chromium-browser',
   'google-chrome',
