@@ -83,7 +83,7 @@ test('in WebKit, a photo written offline is sent later, after a warning that Saf
   await phone.pick('Gallery', await plainPhotos('blue'));
   await phone.control('Photo 1');
   await phone.tap('Publish');
-  await phone.see('Saved — will send on Wi-Fi');
+  await phone.see('Saved — will send when the server answers');
   await phone.see('Safari deletes what is unsent');
 
   // Leaving the page shows that the photo is in storage, and not only in memory.

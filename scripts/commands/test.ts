@@ -82,12 +82,12 @@ export default async function test(): Promise<void> {
       { title: 'Lint', args: tool('eslint', '--max-warnings', '0', '.') },
       ...['contract', 'server', 'app', 'tsconfig.json'].map(types),
       phoneBundles(),
+      ...(postgres ? [jest('Server on PostgreSQL', 'server', postgres)] : []),
     ),
     inTurn(
       jest('Contract', 'contract'),
       jest('Server on SQLite', 'server'),
       jest('App', 'app'),
-      ...(postgres ? [jest('Server on PostgreSQL', 'server', postgres)] : []),
     ),
   ]);
   if (!postgres)

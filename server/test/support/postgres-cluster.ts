@@ -13,7 +13,7 @@ import { freePort } from './waiting';
 
 const DEBIAN_VERSIONS = '/usr/lib/postgresql';
 
-/** The folder of initdb and pg_ctl, if this machine has them. */
+/** The folder of initdb, pg_ctl and pg_dump, if this machine has them. */
 export function postgresPrograms(): string | undefined {
   const debian = existsSync(DEBIAN_VERSIONS)
     ? readdirSync(DEBIAN_VERSIONS)
@@ -21,7 +21,9 @@ export function postgresPrograms(): string | undefined {
   return [
     ...(process.env.PATH ?? '').split(delimiter),
     ...debian.map(version => join(DEBIAN_VERSIONS, version, 'bin')).reverse(),
-  ].find(folder => existsSync(join(folder, 'initdb')));
+  ].find(folder =>
+    ['initdb', 'pg_dump'].every(name => existsSync(join(folder, name))),
+  );
 }
 
 /** PostgreSQL refuses to run as root. */

@@ -78,7 +78,7 @@ export function useEdit(params: StaffRoutes['EditMessage']) {
   const change = useCallback(
     (apply: ContentChange) =>
       setEdit(before => ({ ...before, content: apply(before.content) })),
-    [],
+    [setEdit],
   );
 
   const composition: Composition = {
