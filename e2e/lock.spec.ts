@@ -113,6 +113,9 @@ test('the phone changes hands offline, and five wrong PINs end the PIN', async (
     'Use your password',
   ]) {
     if (left === '1 try') {
+      await phone.tap('Use my password');
+      await expect(phone.field('Password')).toBeVisible();
+      await expect(phone.text('Wrong PIN')).toHaveCount(0);
       await phone.reopen();
       await phone.go('Rita Example');
     }

@@ -41,7 +41,7 @@ export const OpenTo = (audience: Audience): MethodDecorator =>
 export const ADMITS_SEND_ONLY = Symbol('admits send-only');
 
 /** Beside `@OpenTo`: the route also takes the send-only token of a locked phone. */
-export const AlsoAfterSwitchUser = (): MethodDecorator =>
+export const AlsoFromLockedPhone = (): MethodDecorator =>
   SetMetadata(ADMITS_SEND_ONLY, true);
 
 export const Caller = createParamDecorator(

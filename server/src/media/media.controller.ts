@@ -2,7 +2,7 @@ import { Controller, Get, Param, Post, Query, Req } from '@nestjs/common';
 import { ApiBody, ApiConsumes } from '@nestjs/swagger';
 import type { Request } from 'express';
 import type { SettingMember } from '../access/callers';
-import { AlsoAfterSwitchUser, Caller, OpenTo } from '../access/open-to';
+import { AlsoFromLockedPhone, Caller, OpenTo } from '../access/open-to';
 import { Replies } from '../http/replies';
 import { PhotoQueryDto, PhotoUploadDto } from './dto/photo-requests.dto';
 import { UploadedPhotoDto } from './dto/photo.dto';
@@ -19,7 +19,7 @@ export class MediaController {
 
   @Post()
   @OpenTo('take_part')
-  @AlsoAfterSwitchUser()
+  @AlsoFromLockedPhone()
   @ApiConsumes('multipart/form-data')
   @ApiBody({ type: PhotoUploadDto })
   @Replies('Upload a JPEG for a message', UploadedPhotoDto, 201)

@@ -13,7 +13,7 @@ import {
 import { ApiBody, ApiOkResponse } from '@nestjs/swagger';
 import type { Response } from 'express';
 import type { SettingMember, SettingVisitor } from '../access/callers';
-import { AlsoAfterSwitchUser, Caller, OpenTo } from '../access/open-to';
+import { AlsoFromLockedPhone, Caller, OpenTo } from '../access/open-to';
 import { Replies } from '../http/replies';
 import {
   ApprovalDto,
@@ -47,7 +47,7 @@ export class StaffMessagesController {
 
   @Post()
   @OpenTo('setting_visitor')
-  @AlsoAfterSwitchUser()
+  @AlsoFromLockedPhone()
   @Replies('Send a message; repeating it is safe', StaffMessageDto, 201)
   @ApiOkResponse({
     type: StaffMessageDto,

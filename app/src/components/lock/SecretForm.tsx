@@ -38,7 +38,7 @@ export function SecretForm({ hasPin, action, onSecret }: SecretFormProps) {
   const [prefersPassword, setPrefersPassword] = useState(false);
   const [password, setPassword] = useState('');
   const [isMissing, setIsMissing] = useState(false);
-  const { busy, error, submit } = useSubmission();
+  const { busy, error, submit, clearError } = useSubmission();
   const problem = error ? describeProblem(error) : undefined;
 
   function sendPassword() {
@@ -58,7 +58,10 @@ export function SecretForm({ hasPin, action, onSecret }: SecretFormProps) {
         <ActionButton
           look="link"
           label={t('lock.usePassword')}
-          onPress={() => setPrefersPassword(true)}
+          onPress={() => {
+            clearError();
+            setPrefersPassword(true);
+          }}
         />
       </>
     );
