@@ -7,7 +7,7 @@ import {
   plainPhotos,
   QUADRANTS,
 } from './support/photos';
-import { expect, PASSWORD, STAFF } from './support/test';
+import { expect, PASSWORD, RESIDENTS, STAFF } from './support/test';
 import { hasWebKit, WebKitPhone } from './support/webkit';
 
 const test = base.extend<{ home: Home; phone: WebKitPhone }>({
@@ -93,4 +93,19 @@ test('in WebKit, a photo written offline is sent later, after a warning that Saf
   await phone.see('Published');
   const [photo] = await newestWallPhotos(await home.api(STAFF.admin));
   expect(await coloursAt(photo.jpeg, [[0.5, 0.5]])).toEqual(['blue']);
+});
+
+test('in WebKit, Copy fills the clipboard although the server is asked first', async ({
+  phone,
+}) => {
+  await phone.signIn(STAFF.regular.email, PASSWORD);
+  await phone.tap('Residents');
+  await phone.tap('Anna Sample');
+  await phone.see(RESIDENTS.anna.familyCode);
+  await phone.tap('Copy');
+  await phone.see('Code copied');
+  await phone.tap('Back');
+  expect(await phone.pasteInto('Search residents')).toBe(
+    RESIDENTS.anna.familyCode,
+  );
 });

@@ -3,7 +3,7 @@ import { spawn, type ChildProcess } from 'node:child_process';
 import { existsSync, readdirSync } from 'node:fs';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { expect } from '@playwright/test';
-import { Builder, By, until } from 'selenium-webdriver';
+import { Builder, By, Key, until } from 'selenium-webdriver';
 import { freePort } from '../../server/test/support/waiting';
 import type { PhotoFile } from './phone';
 
@@ -90,6 +90,14 @@ export class WebKitPhone {
 
   async fill(label: string, text: string): Promise<void> {
     await (await this.find(`//*[@aria-label="${label}"]`)).sendKeys(text);
+  }
+
+  /** Returns what the field holds afterwards. */
+  async pasteInto(label: string): Promise<string> {
+    const field = await this.find(`//*[@aria-label="${label}"]`);
+    await field.sendKeys(Key.chord(Key.CONTROL, 'v'));
+    await sleep(READING_TIME);
+    return field.getAttribute('value');
   }
 
   async signIn(email: string, password: string): Promise<void> {

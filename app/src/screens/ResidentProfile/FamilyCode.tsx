@@ -43,17 +43,20 @@ export function FamilyCode({
   });
   const checking = check.isPending ? check.variables : null;
   // A callback given to `mutate` does not run once the screen has gone, as after a lock.
-  const checkAndHandOut = (way: Way) =>
-    check.mutate(way, { onSuccess: current => void handOut(way, current) });
+  const checkedCode = (way: Way) =>
+    new Promise<string | undefined>(onSuccess =>
+      check.mutate(way, { onSuccess }),
+    );
 
-  async function handOut(way: Way, current: string | undefined) {
+  async function share() {
+    const current = await checkedCode('share');
     if (!current) return;
     const text = t('profile.shareText', {
       name: residentName,
       setting: settingName,
       code: current,
     });
-    if (way === 'copy' || !(await shareText(text)))
+    if (!(await shareText(text)))
       await copyAndSay(current, t('profile.copied'));
   }
 
@@ -101,7 +104,9 @@ export function FamilyCode({
           disabled={!code}
           busy={checking === 'copy'}
           paused={checking !== null}
-          onPress={() => checkAndHandOut('copy')}
+          onPress={() =>
+            void copyAndSay(checkedCode('copy'), t('profile.copied'))
+          }
         />
         <ActionButton
           grow
@@ -110,7 +115,7 @@ export function FamilyCode({
           disabled={!code}
           busy={checking === 'share'}
           paused={checking !== null}
-          onPress={() => checkAndHandOut('share')}
+          onPress={() => void share()}
         />
       </ButtonRow>
       {(codeLastUsedAt !== null || codeNotUsedYet) && (

@@ -1,8 +1,4 @@
-import { setStringAsync } from 'expo-clipboard';
 import { Share } from 'react-native';
-
-export const copyText = (text: string): Promise<boolean> =>
-  setStringAsync(text).catch(() => false);
 
 /** Opens the share sheet. False where there is none, as in most desktop browsers. */
 export async function shareText(message: string): Promise<boolean> {
