@@ -64,6 +64,9 @@ async function build(): Promise<void> {
         options: { cacheName: 'heic-decoder', expiration: { maxEntries: 1 } },
       },
     ],
+    // These names hold a hash already. Chromium uses the code that it compiled at installation only for a
+    // script that is cached under its own address.
+    dontCacheBustURLsMatching: /-[\da-f]{32}\.js$/,
     swDest: join(staging, 'sw.js'),
     maximumFileSizeToCacheInBytes: 8 * 1024 * 1024,
     ignoreURLParametersMatching: [/.*/],
