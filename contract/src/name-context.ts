@@ -153,6 +153,8 @@ export function isOrdinaryWord(
   german: boolean,
 ): boolean {
   const { before, after, isCapitalised } = word;
+  if (isIn(WORDS.SENTENCE_OPENERS, word))
+    return !isCapitalised || word.startsSentence;
   const isAlsoWord =
     WORDS.ORDINARY_WORDS.has(name) ||
     isIn(WORDS.ORDINARY_WORDS, word) ||
@@ -183,6 +185,6 @@ export function isOrdinaryWord(
       isIn(WORDS.BEFORE_A_PERSON, before) &&
       (endsPhrase || after?.plain === 'to' || isIn(WORDS.DETERMINERS, after))
     );
-  if (german) return !!after?.isCapitalised;
+  if (german) return !!after?.isCapitalised || isIn(WORDS.ARTICLES, after);
   return !(endsPhrase || PARTICIPLE.test(after?.plain ?? ''));
 }

@@ -22,9 +22,15 @@ export const ORDINARY_WORDS = wordSet(`
   cliff glen dale dean earl duke lance miles norm rich victor ernest earnest gene herb hank skip tuck flo
   robin jay martin kitty bunny teddy dolly dotty molly nan nanny nana gran pop peg pip kit bet bea bee sally patty
   candy honey cookie sherry brandy madeleine marina lou les tad tab van wally woody
-  jeans lens chrissy
+  jeans lens chrissy alas bass carries lies
+  alone baby bin bless can cat chance come even fine floor fun hang hung idea job lie long lot meet nail nine per pie pink
+  promise said sister son song sun tan tea till tin walker ward young
   rosa erika heide linde jasmin lilie margerite wolf horst kai reiner traute treue klara meta mine
-  nikolaus silvester valentin christ christian engel oma opa omi opi mutti wille weil man bald`);
+  nikolaus silvester valentin christ christian engel oma opa omi opi mutti wille weil man bald
+  allen anders darin davon davor dies halle lila min mir nur rein tat`);
+
+/** Names such as Thế and Thị's are spelled like these, which begin many sentences. They count only with a capital within a sentence. */
+export const SENTENCE_OPENERS = wordSet('the this that thus');
 
 export const ARTICLES = wordSet(`
   the a an der die das den dem des ein eine einen einem einer eines`);

@@ -8,7 +8,8 @@ const ROSTER = `
   Carol|Wood; Vera|Moss; George|Hale; Jean|O’Brien; Len|Fox; Alan|Reed|Al; Victoria|Lane; Anne-Marie|Dubois; James|Smith-Jones
   Arthur|Frost|Art; Eve|Page; Herman|Lee; Hope|Marsh; Renée|Martin; John|Ball; John|Cox; Sue|Park
   Käthe|Müller||Jürgen Müller,Erika Roth; Jürgen|Weiß; Ernst|Vogel; Rosa|Koch; Erika|Bauer; August|Sommer; Hans-Peter|Klein
-  Otto|Schroeder; Else|von der Heide; Elisabeth|Jung|Lisbeth; Maria|Fischer; Heinz|Lang; Hans|Braun`
+  Otto|Schroeder; Else|von der Heide; Elisabeth|Jung|Lisbeth; Maria|Fischer; Heinz|Lang; Hans|Braun
+  Thị Lan|Nguyễn; Thế|Phạm; Can|Yılmaz; Nur|Aydın; Sun|Kim; Hùng|Trần`
   .trim()
   .split(/\s*[;\n]\s*/)
   .map(entry => {
@@ -78,6 +79,11 @@ test.each(
     June will see the optician on Friday > June White
     Joy needs new slippers > Joy Day
     Al had a haircut > Alan Reed
+    thi lan had a fall > Thị Lan Nguyễn
+    We found Thi’s glasses > Thị Lan Nguyễn
+    Can had a fall > Can Yılmaz
+    Today Thế joined the quiz > Thế Phạm
+    Nur hat gut geschlafen > Nur Aydın
     Jürgen hat gut geschlafen > Jürgen Weiß
     juergen hat gut geschlafen > Jürgen Weiß
     Heute hat Kathe Kuchen gebacken > Käthe Müller
@@ -143,6 +149,10 @@ test.each(
     She slept well. Kind regards, Vera
     She asked for her man
     We all miss green fields
+    The hairdresser comes this week. This is new
+    The morning went well
+    Can you bring slippers? She can walk again
+    She sat in warm sun
     Nothing else happened`),
 )('“%s”, to Beryl’s family, is left alone', text => {
   expect(named(text, 'Beryl')).toEqual([]);
@@ -163,6 +173,7 @@ test.each(
     Schwester Maria hat den Verband gewechselt
     Wir sahen einen Film von Heinz Erhardt
     Sie will heute nicht in den Garten
+    Sie hat nur wenig gegessen. Nur die Suppe
     Der Koch weiß, dass sie den Sommer mag
     Sie hat gut geschlafen. LG Maria`),
 )('“%s”, to Käthe’s family, is left alone', text => {
