@@ -1,7 +1,11 @@
 import { CompiledQuery } from 'kysely';
 import { MESSAGE_LISTS } from '../src/messages/message-lists';
 import { NEWEST } from '../src/messages/paging';
-import { listReviewQueue } from '../src/messages/review-queue';
+import {
+  findLastMark,
+  listOthers,
+  listUrgent,
+} from '../src/messages/review-queue';
 import { homeForEachTest } from './support/suite';
 
 const home = homeForEachTest();
@@ -12,7 +16,6 @@ async function planOf(template) {
     ...NEWEST,
     settingId: 'maple',
     userId: 'ada',
-    part: '',
     lastMark: '',
   };
   const { sql, parameters } = template(read, args).compile();
@@ -32,9 +35,15 @@ test.each([
   ]);
 });
 
-test('the review queue reads only the messages that wait', async () => {
-  const [read] = await planOf(listReviewQueue);
-  expect(read).toMatchObject({
-    detail: expect.stringContaining('reviewQueue'),
-  });
-});
+test.each([
+  ['last mark', 'urgentQueue', findLastMark],
+  ['urgent part', 'urgentQueue', listUrgent],
+  ['other part', 'reviewQueue', listOthers],
+])(
+  "the review queue's %s is read from %s, without sorting",
+  async (_, index, template) => {
+    expect(await planOf(template)).toMatchObject([
+      { detail: expect.stringContaining(index) },
+    ]);
+  },
+);

@@ -10,33 +10,40 @@ import type { MessageRow } from '../database/tables';
 import { IS_WAITING, selectMessages } from './message-queries';
 import { OLDEST, PAGE_LIMIT, startAt, toPage, type Position } from './paging';
 
-type Part = '1-urgent' | '2-other';
+type Part = 'urgent' | 'others';
 const NO_MARK = '0';
 
-const findLastMark = (db: Queries, { settingId }: { settingId: string }) =>
+type QueueArgs = Position & { settingId: string; lastMark: string };
+
+export const findLastMark = (
+  db: Queries,
+  { settingId }: { settingId: string },
+) =>
   db
     .selectFrom('messages')
     .select(eb => eb.fn.max('urgentAt').as('at'))
     .where('settingId', '=', settingId)
-    .where(IS_WAITING);
-
-export function listReviewQueue(
-  db: Queries,
-  args: Position & { settingId: string; part: string; lastMark: string },
-) {
-  const part = sql<Part>`case when "urgentAt" <= ${args.lastMark} then '1-urgent' else '2-other' end`;
-  return selectMessages(db)
-    .select(part.as('part'))
-    .where('settingId', '=', args.settingId)
     .where(IS_WAITING)
-    .where(
-      sql<SqlBool>`(${part}, "submittedAt", id) > (${args.part}, ${args.time}, ${args.id})`,
-    )
-    .orderBy('part')
+    .where('urgentAt', 'is not', null);
+
+const waitingAfter = (db: Queries, { settingId, time, id }: QueueArgs) =>
+  selectMessages(db)
+    .where('settingId', '=', settingId)
+    .where(IS_WAITING)
+    .where(sql<SqlBool>`("submittedAt", id) > (${time}, ${id})`)
     .orderBy('submittedAt')
     .orderBy('id')
     .limit(PAGE_LIMIT);
-}
+
+export const listUrgent = (db: Queries, args: QueueArgs) =>
+  waitingAfter(db, args)
+    .select(sql.lit<Part>('urgent').as('part'))
+    .where('urgentAt', '<=', args.lastMark);
+
+export const listOthers = (db: Queries, args: QueueArgs) =>
+  waitingAfter(db, args)
+    .select(sql.lit<Part>('others').as('part'))
+    .where(eb => eb('urgentAt', 'is', null).or('urgentAt', '>', args.lastMark));
 
 export async function reviewQueuePage(
   database: Database,
@@ -44,12 +51,17 @@ export async function reviewQueuePage(
   after?: string,
 ): Promise<Page<MessageRow>> {
   const { time, id, more } = startAt(after, OLDEST);
-  const [part = '1-urgent', knownMark] = more?.split(' ') ?? [];
+  const [part = 'urgent', knownMark] = more?.split(' ') ?? [];
   const lastMark =
     knownMark ??
     (await database.runPrepared(findLastMark, { settingId }))[0]?.at ??
     NO_MARK;
-  const args = { time, id, settingId, part, lastMark };
-  const rows = await database.runPrepared(listReviewQueue, args);
-  return toPage(rows, 'submittedAt', last => [last.part, lastMark]);
+  const read = (list: typeof listUrgent, from: Position) =>
+    database.runPrepared(list, { ...from, settingId, lastMark });
+  const parts = await Promise.all(
+    part === 'urgent'
+      ? [read(listUrgent, { time, id }), read(listOthers, OLDEST)]
+      : [read(listOthers, { time, id })],
+  );
+  return toPage(parts.flat(), 'submittedAt', last => [last.part, lastMark]);
 }

@@ -32,6 +32,8 @@ export const messages: MigrationPart = key => [
   sql`alter table "messageEvents" add column "photosRemoved" integer not null default 0`,
   sql`alter table "messageEvents" add column "photosAdded" integer not null default 0`,
   sql`create index copies on messages ("copyOf") where "copyOf" is not null`,
+  sql`create index "urgentQueue" on messages ("settingId", "submittedAt", id, "urgentAt")
+    where status = 'pending_review' and "urgentAt" is not null`,
   sql`create index "familiesByResident" on families ("residentId")`,
   sql`delete from "photoUploaders" where path in (select path from "droppedPhotos")`,
   sql`create table "urgentMail" (
