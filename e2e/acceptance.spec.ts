@@ -195,7 +195,7 @@ test('8. Switching care settings', async ({ home, phoneOf }) => {
 
   let release;
   const late = new Promise(resolve => (release = resolve));
-  await phone.context.route(/\/(walls|residents)/, async route => {
+  await phone.route(/\/(walls|residents)/, async route => {
     if (route.request().headers()['x-setting-id'] === 'maple') await late;
     await route.continue();
   });

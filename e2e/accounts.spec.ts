@@ -112,7 +112,7 @@ test('a login page is named, and Sign out says what may have arrived', async ({
   phoneOf,
 }) => {
   const phone = await phoneOf(STAFF.regular);
-  await phone.context.route(/\/(health|me|messages|residents|walls)\b/, route =>
+  await phone.route(/\/(health|me|messages|residents|walls)\b/, route =>
     route.fulfill({ contentType: 'text/html', body: '<h1>Guest Wi-Fi</h1>' }),
   );
   await phone.send('Tulips are out');

@@ -96,7 +96,7 @@ test('after a lost reply the app finds out that the verdict stood', async ({
   await (await home.api(STAFF.regular)).send();
   const phone = await phoneOf(STAFF.admin);
   await phone.openPending('Pending review');
-  await phone.context.route('**/approve', route =>
+  await phone.route('**/approve', route =>
     route.fetch().then(() => route.abort()),
   );
   await phone.tap('Approve');
@@ -124,7 +124,7 @@ test('Approve waits for whole photos, names who must not be in them, and is off 
   const phone = await phoneOf(STAFF.admin);
   await phone.page.clock.install();
   await phone.page.reload();
-  await phone.context.route('**/media/**', route =>
+  await phone.route('**/media/**', route =>
     route
       .fetch()
       .then(response => route.fulfill({ response, body: '', status: 500 })),

@@ -181,7 +181,7 @@ test('Edit and resend says that it has withdrawn the message, even if the link t
   const phone = await phoneOf(STAFF.regular);
   await phone.openPending('My messages');
   await expect(phone.card()).toContainText('In the garden');
-  await phone.context.route(/\/media\/|\/messages\?/, route => route.abort());
+  await phone.route(/\/media\/|\/messages\?/, route => route.abort());
   await phone.tap('Edit and resend');
   await expect(phone.toast).toHaveText(/Withdrawn, but not opened/);
   await expect(phone.card()).toContainText('Withdrawn');

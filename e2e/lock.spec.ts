@@ -136,7 +136,7 @@ test('an administrator takes over a leaver’s message, and removes the rest', a
   phoneOf,
 }) => {
   const phone = await phoneOf(STAFF.regular);
-  await phone.context.route('**/messages', route => route.abort());
+  await phone.route('**/messages', route => route.abort());
   await phone.send('Tulips', { to: 'Anna Sample' });
   await phone.write('Private thoughts');
   await phone.back();

@@ -13,7 +13,7 @@ const mine = async home =>
 
 /** The server stores each message, and the phone gets only a proxy's error. So does the app's own asking whether the server is back. */
 const loseReplies = phone =>
-  phone.context.route(/\/(messages|me|health)$/, route =>
+  phone.route(/\/(messages|me|health)$/, route =>
     route.fetch().then(() => route.fulfill({ status: 504 })),
   );
 

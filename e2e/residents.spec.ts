@@ -141,7 +141,7 @@ test('an open profile says whether the code was used, and Copy gives none that w
     permissions: ['clipboard-read', 'clipboard-write'],
   });
   const clipboard = () => phone.page.evaluate('navigator.clipboard.readText()');
-  await phone.context.route('**/residents/anna', async route => {
+  await phone.route('**/residents/anna', async route => {
     const response = await route.fetch();
     const codeLastUsedAt = '2020-01-03T12:00:00.000Z';
     const json = { ...(await response.json()), codeLastUsedAt };
@@ -174,7 +174,7 @@ test('hidden codes leave the cache within one poll, on any screen, even if the r
   await phone.reopen();
   await phone.go('Community wall');
   await expect(phone.text('No messages yet')).toBeVisible();
-  await phone.context.route('**/residents', route => route.abort());
+  await phone.route('**/residents', route => route.abort());
   await hideCodes(home);
   expect(await stored(phone)()).toContain(RESIDENTS.anna.familyCode);
 

@@ -53,7 +53,7 @@ test('a wall goes on by itself after a page has failed', async ({
 }) => {
   const phone = await openWall(home, phoneOf, 25);
   // An error of the server's own, after which the app still counts as online.
-  await phone.context.route(
+  await phone.route(
     /walls\/community\?before/,
     async route =>
       route.fulfill({

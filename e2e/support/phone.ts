@@ -89,13 +89,25 @@ export class Phone {
       navigator.connection.dispatchEvent(new Event('change'));`);
   }
 
+  /**
+   * Use it in place of `context.route`. Chromium can lose a route that is added during the page's first request under a
+   * new service worker, so this lets that request pass first.
+   */
+  async route(...args: Parameters<BrowserContext['route']>): Promise<void> {
+    await this.page.evaluate(async () => {
+      const { active } = await navigator.serviceWorker.ready;
+      if (active?.state === 'activating')
+        await new Promise(done => active.addEventListener('statechange', done));
+      await fetch('/app/index.html');
+    });
+    await this.context.route(...args);
+  }
+
   /** Keeps matching requests waiting until the returned function is called. */
   async holdBack(url: string): Promise<() => void> {
     let release = () => {};
     const released = new Promise<void>(resolve => (release = resolve));
-    await this.context.route(url, route =>
-      released.then(() => route.continue()),
-    );
+    await this.route(url, route => released.then(() => route.continue()));
     return release;
   }
 
