@@ -377,9 +377,10 @@ test('Sign out counts what it will delete, and then leaves nothing of it', async
   await phone.tap('Sign out', phone.dialog);
 
   await expect(phone.button('Sign in')).toBeVisible();
-  const [stored] = (await phone.context.storageState({ indexedDB: true }))
-    .origins;
-  expect(JSON.stringify(stored)).not.toMatch(/words|Sample|Token|\.jpg/);
+  // The form shows while the data is still being deleted.
+  const stored = async () =>
+    JSON.stringify(await phone.context.storageState({ indexedDB: true }));
+  await expect.poll(stored).not.toMatch(/words|Sample|Token|\.jpg/);
 });
 
 test('a second tab takes over, so that two never work on one outbox', async ({
