@@ -35,18 +35,23 @@ export const startAt = (cursor: string | undefined, first: Position): Cursor =>
   (cursor && positionOf(cursor)) || first;
 
 /** One row more than a page, which tells whether another page follows. */
-export const PAGE_LIMIT = sql.lit(LIMITS.pageSize + 1);
+const PAGE_LIMIT = sql.lit(LIMITS.pageSize + 1);
 
-/** The page that follows a position, newest first. */
+const FOLLOWS = { asc: sql`>`, desc: sql`<` };
+
+/** The page that follows a position, newest first unless the order is `asc`. */
 export const pageFrom = <Row>(
   messages: Messages<Row>,
   column: TimeColumn,
   { time, id }: Position,
+  order: keyof typeof FOLLOWS = 'desc',
 ) =>
   messages
-    .where(sql<SqlBool>`(${sql.ref(column)}, id) < (${time}, ${id})`)
-    .orderBy(column, 'desc')
-    .orderBy('id', 'desc')
+    .where(
+      sql<SqlBool>`(${sql.ref(column)}, id) ${FOLLOWS[order]} (${time}, ${id})`,
+    )
+    .orderBy(column, order)
+    .orderBy('id', order)
     .limit(PAGE_LIMIT);
 
 export function toPage<

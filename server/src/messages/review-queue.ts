@@ -3,12 +3,12 @@
 // mark that its first page knew, and a message that is marked after that keeps its old place in those pages.
 
 import type { Page } from '@care/contract';
-import { sql, type SqlBool } from 'kysely';
+import { sql } from 'kysely';
 import type { Database } from '../database/database';
 import type { Queries } from '../database/engine';
 import type { MessageRow } from '../database/tables';
 import { IS_WAITING, selectMessages } from './message-queries';
-import { OLDEST, PAGE_LIMIT, startAt, toPage, type Position } from './paging';
+import { OLDEST, pageFrom, startAt, toPage, type Position } from './paging';
 
 type Part = 'urgent' | 'others';
 const NO_MARK = '0';
@@ -26,14 +26,12 @@ export const findLastMark = (
     .where(IS_WAITING)
     .where('urgentAt', 'is not', null);
 
-const waitingAfter = (db: Queries, { settingId, time, id }: QueueArgs) =>
-  selectMessages(db)
-    .where('settingId', '=', settingId)
-    .where(IS_WAITING)
-    .where(sql<SqlBool>`("submittedAt", id) > (${time}, ${id})`)
-    .orderBy('submittedAt')
-    .orderBy('id')
-    .limit(PAGE_LIMIT);
+function waitingAfter(db: Queries, args: QueueArgs) {
+  const waiting = selectMessages(db)
+    .where('settingId', '=', args.settingId)
+    .where(IS_WAITING);
+  return pageFrom(waiting, 'submittedAt', args, 'asc');
+}
 
 export const listUrgent = (db: Queries, args: QueueArgs) =>
   waitingAfter(db, args)
